@@ -1,0 +1,92 @@
+"""Endpoints through which the app's tests arrange offices, time and push delivery."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from fastapi import APIRouter
+from pydantic import AwareDatetime
+
+from dev.accounts import MemberSeed, add_signed_in_members, sign_in_member
+from dev.clock import AdjustableClock, run_due_jobs
+from dev.fake_push_gateway import FakePushGateway, PushMode, RecordedPush
+from roomcue.auth.schemas import SessionResponse
+from roomcue.dependencies import Context, PathId
+from roomcue.errors import build_reference_error
+from roomcue.members.models import Member
+from roomcue.offices import service as offices
+from roomcue.offices.models import Office, Plan
+from roomcue.offices.schemas import OfficeCreate, OfficeResponse, OfficeUpdate, TimeZone
+from roomcue.offices.transaction import begin_office_transaction
+from roomcue.schemas import ApiModel, Name, ResponseModel
+
+
+class OfficeFixtureCreate(OfficeCreate):
+    name: Name = "Test Office"
+    plan: Plan = "pro"
+    time_zone: TimeZone = "America/Chicago"
+    members: list[MemberSeed]
+
+
+class OfficeFixture(ResponseModel):
+    office: OfficeResponse
+    sessions: list[SessionResponse]
+
+
+class SessionFixtureCreate(ApiModel):
+    member_id: UUID
+
+
+class ClockUpdate(ApiModel):
+    now: AwareDatetime | None = None
+    advance_seconds: float = 0
+
+
+class ClockState(ResponseModel):
+    now: AwareDatetime
+
+
+class PushUpdate(ApiModel):
+    mode: PushMode
+    delay_seconds: float = 10
+
+
+def create_fixture_router(clock: AdjustableClock, push_gateway: FakePushGateway) -> APIRouter:
+    router = APIRouter(prefix="/fixtures")
+
+    @router.post("/offices", status_code=201)
+    async def create_office(body: OfficeFixtureCreate, context: Context) -> OfficeFixture:
+        office = await offices.create_office(context, body)
+        sessions = await add_signed_in_members(context, office.id, body.members)
+        return OfficeFixture(office=office, sessions=sessions)
+
+    @router.patch("/offices/{id}", response_model=OfficeResponse)
+    async def update_office(office_id: PathId, body: OfficeUpdate, context: Context) -> Office:
+        async with begin_office_transaction(context, office_id) as transaction:
+            return await offices.update_office(transaction, body)
+
+    @router.post("/sessions", status_code=201)
+    async def create_session(body: SessionFixtureCreate, context: Context) -> SessionResponse:
+        async with context.autocommit_session_factory() as session:
+            member = await session.get(Member, body.member_id)
+        if member is None:
+            raise build_reference_error("memberId", body.member_id)
+        return await sign_in_member(context, member.office_id, member.id)
+
+    @router.post("/clock")
+    async def move_clock(body: ClockUpdate, context: Context) -> ClockState:
+        if body.now is not None:
+            clock.set_time(body.now)
+        clock.advance_time(timedelta(seconds=body.advance_seconds))
+        await run_due_jobs(context)
+        return ClockState(now=clock())
+
+    @router.put("/push", status_code=204)
+    async def configure_push(body: PushUpdate) -> None:
+        push_gateway.mode = body.mode
+        push_gateway.delay_seconds = body.delay_seconds
+
+    @router.get("/push")
+    async def list_pushes() -> list[RecordedPush]:
+        return push_gateway.pushes
+
+    return router

@@ -1,0 +1,70 @@
+"""The server for the app's tests. It listens on loopback and exits when its stdin closes."""
+
+import logging
+import os
+import signal
+import sys
+import threading
+
+import click
+
+from dev.app import add_dev_features, exit_if_port_taken
+from dev.clock import AdjustableClock
+from dev.databases import create_database, drop_database, exit_on_database_error, get_database_url
+from dev.fake_push_gateway import FakePushGateway
+from dev.fixture_routes import create_fixture_router
+from dev.mailbox import Mailbox
+from dev.settings import build_dev_settings
+from roomcue.app import create_app
+from roomcue.migrations import apply_migrations
+from roomcue.push.socket_gateway import SocketPushGateway
+from roomcue.server import run_server
+
+HOST = "127.0.0.1"
+
+
+def _terminate_on_stdin_close() -> None:
+    # Unbuffered: a daemon thread that holds the lock of `sys.stdin` aborts the interpreter's exit.
+    while os.read(sys.stdin.fileno(), 1024):
+        pass
+    os.kill(os.getpid(), signal.SIGTERM)
+
+
+def _serve_fixtures(database_url: str, port: int) -> None:
+    settings = build_dev_settings(
+        database_url, database_pool_size=4, public_url=f"http://{HOST}:{port}"
+    )
+    mailbox = Mailbox()
+    clock = AdjustableClock()
+    push_gateway = FakePushGateway(SocketPushGateway(database_url), clock)
+    app = create_app(settings, mailer=mailbox, push_gateway=push_gateway, clock=clock)
+    add_dev_features(app, mailbox)
+    app.include_router(create_fixture_router(clock, push_gateway))
+    threading.Thread(target=_terminate_on_stdin_close, daemon=True).start()
+    exit_if_port_taken(HOST, port)
+    run_server(app, HOST, port, logging.ERROR)
+
+
+@click.command(help=__doc__)
+@click.option("--database", required=True, help="A database name on DATABASE_URL's server.")
+@click.option("--port", type=click.IntRange(1, 65535))
+@click.option("--create", is_flag=True, help="Only create the database and print its address.")
+@click.option("--drop", is_flag=True, help="Only drop the database.")
+def main(database: str, port: int | None, create: bool, drop: bool) -> None:
+    with exit_on_database_error():
+        database_url = get_database_url(database)
+        if drop:
+            drop_database(database_url)
+        elif create:
+            create_database(database_url)
+            click.echo(database_url)
+        elif port is not None:
+            create_database(database_url)
+            apply_migrations(database_url)
+            _serve_fixtures(database_url, port)
+        else:
+            raise click.UsageError("Give one of --port, --create and --drop.")
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,59 @@
+"""The sample office's open requests, sent and answered through the real services."""
+
+from typing import NamedTuple
+from uuid import UUID, uuid4
+
+from dev.seed.office import GROUPS
+from roomcue.auth.caller import Caller
+from roomcue.offices.transaction import OfficeTransaction
+from roomcue.requests.schemas import RequestCreate, TransitionCreate
+from roomcue.requests.sending import create_request
+from roomcue.requests.service import apply_transition
+
+
+class SampleRequest(NamedTuple):
+    signal: str
+    room: str
+    sender: str
+    # A member's name, a group's name, or None for next available.
+    target: str | None
+    age_seconds: int
+    assignee: str | None = None
+    note: str | None = None
+
+
+OPEN_REQUESTS = [
+    SampleRequest("Patient seated", "Room 2", "Front desk", "Doctors", 125, assignee="Dr. Haddad"),
+    SampleRequest("Step out first", "Room 3", "Jordan", "Dr. Okafor", 72, assignee="Dr. Okafor"),
+    SampleRequest(
+        "Ready for check",
+        "Hygiene 1",
+        "Jordan",
+        None,
+        378,
+        note="Polish finished, one question for you",
+    ),
+    SampleRequest("Urgent", "Room 4", "Maya", "Dr. Okafor", 42),
+    SampleRequest("Room turnover", "Room 1", "Dr. Lindqvist", "Assistants", 20),
+]
+
+
+async def send_sample_request(
+    transaction: OfficeTransaction, ids: dict[str, UUID], sample: SampleRequest
+) -> None:
+    target_id = ids[sample.target] if sample.target else None
+    body = RequestCreate(
+        client_id=uuid4(),
+        signal_type_id=ids[sample.signal],
+        room_id=ids[sample.room],
+        note=sample.note,
+        target_kind="group" if sample.target in GROUPS else "person" if target_id else "next",
+        target_member_id=target_id,
+        target_group_id=target_id,
+        queued_seconds=sample.age_seconds,
+    )
+    request, _ = await create_request(transaction, ids[sample.sender], body)
+    if sample.assignee is not None:
+        assignee = Caller(uuid4(), ids[sample.assignee], transaction.office_id, is_admin=False)
+        transition = TransitionCreate(client_id=uuid4(), action="ack")
+        await apply_transition(transaction, assignee, request.id, transition)

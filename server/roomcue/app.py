@@ -1,0 +1,81 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+from importlib.metadata import version
+
+import socketio
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from roomcue.auth.router import router as auth_router
+from roomcue.body_limit import BodyLimitMiddleware
+from roomcue.clock import Clock
+from roomcue.context import AppContext
+from roomcue.error_responses import add_error_handlers, describe_errors
+from roomcue.groups.router import router as groups_router
+from roomcue.health import router as health_router
+from roomcue.invites.router import router as invites_router
+from roomcue.jobs import run_scheduler
+from roomcue.mail.mailer import Mailer
+from roomcue.members.router import router as members_router
+from roomcue.offices.router import router as offices_router
+from roomcue.prefs.router import router as prefs_router
+from roomcue.push.gateway import PushGateway
+from roomcue.realtime.hub import SocketHub
+from roomcue.realtime.listener import run_listener
+from roomcue.reports.router import router as reports_router
+from roomcue.requests.router import router as requests_router
+from roomcue.rooms.router import router as rooms_router
+from roomcue.settings import Settings
+from roomcue.signals.router import router as signals_router
+from roomcue.web import mount_web_app
+
+# Routes are matched in this order, so the busiest router is first.
+_ROUTERS = (
+    requests_router,
+    offices_router,
+    members_router,
+    prefs_router,
+    auth_router,
+    invites_router,
+    rooms_router,
+    groups_router,
+    signals_router,
+    reports_router,
+    health_router,
+)
+
+
+def create_app(
+    settings: Settings, *, mailer: Mailer, push_gateway: PushGateway, clock: Clock
+) -> FastAPI:
+    context = AppContext(settings, mailer=mailer, push_gateway=push_gateway, clock=clock)
+    hub = SocketHub(context)
+
+    @asynccontextmanager
+    async def run_services(app: FastAPI) -> AsyncIterator[None]:
+        async with aclosing(context), run_listener(context, hub), run_scheduler(context):
+            yield
+            await hub.server.shutdown()
+
+    app = FastAPI(
+        title="Roomcue",
+        version=version("roomcue"),
+        lifespan=run_services,
+        responses=describe_errors(503),
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        # The documentation pages would load their scripts from a third party's host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = context
+    app.state.hub = hub
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    for router in _ROUTERS:
+        app.include_router(router)
+    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(hub.server))
+    if settings.web_directory is not None:
+        mount_web_app(app, settings.web_directory)
+    return app

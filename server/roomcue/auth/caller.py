@@ -1,0 +1,66 @@
+"""Checks the session of every HTTP call and socket handshake."""
+
+from datetime import datetime, timedelta
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from roomcue.auth.models import AuthSession
+from roomcue.auth.tokens import SessionClaims
+from roomcue.errors import ApiError, ErrorCode
+from roomcue.members.models import Member
+from roomcue.offices.models import Office
+
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+# A session's expiry moves at most this often, so that most reads write nothing.
+SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
+
+_SELECT_CALLER = (
+    select(Member.role, Member.active, Office.active, AuthSession.expires_at)
+    .join_from(Member, Office)
+    .outerjoin(AuthSession, AuthSession.id == bindparam("session_id"))
+    .where(Member.id == bindparam("member_id"))
+)
+
+
+class Caller(NamedTuple):
+    session_id: UUID
+    member_id: UUID
+    office_id: UUID
+    is_admin: bool
+
+
+async def authenticate_caller(
+    connection: AsyncConnection, claims: SessionClaims, now: datetime
+) -> Caller:
+    """Check and renew the session that `claims` names. Raise a 401 error that gives the cause."""
+    parameters = {"session_id": claims.session_id, "member_id": claims.member_id}
+    row = (await connection.execute(_SELECT_CALLER, parameters)).first()
+    if row is None:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, f"member {claims.member_id} does not exist")
+    role, is_member_active, is_office_active, expires_at = row
+    require_active(is_member_active=is_member_active, is_office_active=is_office_active)
+    if expires_at is None or expires_at <= now:
+        raise ApiError(ErrorCode.SESSION_EXPIRED, "the session has expired or was revoked")
+    renewed_expiry = now + SESSION_IDLE_TIMEOUT
+    if renewed_expiry - expires_at >= SESSION_RENEWAL_INTERVAL:
+        await connection.execute(
+            update(AuthSession)
+            .where(AuthSession.id == claims.session_id)
+            .values(expires_at=renewed_expiry)
+        )
+    return Caller(*claims, is_admin=role == "admin")
+
+
+def require_active(*, is_member_active: bool, is_office_active: bool) -> None:
+    if not is_member_active:
+        raise ApiError(ErrorCode.MEMBER_DEACTIVATED, "the member is deactivated")
+    if not is_office_active:
+        raise ApiError(ErrorCode.OFFICE_INACTIVE, "the office is inactive")
+
+
+def require_admin(caller: Caller) -> None:
+    if not caller.is_admin:
+        raise ApiError(ErrorCode.FORBIDDEN, "this call requires the admin role")

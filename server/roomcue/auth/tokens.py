@@ -1,0 +1,34 @@
+"""Session tokens. A token only names a session; the `AuthSession` row decides if it is valid."""
+
+from typing import NamedTuple
+from uuid import UUID
+
+import jwt
+
+from roomcue.errors import ApiError, ErrorCode
+
+_ALGORITHM = "HS256"
+
+
+class SessionClaims(NamedTuple):
+    session_id: UUID
+    member_id: UUID
+    office_id: UUID
+
+
+def encode_session_token(claims: SessionClaims, secret_key: str) -> str:
+    payload = {
+        "sid": str(claims.session_id),
+        "sub": str(claims.member_id),
+        "office": str(claims.office_id),
+    }
+    return jwt.encode(payload, secret_key, _ALGORITHM)
+
+
+def decode_session_token(token: str, secret_key: str) -> SessionClaims:
+    try:
+        payload = jwt.decode(token, secret_key, [_ALGORITHM])
+        return SessionClaims(UUID(payload["sid"]), UUID(payload["sub"]), UUID(payload["office"]))
+    except (jwt.InvalidTokenError, KeyError, ValueError):
+        message = "the session token is missing or invalid"
+        raise ApiError(ErrorCode.SESSION_EXPIRED, message) from None

@@ -1,0 +1,87 @@
+"""Route dependencies: who is calling, and the database access that the call gets."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, cast
+from uuid import UUID
+
+from fastapi import Depends, Path, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from roomcue.auth.caller import Caller, authenticate_caller, require_admin
+from roomcue.auth.tokens import SessionClaims, decode_session_token
+from roomcue.context import AppContext
+from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
+
+Credentials = Annotated[
+    HTTPAuthorizationCredentials | None,
+    Depends(HTTPBearer(scheme_name="sessionToken", auto_error=False)),
+]
+
+
+@dataclass(frozen=True)
+class ReadAccess:
+    caller: Caller
+    session: AsyncSession
+    now: datetime
+
+
+@dataclass(frozen=True)
+class WriteAccess:
+    caller: Caller
+    transaction: OfficeTransaction
+
+
+async def get_context(request: Request) -> AppContext:
+    return cast(AppContext, request.app.state.context)
+
+
+@asynccontextmanager
+async def begin_write(context: AppContext, credentials: Credentials) -> AsyncIterator[WriteAccess]:
+    """Lock the office, then authenticate, so that no write follows its author's deactivation."""
+    claims = _decode_credentials(context, credentials)
+    async with begin_office_transaction(context, claims.office_id) as transaction:
+        caller = await authenticate_caller(transaction.connection, claims, transaction.now)
+        yield WriteAccess(caller, transaction)
+
+
+def _decode_credentials(context: AppContext, credentials: Credentials) -> SessionClaims:
+    return decode_session_token(credentials.credentials if credentials else "", context.secret_key)
+
+
+async def _open_read(request: Request, credentials: Credentials) -> AsyncIterator[ReadAccess]:
+    context = await get_context(request)
+    claims = _decode_credentials(context, credentials)
+    async with context.autocommit_session_factory() as session:
+        connection = await session.connection()
+        now = context.clock()
+        yield ReadAccess(await authenticate_caller(connection, claims, now), session, now)
+
+
+async def _open_write(request: Request, credentials: Credentials) -> AsyncIterator[WriteAccess]:
+    async with begin_write(await get_context(request), credentials) as write:
+        yield write
+
+
+# The "function" scope commits and releases the connection before the reply is sent.
+MemberRead = Annotated[ReadAccess, Depends(_open_read, scope="function")]
+MemberWrite = Annotated[WriteAccess, Depends(_open_write, scope="function")]
+
+
+async def _get_admin_read(read: MemberRead) -> ReadAccess:
+    require_admin(read.caller)
+    return read
+
+
+async def _get_admin_write(write: MemberWrite) -> WriteAccess:
+    require_admin(write.caller)
+    return write
+
+
+AdminRead = Annotated[ReadAccess, Depends(_get_admin_read)]
+AdminWrite = Annotated[WriteAccess, Depends(_get_admin_write)]
+Context = Annotated[AppContext, Depends(get_context)]
+PathId = Annotated[UUID, Path(alias="id")]

@@ -1,0 +1,60 @@
+from collections.abc import Sequence
+
+from fastapi import APIRouter
+
+from roomcue.auth.caller import require_admin
+from roomcue.dependencies import AdminRead, AdminWrite, Context, Credentials, PathId, begin_write
+from roomcue.error_responses import describe_errors
+from roomcue.invites import service
+from roomcue.invites.models import Invite
+from roomcue.invites.schemas import (
+    InviteCreate,
+    InviteLookup,
+    InvitePreviewResponse,
+    InviteResponse,
+    IssuedInviteResponse,
+)
+
+router = APIRouter(prefix="/invites", tags=["invites"])
+
+
+@router.post("/lookup", responses=describe_errors(410, 413, 422))
+async def look_up_invite(body: InviteLookup, context: Context) -> InvitePreviewResponse:
+    """Name the office of an activation link, without using the link up."""
+    token_hash = service.hash_invite_token(body.token)
+    async with context.autocommit_session_factory() as session:
+        _, office = await service.get_valid_invite(session, token_hash, context.clock())
+    return InvitePreviewResponse(office_name=office.name)
+
+
+@router.get("", response_model=list[InviteResponse], responses=describe_errors(401, 403))
+async def list_invites(read: AdminRead) -> Sequence[Invite]:
+    """The unused invites, expired ones included."""
+    return await service.list_invites(read.session, read.caller.office_id)
+
+
+@router.post("", status_code=201, responses=describe_errors(401, 403, 409, 413, 422))
+async def create_invite(
+    body: InviteCreate, context: Context, credentials: Credentials
+) -> IssuedInviteResponse:
+    # `AdminWrite` would hold the office's lock while the mail server is called.
+    async with begin_write(context, credentials) as write:
+        require_admin(write.caller)
+        issued = await service.create_invite(write.transaction, body)
+    return await service.send_invite(context, issued)
+
+
+@router.post("/{id}/resend", responses=describe_errors(401, 403, 404, 422))
+async def resend_invite(
+    invite_id: PathId, context: Context, credentials: Credentials
+) -> IssuedInviteResponse:
+    """Email a new link, which invalidates the previous one."""
+    async with begin_write(context, credentials) as write:
+        require_admin(write.caller)
+        issued = await service.renew_invite(write.transaction, invite_id)
+    return await service.send_invite(context, issued)
+
+
+@router.delete("/{id}", status_code=204, responses=describe_errors(401, 403, 404, 422))
+async def revoke_invite(invite_id: PathId, write: AdminWrite) -> None:
+    await service.revoke_invite(write.transaction, invite_id)

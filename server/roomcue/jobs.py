@@ -1,0 +1,102 @@
+"""Scheduled work. Each job queries for what is due, so any number of processes may run it."""
+
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import ColumnElement, delete, select, update
+
+from roomcue.auth.codes import CODE_RETENTION
+from roomcue.auth.models import AuthSession, OneTimeCode
+from roomcue.auth.sessions import revoke_sessions
+from roomcue.context import AppContext
+from roomcue.database import DATABASE_UNAVAILABLE_ERRORS, describe_database_error
+from roomcue.offices.models import OfficeEntity
+from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
+from roomcue.requests.models import SignalRequest
+from roomcue.requests.service import reroute_open_requests
+
+logger = logging.getLogger(__name__)
+
+NOTE_RETENTION = timedelta(days=30)
+# Keeps one run far below the statement timeout, however many notes are overdue.
+NOTE_BATCH_SIZE = 20_000
+
+Job = Callable[[AppContext], Awaitable[None]]
+
+
+async def expire_sessions(context: AppContext) -> None:
+    is_due = AuthSession.expires_at <= context.clock()
+    await _process_due_rows(context, AuthSession, is_due, revoke_sessions)
+
+
+async def refresh_due_requests(context: AppContext) -> None:
+    """Make the offers that are due, and cancel the requests that have expired."""
+    now = context.clock()
+    is_due = (SignalRequest.next_offer_at <= now) | (SignalRequest.expires_at <= now)
+    await _process_due_rows(context, SignalRequest, is_due, reroute_open_requests)
+
+
+async def erase_old_data(context: AppContext) -> None:
+    now = context.clock()
+    request_ids = (
+        select(SignalRequest.id)
+        .where(SignalRequest.note.is_not(None), SignalRequest.ended_at <= now - NOTE_RETENTION)
+        .limit(NOTE_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    async with context.autocommit_engine.connect() as connection:
+        # No device caches a request this old, so its version stays and nothing is emitted.
+        await connection.execute(
+            update(SignalRequest).where(SignalRequest.id.in_(request_ids)).values(note=None)
+        )
+        await connection.execute(
+            delete(OneTimeCode).where(OneTimeCode.created_at <= now - CODE_RETENTION)
+        )
+
+
+# Sessions come first, so that no offer goes to a member whose last session has expired.
+JOB_INTERVAL_SECONDS: dict[Job, int] = {
+    expire_sessions: 10,
+    refresh_due_requests: 1,
+    erase_old_data: 60,
+}
+
+
+@asynccontextmanager
+async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job, seconds in JOB_INTERVAL_SECONDS.items():
+        scheduler.add_job(_run_job, "interval", [job, context], name=job.__name__, seconds=seconds)
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown(wait=False)
+
+
+async def _run_job(job: Job, context: AppContext) -> None:
+    try:
+        await job(context)
+    except DATABASE_UNAVAILABLE_ERRORS as error:
+        logger.warning("Job %s skipped: %s", job.__name__, describe_database_error(error))
+
+
+async def _process_due_rows(
+    context: AppContext,
+    model: type[OfficeEntity],
+    is_due: ColumnElement[bool],
+    process_rows: Callable[[OfficeTransaction, ColumnElement[bool]], Awaitable[None]],
+) -> None:
+    """Call `process_rows`, which evaluates `is_due` again, under the lock of each due office."""
+    async with context.autocommit_engine.connect() as connection:
+        office_ids = await connection.scalars(select(model.office_id).where(is_due).distinct())
+    for office_id in office_ids:
+        try:
+            async with begin_office_transaction(context, office_id) as transaction:
+                await process_rows(transaction, is_due)
+        except Exception:
+            # One office's failure must not hold back the others. The next run retries it.
+            logger.exception("Processing due %s of office %s failed", model.__name__, office_id)

@@ -1,0 +1,33 @@
+"""Applies the Alembic migrations in `versions/`."""
+
+from alembic import command
+from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import Engine, NullPool, create_engine
+
+from roomcue.database import build_driver_url
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "roomcue:migrations")
+    return config
+
+
+def create_migration_engine(database_url: str) -> Engine:
+    """Create a synchronous engine without the server's statement timeout."""
+    return create_engine(
+        build_driver_url(database_url), poolclass=NullPool, connect_args={"connect_timeout": 5}
+    )
+
+
+def apply_migrations(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
+def is_schema_current(database_url: str) -> bool:
+    scripts = ScriptDirectory.from_config(build_alembic_config(database_url))
+    with create_migration_engine(database_url).connect() as connection:
+        revision = MigrationContext.configure(connection).get_current_revision()
+    return revision == scripts.get_current_head()

@@ -1,0 +1,76 @@
+"""The one path of every write: lock the office, change rows, NOTIFY, commit, push."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import bindparam, update
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from roomcue.context import AppContext
+from roomcue.errors import ApiError, ErrorCode
+from roomcue.offices.models import Office
+from roomcue.push.gateway import PushPayload
+from roomcue.realtime.channel import ChannelMessage, get_office_room, publish_messages
+
+Resource = Literal["office", "rooms", "groups", "signals", "invites"]
+
+_LOCK_OFFICE = (
+    update(Office)
+    .where(Office.id == bindparam("office_id"))
+    .values(version=Office.version + 1)
+    .returning(Office.version)
+)
+
+
+@dataclass
+class OfficeTransaction:
+    """A database transaction that holds its office's lock."""
+
+    session: AsyncSession
+    # The session's connection. A statement that runs on it does not flush the session first.
+    connection: AsyncConnection
+    office_id: UUID
+    version: int
+    now: datetime
+    is_directory_changed: bool = False
+    messages: list[ChannelMessage] = field(default_factory=list)
+    pushes: list[tuple[UUID, PushPayload]] = field(default_factory=list)
+
+    def emit_event(self, event: str, data: dict[str, Any]) -> None:
+        """Send a Socket.IO event to the office if the transaction commits."""
+        rooms = [get_office_room(self.office_id)]
+        self.messages.append({"kind": "emit", "event": event, "rooms": rooms, "data": data})
+
+    def emit_resource_update(self, resource: Resource) -> None:
+        self.emit_event("office:updated", {"resource": resource})
+        if resource != "invites":
+            self.is_directory_changed = True
+
+
+@asynccontextmanager
+async def begin_office_transaction(
+    context: AppContext, office_id: UUID
+) -> AsyncIterator[OfficeTransaction]:
+    """Serialize the writes of one office, so that they commit in the order of their versions."""
+    async with context.engine.begin() as connection:
+        version = await connection.scalar(_LOCK_OFFICE, {"office_id": office_id})
+        if version is None:
+            # Offices are never deleted, so only a token from before a restore can name one.
+            raise ApiError(ErrorCode.SESSION_EXPIRED, f"office {office_id} does not exist")
+        session = context.session_factory(bind=connection)
+        transaction = OfficeTransaction(session, connection, office_id, version, context.clock())
+        yield transaction
+        if transaction.is_directory_changed:
+            await session.execute(
+                update(Office).where(Office.id == office_id).values(directory_version=version)
+            )
+        if session.in_transaction():
+            # Flushes the session. The connection's transaction stays open.
+            await session.commit()
+        await publish_messages(connection, transaction.messages)
+    for member_id, payload in transaction.pushes:
+        context.background.start_task("Push", context.push_gateway.send(member_id, payload))

@@ -1,0 +1,65 @@
+"""The PostgreSQL channel that carries committed changes to every server process."""
+
+import json
+from collections.abc import AsyncIterable, AsyncIterator, Sequence
+from typing import Any, Literal, TypedDict
+from uuid import UUID
+
+from psycopg import Notify
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+CHANNEL_NAME = "roomcue"
+# A NOTIFY payload must be shorter than 8,000 bytes. The JSON is ASCII, so a character is a byte.
+_CHUNK_LENGTH = 7900
+
+_NOTIFY = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
+
+
+class EmitMessage(TypedDict):
+    kind: Literal["emit"]
+    event: str
+    rooms: list[str]
+    data: dict[str, Any]
+
+
+class DisconnectMessage(TypedDict):
+    kind: Literal["disconnect"]
+    session_ids: list[str]
+
+
+ChannelMessage = EmitMessage | DisconnectMessage
+
+
+def get_office_room(office_id: UUID) -> str:
+    return f"office:{office_id}"
+
+
+def get_member_room(member_id: UUID) -> str:
+    return f"member:{member_id}"
+
+
+async def publish_messages(connection: AsyncConnection, messages: Sequence[ChannelMessage]) -> None:
+    """NOTIFY inside the connection's transaction, so that `messages` leave only if it commits.
+
+    Each chunk starts with the number of chunks after it. That marks the last one, and stops
+    PostgreSQL from merging equal ones. The chunks of a transaction arrive together and in order.
+    """
+    if not messages:
+        return
+    text = json.dumps(messages, separators=(",", ":"))
+    offsets = range(0, len(text), _CHUNK_LENGTH)
+    for index, offset in enumerate(offsets, start=1):
+        payload = f"{len(offsets) - index}:{text[offset : offset + _CHUNK_LENGTH]}"
+        await connection.execute(_NOTIFY, {"payload": payload})
+
+
+async def read_messages(notifications: AsyncIterable[Notify]) -> AsyncIterator[ChannelMessage]:
+    chunks: list[str] = []
+    async for notification in notifications:
+        remaining_count, _, chunk = notification.payload.partition(":")
+        chunks.append(chunk)
+        if remaining_count == "0":
+            for message in json.loads("".join(chunks)):
+                yield message
+            chunks.clear()

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from pydantic import StrictBool
+
+from roomcue.schemas import OMITTED, ApiModel, LocationHint, Name, PatchModel, ResponseModel
+
+
+class RoomCreate(ApiModel):
+    name: Name
+    location_hint: LocationHint = None
+
+
+class RoomUpdate(PatchModel):
+    name: Name = OMITTED
+    location_hint: LocationHint = None
+    archived: StrictBool = OMITTED
+
+
+class RoomResponse(ResponseModel):
+    id: UUID
+    office_id: UUID
+    name: str
+    location_hint: str | None
+    archived: bool

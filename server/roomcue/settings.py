@@ -1,0 +1,82 @@
+"""Settings, read from environment variables of the same names in upper case."""
+
+from email.utils import parseaddr
+from pathlib import Path
+from typing import Literal, Self, TypeVar
+
+from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
+
+
+class SettingsError(Exception):
+    """An environment variable is missing or invalid."""
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(repr=False)
+    database_pool_size: int = Field(default=10, ge=1)
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, value: str) -> str:
+        value = value.strip()
+        try:
+            scheme = make_url(value).drivername
+        except (ArgumentError, ValueError):
+            scheme = None
+        if scheme not in ("postgresql", "postgres"):
+            raise ValueError("expected postgresql://user:password@host:port/database")
+        return value
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+    smtp_host: str
+    smtp_port: int = Field(ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_from: str
+    # A call that waits for the mail server has to answer within the app's 10 s timeout.
+    smtp_timeout_seconds: float = Field(default=6, gt=0, lt=10)
+    web_directory: Path | None = None
+
+    @field_validator("smtp_from")
+    @classmethod
+    def validate_smtp_from(cls, value: str) -> str:
+        if not value.isprintable() or "@" not in parseaddr(value)[1]:
+            raise ValueError("expected an email address, alone or as Name <address>")
+        return value
+
+    @field_validator("web_directory")
+    @classmethod
+    def validate_web_directory(cls, value: Path | None) -> Path | None:
+        if value is not None and not (value / "index.html").is_file():
+            raise ValueError(f"{value} does not contain index.html")
+        return value
+
+    @model_validator(mode="after")
+    def validate_smtp_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("set both SMTP_USERNAME and SMTP_PASSWORD, or neither")
+        return self
+
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment. Raise `SettingsError` with one line that names each bad variable."""
+    try:
+        return settings_class()
+    except ValidationError as error:
+        problems = [
+            ": ".join([*(str(name).upper() for name in detail["loc"]), detail["msg"]])
+            for detail in error.errors()
+        ]
+        raise SettingsError(f"Invalid settings. {'; '.join(problems)}") from None
