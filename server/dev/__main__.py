@@ -2,32 +2,25 @@
 
 import asyncio
 import logging
-from contextlib import aclosing
 from uuid import UUID
 
 import click
 
-from dev.app import add_dev_features, exit_if_port_taken
+from dev.app import add_dev_features, exit_if_port_taken, open_dev_context
 from dev.databases import create_database, exit_on_database_error, get_database_url
-from dev.fake_push_gateway import FakePushGateway
 from dev.logins import create_login_router
 from dev.mailbox import Mailbox
 from dev.seed import seed_database
 from dev.settings import build_dev_settings
 from roomcue.app import create_app
 from roomcue.clock import get_system_time
-from roomcue.context import AppContext
 from roomcue.migrations import apply_migrations
 from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.server import run_server
-from roomcue.settings import Settings
 
 
-async def _run_seed(settings: Settings) -> UUID:
-    context = AppContext(
-        settings, mailer=Mailbox(), push_gateway=FakePushGateway(), clock=get_system_time
-    )
-    async with aclosing(context):
+async def _run_seed(database_url: str) -> UUID:
+    async with open_dev_context(database_url) as context:
         return await seed_database(context)
 
 
@@ -40,7 +33,7 @@ def main(host: str, port: int) -> None:
         settings = build_dev_settings(get_database_url())
         create_database(settings.database_url)
         apply_migrations(settings.database_url)
-        office_id = asyncio.run(_run_seed(settings))
+        office_id = asyncio.run(_run_seed(settings.database_url))
 
     mailbox = Mailbox(prints_messages=True)
     push_gateway = SocketPushGateway(settings.database_url)

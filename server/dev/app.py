@@ -1,12 +1,27 @@
-"""What the dev server and the fixture server add to the application."""
+"""What the dev server, the fixture server and the benchmarks share."""
 
 import socket
 import sys
+from contextlib import aclosing
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.fake_push_gateway import FakePushGateway
 from dev.mailbox import Mailbox
+from dev.settings import build_dev_settings
+from roomcue.clock import get_system_time
+from roomcue.context import AppContext
+
+
+def open_dev_context(database_url: str) -> aclosing[AppContext]:
+    """Open a context with stand-ins, for work outside a server such as seeding."""
+    settings = build_dev_settings(database_url)
+    return aclosing(
+        AppContext(
+            settings, mailer=Mailbox(), push_gateway=FakePushGateway(), clock=get_system_time
+        )
+    )
 
 
 def add_dev_features(app: FastAPI, mailbox: Mailbox) -> None:

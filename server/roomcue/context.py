@@ -20,13 +20,14 @@ class AppContext:
         self.push_gateway = push_gateway
         self.clock = clock
         self.background = BackgroundRunner()
-        self.engine = create_database_engine(
+        # For reads and single statements, to which a transaction would only add two round trips.
+        self.autocommit_engine = create_database_engine(
             settings.database_url, pool_size=settings.database_pool_size
         )
-        self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
-        # Under READ COMMITTED a transaction adds nothing to a read but two round trips.
-        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.autocommit_session_factory = async_sessionmaker(self.autocommit_engine)
+        # For transactions. It shares the pool.
+        self.engine = self.autocommit_engine.execution_options(isolation_level="READ COMMITTED")
+        self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
 
     async def aclose(self) -> None:
         await self.background.drain_tasks(timeout_seconds=2)

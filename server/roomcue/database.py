@@ -6,11 +6,13 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 import psycopg
-from sqlalchemy import URL, DateTime, MetaData, Text, Uuid, event, exc, make_url
+from sqlalchemy import URL, DateTime, MetaData, Row, Text, Uuid, event, exc, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+AnyRow = Row[*tuple[Any, ...]]
 
 DATABASE_UNAVAILABLE_ERRORS = (
     exc.OperationalError,
@@ -65,9 +67,12 @@ def build_driver_url(database_url: str) -> URL:
 def create_database_engine(
     database_url: str, *, pool_size: int, pool_pre_ping: bool = False
 ) -> AsyncEngine:
+    """Create an engine on which every statement commits by itself."""
     engine = create_async_engine(
         build_driver_url(database_url),
         connect_args=CONNECTION_PARAMETERS,
+        isolation_level="AUTOCOMMIT",
+        skip_autocommit_rollback=True,
         hide_parameters=True,
         pool_size=pool_size,
         max_overflow=0,

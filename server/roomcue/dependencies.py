@@ -16,10 +16,7 @@ from roomcue.auth.tokens import SessionClaims, decode_session_token
 from roomcue.context import AppContext
 from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
 
-Credentials = Annotated[
-    HTTPAuthorizationCredentials | None,
-    Depends(HTTPBearer(scheme_name="sessionToken", auto_error=False)),
-]
+_BEARER_SCHEME = HTTPBearer(scheme_name="sessionToken", auto_error=False)
 
 
 @dataclass(frozen=True)
@@ -39,30 +36,36 @@ async def get_context(request: Request) -> AppContext:
     return cast(AppContext, request.app.state.context)
 
 
+async def _decode_claims(
+    request: Request,
+    bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(_BEARER_SCHEME)],
+) -> SessionClaims:
+    context = await get_context(request)
+    return decode_session_token(bearer.credentials if bearer else "", context.secret_key)
+
+
+# A token with a valid signature. Whoever takes it still has to check the session that it names.
+Claims = Annotated[SessionClaims, Depends(_decode_claims)]
+
+
 @asynccontextmanager
-async def begin_write(context: AppContext, credentials: Credentials) -> AsyncIterator[WriteAccess]:
+async def begin_write(context: AppContext, claims: Claims) -> AsyncIterator[WriteAccess]:
     """Lock the office, then authenticate, so that no write follows its author's deactivation."""
-    claims = _decode_credentials(context, credentials)
     async with begin_office_transaction(context, claims.office_id) as transaction:
         caller = await authenticate_caller(transaction.connection, claims, transaction.now)
         yield WriteAccess(caller, transaction)
 
 
-def _decode_credentials(context: AppContext, credentials: Credentials) -> SessionClaims:
-    return decode_session_token(credentials.credentials if credentials else "", context.secret_key)
-
-
-async def _open_read(request: Request, credentials: Credentials) -> AsyncIterator[ReadAccess]:
+async def _open_read(request: Request, claims: Claims) -> AsyncIterator[ReadAccess]:
     context = await get_context(request)
-    claims = _decode_credentials(context, credentials)
     async with context.autocommit_session_factory() as session:
         connection = await session.connection()
         now = context.clock()
         yield ReadAccess(await authenticate_caller(connection, claims, now), session, now)
 
 
-async def _open_write(request: Request, credentials: Credentials) -> AsyncIterator[WriteAccess]:
-    async with begin_write(await get_context(request), credentials) as write:
+async def _open_write(request: Request, claims: Claims) -> AsyncIterator[WriteAccess]:
+    async with begin_write(await get_context(request), claims) as write:
         yield write
 
 

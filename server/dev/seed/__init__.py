@@ -29,12 +29,13 @@ async def seed_database(context: AppContext) -> UUID:
     await refresh_due_requests(context)
     async with begin_office_transaction(context, office_id) as transaction:
         has_open_request = exists().where(SignalRequest.office_id == office_id, IS_OPEN)
-        if not await transaction.session.scalar(select(has_open_request)):
-            ids = await _load_ids_by_name(transaction)
-            for sample in OPEN_REQUESTS:
-                # The developer may have renamed, archived or deactivated what a sample names.
-                with suppress(KeyError, ApiError):
-                    await send_sample_request(transaction, ids, sample)
+        if await transaction.session.scalar(select(has_open_request)):
+            return office_id
+        ids = await _load_ids_by_name(transaction)
+    for sample in OPEN_REQUESTS:
+        # The developer may have renamed, archived or deactivated what a sample names.
+        with suppress(KeyError, ApiError):
+            await send_sample_request(context, office_id, ids, sample)
     return office_id
 
 

@@ -3,9 +3,12 @@
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
+from dev.accounts import sign_in_member
 from dev.seed.office import GROUPS
 from roomcue.auth.caller import Caller
-from roomcue.offices.transaction import OfficeTransaction
+from roomcue.auth.tokens import decode_session_token
+from roomcue.context import AppContext
+from roomcue.offices.transaction import begin_office_transaction
 from roomcue.requests.schemas import RequestCreate, TransitionCreate
 from roomcue.requests.sending import create_request
 from roomcue.requests.service import apply_transition
@@ -39,7 +42,7 @@ OPEN_REQUESTS = [
 
 
 async def send_sample_request(
-    transaction: OfficeTransaction, ids: dict[str, UUID], sample: SampleRequest
+    context: AppContext, office_id: UUID, ids: dict[str, UUID], sample: SampleRequest
 ) -> None:
     target_id = ids[sample.target] if sample.target else None
     body = RequestCreate(
@@ -52,8 +55,11 @@ async def send_sample_request(
         target_group_id=target_id,
         queued_seconds=sample.age_seconds,
     )
-    request, _ = await create_request(transaction, ids[sample.sender], body)
+    session = await sign_in_member(context, office_id, ids[sample.sender])
+    claims = decode_session_token(session.session_token, context.secret_key)
+    request = (await create_request(context, claims, body)).request
     if sample.assignee is not None:
-        assignee = Caller(uuid4(), ids[sample.assignee], transaction.office_id, is_admin=False)
+        assignee = Caller(uuid4(), ids[sample.assignee], office_id, is_admin=False)
         transition = TransitionCreate(client_id=uuid4(), action="ack")
-        await apply_transition(transaction, assignee, request.id, transition)
+        async with begin_office_transaction(context, office_id) as transaction:
+            await apply_transition(transaction, assignee, request.id, transition)

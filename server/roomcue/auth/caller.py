@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from roomcue.auth.models import AuthSession
 from roomcue.auth.tokens import SessionClaims
+from roomcue.database import AnyRow
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.members.models import Member
 from roomcue.offices.models import Office
@@ -17,8 +18,13 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # A session's expiry moves at most this often, so that most reads write nothing.
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 
-_SELECT_CALLER = (
-    select(Member.role, Member.active, Office.active, AuthSession.expires_at)
+SELECT_CALLER = (
+    select(
+        Member.role.label("caller_role"),
+        Member.active.label("is_member_active"),
+        Office.active.label("is_office_active"),
+        AuthSession.expires_at.label("session_expires_at"),
+    )
     .join_from(Member, Office)
     .outerjoin(AuthSession, AuthSession.id == bindparam("session_id"))
     .where(Member.id == bindparam("member_id"))
@@ -36,12 +42,18 @@ async def authenticate_caller(
     connection: AsyncConnection, claims: SessionClaims, now: datetime
 ) -> Caller:
     """Check and renew the session that `claims` names. Raise a 401 error that gives the cause."""
-    parameters = {"session_id": claims.session_id, "member_id": claims.member_id}
-    row = (await connection.execute(_SELECT_CALLER, parameters)).first()
+    row = (await connection.execute(SELECT_CALLER, claims._asdict())).first()
+    return await check_caller_row(connection, claims, row, now)
+
+
+async def check_caller_row(
+    connection: AsyncConnection, claims: SessionClaims, row: AnyRow | None, now: datetime
+) -> Caller:
+    """Finish `authenticate_caller` from a row that has the columns of `SELECT_CALLER`."""
     if row is None:
         raise ApiError(ErrorCode.SESSION_EXPIRED, f"member {claims.member_id} does not exist")
-    role, is_member_active, is_office_active, expires_at = row
-    require_active(is_member_active=is_member_active, is_office_active=is_office_active)
+    require_active(is_member_active=row.is_member_active, is_office_active=row.is_office_active)
+    expires_at = row.session_expires_at
     if expires_at is None or expires_at <= now:
         raise ApiError(ErrorCode.SESSION_EXPIRED, "the session has expired or was revoked")
     renewed_expiry = now + SESSION_IDLE_TIMEOUT
@@ -51,7 +63,7 @@ async def authenticate_caller(
             .where(AuthSession.id == claims.session_id)
             .values(expires_at=renewed_expiry)
         )
-    return Caller(*claims, is_admin=role == "admin")
+    return Caller(*claims, is_admin=row.caller_role == "admin")
 
 
 def require_active(*, is_member_active: bool, is_office_active: bool) -> None:

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from fastapi import APIRouter
 
 from roomcue.auth.caller import require_admin
-from roomcue.dependencies import AdminRead, AdminWrite, Context, Credentials, PathId, begin_write
+from roomcue.dependencies import AdminRead, AdminWrite, Claims, Context, PathId, begin_write
 from roomcue.error_responses import describe_errors
 from roomcue.invites import service
 from roomcue.invites.models import Invite
@@ -35,10 +35,10 @@ async def list_invites(read: AdminRead) -> Sequence[Invite]:
 
 @router.post("", status_code=201, responses=describe_errors(401, 403, 409, 413, 422))
 async def create_invite(
-    body: InviteCreate, context: Context, credentials: Credentials
+    body: InviteCreate, context: Context, claims: Claims
 ) -> IssuedInviteResponse:
     # `AdminWrite` would hold the office's lock while the mail server is called.
-    async with begin_write(context, credentials) as write:
+    async with begin_write(context, claims) as write:
         require_admin(write.caller)
         issued = await service.create_invite(write.transaction, body)
     return await service.send_invite(context, issued)
@@ -46,10 +46,10 @@ async def create_invite(
 
 @router.post("/{id}/resend", responses=describe_errors(401, 403, 404, 422))
 async def resend_invite(
-    invite_id: PathId, context: Context, credentials: Credentials
+    invite_id: PathId, context: Context, claims: Claims
 ) -> IssuedInviteResponse:
     """Email a new link, which invalidates the previous one."""
-    async with begin_write(context, credentials) as write:
+    async with begin_write(context, claims) as write:
         require_admin(write.caller)
         issued = await service.renew_invite(write.transaction, invite_id)
     return await service.send_invite(context, issued)

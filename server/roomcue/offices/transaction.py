@@ -1,6 +1,6 @@
-"""The one path of every write: lock the office, change rows, NOTIFY, commit, push."""
+"""The path of a write: lock the office, change rows, NOTIFY, commit, push."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from roomcue.context import AppContext
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.offices.models import Office
-from roomcue.push.gateway import PushPayload
+from roomcue.push.gateway import MemberPush
 from roomcue.realtime.channel import ChannelMessage, get_office_room, publish_messages
 
 Resource = Literal["office", "rooms", "groups", "signals", "invites"]
@@ -26,24 +26,29 @@ _LOCK_OFFICE = (
 )
 
 
-@dataclass
-class OfficeTransaction:
-    """A database transaction that holds its office's lock."""
+@dataclass(kw_only=True)
+class OfficeWrite:
+    """One version of an office, with the events and pushes that leave if it commits."""
+
+    office_id: UUID
+    version: int
+    now: datetime
+    messages: list[ChannelMessage] = field(default_factory=list)
+    pushes: list[MemberPush] = field(default_factory=list)
+
+    def emit_event(self, event: str, data: dict[str, Any]) -> None:
+        rooms = [get_office_room(self.office_id)]
+        self.messages.append({"kind": "emit", "event": event, "rooms": rooms, "data": data})
+
+
+@dataclass(kw_only=True)
+class OfficeTransaction(OfficeWrite):
+    """A write in a database transaction that holds the office's lock."""
 
     session: AsyncSession
     # The session's connection. A statement that runs on it does not flush the session first.
     connection: AsyncConnection
-    office_id: UUID
-    version: int
-    now: datetime
     is_directory_changed: bool = False
-    messages: list[ChannelMessage] = field(default_factory=list)
-    pushes: list[tuple[UUID, PushPayload]] = field(default_factory=list)
-
-    def emit_event(self, event: str, data: dict[str, Any]) -> None:
-        """Send a Socket.IO event to the office if the transaction commits."""
-        rooms = [get_office_room(self.office_id)]
-        self.messages.append({"kind": "emit", "event": event, "rooms": rooms, "data": data})
 
     def emit_resource_update(self, resource: Resource) -> None:
         self.emit_event("office:updated", {"resource": resource})
@@ -62,7 +67,13 @@ async def begin_office_transaction(
             # Offices are never deleted, so only a token from before a restore can name one.
             raise ApiError(ErrorCode.SESSION_EXPIRED, f"office {office_id} does not exist")
         session = context.session_factory(bind=connection)
-        transaction = OfficeTransaction(session, connection, office_id, version, context.clock())
+        transaction = OfficeTransaction(
+            office_id=office_id,
+            version=version,
+            now=context.clock(),
+            session=session,
+            connection=connection,
+        )
         yield transaction
         if transaction.is_directory_changed:
             await session.execute(
@@ -72,5 +83,10 @@ async def begin_office_transaction(
             # Flushes the session. The connection's transaction stays open.
             await session.commit()
         await publish_messages(connection, transaction.messages)
-    for member_id, payload in transaction.pushes:
+    dispatch_pushes(context, transaction.pushes)
+
+
+def dispatch_pushes(context: AppContext, pushes: Iterable[MemberPush]) -> None:
+    """Hand the pushes of a committed write to the gateway, without waiting for it."""
+    for member_id, payload in pushes:
         context.background.start_task("Push", context.push_gateway.send(member_id, payload))

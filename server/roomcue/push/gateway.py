@@ -19,6 +19,8 @@ class DeviceTestPush(ApiModel):
 
 
 PushPayload = RequestPush | DeviceTestPush
+# The id of the member to alert, and the payload.
+MemberPush = tuple[UUID, PushPayload]
 
 
 class PushGateway(Protocol):

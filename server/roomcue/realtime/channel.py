@@ -13,7 +13,9 @@ CHANNEL_NAME = "roomcue"
 # A NOTIFY payload must be shorter than 8,000 bytes. The JSON is ASCII, so a character is a byte.
 _CHUNK_LENGTH = 7900
 
-_NOTIFY = select(func.pg_notify(CHANNEL_NAME, bindparam("payload")))
+NOTIFY_PAYLOADS = select(
+    func.pg_notify(CHANNEL_NAME, func.string_to_table(bindparam("payloads"), "\n"))
+)
 
 
 class EmitMessage(TypedDict):
@@ -39,19 +41,21 @@ def get_member_room(member_id: UUID) -> str:
     return f"member:{member_id}"
 
 
-async def publish_messages(connection: AsyncConnection, messages: Sequence[ChannelMessage]) -> None:
-    """NOTIFY inside the connection's transaction, so that `messages` leave only if it commits.
+def encode_messages(messages: Sequence[ChannelMessage]) -> str:
+    """Split `messages` into NOTIFY payloads, one a line.
 
-    Each chunk starts with the number of chunks after it. That marks the last one, and stops
-    PostgreSQL from merging equal ones. The chunks of a transaction arrive together and in order.
+    The payloads of a transaction arrive together and in order. Each starts with the number of
+    those after it, which marks the last one and stops PostgreSQL from merging equal ones.
     """
-    if not messages:
-        return
     text = json.dumps(messages, separators=(",", ":"))
-    offsets = range(0, len(text), _CHUNK_LENGTH)
-    for index, offset in enumerate(offsets, start=1):
-        payload = f"{len(offsets) - index}:{text[offset : offset + _CHUNK_LENGTH]}"
-        await connection.execute(_NOTIFY, {"payload": payload})
+    chunks = [text[start : start + _CHUNK_LENGTH] for start in range(0, len(text), _CHUNK_LENGTH)]
+    return "\n".join(f"{len(chunks) - 1 - index}:{chunk}" for index, chunk in enumerate(chunks))
+
+
+async def publish_messages(connection: AsyncConnection, messages: Sequence[ChannelMessage]) -> None:
+    """NOTIFY inside the connection's transaction, so that `messages` leave only if it commits."""
+    if messages:
+        await connection.execute(NOTIFY_PAYLOADS, {"payloads": encode_messages(messages)})
 
 
 async def read_messages(notifications: AsyncIterable[Notify]) -> AsyncIterator[ChannelMessage]:

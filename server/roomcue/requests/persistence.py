@@ -7,7 +7,7 @@ from sqlalchemy import any_, bindparam, insert, select, update
 
 from roomcue.groups.models import Group
 from roomcue.members.models import Member
-from roomcue.offices.transaction import OfficeTransaction
+from roomcue.offices.transaction import OfficeTransaction, OfficeWrite
 from roomcue.push.gateway import RequestPush
 from roomcue.requests.change import RequestChange
 from roomcue.requests.models import IS_OPEN, RequestEvent, SignalRequest
@@ -42,8 +42,8 @@ async def load_roster(transaction: OfficeTransaction, requests: Sequence[SignalR
     )
 
 
-async def record_changes(transaction: OfficeTransaction, changes: Sequence[RequestChange]) -> None:
-    """Store the side effects of `changes`. The session flushes the requests themselves."""
+async def save_changes(transaction: OfficeTransaction, changes: Sequence[RequestChange]) -> None:
+    """Store and announce the side effects of `changes`. The session flushes the requests."""
     event_rows = [
         {**event._asdict(), "request_id": change.request.id, "at": change.now}
         for change in changes
@@ -55,23 +55,16 @@ async def record_changes(transaction: OfficeTransaction, changes: Sequence[Reque
     if member_ids:
         parameters = {"member_ids": member_ids, "now": transaction.now}
         await transaction.connection.execute(_UPDATE_LAST_ACTIVE, parameters)
-
-
-def announce_change(
-    transaction: OfficeTransaction, change: RequestChange, event: str
-) -> RequestResponse:
-    request = change.request
-    request.version = transaction.version
-    response = RequestResponse.model_validate(request)
-    transaction.emit_event(event, response.model_dump(mode="json"))
-    payload = RequestPush(request_id=request.id, version=request.version)
-    transaction.pushes.extend((member_id, payload) for member_id in change.alerted_member_ids)
-    return response
-
-
-async def save_changes(transaction: OfficeTransaction, changes: Sequence[RequestChange]) -> None:
-    """Record the changes to stored requests, and announce those that clients can see."""
-    await record_changes(transaction, changes)
     for change in changes:
         if change.events or change.is_modified:
             announce_change(transaction, change, "request:updated")
+
+
+def announce_change(write: OfficeWrite, change: RequestChange, event: str) -> RequestResponse:
+    request = change.request
+    request.version = write.version
+    response = RequestResponse.model_validate(request)
+    write.emit_event(event, response.model_dump(mode="json"))
+    payload = RequestPush(request_id=request.id, version=request.version)
+    write.pushes.extend((member_id, payload) for member_id in change.alerted_member_ids)
+    return response

@@ -1,5 +1,6 @@
 """Reads of requests."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -8,6 +9,7 @@ from sqlalchemy.dialects.postgresql import REGCLASS, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from roomcue.clock import get_day_start, get_local_date
+from roomcue.database import AnyRow
 from roomcue.offices.models import Office
 from roomcue.requests.cursor import build_epoch, decode_cursor, encode_cursor
 from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, RequestEvent, SignalRequest
@@ -50,13 +52,16 @@ async def fetch_queue(
     office = (await connection.execute(_SELECT_OFFICE_STATE, {"office_id": office_id})).one()
     epoch = build_epoch(office.server_started_at, office.table_path)
     since_version = decode_cursor(cursor, epoch, office.version)
-    day_start = get_day_start(get_local_date(now, office.time_zone), office.time_zone)
-    result = await connection.execute(
-        _SELECT_SNAPSHOT if since_version is None else _SELECT_CHANGES,
-        {"office_id": office_id, "since_version": since_version, "day_start": day_start},
-    )
+    rows: Sequence[AnyRow] = ()
+    if since_version != office.version:
+        day_start = get_day_start(get_local_date(now, office.time_zone), office.time_zone)
+        result = await connection.execute(
+            _SELECT_SNAPSHOT if since_version is None else _SELECT_CHANGES,
+            {"office_id": office_id, "since_version": since_version, "day_start": day_start},
+        )
+        rows = result.all()
     return QueueResponse(
-        requests=result.all(),
+        requests=rows,
         cursor=encode_cursor(epoch, office.version),
         is_snapshot=since_version is None,
         server_time=now,

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
-from roomcue.dependencies import MemberRead, MemberWrite, PathId
+from roomcue.dependencies import Claims, Context, MemberRead, MemberWrite, PathId
 from roomcue.error_responses import describe_errors
 from roomcue.requests import queries, sending, service
 from roomcue.requests.models import SignalRequest
@@ -27,9 +27,9 @@ router = APIRouter(prefix="/requests", tags=["requests"], responses=describe_err
     },
 )
 async def create_request(
-    body: RequestCreate, write: MemberWrite, response: Response
+    body: RequestCreate, context: Context, claims: Claims, response: Response
 ) -> RequestResponse:
-    result = await sending.create_request(write.transaction, write.caller.member_id, body)
+    result = await sending.create_request(context, claims, body)
     if not result.is_created:
         response.status_code = 200
     return result.request

@@ -1,22 +1,22 @@
-"""Creates a request. This is the hottest path, so it runs prebuilt Core statements."""
+"""Creates a request in two round trips, with optimistic concurrency.
 
-from datetime import timedelta
-from typing import Any, NamedTuple
+One statement reads the office's version together with everything that the rules need. A second
+one stores the request only if that version is still current. Every write increments the version,
+so an unchanged version proves that what was read still holds.
+"""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import (
-    ColumnElement,
-    Executable,
-    Row,
-    bindparam,
-    exists,
-    func,
-    insert,
-    literal,
-    select,
-    true,
-)
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
+from roomcue.auth.caller import check_caller_row
+from roomcue.auth.tokens import SessionClaims
+from roomcue.context import AppContext
+from roomcue.database import AnyRow
 from roomcue.errors import (
     ApiError,
     ErrorCode,
@@ -24,128 +24,91 @@ from roomcue.errors import (
     build_field_error,
     build_reference_error,
 )
-from roomcue.groups.models import Group, GroupMember
 from roomcue.limits import MAX_ITEM_COUNT
-from roomcue.members.models import Member
-from roomcue.offices.models import CatalogItem
-from roomcue.offices.transaction import OfficeTransaction
+from roomcue.offices.models import Office
+from roomcue.offices.transaction import OfficeWrite, dispatch_pushes
+from roomcue.push.gateway import MemberPush
+from roomcue.realtime.channel import encode_messages
 from roomcue.requests.change import RequestChange
-from roomcue.requests.models import IS_OPEN, RequestEvent, SignalRequest
-from roomcue.requests.persistence import ROSTER_COLUMNS, announce_change, record_changes
+from roomcue.requests.models import SignalRequest
+from roomcue.requests.persistence import ROSTER_COLUMNS, announce_change
 from roomcue.requests.roster import Roster, RosterMember
 from roomcue.requests.schemas import RequestCreate, RequestResponse
+from roomcue.requests.send_statements import (
+    INSERT_REQUEST_IF_UNCHANGED,
+    SELECT_SEND_STATE,
+    build_insert_parameters,
+)
 from roomcue.requests.transitions import open_request
-from roomcue.rooms.models import Room
-from roomcue.signals.models import SignalType, TargetKind
 
 # Keeps `created_at` in range. A send that waited this long arrives expired either way.
 _MAX_QUEUED_SECONDS = timedelta(days=365).total_seconds()
-
-_OFFICE_ID = bindparam("office_id", type_=SignalRequest.office_id.type)
-
-
-def _is_selectable(model: type[CatalogItem], id_parameter: str) -> ColumnElement[bool]:
-    return (model.id == bindparam(id_parameter)) & (model.office_id == _OFFICE_ID) & ~model.archived
-
-
-def _build_context_query(
-    target_exists: ColumnElement[bool], is_targeted: ColumnElement[bool]
-) -> Executable:
-    """Select everything that a send checks, joined to each active member that it targets."""
-    stored_request_id = select(SignalRequest.id).where(
-        SignalRequest.client_id == bindparam("client_id"), SignalRequest.office_id == _OFFICE_ID
-    )
-    urgency = select(SignalType.urgency).where(_is_selectable(SignalType, "signal_type_id"))
-    assignee_ids = func.array_agg(SignalRequest.assignee_id)
-    checks = (
-        select(
-            stored_request_id.correlate(None).scalar_subquery().label("stored_request_id"),
-            urgency.scalar_subquery().label("urgency"),
-            exists().where(_is_selectable(Room, "room_id")).label("room_exists"),
-            target_exists.label("target_exists"),
-            func.count().label("open_count"),
-            assignee_ids.filter(SignalRequest.assignee_id.is_not(None)).label("assignee_ids"),
-        )
-        .where(SignalRequest.office_id == _OFFICE_ID, IS_OPEN)
-        .subquery()
-    )
-    is_recipient = is_targeted & (Member.office_id == _OFFICE_ID) & Member.active
-    return select(*ROSTER_COLUMNS, checks).outerjoin_from(checks, Member, is_recipient)
-
-
-_IS_TARGET_PERSON = (Member.id == bindparam("target_member_id")) & Member.room_id.is_(None)
-_GROUP_MEMBER_IDS = select(GroupMember.member_id).where(
-    GroupMember.group_id == bindparam("target_group_id")
-)
-_SELECT_CONTEXT: dict[TargetKind, Executable] = {
-    "person": _build_context_query(
-        exists().where(_IS_TARGET_PERSON, Member.office_id == _OFFICE_ID), _IS_TARGET_PERSON
-    ),
-    "group": _build_context_query(
-        exists().where(_is_selectable(Group, "target_group_id")), Member.id.in_(_GROUP_MEMBER_IDS)
-    ),
-    "next": _build_context_query(true(), Member.is_provider.expression),
-}
-
-_REQUEST_COLUMN_NAMES = SignalRequest.__table__.columns.keys()
-_INSERTED_REQUEST = (
-    insert(SignalRequest)
-    .values({name: bindparam(f"new_{name}") for name in _REQUEST_COLUMN_NAMES})
-    .returning(
-        SignalRequest.id,
-        SignalRequest.sender_id,
-        SignalRequest.candidate_id,
-        SignalRequest.created_at,
-    )
-    .cte()
-)
-_INSERT_REQUEST_WITH_EVENT = insert(RequestEvent).from_select(
-    ["id", "kind", "request_id", "member_id", "subject_member_id", "at"],
-    select(func.gen_random_uuid(), literal("created"), _INSERTED_REQUEST),
-)
 
 
 class SendResult(NamedTuple):
     request: RequestResponse
     is_created: bool
+    pushes: Sequence[MemberPush] = ()
 
 
 async def create_request(
-    transaction: OfficeTransaction, sender_id: UUID, body: RequestCreate
+    context: AppContext, claims: SessionClaims, body: RequestCreate
 ) -> SendResult:
     """Store and route a new request, or return the one that already has `body.client_id`."""
-    parameters = {"office_id": transaction.office_id, **dict(body)}
-    result = await transaction.connection.execute(_SELECT_CONTEXT[body.target_kind], parameters)
-    rows = result.all()
-    checks = rows[0]
-    if checks.stored_request_id is not None:
-        stored_request = await transaction.session.get_one(SignalRequest, checks.stored_request_id)
+    async with context.autocommit_engine.connect() as connection:
+        result = await _attempt_send(connection, claims, body, context.clock())
+    if result is None:
+        async with context.engine.begin() as connection:
+            await connection.execute(
+                select(Office.id).filter_by(id=claims.office_id).with_for_update(key_share=True)
+            )
+            result = await _attempt_send(connection, claims, body, context.clock())
+        assert result is not None, "the version cannot move while the office is locked"
+    dispatch_pushes(context, result.pushes)
+    return result
+
+
+async def _attempt_send(
+    connection: AsyncConnection, claims: SessionClaims, body: RequestCreate, now: datetime
+) -> SendResult | None:
+    """Return None, with nothing stored, if another write to the office came in between."""
+    parameters = claims._asdict() | vars(body)
+    rows = (await connection.execute(SELECT_SEND_STATE[body.target_kind], parameters)).all()
+    await check_caller_row(connection, claims, rows[0] if rows else None, now)
+    state = rows[0]
+    if state.stored_request_id is not None:
+        statement = select(SignalRequest).filter_by(id=state.stored_request_id)
+        stored_request = (await connection.execute(statement)).one()
         return SendResult(RequestResponse.model_validate(stored_request), is_created=False)
 
-    _check_references(body, checks)
+    _check_references(body, state)
+    write = OfficeWrite(office_id=claims.office_id, version=state.office_version + 1, now=now)
+    change = RequestChange(_build_request(write, claims.member_id, body, state.urgency), now)
+    open_request(change, _build_target_roster(body, rows))
+    if change.request.status == "waiting" and state.open_count >= MAX_ITEM_COUNT:
+        raise build_count_error("requests", MAX_ITEM_COUNT)
+    response = announce_change(write, change, "request:created")
+
+    parameters = build_insert_parameters(change.request)
+    parameters |= {"now": now, "payloads": encode_messages(write.messages)}
+    result = await connection.execute(INSERT_REQUEST_IF_UNCHANGED, parameters)
+    return SendResult(response, is_created=True, pushes=write.pushes) if result.rowcount else None
+
+
+def _build_target_roster(body: RequestCreate, rows: Sequence[AnyRow]) -> Roster:
     members = {row.id: RosterMember(*row[: len(ROSTER_COLUMNS)]) for row in rows if row.id}
     if not members:
         message = f"the target of kind {body.target_kind!r} has no active recipient"
         raise ApiError(ErrorCode.NO_RECIPIENT, message)
-    roster = Roster(members, {body.target_group_id: members.keys()}, checks.assignee_ids or ())
-    request = _build_request(transaction, sender_id, body, checks.urgency)
-    change = RequestChange(request, transaction.now)
-    open_request(change, roster)
-    if request.status == "waiting" and checks.open_count >= MAX_ITEM_COUNT:
-        raise build_count_error("requests", MAX_ITEM_COUNT)
-
-    values = {f"new_{name}": getattr(request, name) for name in _REQUEST_COLUMN_NAMES}
-    await transaction.connection.execute(_INSERT_REQUEST_WITH_EVENT, values)
-    await record_changes(transaction, [change])
-    return SendResult(announce_change(transaction, change, "request:created"), is_created=True)
+    return Roster(members, {body.target_group_id: members.keys()}, rows[0].assignee_ids or ())
 
 
-def _check_references(body: RequestCreate, checks: Row[*tuple[Any, ...]]) -> None:
-    if checks.urgency is None:
+def _check_references(body: RequestCreate, state: AnyRow) -> None:
+    if state.urgency is None:
         raise build_reference_error("signalTypeId", body.signal_type_id)
-    if not checks.room_exists:
+    if not state.room_exists:
         raise build_reference_error("roomId", body.room_id)
-    if not checks.target_exists:
+    if not state.target_exists:
         is_person = body.target_kind == "person"
         field = "targetMemberId" if is_person else "targetGroupId"
         target_id = body.target_member_id if is_person else body.target_group_id
@@ -155,14 +118,14 @@ def _check_references(body: RequestCreate, checks: Row[*tuple[Any, ...]]) -> Non
 
 
 def _build_request(
-    transaction: OfficeTransaction, sender_id: UUID, body: RequestCreate, urgency: int
+    write: OfficeWrite, sender_id: UUID, body: RequestCreate, urgency: int
 ) -> SignalRequest:
     queued_seconds = min(body.queued_seconds or 0, _MAX_QUEUED_SECONDS)
     return SignalRequest(
         id=uuid4(),
-        office_id=transaction.office_id,
+        office_id=write.office_id,
         client_id=body.client_id,
-        version=transaction.version,
+        version=write.version,
         signal_type_id=body.signal_type_id,
         room_id=body.room_id,
         urgency=urgency,
@@ -176,5 +139,5 @@ def _build_request(
         offered_member_ids=[],
         status="waiting",
         transition_client_ids=[],
-        created_at=transaction.now - timedelta(seconds=queued_seconds),
+        created_at=write.now - timedelta(seconds=queued_seconds),
     )

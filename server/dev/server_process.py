@@ -1,0 +1,75 @@
+"""Runs `roomcue serve` as a child process on loopback, for tests and benchmarks."""
+
+import asyncio
+import os
+import socket
+import sys
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+from pathlib import Path
+
+from dev.settings import DEV_SECRET_KEY
+
+COMMAND_PATH = Path(sys.executable).with_name("roomcue")
+LOOPBACK_HOST = "127.0.0.1"
+START_TIMEOUT_SECONDS = 60
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        return int(listener.getsockname()[1])
+
+
+def build_environment(database_url: str) -> dict[str, str]:
+    """Build the command's environment. Nothing listens on its SMTP port."""
+    return os.environ | {
+        "DATABASE_URL": database_url,
+        "SECRET_KEY": DEV_SECRET_KEY,
+        "PUBLIC_URL": "https://roomcue.example.com",
+        "SMTP_HOST": LOOPBACK_HOST,
+        "SMTP_PORT": str(find_free_port()),
+        "SMTP_SECURITY": "none",
+        "SMTP_FROM": "roomcue@example.com",
+    }
+
+
+class ServerProcess:
+    process: asyncio.subprocess.Process
+
+    def __init__(self, database_url: str) -> None:
+        self._environment = build_environment(database_url)
+        self._port = find_free_port()
+        self.url = f"http://{LOOPBACK_HOST}:{self._port}"
+
+    async def start_process(self) -> None:
+        """Start the server and wait until it accepts connections."""
+        self.process = await asyncio.create_subprocess_exec(
+            COMMAND_PATH,
+            "serve",
+            f"--port={self._port}",
+            env=self._environment,
+            stdout=asyncio.subprocess.DEVNULL,
+        )
+        async with asyncio.timeout(START_TIMEOUT_SECONDS):
+            while self.process.returncode is None:
+                with suppress(ConnectionRefusedError):
+                    _, writer = await asyncio.open_connection(LOOPBACK_HOST, self._port)
+                    writer.close()
+                    return
+                await asyncio.sleep(0.05)
+        raise RuntimeError(f"roomcue serve exited with status {self.process.returncode}")
+
+    async def kill_process(self) -> None:
+        with suppress(ProcessLookupError):
+            self.process.kill()
+        await self.process.wait()
+
+
+@asynccontextmanager
+async def run_server_process(database_url: str) -> AsyncIterator[ServerProcess]:
+    server = ServerProcess(database_url)
+    try:
+        await server.start_process()
+        yield server
+    finally:
+        await server.kill_process()
