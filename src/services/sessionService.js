@@ -1,0 +1,12 @@
+export const lookUpInvite = (httpClient, token) => httpClient.post("/invites/lookup", { token });
+
+export const requestActivationCode = (httpClient, { token, email, displayName }) =>
+  httpClient.post("/activate", { token, email, displayName });
+
+export const requestSignInCode = (httpClient, { email }) => httpClient.post("/sign-in", { email });
+
+export const verifyCode = (httpClient, { email, code }) => httpClient.post("/verify", { email, code });
+
+export const revokeSession = (httpClient) => httpClient.post("/sign-out");
+
+export const revokeOtherSessions = (httpClient) => httpClient.post("/sign-out-others");

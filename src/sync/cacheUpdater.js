@@ -1,0 +1,105 @@
+import { getDirectory } from "../services/directoryService";
+import { listPrefs } from "../services/prefsService";
+import { getRequests, getSendHistory } from "../services/requestService";
+import { getOfficeDate } from "../utils/time";
+import { mergeByVersion } from "./mergeByVersion";
+
+/** Writes fetches, socket events and the replies to this device's own actions into `cache`. */
+export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
+  // Null until this process has fetched a snapshot, so a cold start always fetches one.
+  let snapshotDate = null;
+  // A fetched list replaces the cached one, so what arrived during the fetch is merged into it again.
+  let concurrentUpdates = null;
+
+  const getServerTime = () => scheduler.getTime() + cache.getState().clock.offsetMs;
+
+  const hasRequestVersion = (requestId, version) =>
+    cache.getState().queue.requests.some((request) => request.id === requestId && request.version >= version);
+
+  const applyRequest = async (request) => {
+    concurrentUpdates?.requests.push(request);
+    const { queue } = cache.getState();
+    const requests = mergeByVersion(queue.requests, [request]);
+    if (requests !== queue.requests) await cache.update({ queue: { ...queue, requests } });
+  };
+
+  const applyMember = async (member) => {
+    concurrentUpdates?.members.push(member);
+    const { directory } = cache.getState();
+    if (!directory) return;
+    const members = mergeByVersion(directory.members, [member]);
+    if (members !== directory.members) await cache.update({ directory: { ...directory, members } });
+  };
+
+  const applyPrefs = (prefs) =>
+    cache.update({ prefs: { ...cache.getState().prefs, [prefs.deviceId]: prefs } });
+
+  const setLastSyncedAt = (lastSyncedAt) =>
+    cache.update({ clock: { ...cache.getState().clock, lastSyncedAt } });
+
+  const getFetchCursor = () => {
+    const { queue, directory } = cache.getState();
+    const isSameDay = directory && getOfficeDate(getServerTime(), directory.office.timeZone) === snapshotDate;
+    return isSameDay ? queue.cursor : undefined;
+  };
+
+  const fetchReplies = async () => {
+    const queueReply = await getRequests(httpClient, getFetchCursor());
+    const serverTime = Date.parse(queueReply.serverTime);
+    const clock = { offsetMs: serverTime - scheduler.getTime(), lastSyncedAt: serverTime };
+
+    const cachedDirectory = cache.getState().directory;
+    const isDirectoryStale = queueReply.isSnapshot || queueReply.directoryVersion !== cachedDirectory.version;
+    const [directory, sendHistory, prefsList] = await Promise.all([
+      isDirectoryStale ? getDirectory(httpClient) : null,
+      queueReply.isSnapshot ? getSendHistory(httpClient) : null,
+      // Only this device writes its preferences, so a cached copy is never stale.
+      cachedDirectory ? null : listPrefs(httpClient),
+    ]);
+    return { queueReply, clock, directory, sendHistory, prefsList };
+  };
+
+  const applyReplies = ({ queueReply, clock, directory, sendHistory, prefsList }) => {
+    const cached = cache.getState();
+    const requests = queueReply.isSnapshot
+      ? mergeByVersion(queueReply.requests, concurrentUpdates.requests)
+      : mergeByVersion(cached.queue.requests, queueReply.requests);
+    const changes = { clock, queue: { requests, cursor: queueReply.cursor } };
+
+    if (directory) {
+      changes.directory = {
+        ...directory,
+        members: mergeByVersion(directory.members, concurrentUpdates.members),
+      };
+    }
+    if (prefsList) {
+      const fetchedPrefs = Object.fromEntries(prefsList.map((prefs) => [prefs.deviceId, prefs]));
+      changes.prefs = { ...fetchedPrefs, ...cached.prefs };
+    }
+    if (queueReply.isSnapshot) {
+      changes.sendHistory = sendHistory;
+      snapshotDate = getOfficeDate(queueReply.serverTime, directory.office.timeZone);
+    }
+    cache.update(changes);
+  };
+
+  /** The only function that moves the cursor. Calls must not overlap. */
+  const fetchChanges = async () => {
+    concurrentUpdates = { requests: [], members: [] };
+    try {
+      applyReplies(await fetchReplies());
+    } finally {
+      concurrentUpdates = null;
+    }
+  };
+
+  return {
+    getServerTime,
+    hasRequestVersion,
+    fetchChanges,
+    applyRequest,
+    applyMember,
+    applyPrefs,
+    setLastSyncedAt,
+  };
+};

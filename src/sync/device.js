@@ -1,0 +1,14 @@
+const DEVICE_ID_KEY = "roomcue.deviceId";
+
+/** Returns the ids under which the server stores the preferences of this installation and of its watch. */
+export const loadDevice = async ({ storage, createId, deviceKind }) => {
+  let id = createId();
+  try {
+    const storedId = await storage.getItem(DEVICE_ID_KEY);
+    if (storedId) id = storedId;
+    else await storage.setItem(DEVICE_ID_KEY, id);
+  } catch {
+    // Unusable storage must not stop the app; the new id lasts until the process ends.
+  }
+  return { id, watchId: `${id}-watch`, kind: deviceKind };
+};

@@ -1,0 +1,65 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createEmitter } from "../utils/emitter";
+import { isOpen } from "../utils/requestRules";
+import { cacheSchema } from "./recordSchemas";
+
+const QUERY_KEY_PREFIX = "sync";
+
+const EMPTY_CACHE = {
+  queue: { requests: [], cursor: null },
+  directory: null,
+  prefs: {},
+  sendHistory: [],
+  clock: { offsetMs: 0, lastSyncedAt: null },
+};
+
+/**
+ * The server's state as this device last saw it: one React Query entry for each key of `EMPTY_CACHE`.
+ * Only sync writes them. They are stored as one record, so the cursor always matches the requests.
+ */
+export const createServerCache = ({ memberStorage, memberId }) => {
+  const record = memberStorage.createRecord("cache", cacheSchema);
+  const { subscribe, emit } = createEmitter();
+
+  // A locked phone has no observer, so nothing may be garbage-collected. Sync detects the offline state.
+  const defaults = { gcTime: Infinity, networkMode: "always", retry: false };
+  const queryClient = new QueryClient({ defaultOptions: { queries: defaults, mutations: defaults } });
+  // Structural sharing compares by index, and would copy every request that moved in the list.
+  queryClient.setQueryDefaults([QUERY_KEY_PREFIX], { structuralSharing: false });
+
+  const getState = () =>
+    Object.fromEntries(
+      Object.entries(EMPTY_CACHE).map(([name, emptyValue]) => [
+        name,
+        queryClient.getQueryData([QUERY_KEY_PREFIX, name]) ?? emptyValue,
+      ]),
+    );
+
+  /** Listeners run once, after all of `changes`, so none sees a queue without its directory. */
+  const setEntries = (changes) => {
+    for (const [name, value] of Object.entries(changes)) {
+      queryClient.setQueryData([QUERY_KEY_PREFIX, name], value);
+    }
+    emit();
+  };
+
+  const save = async () => {
+    const state = getState();
+    if (!state.directory) return;
+    // Other members' ended requests only guard against late replies, which no restart outlives.
+    const requests = state.queue.requests.filter(
+      (request) => isOpen(request) || request.senderId === memberId,
+    );
+    await record.save({ ...state, queue: { ...state.queue, requests } });
+  };
+
+  /** Takes effect at once, and resolves when the change is stored. */
+  const update = (changes) => {
+    setEntries(changes);
+    return save();
+  };
+
+  const load = async () => setEntries((await record.load()) ?? {});
+
+  return { queryClient, getState, update, load, subscribe };
+};

@@ -1,0 +1,74 @@
+import memoizeOne from "memoize-one";
+import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { DEFAULT_DEVICE_PREFS, DEFAULT_WATCH_PREFS } from "../constants/prefs";
+import { indexDirectory } from "../utils/directory";
+import { compareQueueOrder, isOpen } from "../utils/requestRules";
+import { applyOutboxToMember, applyOutboxToPrefs, applyOutboxToRequests } from "./optimisticState";
+import { OUTBOX_RECORD_NAME } from "./outbox";
+
+/**
+ * Everything that screens, alerts and the watch read. A field keeps its identity until it changes.
+ * @typedef {object} SessionState
+ * @property {boolean} isLoaded False until there is a cache; `directory` and `member` are null until then.
+ * @property {ReturnType<typeof indexDirectory> | null} directory
+ * @property {object | null} member The signed-in member.
+ * @property {object[]} requests Open and ended requests, in no order.
+ * @property {object[]} openRequests The whole office's open requests, in queue order.
+ * @property {object[]} sendHistory Input for `getRecentSends`.
+ * @property {typeof DEFAULT_DEVICE_PREFS} devicePrefs
+ * @property {typeof DEFAULT_WATCH_PREFS} watchPrefs
+ * @property {import("./outboxState").OutboxEntry[]} outboxEntries
+ * @property {import("./outboxState").OutboxResult[]} outboxResults Oldest first.
+ * @property {"connecting" | "online" | "polling" | "offline"} connectionStatus
+ * @property {number | null} lastSyncedAt When the queue was last known to be current, unless "online".
+ * @property {boolean} hasUnsavedData The last write to the device's storage failed.
+ * @property {boolean} hasDamagedOutbox The stored outbox could not be read at start-up.
+ */
+
+const NO_REQUESTS = [];
+
+/** Returns a read-only Zustand store of `SessionState`, derived from the given sources. */
+export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, memberStorage }) => {
+  const getDirectory = memoizeOne(indexDirectory);
+  const getMember = memoizeOne(applyOutboxToMember);
+  const getRequests = memoizeOne(applyOutboxToRequests);
+  const getOpenRequests = memoizeOne((requests) => requests.filter(isOpen).sort(compareQueueOrder));
+
+  const deriveState = (previousState) => {
+    const cached = cache.getState();
+    const { entries, results } = outbox.store.getState();
+    const { unsavedNames, damagedNames } = memberStorage.store.getState();
+    const directory = cached.directory && getDirectory(cached.directory);
+    const member = directory && getMember(directory.membersById[memberId], entries);
+    const requests = directory ? getRequests(cached.queue.requests, entries, member, directory) : NO_REQUESTS;
+
+    const derivePrefs = (previousPrefs, defaultPrefs, deviceId) => {
+      const prefs = applyOutboxToPrefs(defaultPrefs, cached.prefs[deviceId], entries, deviceId);
+      return shallow(prefs, previousPrefs) ? previousPrefs : prefs;
+    };
+
+    return {
+      isLoaded: directory !== null,
+      directory,
+      member,
+      requests,
+      openRequests: getOpenRequests(requests),
+      sendHistory: cached.sendHistory,
+      devicePrefs: derivePrefs(previousState?.devicePrefs, DEFAULT_DEVICE_PREFS, device.id),
+      watchPrefs: derivePrefs(previousState?.watchPrefs, DEFAULT_WATCH_PREFS, device.watchId),
+      outboxEntries: entries,
+      outboxResults: results,
+      connectionStatus: liveSync.store.getState().status,
+      lastSyncedAt: cached.clock.lastSyncedAt,
+      hasUnsavedData: unsavedNames.length > 0,
+      hasDamagedOutbox: damagedNames.includes(OUTBOX_RECORD_NAME),
+    };
+  };
+
+  const store = createStore(() => deriveState(null));
+  for (const source of [cache, outbox.store, liveSync.store, memberStorage.store]) {
+    source.subscribe(() => store.setState(deriveState));
+  }
+  return store;
+};

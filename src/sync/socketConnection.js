@@ -1,0 +1,76 @@
+import { io } from "socket.io-client";
+import { NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
+import { createRetryTimer, createTimer } from "./timers";
+
+// The server pings every 25 seconds.
+const HEARTBEAT_TIMEOUT_MS = 25 * SECOND_MS + NETWORK_TIMEOUT_MS;
+const EVENT_WAKE_LOCK_MS = 2 * SECOND_MS;
+
+/**
+ * Keeps one socket open. It reconnects and detects a dead connection itself: Socket.IO gives up once
+ * the server closes or refuses it, and its timers stop on a locked phone.
+ */
+export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onOpen, onClose, onEvent }) => {
+  let socket = null;
+  let lastMessageTime = null;
+
+  const discardSocket = () => {
+    heartbeatTimer.cancel();
+    socket?.off().offAny().disconnect();
+    socket = null;
+  };
+
+  const handleFailure = (refusalCode) => {
+    discardSocket();
+    retryTimer.start();
+    onClose({ refusalCode, silenceMs: scheduler.getTime() - lastMessageTime });
+  };
+
+  const recordMessage = () => {
+    lastMessageTime = scheduler.getTime();
+    heartbeatTimer.start(HEARTBEAT_TIMEOUT_MS);
+  };
+
+  /** Does nothing while a socket is open or opening. */
+  const open = () => {
+    if (socket) return;
+    socket = io(serverUrl, {
+      auth: { token: sessionToken },
+      transports: ["websocket"],
+      forceNew: true,
+      reconnection: false,
+      timeout: false,
+    });
+    heartbeatTimer.start(NETWORK_TIMEOUT_MS);
+
+    socket.on("connect", () => {
+      recordMessage();
+      retryTimer.reset();
+      onOpen();
+    });
+    socket.on("connect_error", (error) => handleFailure(error.data?.code));
+    socket.on("disconnect", () => handleFailure());
+    socket.io.on("ping", recordMessage);
+    socket.onAny((name, payload) => {
+      scheduler.acquireWakeLock(EVENT_WAKE_LOCK_MS);
+      recordMessage();
+      onEvent(name, payload);
+    });
+  };
+
+  /** For a change of network, after which an open socket can be dead without having closed. */
+  const reopen = () => {
+    discardSocket();
+    open();
+  };
+
+  const close = () => {
+    retryTimer.reset();
+    discardSocket();
+  };
+
+  const retryTimer = createRetryTimer(scheduler, open);
+  const heartbeatTimer = createTimer(scheduler, () => handleFailure());
+
+  return { open, reopen, close };
+};

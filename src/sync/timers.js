@@ -1,0 +1,46 @@
+import { NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
+
+/**
+ * JavaScript's own timers stop on a locked phone, so code that must run there uses a scheduler.
+ * @typedef {object} Scheduler
+ * @property {() => number} getTime The device's time in epoch milliseconds.
+ * @property {(callback: () => void, delayMs: number) => () => void} schedule Returns a cancel function.
+ * @property {(durationMs: number) => void} acquireWakeLock Keeps the CPU running for at least `durationMs`.
+ */
+
+const INITIAL_BACKOFF_MS = SECOND_MS;
+const MAX_BACKOFF_MS = 15 * SECOND_MS;
+// About five minutes of attempts. A phone that stays offline for hours must be allowed to sleep.
+const MAX_WAKE_LOCK_ATTEMPT_COUNT = 30;
+
+/** A timer with at most one pending run: `start` replaces the previous one. */
+export const createTimer = (scheduler, callback) => {
+  let cancelPendingRun = null;
+  const cancel = () => cancelPendingRun?.();
+  const start = (delayMs) => {
+    cancel();
+    cancelPendingRun = scheduler.schedule(callback, delayMs);
+  };
+  return { start, cancel };
+};
+
+/** Exponential backoff with jitter, so that an office's devices do not all retry at the same moment. */
+export const createRetryTimer = (scheduler, callback) => {
+  const timer = createTimer(scheduler, callback);
+  let attemptCount = 0;
+
+  const start = () => {
+    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** attemptCount, MAX_BACKOFF_MS);
+    const delayMs = Math.round(backoffMs * (0.5 + Math.random() / 2));
+    if (attemptCount < MAX_WAKE_LOCK_ATTEMPT_COUNT) scheduler.acquireWakeLock(delayMs + NETWORK_TIMEOUT_MS);
+    attemptCount += 1;
+    timer.start(delayMs);
+  };
+
+  const reset = () => {
+    attemptCount = 0;
+    timer.cancel();
+  };
+
+  return { start, reset };
+};
