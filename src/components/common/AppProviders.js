@@ -1,0 +1,48 @@
+// Registers the font loader through which the icon fonts load themselves in a browser.
+import "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useColorScheme } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { darkColors, lightColors } from "../../constants/theme";
+import { RuntimeContext } from "../../hooks/useRuntime";
+
+const createPaperTheme = (baseTheme, colors) => ({
+  ...baseTheme,
+  colors: {
+    ...baseTheme.colors,
+    ...colors,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.mutedText,
+    onBackground: colors.text,
+    surfaceVariant: colors.track,
+    outlineVariant: colors.divider,
+    primaryContainer: colors.infoFill,
+    onPrimaryContainer: colors.info,
+    secondaryContainer: colors.infoFill,
+    onSecondaryContainer: colors.info,
+    elevation: {
+      level0: "transparent",
+      ...Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colors.surface])),
+    },
+  },
+});
+
+const LIGHT_THEME = createPaperTheme(MD3LightTheme, lightColors);
+const DARK_THEME = createPaperTheme(MD3DarkTheme, darkColors);
+
+const AppProviders = ({ runtime, children }) => (
+  <RuntimeContext value={runtime}>
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PaperProvider theme={useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME}>
+          <StatusBar style="light" />
+          {children}
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  </RuntimeContext>
+);
+
+export default AppProviders;

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from "react-native";
+import { radius, size } from "../../constants/theme";
+import { useColors } from "../../hooks/useTheme";
+import Icon from "./Icon";
+import ThemedText from "./ThemedText";
+import Touchable from "./Touchable";
+
+/** A message across the screen, or with `isInline` a rounded one within the content. */
+const Banner = ({ tone = "warning", icon, message, actionLabel, onActionPress, isInline }) => (
+  <View
+    aria-live="polite"
+    style={[styles.banner, isInline && styles.inline, { backgroundColor: useColors()[`${tone}Fill`] }]}
+  >
+    <Icon name={icon} color={tone} />
+    <ThemedText color={tone} style={styles.message}>
+      {message}
+    </ThemedText>
+    {actionLabel && (
+      <Touchable onPress={onActionPress} style={styles.action}>
+        <ThemedText variant="label" color={tone}>
+          {actionLabel}
+        </ThemedText>
+      </Touchable>
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: "row", alignItems: "center", paddingLeft: 16, paddingRight: 6 },
+  inline: { borderRadius: radius.control },
+  message: { flex: 1, paddingHorizontal: 10, paddingVertical: 12 },
+  action: {
+    minWidth: size.touchTarget,
+    maxWidth: "40%",
+    minHeight: size.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 10,
+    borderRadius: radius.control,
+  },
+});
+
+export default Banner;

@@ -1,0 +1,7 @@
+import Banner from "./Banner";
+
+/** Renders nothing without a `message`. */
+const ErrorNotice = ({ message, ...bannerProps }) =>
+  message ? <Banner isInline tone="error" icon="alert-circle" message={message} {...bannerProps} /> : null;
+
+export default ErrorNotice;

@@ -1,0 +1,52 @@
+import { useIsOffline, useReconnect } from "../../hooks/useConnection";
+import { useServerMinute } from "../../hooks/useServerTime";
+import { useSession, useSessionState } from "../../hooks/useSession";
+import { formatRecentTime } from "../../utils/time";
+import Banner from "./Banner";
+
+const OfflineBanner = () => {
+  const lastSyncedAt = useSessionState((state) => state.lastSyncedAt);
+  const now = useServerMinute();
+  const { reconnect, isReconnecting } = useReconnect();
+
+  return (
+    <Banner
+      icon="cloud-offline"
+      message={`Offline. Last synced at ${formatRecentTime(lastSyncedAt, now)}`}
+      actionLabel={isReconnecting ? "Trying…" : "Retry"}
+      onActionPress={reconnect}
+    />
+  );
+};
+
+/** The conditions that every signed-in screen reports. */
+const StatusBanners = () => {
+  const session = useSession();
+  const isOffline = useIsOffline();
+  const hasUnsavedData = useSessionState((state) => state.hasUnsavedData);
+  const hasDamagedOutbox = useSessionState((state) => state.hasDamagedOutbox);
+
+  return (
+    <>
+      {isOffline && <OfflineBanner />}
+      {hasUnsavedData && (
+        <Banner
+          tone="error"
+          icon="warning"
+          message="This device’s storage is full. Free up some space, and keep Roomcue open while anything is Pending."
+        />
+      )}
+      {hasDamagedOutbox && (
+        <Banner
+          tone="error"
+          icon="warning"
+          message="Pending actions saved on this device couldn’t be read. Check Sent and Received, and repeat what’s missing."
+          actionLabel="OK"
+          onActionPress={session.memberStorage.dismissDamage}
+        />
+      )}
+    </>
+  );
+};
+
+export default StatusBanners;

@@ -1,0 +1,10 @@
+import { StyleSheet, View } from "react-native";
+import { useColors } from "../../hooks/useTheme";
+
+const StatusDot = ({ tone }) => <View style={[styles.dot, { backgroundColor: useColors()[tone] }]} />;
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: 5 },
+});
+
+export default StatusDot;

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { size } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/useTheme";
+import IconButton from "./IconButton";
+import ThemedText from "./ThemedText";
+
+export const TITLE_BAR_MAX_FONT_SCALE = 1.2;
+
+const TitleBar = ({ title, onBack, isCloseButton, action }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top }]}>
+      <View style={styles.side}>
+        {onBack && (
+          <IconButton
+            icon={isCloseButton ? "close" : "chevron-back"}
+            label={isCloseButton ? "Close" : "Back"}
+            color="onPrimary"
+            onPress={onBack}
+          />
+        )}
+      </View>
+      <ThemedText
+        role="heading"
+        variant="title"
+        color="onPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TITLE_BAR_MAX_FONT_SCALE}
+        style={styles.title}
+      >
+        {title}
+      </ThemedText>
+      <View style={[styles.side, action && styles.actionSide]}>{action}</View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: "row",
+      alignItems: "center",
+      paddingHorizontal: 4,
+      backgroundColor: colors.titleBar,
+    },
+    side: { flex: 1, minWidth: size.touchTarget, height: size.titleBar, justifyContent: "center" },
+    actionSide: { minWidth: 124, alignItems: "flex-end" },
+    title: { flexShrink: 1 },
+  }),
+);
+
+export default TitleBar;

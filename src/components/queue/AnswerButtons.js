@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+import { useIsStackedLayout } from "../../hooks/useLayout";
+import ActionButton from "../common/ActionButton";
+import ThemedText from "../common/ThemedText";
+
+/** Done stays where it is after "On my way", so a double tap cannot finish the request. */
+const AnswerButtons = ({ request, labels, onAction }) => {
+  const isStacked = useIsStackedLayout();
+  const isWaiting = request.status === "waiting";
+  const subject = `${labels.signalLabel}, ${labels.roomName}`;
+  const itemStyle = !isStacked && styles.half;
+
+  return (
+    <View style={[styles.buttons, !isStacked && styles.row]}>
+      {isWaiting ? (
+        <ActionButton
+          label="On my way"
+          aria-label={`On my way: ${subject}`}
+          icon="walk"
+          onPress={() => onAction(request, "ack")}
+          style={itemStyle}
+        />
+      ) : (
+        <ThemedText variant="label" color="info" aria-live="polite" style={[styles.assignee, itemStyle]}>
+          {labels.assigneeText}
+        </ThemedText>
+      )}
+      <ActionButton
+        label="Done"
+        aria-label={`Done: ${subject}`}
+        icon="checkmark"
+        variant={isWaiting ? "successTonal" : "success"}
+        onPress={() => onAction(request, "done")}
+        style={itemStyle}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: { gap: 10 },
+  row: { flexDirection: "row", alignItems: "center" },
+  half: { flex: 1 },
+  assignee: { paddingHorizontal: 6, textAlign: "center" },
+});
+
+export default AnswerButtons;

@@ -1,0 +1,99 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AVAILABILITY_STYLES } from "../../constants/availability";
+import { size } from "../../constants/theme";
+import { useAvailability } from "../../hooks/useAvailability";
+import { createStylesHook } from "../../hooks/useTheme";
+import DialogLayout from "../common/DialogLayout";
+import OffDutyDialog from "../common/OffDutyDialog";
+import OptionRow from "../common/OptionRow";
+import StatusDot from "../common/StatusDot";
+import ThemedText from "../common/ThemedText";
+import { TITLE_BAR_MAX_FONT_SCALE } from "../common/TitleBar";
+import Touchable from "../common/Touchable";
+
+const AvailabilityChip = () => {
+  const styles = useStyles();
+  const { availability, offDutyDay, setAvailability, setOffDutyUntil } = useAvailability();
+  const [openDialog, setOpenDialog] = useState(null);
+  const { label, tone } = AVAILABILITY_STYLES[availability];
+  const closeDialog = () => setOpenDialog(null);
+
+  const options = [
+    { value: "available", title: "Available", subtitle: "Ready for any signal" },
+    { value: "busy", title: "Busy", subtitle: "Only signals sent to you or your groups" },
+    {
+      value: "offDuty",
+      title: `Off duty until${offDutyDay ? ` ${offDutyDay}` : "…"}`,
+      subtitle: "No alerts",
+    },
+  ];
+
+  const selectOption = (value) => {
+    if (value === "offDuty") {
+      setOpenDialog("offDuty");
+    } else {
+      setAvailability(value);
+      closeDialog();
+    }
+  };
+
+  return (
+    <>
+      <Touchable
+        aria-label={`Your status: ${label}`}
+        onPress={() => setOpenDialog("status")}
+        style={styles.target}
+      >
+        <View style={styles.chip}>
+          <StatusDot tone={tone} />
+          <ThemedText variant="caption" maxFontSizeMultiplier={TITLE_BAR_MAX_FONT_SCALE} style={styles.label}>
+            {label}
+          </ThemedText>
+        </View>
+      </Touchable>
+      {openDialog === "status" && (
+        <DialogLayout title="Your status" onDismiss={closeDialog}>
+          <View role="radiogroup" aria-label="Status">
+            {options.map(({ value, ...texts }) => (
+              <OptionRow
+                key={value}
+                {...texts}
+                leading={<StatusDot tone={AVAILABILITY_STYLES[value].tone} />}
+                isSelected={value === availability}
+                onPress={() => selectOption(value)}
+                style={styles.option}
+              />
+            ))}
+          </View>
+        </DialogLayout>
+      )}
+      {openDialog === "offDuty" && <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={closeDialog} />}
+    </>
+  );
+};
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    target: {
+      height: size.touchTarget,
+      justifyContent: "center",
+      marginRight: 6,
+      paddingHorizontal: 6,
+      borderRadius: size.touchTarget / 2,
+    },
+    chip: {
+      height: 32,
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 6,
+      paddingHorizontal: 12,
+      borderRadius: 16,
+      backgroundColor: colors.surface,
+    },
+    label: { fontSize: 13 },
+    option: { paddingHorizontal: 20 },
+  }),
+);
+
+export default AvailabilityChip;

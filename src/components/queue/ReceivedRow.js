@@ -1,0 +1,23 @@
+import { memo } from "react";
+import { useAllowedActions, useRequestLabels } from "../../hooks/useRequests";
+import AnswerButtons from "./AnswerButtons";
+import RequestCard from "./RequestCard";
+
+const ReceivedRow = ({ request, onOpen, onAction }) => {
+  const labels = useRequestLabels(request);
+  const canAnswer = useAllowedActions(request).includes("done");
+  const destination = (!canAnswer && labels.assigneeText) || labels.targetText;
+
+  return (
+    <RequestCard
+      request={request}
+      labels={labels}
+      summary={`From ${labels.senderName} · ${destination}`}
+      onPress={() => onOpen(request)}
+    >
+      {canAnswer && <AnswerButtons request={request} labels={labels} onAction={onAction} />}
+    </RequestCard>
+  );
+};
+
+export default memo(ReceivedRow);

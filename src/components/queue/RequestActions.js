@@ -1,0 +1,37 @@
+import { useMemo } from "react";
+import { useGuardedTransition } from "../../hooks/useGuardedTransition";
+import ActionButton from "../common/ActionButton";
+import AnswerButtons from "./AnswerButtons";
+
+/** The detail screen's buttons, for the allowed `actions`. */
+const RequestActions = ({ request, labels, actions }) => {
+  // "Cancel request" takes the position of "Return to queue", so a change of status counts as a move.
+  const requests = useMemo(() => [request], [request]);
+  const transitionRequest = useGuardedTransition(requests, request.status);
+
+  return (
+    <>
+      {actions.includes("release") && (
+        <ActionButton
+          label="Return to queue"
+          icon="arrow-undo"
+          variant="outlined"
+          onPress={() => transitionRequest(request, "release")}
+        />
+      )}
+      {actions.includes("cancel") && (
+        <ActionButton
+          label="Cancel request"
+          icon="close-circle"
+          variant="destructiveTonal"
+          onPress={() => transitionRequest(request, "cancel")}
+        />
+      )}
+      {actions.includes("done") && (
+        <AnswerButtons request={request} labels={labels} onAction={transitionRequest} />
+      )}
+    </>
+  );
+};
+
+export default RequestActions;

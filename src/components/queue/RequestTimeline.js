@@ -1,0 +1,53 @@
+import { useRequestEvents } from "../../hooks/useRequests";
+import { useCurrentMember, useDirectory } from "../../hooks/useSession";
+import { describeRequestEvent } from "../../utils/requestHistory";
+import { formatClockTime } from "../../utils/time";
+import Avatar from "../common/Avatar";
+import ListRow from "../common/ListRow";
+import ListSection from "../common/ListSection";
+import LoadingSpinner from "../common/LoadingSpinner";
+import ThemedText from "../common/ThemedText";
+
+const TimelineRow = ({ icon, tone, text, ...rowProps }) => (
+  <ListRow leading={<Avatar icon={icon} tone={tone} diameter={32} />} title={text} {...rowProps} />
+);
+
+const RequestTimeline = ({ request }) => {
+  const directory = useDirectory();
+  const member = useCurrentMember();
+  const { data: events, isLoading, isError, refetch } = useRequestEvents(request);
+  const isUnavailable = request.id !== null && !isLoading && (isError || !events);
+
+  return (
+    <ListSection title="History">
+      {isLoading && <LoadingSpinner label="Loading the history…" />}
+      {events?.map((event) => (
+        <TimelineRow
+          key={event.id}
+          {...describeRequestEvent(event, directory, member.id)}
+          trailing={<ThemedText color="mutedText">{formatClockTime(event.at)}</ThemedText>}
+        />
+      ))}
+      {isUnavailable && (
+        <TimelineRow
+          icon="refresh"
+          tone="warning"
+          text="The history needs a connection"
+          subtitle="Tap to try again"
+          trailing={null}
+          onPress={refetch}
+        />
+      )}
+      {request.isPending && (
+        <TimelineRow
+          icon="cloud-offline-outline"
+          tone="neutral"
+          text={request.id === null ? "Not sent yet" : "Your last tap isn’t sent yet"}
+          subtitle="It goes out as soon as you’re online"
+        />
+      )}
+    </ListSection>
+  );
+};
+
+export default RequestTimeline;

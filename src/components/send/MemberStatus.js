@@ -1,0 +1,20 @@
+import { StyleSheet, View } from "react-native";
+import Icon from "../common/Icon";
+import StatusDot from "../common/StatusDot";
+import ThemedText from "../common/ThemedText";
+
+const MemberStatus = ({ label, spokenLabel, tone, icon }) => (
+  <View role={spokenLabel && "img"} aria-label={spokenLabel} style={styles.status}>
+    {icon ? <Icon name={icon} size={16} color={tone} /> : <StatusDot tone={tone} />}
+    <ThemedText color="mutedText" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.label}>
+      {label}
+    </ThemedText>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  status: { maxWidth: "40%", flexDirection: "row", alignItems: "center", gap: 6 },
+  label: { flexShrink: 1 },
+});
+
+export default MemberStatus;

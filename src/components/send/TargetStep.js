@@ -1,0 +1,91 @@
+import { StyleSheet, View } from "react-native";
+import { useServerMinute } from "../../hooks/useServerTime";
+import { useSessionState } from "../../hooks/useSession";
+import { omitArchived } from "../../utils/directory";
+import { formatRole, getActiveGroupMembers, getTargetableMembers } from "../../utils/members";
+import { countFreeProviders, getMemberStatus } from "../../utils/memberStatus";
+import {
+  NEXT_AVAILABLE_TARGET,
+  createGroupTarget,
+  createPersonTarget,
+  getTargetMembers,
+  isSameTarget,
+} from "../../utils/targets";
+import { formatCount } from "../../utils/text";
+import ListSection from "../common/ListSection";
+import OptionRow from "../common/OptionRow";
+import OptionTile from "../common/OptionTile";
+import TargetAvatar from "../common/TargetAvatar";
+import MemberStatus from "./MemberStatus";
+import StepContent from "./StepContent";
+
+const formatFreeProviders = (count) =>
+  count === 0
+    ? "Nobody is free, so all providers will see it"
+    : `${formatCount(count, "provider is", "providers are")} free now`;
+
+const TargetStep = ({ selectedTarget, onSelect }) => {
+  const state = useSessionState(({ openRequests, directory, member }) => ({
+    openRequests,
+    directory,
+    member,
+  }));
+  const now = useServerMinute();
+  const { directory } = state;
+  const hasProviders = getTargetMembers(NEXT_AVAILABLE_TARGET, directory).length > 0;
+
+  const getOptionProps = (target, title) => ({
+    title,
+    leading: <TargetAvatar targetKind={target.targetKind} name={title} />,
+    isSelected: selectedTarget !== null && isSameTarget(target, selectedTarget),
+    onPress: () => onSelect(target),
+  });
+
+  const renderGroup = (group) => {
+    const memberCount = getActiveGroupMembers(group, directory).length;
+    return (
+      <OptionRow
+        key={group.id}
+        {...getOptionProps(createGroupTarget(group.id), group.name)}
+        subtitle={memberCount > 0 ? formatCount(memberCount, "person", "people") : "Nobody in this group"}
+        disabled={memberCount === 0}
+      />
+    );
+  };
+
+  const renderMember = (member) => (
+    <OptionRow
+      key={member.id}
+      {...getOptionProps(
+        createPersonTarget(member.id),
+        member.id === state.member.id ? `${member.displayName} (you)` : member.displayName,
+      )}
+      subtitle={formatRole(member)}
+      trailing={<MemberStatus {...getMemberStatus(member, state, now)} />}
+    />
+  );
+
+  return (
+    <StepContent question="Who is it for?">
+      <View role="radiogroup" aria-label="Who" style={styles.options}>
+        <OptionTile
+          {...getOptionProps(NEXT_AVAILABLE_TARGET, "Next available")}
+          subtitle={
+            hasProviders
+              ? formatFreeProviders(countFreeProviders(state, now))
+              : "Your office has no providers yet"
+          }
+          disabled={!hasProviders}
+        />
+        <ListSection title="Groups">{omitArchived(directory.groups).map(renderGroup)}</ListSection>
+        <ListSection title="People">{getTargetableMembers(directory).map(renderMember)}</ListSection>
+      </View>
+    </StepContent>
+  );
+};
+
+const styles = StyleSheet.create({
+  options: { gap: 16 },
+});
+
+export default TargetStep;

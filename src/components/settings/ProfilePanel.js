@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useAvailability } from "../../hooks/useAvailability";
+import { useCurrentMember, useDirectory } from "../../hooks/useSession";
+import { formatRole } from "../../utils/members";
+import Avatar from "../common/Avatar";
+import ListRow from "../common/ListRow";
+import OffDutyDialog from "../common/OffDutyDialog";
+import Panel from "../common/Panel";
+import SegmentedControl from "../common/SegmentedControl";
+
+const AVAILABILITY_OPTIONS = [
+  { value: "available", label: "Available" },
+  { value: "busy", label: "Busy" },
+];
+
+const ProfilePanel = () => {
+  const navigation = useNavigation();
+  const member = useCurrentMember();
+  const { office } = useDirectory();
+  const { availability, offDutyDay, setAvailability, setOffDutyUntil } = useAvailability();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <Panel>
+      <ListRow
+        leading={<Avatar name={member.displayName} diameter={48} />}
+        title={member.displayName}
+        subtitle={`${formatRole(member)} · ${office.name}`}
+        onPress={() => navigation.navigate("Account")}
+        style={styles.identity}
+      />
+      <SegmentedControl
+        label="Your status"
+        options={AVAILABILITY_OPTIONS}
+        value={availability}
+        onValueChange={setAvailability}
+        style={styles.availability}
+      />
+      <ListRow
+        icon="moon-outline"
+        title={offDutyDay ? `Off duty until ${offDutyDay}` : "Off duty until…"}
+        subtitle={offDutyDay && "Choose Available to come back sooner"}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={() => setIsDialogOpen(false)} />}
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  identity: { paddingVertical: 12 },
+  availability: { marginHorizontal: 16 },
+});
+
+export default ProfilePanel;

@@ -1,0 +1,20 @@
+import { useReducedMotion, useSystemReducedMotion } from "../../hooks/useReducedMotion";
+import { useSession } from "../../hooks/useSession";
+import SwitchRow from "../common/SwitchRow";
+
+const ReducedMotionRow = () => {
+  const session = useSession();
+  const isSystemEnabled = useSystemReducedMotion();
+  return (
+    <SwitchRow
+      icon="accessibility-outline"
+      title="Reduce motion"
+      subtitle={isSystemEnabled && "On in this device’s settings"}
+      value={useReducedMotion()}
+      disabled={isSystemEnabled}
+      onValueChange={(reducedMotion) => session.updateDevicePrefs({ reducedMotion })}
+    />
+  );
+};
+
+export default ReducedMotionRow;

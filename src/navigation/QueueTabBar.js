@@ -1,0 +1,95 @@
+import { StyleSheet, View } from "react-native";
+import { Badge } from "react-native-paper";
+import Icon from "../components/common/Icon";
+import Logo from "../components/common/Logo";
+import ThemedText from "../components/common/ThemedText";
+import Touchable from "../components/common/Touchable";
+import { radius } from "../constants/theme";
+import { useIsWideLayout } from "../hooks/useLayout";
+import { useWaitingCount } from "../hooks/useRequests";
+import { createStylesHook } from "../hooks/useTheme";
+
+const TAB_ICONS = { Received: "file-tray", Sent: "paper-plane", Settings: "settings" };
+
+const TabButton = ({ name, badgeCount, isSelected, onPress, style }) => {
+  const styles = useStyles();
+  const color = isSelected ? "info" : "mutedText";
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${name}, ${badgeCount} waiting` : name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, style]}
+    >
+      <View>
+        <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
+        {badgeCount > 0 && (
+          <View style={styles.badgeAnchor}>
+            <Badge size={18} allowFontScaling={false} style={styles.badge}>
+              {badgeCount}
+            </Badge>
+          </View>
+        )}
+      </View>
+      <ThemedText variant="caption" color={color} maxFontSizeMultiplier={1.5}>
+        {name}
+      </ThemedText>
+    </Touchable>
+  );
+};
+
+/** A bar at the bottom of a phone, and a rail at the side of a computer. */
+const QueueTabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
+  const isRail = useIsWideLayout();
+  const waitingCount = useWaitingCount();
+
+  return (
+    <View
+      style={
+        isRail ? [styles.rail, { paddingTop: insets.top }] : [styles.bar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {isRail && (
+        <View style={styles.logo}>
+          <Logo size={44} />
+        </View>
+      )}
+      <View role="tablist" style={!isRail && styles.barTabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            name={name}
+            badgeCount={name === "Received" ? waitingCount : 0}
+            isSelected={index === state.index}
+            onPress={() => navigation.navigate(name)}
+            style={isRail ? styles.railTab : styles.barTab}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+    rail: { width: 104, borderRightWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+    logo: { alignItems: "center", paddingVertical: 12 },
+    barTabs: { flexDirection: "row" },
+    tab: { minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2 },
+    barTab: { flex: 1 },
+    railTab: { marginHorizontal: 8, marginTop: 8, borderRadius: radius.card },
+    badgeAnchor: { position: "absolute", top: -6, left: 16, width: 40 },
+    badge: {
+      alignSelf: "flex-start",
+      fontSize: 11,
+      fontWeight: "700",
+      color: colors.onPrimary,
+      backgroundColor: colors.destructive,
+    },
+  }),
+);
+
+export default QueueTabBar;

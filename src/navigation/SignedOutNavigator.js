@@ -1,0 +1,49 @@
+import { useNavigationContainerRef } from "@react-navigation/native";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { useSystemReducedMotion } from "../hooks/useReducedMotion";
+import ActivationScreen from "../screens/auth/ActivationScreen";
+import CodeEntryScreen from "../screens/auth/CodeEntryScreen";
+import PasteLinkScreen from "../screens/auth/PasteLinkScreen";
+import SignInScreen from "../screens/auth/SignInScreen";
+import WelcomeScreen from "../screens/auth/WelcomeScreen";
+import ScreenStack from "./ScreenStack";
+
+const SCREENS = {
+  Welcome: WelcomeScreen,
+  PasteLink: PasteLinkScreen,
+  SignIn: SignInScreen,
+  Activation: ActivationScreen,
+  CodeEntry: CodeEntryScreen,
+};
+
+// Invite tokens and session tokens are not kept once their screen has closed.
+const QUERY_DEFAULTS = { gcTime: 0, networkMode: "always", retry: false, refetchOnWindowFocus: false };
+
+const SignedOutNavigator = ({ activationLink: { token, clearToken } }) => {
+  const navigationRef = useNavigationContainerRef();
+  const isMotionReduced = useSystemReducedMotion();
+  const [isReady, setIsReady] = useState(false);
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS, mutations: QUERY_DEFAULTS } }),
+  );
+
+  useEffect(() => {
+    if (!isReady || !token) return;
+    navigationRef.reset({ routes: [{ name: "Welcome" }, { name: "Activation", params: { token } }] });
+    clearToken();
+  }, [clearToken, isReady, navigationRef, token]);
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ScreenStack
+        ref={navigationRef}
+        screens={SCREENS}
+        isMotionReduced={isMotionReduced}
+        onReady={() => setIsReady(true)}
+      />
+    </QueryClientProvider>
+  );
+};
+
+export default SignedOutNavigator;

@@ -1,0 +1,64 @@
+import AuthLayout from "../../components/auth/AuthLayout";
+import CodeRequestButton from "../../components/auth/CodeRequestButton";
+import EmailField from "../../components/auth/EmailField";
+import InvalidLinkNotice from "../../components/auth/InvalidLinkNotice";
+import ActionButton from "../../components/common/ActionButton";
+import Disclaimer from "../../components/common/Disclaimer";
+import EmptyState from "../../components/common/EmptyState";
+import LoadingSpinner from "../../components/common/LoadingSpinner";
+import TextField from "../../components/common/TextField";
+import { useIdentityForm, useInviteLookup } from "../../hooks/useAuthForms";
+import { getErrorMessage } from "../../utils/errorMessages";
+
+const ActivationScreen = ({ navigation, route }) => {
+  const { token } = route.params;
+  const invite = useInviteLookup(token);
+  const { form, submit } = useIdentityForm({
+    token,
+    onCodeSent: (identity) => navigation.navigate("CodeEntry", { identity }),
+  });
+  const wasInviteInvalidated = form.formState.errors.root?.type === "invite_invalid";
+
+  if (wasInviteInvalidated || (invite.isError && !invite.error.isRetryable)) return <InvalidLinkNotice />;
+
+  if (invite.isPending) {
+    return (
+      <AuthLayout onBack={navigation.goBack}>
+        <LoadingSpinner label="Checking your link…" />
+      </AuthLayout>
+    );
+  }
+
+  if (invite.isError) {
+    return (
+      <AuthLayout onBack={navigation.goBack}>
+        <EmptyState
+          icon="cloud-offline"
+          tone="warning"
+          title="Couldn’t check your link"
+          message={getErrorMessage(invite.error)}
+        />
+        <ActionButton label="Try again" onPress={invite.refetch} />
+      </AuthLayout>
+    );
+  }
+
+  return (
+    <AuthLayout overline="You’re invited to join" title={invite.data.officeName} onBack={navigation.goBack}>
+      <TextField
+        control={form.control}
+        name="displayName"
+        label="Name your team will see"
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("email")}
+      />
+      <EmailField control={form.control} onSubmitEditing={submit} />
+      <Disclaimer />
+      <CodeRequestButton control={form.control} onPress={submit} />
+    </AuthLayout>
+  );
+};
+
+export default ActivationScreen;

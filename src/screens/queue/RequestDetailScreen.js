@@ -1,0 +1,66 @@
+import ActionButton from "../../components/common/ActionButton";
+import Avatar from "../../components/common/Avatar";
+import EmptyState from "../../components/common/EmptyState";
+import ListRow from "../../components/common/ListRow";
+import ListSection from "../../components/common/ListSection";
+import ScreenLayout from "../../components/common/ScreenLayout";
+import TargetAvatar from "../../components/common/TargetAvatar";
+import ThemedText from "../../components/common/ThemedText";
+import RequestActions from "../../components/queue/RequestActions";
+import RequestCard from "../../components/queue/RequestCard";
+import RequestTimeline from "../../components/queue/RequestTimeline";
+import { MAX_URGENCY } from "../../constants/signals";
+import { useAllowedActions, useRequestLabels } from "../../hooks/useRequests";
+import { useDirectory, useSessionState } from "../../hooks/useSession";
+import { getTargetName } from "../../utils/targets";
+
+const RequestDetail = ({ request, onBack }) => {
+  const labels = useRequestLabels(request);
+  const actions = useAllowedActions(request);
+  const targetName = getTargetName(request, useDirectory());
+
+  return (
+    <ScreenLayout
+      title="Request"
+      onBack={onBack}
+      footer={actions.length > 0 && <RequestActions request={request} labels={labels} actions={actions} />}
+    >
+      <RequestCard
+        request={request}
+        labels={labels}
+        summary={`Urgency ${request.urgency} of ${MAX_URGENCY}`}
+      />
+      <ListSection>
+        <ListRow
+          leading={<Avatar name={labels.senderName} />}
+          title={labels.senderName}
+          trailing={<ThemedText color="mutedText">From</ThemedText>}
+        />
+        <ListRow
+          leading={<TargetAvatar targetKind={request.targetKind} name={targetName} />}
+          title={targetName}
+          trailing={<ThemedText color="mutedText">To</ThemedText>}
+        />
+      </ListSection>
+      <RequestTimeline request={request} />
+    </ScreenLayout>
+  );
+};
+
+const RequestDetailScreen = ({ navigation, route }) => {
+  const request = useSessionState(({ requests }) =>
+    requests.find(({ clientId }) => clientId === route.params.clientId),
+  );
+
+  return request ? (
+    <RequestDetail key={request.clientId} request={request} onBack={navigation.goBack} />
+  ) : (
+    <ScreenLayout title="Request" onBack={navigation.goBack}>
+      <EmptyState icon="checkmark-done" title="No longer in the queue" message="This request has ended.">
+        <ActionButton label="Back to the queue" variant="outlined" onPress={navigation.popToTop} />
+      </EmptyState>
+    </ScreenLayout>
+  );
+};
+
+export default RequestDetailScreen;

@@ -1,0 +1,57 @@
+import { useCallback } from "react";
+import EmptyState from "../../components/common/EmptyState";
+import ScreenLayout from "../../components/common/ScreenLayout";
+import SectionHeading from "../../components/common/SectionHeading";
+import RequestList from "../../components/queue/RequestList";
+import SendButton from "../../components/queue/SendButton";
+import SentRow from "../../components/queue/SentRow";
+import RecentSends from "../../components/send/RecentSends";
+import { useOpenRequest } from "../../hooks/useOpenRequest";
+import { useSentRequests } from "../../hooks/useRequests";
+import { useCancelRequest, useRecentSends, useSendSignal } from "../../hooks/useSendSignal";
+
+const createSection = (heading, requests) =>
+  requests.length > 0 ? [{ key: heading, heading }, ...requests] : [];
+
+const SentScreen = ({ navigation }) => {
+  const { openRequests, endedRequests } = useSentRequests();
+  const recentSends = useRecentSends();
+  const openRequest = useOpenRequest();
+  const cancelRequest = useCancelRequest();
+  const sendSignal = useSendSignal();
+
+  const sendAgain = ({ draft, isTargetReachable }) =>
+    isTargetReachable ? sendSignal(draft) : navigation.navigate("Send", { initialDraft: draft });
+
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.heading ? (
+        <SectionHeading>{item.heading}</SectionHeading>
+      ) : (
+        <SentRow request={item} onOpen={openRequest} onCancel={cancelRequest} />
+      ),
+    [cancelRequest, openRequest],
+  );
+
+  return (
+    <ScreenLayout title="Sent" isScrollable={false}>
+      <RequestList
+        items={[...createSection("Open", openRequests), ...createSection("Done today", endedRequests)]}
+        renderItem={renderItem}
+        header={
+          recentSends.length > 0 ? <RecentSends recentSends={recentSends} onSelect={sendAgain} /> : null
+        }
+        emptyState={
+          <EmptyState
+            icon="paper-plane"
+            title="Nothing sent today"
+            message="Tap Send to tell a teammate that a room is ready."
+          />
+        }
+      />
+      <SendButton />
+    </ScreenLayout>
+  );
+};
+
+export default SentScreen;

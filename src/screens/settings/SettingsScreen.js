@@ -1,0 +1,23 @@
+import Disclaimer from "../../components/common/Disclaimer";
+import ListRow from "../../components/common/ListRow";
+import ListSection from "../../components/common/ListSection";
+import ScreenLayout from "../../components/common/ScreenLayout";
+import AlertsSection from "../../components/settings/AlertsSection";
+import ProfilePanel from "../../components/settings/ProfilePanel";
+import { useSignOut } from "../../hooks/useSignOut";
+
+const SettingsScreen = () => {
+  const signOut = useSignOut();
+  return (
+    <ScreenLayout title="Settings">
+      <ProfilePanel />
+      <Disclaimer />
+      <AlertsSection />
+      <ListSection>
+        <ListRow icon="log-out-outline" title="Sign out" isDestructive trailing={null} onPress={signOut} />
+      </ListSection>
+    </ScreenLayout>
+  );
+};
+
+export default SettingsScreen;
