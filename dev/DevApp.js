@@ -1,0 +1,89 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import App from "../App";
+import AppProviders from "../src/components/common/AppProviders";
+import Icon from "../src/components/common/Icon";
+import IconButton from "../src/components/common/IconButton";
+import ThemedText from "../src/components/common/ThemedText";
+import Touchable from "../src/components/common/Touchable";
+import { useIsWideLayout } from "../src/hooks/useLayout";
+import { useClientState } from "../src/hooks/useRuntime";
+import { createStylesHook } from "../src/hooks/useTheme";
+import Mailbox from "./Mailbox";
+import TestLogins from "./TestLogins";
+
+const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: 0, networkMode: "always" } } });
+
+/** Beside the app on a computer. On a phone it is below the app, and folds away after a sign-in. */
+const DevPanel = () => {
+  const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
+  const isSignedIn = useClientState(({ session }) => session !== null);
+  const [isOpenByChoice, setIsOpenByChoice] = useState(null);
+
+  if (!(isOpenByChoice ?? (isWideLayout || !isSignedIn))) {
+    return (
+      <Touchable
+        aria-label="Open dev tools"
+        hitSlop={16}
+        onPress={() => setIsOpenByChoice(true)}
+        style={styles.handle}
+      >
+        <Icon name="construct" size={12} color="onInverseSurface" />
+      </Touchable>
+    );
+  }
+
+  return (
+    <SafeAreaView
+      edges={["bottom"]}
+      style={[styles.panel, isWideLayout ? styles.sidePanel : styles.bottomPanel]}
+    >
+      <View style={styles.header}>
+        <ThemedText variant="heading">Dev tools</ThemedText>
+        <IconButton icon="close" label="Close dev tools" onPress={() => setIsOpenByChoice(false)} />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <TestLogins onSignedIn={() => setIsOpenByChoice(null)} />
+        <Mailbox />
+      </ScrollView>
+    </SafeAreaView>
+  );
+};
+
+const DevApp = ({ runtime }) => (
+  <AppProviders runtime={runtime}>
+    <View style={{ flex: 1, flexDirection: useIsWideLayout() ? "row" : "column" }}>
+      <App runtime={runtime} />
+      <QueryClientProvider client={queryClient}>
+        <DevPanel />
+      </QueryClientProvider>
+    </View>
+  </AppProviders>
+);
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    handle: {
+      position: "absolute",
+      top: "50%",
+      left: 0,
+      width: 15,
+      height: 48,
+      alignItems: "center",
+      justifyContent: "center",
+      borderTopRightRadius: 8,
+      borderBottomRightRadius: 8,
+      backgroundColor: colors.inverseSurface,
+    },
+    panel: { backgroundColor: colors.track },
+    sidePanel: { width: 320 },
+    bottomPanel: { height: "36%" },
+    header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", paddingLeft: 16 },
+    content: { gap: 16, paddingHorizontal: 16, paddingBottom: 16 },
+  }),
+);
+
+export default DevApp;

@@ -1,0 +1,27 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { createPlatformAdapters } from "../src/adapters/platformAdapters";
+
+// Session storage belongs to one tab, so each tab can be a different member.
+const tabStorage = {
+  getItem: async (key) => sessionStorage.getItem(key),
+  setItem: async (key, value) => sessionStorage.setItem(key, value),
+  removeItem: async (key) => sessionStorage.removeItem(key),
+  getAllKeys: async () => Object.keys(sessionStorage),
+};
+
+const getServerUrl = (host) => `http://${host}:${process.env.EXPO_PUBLIC_DEV_SERVER_PORT}`;
+
+/** The dev server runs on the machine that serves the bundle. */
+export const createDevAdapters = () => {
+  if (Platform.OS !== "web") {
+    const [host] = Constants.expoConfig.hostUri.split(":");
+    return createPlatformAdapters({ serverUrl: getServerUrl(host) });
+  }
+  return {
+    ...createPlatformAdapters(),
+    serverUrl: getServerUrl(window.location.hostname),
+    storage: tabStorage,
+    secureStorage: tabStorage,
+  };
+};
