@@ -1,0 +1,16 @@
+module.exports = {
+  preset: "jest-expo/android",
+  roots: ["<rootDir>/test"],
+  testMatch: ["**/*.test.js"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeMocks.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
+  moduleNameMapper: {
+    // The builds for Node, which reach a real server; Jest has no native networking module.
+    "^axios$": require.resolve("axios"),
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
+  // A file's first render also loads and transforms React Native.
+  testTimeout: 120000,
+  maxWorkers: "75%",
+};

@@ -1,0 +1,37 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
+const PHONE_WIDTH = 360;
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
+// React Native drives its transitions from JavaScript, so the browser cannot report their end.
+const TRANSITION_DURATION_MS = 450;
+
+const saveScreenshots = async (page, name) => {
+  const saveScreenshot = async (variant) => {
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.${variant}.png` });
+  };
+  const viewport = page.viewportSize();
+  await saveScreenshot(viewport.width);
+  await page.emulateMedia({ colorScheme: "dark" });
+  await saveScreenshot("dark");
+  await page.emulateMedia({ colorScheme: "light" });
+  if (viewport.width !== PHONE_WIDTH) return;
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await saveScreenshot(SMALL_PHONE_VIEWPORT.width);
+  await page.setViewportSize(viewport);
+};
+
+/** Fails on a serious accessibility violation. Under `npm run screenshots` it also saves pictures as `name`. */
+export const checkScreen = async (page, name) => {
+  await page.mouse.move(0, 0);
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
+
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+};

@@ -1,0 +1,62 @@
+import { test as baseTest, expect } from "@playwright/test";
+import { startNetworkProxy } from "../../support/networkProxy";
+import { createTestServer } from "../../support/testServer";
+import { WEB_DIRECTORY } from "./exportWebApp";
+
+// Chromium logs every failed call and socket, also the ones that the app handles, and Paper's components
+// ask for the native animation driver, which a browser lacks.
+const EXPECTED_LOG_PATTERN = /Failed to load resource|WebSocket connection to|`useNativeDriver`/;
+
+export const test = baseTest.extend({
+  server: [
+    async ({}, provide) => {
+      const server = createTestServer({ environment: { WEB_DIRECTORY } });
+      await server.start();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  /** Creates a blank page in a browser context of its own. The test fails if the page prints a warning. */
+  createPage: async ({ browser }, provide) => {
+    const contexts = [];
+    const warnings = [];
+    await provide(async (contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      context.on("weberror", (webError) => warnings.push(webError.error().stack));
+      context.on("console", (message) => {
+        const isWarning = ["warning", "error"].includes(message.type());
+        if (isWarning && !EXPECTED_LOG_PATTERN.test(message.text())) warnings.push(message.text());
+      });
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(warnings).toEqual([]);
+  },
+
+  /** Opens the app, signed in as `member` if one is given. Resolves to `{ page, proxy }`. */
+  openApp: async ({ server, createPage }, provide) => {
+    const proxies = [];
+    await provide(async ({ member, path = "/app/", ...contextOptions } = {}) => {
+      const proxy = await startNetworkProxy(server.port);
+      proxies.push(proxy);
+      const localStorage = [];
+      if (member) {
+        const { sessionToken } = await member.createSession();
+        localStorage.push({
+          name: "roomcue.credentials",
+          value: JSON.stringify({ sessionToken, memberId: member.id }),
+        });
+      }
+      const storageState = { cookies: [], origins: [{ origin: proxy.url, localStorage }] };
+      const page = await createPage({ storageState, ...contextOptions });
+      await page.goto(proxy.url + path);
+      return { page, proxy };
+    });
+    await Promise.all(proxies.map((proxy) => proxy.close()));
+  },
+});
+
+export { expect };

@@ -1,0 +1,22 @@
+import { format } from "node:util";
+import { NativeModules, ReactNativeVersion } from "react-native";
+import { runCleanups } from "./cleanup";
+
+// The preset's mock reports version 1000, and libraries choose their code path by it.
+const platformConstants = {
+  ...NativeModules.PlatformConstants.getConstants(),
+  reactNativeVersion: ReactNativeVersion,
+};
+NativeModules.PlatformConstants.getConstants = () => platformConstants;
+
+const consoleMessages = [];
+
+for (const method of ["warn", "error"]) {
+  console[method] = (...values) => consoleMessages.push(format(...values));
+}
+
+afterEach(async () => {
+  await runCleanups();
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`The test printed warnings:\n${messages.join("\n")}`);
+});

@@ -1,0 +1,89 @@
+import { once } from "node:events";
+import { createServer, request as sendRequest } from "node:http";
+import { connect } from "node:net";
+import { pipeline } from "node:stream";
+
+const ignoreError = () => {};
+
+/**
+ * A device's network: a loopback proxy to `targetPort` that a test can break.
+ * A `pattern` is a regular expression for a call's method and path, such as /^POST \/requests$/.
+ */
+export const startNetworkProxy = async (initialTargetPort) => {
+  const connections = new Set();
+  const webSockets = new Set();
+  const replyRules = [];
+  const calls = [];
+  let targetPort = initialTargetPort;
+  let isOnline = true;
+  let areWebSocketsAllowed = true;
+
+  const takeReplyRule = (call) => {
+    const index = replyRules.findIndex(({ pattern }) => pattern.test(call));
+    return index === -1 ? null : replyRules.splice(index, 1)[0];
+  };
+
+  const forwardCall = (request, response) => {
+    if (!isOnline) return response.destroy();
+    const { method, url: path, headers } = request;
+    const call = `${method} ${path}`;
+    calls.push(call);
+    const rule = takeReplyRule(call);
+    const upstream = sendRequest({ host: "127.0.0.1", port: targetPort, method, path, headers }, (reply) => {
+      const deliver = () => pipeline(reply, response.writeHead(reply.statusCode, reply.headers), ignoreError);
+      const drop = () => pipeline(reply, response.destroy(), ignoreError);
+      if (rule) rule.handleReply({ deliver, drop });
+      else deliver();
+    });
+    upstream.on("error", () => response.destroy());
+    return request.pipe(upstream);
+  };
+
+  const forwardWebSocket = ({ url, headers }, socket) => {
+    if (!isOnline || !areWebSocketsAllowed) return socket.destroy();
+    webSockets.add(socket);
+    const upstream = connect({ host: "127.0.0.1", port: targetPort, noDelay: true });
+    const headerLines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
+    upstream.write(`GET ${url} HTTP/1.1\r\n${headerLines.join("")}\r\n`);
+    socket.on("close", () => {
+      webSockets.delete(socket);
+      upstream.destroy();
+    });
+    upstream.on("error", ignoreError).on("close", () => socket.end());
+    return socket.pipe(upstream).pipe(socket);
+  };
+
+  const proxy = createServer({ keepAliveTimeout: 0 }, forwardCall).on("upgrade", forwardWebSocket);
+  proxy.on("connection", (socket) => {
+    connections.add(socket);
+    socket.on("error", ignoreError).on("close", () => connections.delete(socket));
+  });
+  await once(proxy.listen(0, "127.0.0.1"), "listening");
+
+  /** Resolves, once the server has answered the next matching call, to `{ deliver, drop }` for its reply. */
+  const holdNextReply = (pattern) => new Promise((handleReply) => replyRules.push({ pattern, handleReply }));
+
+  const setOnline = (value) => {
+    isOnline = value;
+    if (!isOnline) connections.forEach((socket) => socket.destroy());
+  };
+
+  return {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    calls,
+    setOnline,
+    setWebSocketsAllowed: (value) => {
+      areWebSocketsAllowed = value;
+      if (!value) webSockets.forEach((socket) => socket.destroy());
+    },
+    /** Open WebSockets stay open but deliver nothing more, as in a Wi-Fi dead spot. */
+    stallWebSockets: () => webSockets.forEach((socket) => socket.cork()),
+    setTargetPort: (port) => (targetPort = port),
+    holdNextReply,
+    dropNextReply: async (pattern) => (await holdNextReply(pattern)).drop(),
+    close: () => {
+      setOnline(false);
+      return once(proxy.close(), "close");
+    },
+  };
+};

@@ -1,0 +1,65 @@
+import { configure, fireEvent, render, within } from "@testing-library/react-native";
+import { AppState, Dimensions, View } from "react-native";
+import App from "../../App";
+import { ROW_MOVE_GUARD_MS } from "../../src/constants/durations";
+import { registerCleanup } from "./cleanup";
+import { startDevice } from "./device";
+import { WAIT_TIMEOUT_MS } from "./waitUntil";
+
+const PHONE_DIMENSIONS = { width: 360, height: 780, scale: 3, fontScale: 1 };
+
+configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
+AppState.currentState = "active";
+
+// A real server's events arrive at any time, so updates outside `act` are expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** Returns Testing Library's queries within `element`, and actions that wait for their control. */
+export const createScreen = (element) => {
+  const queries = within(element);
+  return {
+    ...queries,
+    press: async (name, role = "button") =>
+      fireEvent.press(await queries.findByRole(role, { name, disabled: false })),
+    openTab: async (name) =>
+      fireEvent.press(await queries.findByRole("tab", { name: new RegExp(`^${name}`) })),
+    enterText: async (label, text) => fireEvent.changeText(await queries.findByLabelText(label), text),
+  };
+};
+
+/** Returns a screen for each of `elements`. They share one tree, because events reach only the latest tree. */
+export const renderScreens = (elements) => {
+  const tree = render(
+    <View>
+      {elements.map((element, index) => (
+        <View key={index} testID={`screen-${index}`}>
+          {element}
+        </View>
+      ))}
+    </View>,
+  );
+  registerCleanup(tree.unmount);
+  return elements.map((_, index) => createScreen(tree.getByTestId(`screen-${index}`)));
+};
+
+/** Renders the app on each of `devices`. */
+export const renderApps = (devices) =>
+  renderScreens(devices.map((device, index) => <App key={index} runtime={device.runtime} />)).map(
+    (screen, index) => ({
+      ...screen,
+      device: devices[index],
+      /** Presses a button on a request, after the time for which a new or moved row ignores presses. */
+      pressRowButton: async (name) => {
+        await screen.findByRole("button", { name });
+        devices[index].scheduler.advanceTime(ROW_MOVE_GUARD_MS);
+        await screen.press(name);
+      },
+    }),
+  );
+
+/** Starts a signed-in phone for each of `members`, and renders the app on it. */
+export const openApps = async (server, members) =>
+  renderApps(await Promise.all(members.map((member) => startDevice(server, { member }))));
