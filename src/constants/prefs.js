@@ -7,3 +7,16 @@ export const DEFAULT_DEVICE_PREFS = {
 };
 
 export const DEFAULT_WATCH_PREFS = { ...DEFAULT_DEVICE_PREFS, vibration: "pulse", sound: false };
+
+/** Each tone is the file `src/assets/tones/<key>.wav`. */
+export const TONE_LABELS = { chime: "Chime", bell: "Bell", marimba: "Marimba", ping: "Ping" };
+
+export const VIBRATION_LABELS = { off: "Off", short: "Short", long: "Long", pulse: "Pulse" };
+
+/** Android's format: milliseconds of pause and of vibration in turn, starting with a pause. */
+export const VIBRATION_PATTERNS = {
+  off: null,
+  short: [0, 300],
+  long: [0, 1200],
+  pulse: [0, 180, 140, 180, 140, 180, 140, 180],
+};

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { network } from "../network";
 import { timerScheduler } from "../timerScheduler";
 import { browserLinks } from "./browserLinks";
+import { createBrowserSound } from "./browserSound";
 
 /** A page always talks to the server that served it. */
 export const createBrowserAdapters = () => ({
@@ -13,5 +14,7 @@ export const createBrowserAdapters = () => ({
   scheduler: timerScheduler,
   createId: randomUUID,
   network,
+  watchBridge: null,
   links: browserLinks,
+  alertPreview: { playTone: createBrowserSound().playTone, playVibration: () => {} },
 });

@@ -1,0 +1,6 @@
+import bell from "../assets/tones/bell.wav";
+import chime from "../assets/tones/chime.wav";
+import marimba from "../assets/tones/marimba.wav";
+import ping from "../assets/tones/ping.wav";
+
+export const TONE_ASSETS = { chime, bell, marimba, ping };

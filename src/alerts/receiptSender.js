@@ -1,0 +1,47 @@
+import { NETWORK_TIMEOUT_MS } from "../constants/durations";
+import { postReceipt } from "../services/requestService";
+import { serializeTask } from "../sync/serializeTask";
+import { createRetryTimer } from "../sync/timers";
+import { getWaitingRequests } from "../utils/requestRules";
+
+/**
+ * Confirms delivery of the Waiting requests that `canConfirm` accepts. Receipts stay out of the outbox:
+ * the queue itself says which are missing, and none may delay an answer.
+ */
+export const createReceiptSender = ({ session, scheduler, canConfirm }) => {
+  const confirmedIds = new Set();
+  let isStopped = false;
+
+  const findUnconfirmedRequest = () => {
+    const { openRequests, connectionStatus } = session.store.getState();
+    if (isStopped || connectionStatus === "offline") return undefined;
+    return getWaitingRequests(openRequests, session.memberId).find(
+      (request) => !request.deliveredAt && !confirmedIds.has(request.id) && canConfirm(request),
+    );
+  };
+
+  const flush = serializeTask(async () => {
+    for (let request = findUnconfirmedRequest(); request; request = findUnconfirmedRequest()) {
+      scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
+      try {
+        await postReceipt(session.httpClient, request.id);
+      } catch (error) {
+        if (error.isRetryable) {
+          if (!isStopped) retryTimer.start();
+          return;
+        }
+      }
+      confirmedIds.add(request.id);
+      retryTimer.reset();
+    }
+  });
+
+  const retryTimer = createRetryTimer(scheduler, flush);
+
+  const stop = () => {
+    isStopped = true;
+    retryTimer.reset();
+  };
+
+  return { flush, stop };
+};
