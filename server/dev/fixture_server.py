@@ -14,13 +14,11 @@ from dev.databases import create_database, drop_database, exit_on_database_error
 from dev.fake_push_gateway import FakePushGateway
 from dev.fixture_routes import create_fixture_router
 from dev.mailbox import Mailbox
-from dev.settings import build_dev_settings
+from dev.settings import LOOPBACK_HOST, build_dev_settings
 from roomcue.app import create_app
 from roomcue.migrations import apply_migrations
 from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.server import run_server
-
-HOST = "127.0.0.1"
 
 
 def _terminate_on_stdin_close() -> None:
@@ -32,7 +30,7 @@ def _terminate_on_stdin_close() -> None:
 
 def _serve_fixtures(database_url: str, port: int) -> None:
     settings = build_dev_settings(
-        database_url, database_pool_size=4, public_url=f"http://{HOST}:{port}"
+        database_url, database_pool_size=4, public_url=f"http://{LOOPBACK_HOST}:{port}"
     )
     mailbox = Mailbox()
     clock = AdjustableClock()
@@ -41,8 +39,8 @@ def _serve_fixtures(database_url: str, port: int) -> None:
     add_dev_features(app, mailbox)
     app.include_router(create_fixture_router(clock, push_gateway))
     threading.Thread(target=_terminate_on_stdin_close, daemon=True).start()
-    exit_if_port_taken(HOST, port)
-    run_server(app, HOST, port, logging.ERROR)
+    exit_if_port_taken(LOOPBACK_HOST, port)
+    run_server(app, LOOPBACK_HOST, port, logging.ERROR)
 
 
 @click.command(help=__doc__)

@@ -8,10 +8,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 
-from dev.settings import DEV_SECRET_KEY
+from dev.settings import DEV_SECRET_KEY, LOOPBACK_HOST
+from dev.smtp_server import RecordingSmtpServer, run_smtp_server
 
 COMMAND_PATH = Path(sys.executable).with_name("roomcue")
-LOOPBACK_HOST = "127.0.0.1"
 START_TIMEOUT_SECONDS = 60
 
 
@@ -20,14 +20,13 @@ def find_free_port() -> int:
         return int(listener.getsockname()[1])
 
 
-def build_environment(database_url: str) -> dict[str, str]:
-    """Build the command's environment. Nothing listens on its SMTP port."""
+def build_environment(database_url: str, smtp_port: int) -> dict[str, str]:
     return os.environ | {
         "DATABASE_URL": database_url,
         "SECRET_KEY": DEV_SECRET_KEY,
         "PUBLIC_URL": "https://roomcue.example.com",
         "SMTP_HOST": LOOPBACK_HOST,
-        "SMTP_PORT": str(find_free_port()),
+        "SMTP_PORT": str(smtp_port),
         "SMTP_SECURITY": "none",
         "SMTP_FROM": "roomcue@example.com",
     }
@@ -36,8 +35,9 @@ def build_environment(database_url: str) -> dict[str, str]:
 class ServerProcess:
     process: asyncio.subprocess.Process
 
-    def __init__(self, database_url: str) -> None:
-        self._environment = build_environment(database_url)
+    def __init__(self, database_url: str, mail_server: RecordingSmtpServer) -> None:
+        self.mail_server = mail_server
+        self._environment = build_environment(database_url, mail_server.port)
         self._port = find_free_port()
         self.url = f"http://{LOOPBACK_HOST}:{self._port}"
 
@@ -67,9 +67,10 @@ class ServerProcess:
 
 @asynccontextmanager
 async def run_server_process(database_url: str) -> AsyncIterator[ServerProcess]:
-    server = ServerProcess(database_url)
-    try:
-        await server.start_process()
-        yield server
-    finally:
-        await server.kill_process()
+    async with run_smtp_server() as mail_server:
+        server = ServerProcess(database_url, mail_server)
+        try:
+            await server.start_process()
+            yield server
+        finally:
+            await server.kill_process()

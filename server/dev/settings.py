@@ -2,6 +2,7 @@ import os
 
 from roomcue.settings import Settings
 
+LOOPBACK_HOST = "127.0.0.1"
 DEV_SECRET_KEY = "roomcue-development-key-not-for-production"
 # Expo's dev server, which serves the app that an activation link opens.
 DEFAULT_PUBLIC_URL = "http://localhost:8081"

@@ -9,5 +9,4 @@ def emit_member_update(transaction: OfficeTransaction, member: Member) -> None:
         return
     member.version = transaction.version
     transaction.is_directory_changed = True
-    payload = MemberResponse.model_validate(member).model_dump(mode="json")
-    transaction.emit_event("member:updated", payload)
+    transaction.emit_event("member:updated", MemberResponse.model_validate(member))

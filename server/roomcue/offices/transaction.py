@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
@@ -36,7 +36,7 @@ class OfficeWrite:
     messages: list[ChannelMessage] = field(default_factory=list)
     pushes: list[MemberPush] = field(default_factory=list)
 
-    def emit_event(self, event: str, data: dict[str, Any]) -> None:
+    def emit_event(self, event: str, data: object) -> None:
         rooms = [get_office_room(self.office_id)]
         self.messages.append({"kind": "emit", "event": event, "rooms": rooms, "data": data})
 

@@ -35,7 +35,7 @@ class SocketPushGateway:
                 "kind": "emit",
                 "event": "push",
                 "rooms": [get_member_room(member_id) for member_id, _ in sends],
-                "data": payload.model_dump(mode="json"),
+                "data": payload,
             }
             for payload, sends in groupby(batch, key=lambda send: send[1])
         ]

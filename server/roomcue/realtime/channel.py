@@ -1,11 +1,11 @@
 """The PostgreSQL channel that carries committed changes to every server process."""
 
-import json
 from collections.abc import AsyncIterable, AsyncIterator, Sequence
-from typing import Any, Literal, TypedDict
+from typing import Literal, TypedDict
 from uuid import UUID
 
 from psycopg import Notify
+from pydantic_core import from_json, to_json
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -22,7 +22,8 @@ class EmitMessage(TypedDict):
     kind: Literal["emit"]
     event: str
     rooms: list[str]
-    data: dict[str, Any]
+    # Published as a model or a dict, and read as a dict.
+    data: object
 
 
 class DisconnectMessage(TypedDict):
@@ -47,7 +48,7 @@ def encode_messages(messages: Sequence[ChannelMessage]) -> str:
     The payloads of a transaction arrive together and in order. Each starts with the number of
     those after it, which marks the last one and stops PostgreSQL from merging equal ones.
     """
-    text = json.dumps(messages, separators=(",", ":"))
+    text = to_json(messages, ensure_ascii=True).decode()
     chunks = [text[start : start + _CHUNK_LENGTH] for start in range(0, len(text), _CHUNK_LENGTH)]
     return "\n".join(f"{len(chunks) - 1 - index}:{chunk}" for index, chunk in enumerate(chunks))
 
@@ -64,6 +65,6 @@ async def read_messages(notifications: AsyncIterable[Notify]) -> AsyncIterator[C
         remaining_count, _, chunk = notification.payload.partition(":")
         chunks.append(chunk)
         if remaining_count == "0":
-            for message in json.loads("".join(chunks)):
+            for message in from_json("".join(chunks)):
                 yield message
             chunks.clear()

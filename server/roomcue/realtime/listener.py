@@ -60,7 +60,6 @@ async def _relay_messages(context: AppContext, hub: SocketHub, is_listening: asy
         await context.engine.dispose()
         await hub.disconnect_all()
         is_listening.set()
-        logger.info("Listening for changes")
         async with aclosing(connection.notifies()) as notifications:
             async for message in read_messages(notifications):
                 await hub.deliver_message(message)

@@ -64,7 +64,7 @@ def announce_change(write: OfficeWrite, change: RequestChange, event: str) -> Re
     request = change.request
     request.version = write.version
     response = RequestResponse.model_validate(request)
-    write.emit_event(event, response.model_dump(mode="json"))
+    write.emit_event(event, response)
     payload = RequestPush(request_id=request.id, version=request.version)
     write.pushes.extend((member_id, payload) for member_id in change.alerted_member_ids)
     return response

@@ -26,8 +26,23 @@ from roomcue.rooms.models import Room
 from roomcue.signals.models import SignalType, TargetKind
 
 _OFFICE_ID = bindparam("office_id", type_=Uuid())
+# The columns that only a receipt or a member's transition sets.
+_INITIALLY_NULL_COLUMNS = {
+    "assignee_id",
+    "released_by_id",
+    "cancelled_by_id",
+    "delivered_at",
+    "first_answered_at",
+    "acknowledged_at",
+    "released_at",
+    "done_at",
+}
 # UPDATE and INSERT reserve the bare column names for their own parameters.
-_PARAMETER_NAMES = {column.key: f"new_{column.key}" for column in SignalRequest.__table__.columns}
+_PARAMETER_NAMES = {
+    column.key: f"new_{column.key}"
+    for column in SignalRequest.__table__.columns
+    if column.key not in _INITIALLY_NULL_COLUMNS
+}
 
 
 def build_insert_parameters(request: SignalRequest) -> dict[str, object]:
