@@ -54,12 +54,13 @@ def drop_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(prefix: str) -> Iterator[str]:
-    """Yield the address of a new, migrated database, and drop it afterwards."""
+def create_temporary_database(prefix: str, *, is_migrated: bool = True) -> Iterator[str]:
+    """Yield the address of a new database, and drop it afterwards."""
     database_url = get_database_url(f"{prefix}_{uuid4().hex[:12]}")
     create_database(database_url)
     try:
-        apply_migrations(database_url)
+        if is_migrated:
+            apply_migrations(database_url)
         yield database_url
     finally:
         drop_database(database_url)

@@ -17,6 +17,7 @@ from roomcue.members.models import Member
 from roomcue.members.service import find_member_by_email
 from roomcue.offices.models import Office
 from roomcue.offices.transaction import begin_office_transaction
+from roomcue.requests.service import reroute_open_requests
 
 logger = logging.getLogger(__name__)
 
@@ -64,7 +65,11 @@ async def verify_code(context: AppContext, body: Verification) -> SessionRespons
             await accept_invite(transaction, code.invite_token_hash, code.display_name)
         member = await find_member_by_email(transaction, code.email)
         assert member is not None, "members are never deleted"
-        return await create_session(transaction, member, context.secret_key)
+        session = await create_session(transaction, member, context.secret_key)
+        if code.invite_token_hash is not None:
+            # A new provider or admin may be a recipient of the requests that have fallen back.
+            await reroute_open_requests(transaction)
+        return session
 
 
 async def _send_codes(context: AppContext, row: OneTimeCode, codes: list[OfficeCode]) -> None:

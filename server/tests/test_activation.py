@@ -1,0 +1,152 @@
+import asyncio
+
+import pytest
+from sqlalchemy import select
+
+from roomcue.auth.models import OneTimeCode
+from roomcue.invites.models import Invite
+from tests.support.clients import get_error, get_invite_token
+
+
+async def test_activation_link_keeps_token_in_fragment(invite):
+    assert invite["activationUrl"].startswith("https://clinic.example.com/app/activate#token=")
+
+
+async def test_invite_email_holds_activation_link(harness, invite):
+    [message] = await harness.list_mail()
+
+    assert message.to == "sam@example.com"
+    assert invite["activationUrl"] in message.text
+    assert invite["activationUrl"] in message.html
+
+
+async def test_lookup_names_office_without_using_invite(harness, invite):
+    await harness.post("/invites/lookup", token=get_invite_token(invite))
+
+    response = await harness.post("/invites/lookup", token=get_invite_token(invite))
+
+    assert response.json() == {"officeName": "Maple Street Dental"}
+
+
+@pytest.mark.parametrize(
+    ("role", "is_provider"), [("staff", False), ("provider", True), ("admin", False)]
+)
+async def test_activation_creates_member_with_invited_role(harness, office, role, is_provider):
+    client = await harness.activate_invite(await office.create_invite(role=role))
+
+    member = await client.fetch_json("/members/me")
+
+    assert (member["displayName"], member["role"]) == ("Sam", role)
+    assert member["isProvider"] is is_provider
+
+
+async def test_used_invite_is_gone(harness, invite):
+    await harness.activate_invite(invite)
+
+    assert get_error(await harness.post_activation(invite)) == (410, "invite_invalid")
+
+
+async def test_used_invite_is_not_listed(harness, admin, invite):
+    await harness.activate_invite(invite)
+
+    assert await admin.fetch_json("/invites") == []
+
+
+@pytest.mark.parametrize(("seconds", "status"), [(-1, 202), (0, 410)])
+async def test_invite_lasts_seven_days(harness, invite, seconds, status):
+    await harness.advance_time(days=7, seconds=seconds)
+
+    assert (await harness.post_activation(invite)).status_code == status
+
+
+@pytest.mark.parametrize("token", ["", "unknown", "\x00", "x" * 5000])
+async def test_unknown_token_is_gone(harness, token):
+    assert get_error(await harness.post("/invites/lookup", token=token)) == (410, "invite_invalid")
+
+
+async def test_invite_of_inactive_office_is_gone(harness, office, invite):
+    await harness.update_office(office, active=False)
+
+    assert (await harness.post_activation(invite)).status_code == 410
+
+
+async def test_activation_refuses_other_email(harness, invite):
+    response = await harness.post_activation(invite, email="other@example.com")
+
+    assert get_error(response) == (422, "email_not_invited")
+
+
+async def test_activation_ignores_case_and_spaces_in_email(harness, invite):
+    assert (await harness.post_activation(invite, email=" Sam@EXAMPLE.com\n")).status_code == 202
+
+
+async def test_resend_replaces_link(harness, admin, invite):
+    renewed_invite = await admin.create_item(f"/invites/{invite['id']}/resend")
+
+    assert (await harness.post_activation(invite)).status_code == 410
+    assert (await harness.post_activation(renewed_invite)).status_code == 202
+
+
+@pytest.mark.parametrize(("method", "suffix"), [("DELETE", ""), ("POST", "/resend")])
+async def test_invalidating_link_also_invalidates_its_code(harness, admin, invite, method, suffix):
+    await harness.post_activation(invite)
+    [code] = await harness.read_codes()
+    await admin.request(method, f"/invites/{invite['id']}{suffix}")
+
+    response = await harness.post("/verify", email=invite["email"], code=code)
+
+    assert get_error(response) == (410, "invite_invalid")
+
+
+async def test_concurrent_activations_create_one_member(harness, invite):
+    codes = []
+    for _ in range(3):
+        await harness.post_activation(invite)
+        codes += await harness.read_codes()
+
+    responses = await asyncio.gather(
+        *(harness.post("/verify", email=invite["email"], code=code) for code in codes)
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 410, 410]
+
+
+async def test_sixth_activation_code_in_an_hour_is_refused(harness, invite):
+    for _ in range(5):
+        await harness.post_activation(invite)
+
+    assert get_error(await harness.post_activation(invite)) == (429, "code_limit")
+
+
+async def test_inviting_invited_address_is_refused(admin, invite):
+    response = await admin.post("/invites", email="SAM@example.com", role="staff")
+
+    assert get_error(response) == (409, "already_invited")
+
+
+async def test_inviting_member_is_refused(admin, staff):
+    response = await admin.post("/invites", email=staff.email, role="staff")
+
+    assert get_error(response) == (409, "already_member")
+
+
+async def test_new_invite_replaces_expired_one(harness, office, admin, invite):
+    await harness.advance_time(days=8)
+
+    await office.create_invite(role="provider")
+
+    [stored_invite] = await admin.fetch_json("/invites")
+    assert (stored_invite["role"], stored_invite["expiresAt"]) == (
+        "provider",
+        "2026-01-27T16:00:00Z",
+    )
+
+
+async def test_token_and_code_are_stored_hashed(harness, invite):
+    await harness.post_activation(invite)
+    [code] = await harness.read_codes()
+
+    invite_row = (await harness.execute_statement(select(Invite))).one()
+    code_row = (await harness.execute_statement(select(OneTimeCode))).one()
+
+    assert {get_invite_token(invite), code}.isdisjoint([*invite_row, *code_row])

@@ -1,0 +1,161 @@
+import asyncio
+
+import httpx
+import pytest
+from click.testing import CliRunner
+
+from dev.server_process import build_environment, find_free_port, run_server_process
+from dev.smtp_server import get_body_text
+from roomcue.cli import main
+from tests.support.clients import get_error
+
+OFFICE_OPTIONS = {
+    "--name": "Elm Eye Care",
+    "--admin-email": "Owner@Example.com",
+    "--plan": "basic",
+    "--time-zone": "america/new york",
+}
+
+
+@pytest.fixture
+def run_command(harness, database_url, smtp_server):
+    async def run_command(*arguments, **overrides):
+        environment = build_environment(database_url, smtp_server.port) | overrides
+        return await asyncio.to_thread(
+            CliRunner().invoke,
+            main,
+            list(map(str, arguments)),
+            env=environment,
+            catch_exceptions=False,
+        )
+
+    return run_command
+
+
+def build_create_arguments(overrides=None):
+    options = OFFICE_OPTIONS | (overrides or {})
+    return ["create-office", *(f"{name}={value}" for name, value in options.items())]
+
+
+def get_activation_url(result):
+    return result.stdout.split()[-1]
+
+
+async def test_create_office_prints_link_that_activates_admin(harness, run_command):
+    result = await run_command(*build_create_arguments())
+
+    admin = await harness.activate_invite(
+        {"activationUrl": get_activation_url(result), "email": "owner@example.com"}
+    )
+
+    office = await admin.fetch_json("/office")
+    assert admin.member["role"] == "admin"
+    assert (office["name"], office["plan"]) == ("Elm Eye Care", "basic")
+    assert office["timeZone"] == "America/New_York"
+
+
+async def test_create_office_emails_link(run_command, smtp_server):
+    result = await run_command(*build_create_arguments())
+
+    assert get_activation_url(result) in get_body_text(smtp_server.messages.get_nowait())
+
+
+async def test_create_office_prints_link_when_mail_is_down(run_command):
+    result = await run_command(*build_create_arguments(), SMTP_PORT=str(find_free_port()))
+
+    assert (result.exit_code, "#token=" in result.stdout) == (0, True)
+    assert "The email was not sent" in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("option", "value", "message"),
+    [
+        ("--time-zone", "Central", "Invalid time zone"),
+        ("--admin-email", "owner", "Invalid email"),
+        ("--name", " ", "Invalid name"),
+    ],
+)
+async def test_invalid_option_creates_no_office(run_command, option, value, message):
+    result = await run_command(*build_create_arguments({option: value}))
+
+    assert message in result.stderr
+    assert (await run_command("list-offices")).stdout == ""
+
+
+async def test_list_offices_shows_changes(run_command, office):
+    await run_command("update-office", office.id, "--plan=basic", "--name=Elm", "--time-zone=UTC")
+
+    result = await run_command("list-offices")
+
+    assert result.stdout.split() == [str(office.id), "basic", "active", "UTC", "Elm"]
+
+
+async def test_deactivating_office_signs_members_out(run_command, office):
+    await run_command("update-office", office.id, "--inactive")
+
+    assert get_error(await office.staff.get("/requests")) == (401, "office_inactive")
+
+
+async def test_unknown_office_is_named(run_command, office):
+    result = await run_command("update-office", office.room["id"], "--plan=pro")
+
+    assert result.stderr == f"Error: office {office.room['id']} does not exist\n"
+
+
+async def test_invite_admin_replaces_pending_invite(harness, run_command, office, invite):
+    result = await run_command("invite-admin", office.id, f"--email={invite['email']}")
+
+    admin = await harness.activate_invite(invite | {"activationUrl": get_activation_url(result)})
+
+    assert admin.member["role"] == "admin"
+
+
+async def test_invite_admin_promotes_existing_member(run_command, office, staff):
+    await run_command("invite-admin", office.id, f"--email={staff.email}")
+
+    assert (await staff.fetch_json("/members/me"))["role"] == "admin"
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("SECRET_KEY", None),
+        ("SECRET_KEY", "short"),
+        ("DATABASE_URL", "sqlite:///roomcue"),
+        ("DATABASE_URL", "postgresql://127.0.0.1:{free_port}/roomcue"),
+        ("PUBLIC_URL", "clinic.example.com"),
+        ("SMTP_PORT", "smtp"),
+        ("SMTP_SECURITY", "ssl"),
+        ("SMTP_FROM", "Roomcue"),
+        ("SMTP_USERNAME", "user-without-password"),
+        ("WEB_DIRECTORY", "missing-directory"),
+    ],
+)
+async def test_bad_setting_stops_command_with_one_line(run_command, name, value):
+    value = value and value.format(free_port=find_free_port())
+
+    result = await run_command("list-offices", **{name: value})
+
+    [line] = result.stderr.splitlines()
+    assert (result.exit_code, name in line) == (1, True)
+
+
+async def test_commands_need_migrated_database(run_command, empty_database_url):
+    refused = await run_command("list-offices", DATABASE_URL=empty_database_url)
+    await run_command("migrate", DATABASE_URL=empty_database_url)
+    accepted = await run_command("list-offices", DATABASE_URL=empty_database_url)
+
+    assert "Run `roomcue migrate`" in refused.stderr
+    assert accepted.exit_code == 0
+
+
+async def test_serve_runs_without_dev_features(harness, database_url):
+    async with (
+        run_server_process(database_url) as server,
+        httpx.AsyncClient(base_url=server.url, trust_env=False) as http_client,
+    ):
+        health = await http_client.get("/health", headers={"Origin": "https://other.example.com"})
+        mailbox = await http_client.get("/dev/mailbox")
+
+    assert (health.status_code, mailbox.status_code) == (200, 404)
+    assert "Access-Control-Allow-Origin" not in health.headers

@@ -1,0 +1,98 @@
+from contextlib import contextmanager
+
+import psycopg
+import pytest
+from psycopg import sql
+from sqlalchemy import make_url
+
+from dev.databases import create_temporary_database, drop_database, get_database_url
+from tests.support.clients import MemberClient, get_error
+from tests.support.database_proxy import DatabaseProxy
+from tests.support.harness import open_harness, wait_until
+from tests.support.live_server import run_live_server
+
+
+def connect_member(harness, member):
+    return MemberClient(
+        harness.http_client, {"sessionToken": member.token, "member": member.member}
+    )
+
+
+@pytest.fixture
+async def proxy(database_url):
+    proxy = DatabaseProxy(database_url)
+    await proxy.start_forwarding()
+    yield proxy
+    proxy.stop_forwarding()
+
+
+@pytest.fixture
+async def proxied_server(harness, proxy):
+    async with run_live_server(proxy.database_url) as server:
+        yield server
+
+
+@contextmanager
+def copy_database(database_url):
+    name = make_url(database_url).database
+    copy_url = get_database_url(f"{name}_copy")
+    with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
+        names = map(sql.Identifier, [f"{name}_copy", name])
+        connection.execute(sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(*names))
+    try:
+        yield copy_url
+    finally:
+        drop_database(copy_url)
+
+
+async def test_calls_report_unreachable_database(office, proxy, proxied_server):
+    staff = connect_member(proxied_server.harness, office.staff)
+    await staff.fetch_json("/health")
+    proxy.stop_forwarding()
+
+    responses = [
+        await staff.post("/requests", **office.build_request_body()),
+        await staff.get("/health"),
+        await staff.get("/requests"),
+        await staff.patch("/members/me", available=False),
+        await staff.post("/sign-in", email=staff.email),
+    ]
+
+    assert set(map(get_error, responses)) == {(503, "database_unavailable")}
+
+
+async def test_handshake_reports_unreachable_database(staff, proxy, proxied_server):
+    proxy.stop_forwarding()
+
+    assert (await proxied_server.connect_socket(staff)).refusal_code == "database_unavailable"
+
+
+async def test_server_recovers_when_database_returns(office, proxy, proxied_server):
+    staff = connect_member(proxied_server.harness, office.staff)
+    old_socket = await proxied_server.connect_socket(staff)
+    proxy.stop_forwarding()
+    await proxy.start_forwarding()
+    await wait_until(lambda: old_socket.is_closed)
+
+    socket = await proxied_server.connect_socket(staff)
+    request = await office.send_request(sender=staff)
+
+    assert await socket.wait_for_event("request:created") == request
+
+
+async def test_cursor_from_before_restore_gets_snapshot_after_counter_passes_it():
+    with create_temporary_database("roomcue_test") as database_url:
+        async with open_harness(database_url) as harness:
+            office = await harness.create_office()
+            await harness.context.engine.dispose()
+            with copy_database(database_url) as backup_url:
+                await office.send_request()
+                cursor = (await office.fetch_queue())["cursor"]
+                async with open_harness(backup_url) as restored_harness:
+                    staff = connect_member(restored_harness, office.staff)
+                    for _ in range(3):
+                        await office.send_request(sender=staff)
+
+                    queue = await staff.fetch_json(f"/requests?since={cursor}")
+
+    assert (queue["isSnapshot"], len(queue["requests"])) == (True, 3)

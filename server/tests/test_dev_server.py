@@ -1,0 +1,59 @@
+import socket
+
+import pytest
+from click.testing import CliRunner
+
+from dev.__main__ import main
+from dev.logins import create_login_router
+from dev.seed import seed_database
+from dev.server_process import find_free_port
+from dev.settings import LOOPBACK_HOST
+from tests.support.clients import MemberClient
+from tests.support.harness import open_harness
+
+
+@pytest.fixture
+async def seeded_harness(harness, database_url):
+    async with open_harness(database_url) as seeded_harness:
+        office_id = await seed_database(seeded_harness.context)
+        seeded_harness.app.include_router(create_login_router(office_id))
+        yield seeded_harness
+
+
+async def test_seed_tops_up_open_requests_only_when_none_are_open(seeded_harness):
+    members = (await seeded_harness.http_client.get("/dev/logins")).json()
+    session = (await seeded_harness.post(f"/dev/logins/{members[0]['id']}")).json()
+    member = MemberClient(seeded_harness.http_client, session)
+
+    open_counts = []
+    for days in (0, 2):
+        await seeded_harness.advance_time(days=days)
+        await seed_database(seeded_harness.context)
+        requests = (await member.fetch_json("/requests"))["requests"]
+        open_counts.append(sum(item["status"] in ("waiting", "acknowledged") for item in requests))
+
+    assert open_counts == [5, 5]
+
+
+async def test_login_is_limited_to_seeded_office(seeded_harness, other_office):
+    assert (await seeded_harness.post(f"/dev/logins/{other_office.admin.id}")).status_code == 404
+
+
+def test_taken_port_is_reported_in_one_line():
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        port = listener.getsockname()[1]
+
+        result = CliRunner().invoke(main, [f"--host={LOOPBACK_HOST}", f"--port={port}"])
+
+    [line] = result.output.splitlines()
+    assert (result.exit_code, line.startswith(f"Port {port} is in use")) == (1, True)
+
+
+def test_unreachable_database_is_reported_in_one_line():
+    environment = {"DATABASE_URL": f"postgresql://{LOOPBACK_HOST}:{find_free_port()}/roomcue_dev"}
+    arguments = [f"--host={LOOPBACK_HOST}", f"--port={find_free_port()}"]
+
+    result = CliRunner().invoke(main, arguments, env=environment)
+
+    [line] = result.output.splitlines()
+    assert (result.exit_code, line.startswith("Cannot use PostgreSQL")) == (1, True)

@@ -1,0 +1,141 @@
+import json
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import insert, select
+
+from roomcue.groups.models import Group
+from roomcue.requests.models import SignalRequest
+from roomcue.rooms.models import Room
+from tests.support.clients import get_error
+from tests.support.harness import wait_until
+
+
+def assert_count_limit(response, resource):
+    assert get_error(response) == (409, "count_limit")
+    assert (response.json()["limit"], response.json()["resource"]) == (500, resource)
+
+
+async def copy_only_request(harness, copy_count):
+    row = (await harness.execute_statement(select(SignalRequest))).one()._asdict()
+    copies = [row | {"id": uuid4(), "client_id": uuid4()} for _ in range(copy_count)]
+    await harness.execute_statement(insert(SignalRequest), copies)
+
+
+async def test_note_allows_140_code_points(office):
+    assert (await office.send_request(note="🦷" * 140))["note"] == "🦷" * 140
+
+
+async def test_longer_note_is_refused_with_its_limit(office):
+    response = await office.post_request(note="🦷" * 141)
+
+    assert response.json()["message"] == "note: String should have at most 140 characters"
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "field"),
+    [
+        ("POST", "/rooms", "name"),
+        ("POST", "/rooms", "locationHint"),
+        ("POST", "/groups", "name"),
+        ("POST", "/signals", "label"),
+        ("PATCH", "/members/me", "displayName"),
+    ],
+)
+async def test_name_allows_60_characters(admin, method, path, field):
+    body = {"name": "Bay", "memberIds": [], "colour": "#5E35B1", "urgency": 1}
+
+    refused = await admin.request(method, path, body | {field: "é" * 61})
+    accepted = await admin.request(method, path, body | {field: f" {'é' * 60} "})
+
+    assert refused.json()["message"] == f"{field}: String should have at most 60 characters"
+    assert accepted.json()[field] == "é" * 60
+
+
+@pytest.mark.parametrize(("resource", "model"), [("rooms", Room), ("groups", Group)])
+async def test_office_allows_500_items(harness, office, admin, resource, model):
+    rows = [
+        {"office_id": office.id, "name": name, "name_key": name} for name in map(str, range(498))
+    ]
+    await harness.execute_statement(insert(model), rows)
+
+    assert (await admin.post(f"/{resource}", name="Last", memberIds=[])).status_code == 201
+    assert_count_limit(await admin.post(f"/{resource}", name="Extra", memberIds=[]), resource)
+
+
+async def test_office_allows_500_members_including_invited_ones(harness, office, admin):
+    await harness.insert_members(office, 495)
+    last_invite = await office.create_invite()
+
+    response = await admin.post("/invites", email="extra@example.com", role="staff")
+
+    assert_count_limit(response, "members")
+    assert (await harness.activate_invite(last_invite)).email == "sam@example.com"
+
+
+async def test_reactivation_past_member_limit_is_refused(harness, office, admin, staff):
+    await admin.update_member(staff, active=False)
+    await harness.insert_members(office, 497)
+
+    assert_count_limit(await admin.patch(f"/members/{staff.id}", active=True), "members")
+
+
+async def test_office_allows_500_open_requests(harness, office, group_request):
+    await copy_only_request(harness, 498)
+
+    assert (await office.post_request()).status_code == 201
+    assert_count_limit(await office.post_request(), "requests")
+
+
+async def test_ended_request_does_not_count_against_limit(harness, office, group_request):
+    await copy_only_request(harness, 499)
+
+    await office.staff.apply_transition(group_request, "cancel")
+
+    assert (await office.post_request()).status_code == 201
+
+
+async def test_signal_to_group_of_500_is_delivered_whole(harness, office, admin, live_server):
+    await harness.insert_members(office, 496)
+    member_ids = sorted(member["id"] for member in await admin.fetch_json("/members"))
+    group = await admin.create_item("/groups", name="Everyone", memberIds=member_ids)
+    socket = await live_server.connect_socket(admin)
+
+    await office.send_request("group", targetGroupId=group["id"], note="🦷" * 140)
+
+    request = await socket.wait_for_event("request:created")
+    assert (request["recipientIds"], request["note"]) == (member_ids, "🦷" * 140)
+    assert await harness.take_alerted_ids() == member_ids
+
+
+@pytest.mark.parametrize("is_chunked", [False, True])
+@pytest.mark.parametrize(
+    ("size", "expected"), [(65_536, (201, None)), (65_537, (413, "body_too_large"))]
+)
+async def test_body_allows_64_kib(admin, is_chunked, size, expected):
+    content = json.dumps({"name": "Bay"}).ljust(size).encode()
+
+    async def stream_content():
+        yield content[:40_000]
+        yield content[40_000:]
+
+    response = await admin.request(
+        "POST", "/rooms", content=stream_content() if is_chunked else content
+    )
+
+    assert get_error(response) == expected
+
+
+async def test_socket_message_under_64_kib_is_read(live_server, staff):
+    live_server.hub.server.on("measure", lambda sid, text: len(text))
+    socket = await live_server.connect_socket(staff)
+
+    assert await socket.client.call("measure", "x" * 65_500) == 65_500
+
+
+async def test_socket_message_past_64_kib_closes_socket(live_server, staff):
+    socket = await live_server.connect_socket(staff)
+
+    await socket.client.emit("measure", "x" * 65_536)
+
+    assert await wait_until(lambda: socket.is_closed)

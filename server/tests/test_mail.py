@@ -1,0 +1,95 @@
+import socket
+
+import pytest
+
+from dev.mailbox import Mailbox
+from dev.settings import LOOPBACK_HOST
+from dev.smtp_server import get_body_text
+from roomcue.mail.smtp_mailer import SmtpMailer
+from tests.support.clients import get_error, get_invite_token
+from tests.support.harness import TIMEOUT_SECONDS
+
+
+def use_smtp_mailer(harness, port, **overrides):
+    values = {"smtp_host": LOOPBACK_HOST, "smtp_port": port, "smtp_security": "none"} | overrides
+    harness.context.mailer = SmtpMailer(harness.context.settings.model_copy(update=values))
+
+
+@pytest.fixture(params=["down", "slow"])
+def broken_mail(request, harness):
+    """Point the mailer at a port that refuses connections, or accepts them and never answers."""
+    with socket.socket() as server_socket:
+        server_socket.bind((LOOPBACK_HOST, 0))
+        if request.param == "slow":
+            server_socket.listen()
+        use_smtp_mailer(harness, server_socket.getsockname()[1], smtp_timeout_seconds=0.05)
+        yield
+
+
+async def receive_invite(harness, smtp_server, office_name):
+    use_smtp_mailer(harness, smtp_server.port)
+    invite = await (await harness.create_office(office_name)).create_invite()
+    return invite, smtp_server.messages.get_nowait()
+
+
+async def test_invite_is_delivered_as_text_and_html(harness, smtp_server):
+    invite, message = await receive_invite(harness, smtp_server, "Clínica Dental")
+
+    assert (message["To"], message["Subject"]) == (
+        "sam@example.com",
+        "Join Clínica Dental on Roomcue",
+    )
+    assert invite["activationUrl"] in get_body_text(message)
+    assert f'href="{invite["activationUrl"]}"' in get_body_text(message, "html")
+
+
+async def test_office_name_is_escaped_in_html_only(harness, smtp_server):
+    _, message = await receive_invite(harness, smtp_server, "<i>Smith</i> & Sons")
+
+    assert "Join <i>Smith</i> & Sons" in get_body_text(message)
+    assert "Join &lt;i&gt;Smith&lt;/i&gt; &amp; Sons" in get_body_text(message, "html")
+    assert "<i>" not in get_body_text(message, "html")
+
+
+@pytest.mark.parametrize(
+    "name", ["A\r\nX-Extra: 1", "A\u2028X-Extra: 1", "=?utf-8?q?A=0D=0AX-Extra:_1?="]
+)
+async def test_office_name_cannot_add_header(harness, smtp_server, name):
+    _, message = await receive_invite(harness, smtp_server, name)
+
+    assert "X-Extra" not in message
+    assert message["Subject"].isprintable()
+
+
+async def test_starttls_is_not_downgraded_to_plain_text(harness, office, smtp_server):
+    use_smtp_mailer(harness, smtp_server.port, smtp_security="starttls")
+
+    invite = await office.create_invite()
+
+    assert (invite["emailSent"], smtp_server.messages.empty()) == (False, True)
+
+
+async def test_invite_link_works_without_mail(harness, office, broken_mail):
+    invite = await office.create_invite()
+
+    assert invite["emailSent"] is False
+    assert (await harness.post("/invites/lookup", token=get_invite_token(invite))).is_success
+
+
+async def test_activation_without_mail_reports_cause(harness, invite, broken_mail):
+    assert get_error(await harness.post_activation(invite)) == (503, "mail_unavailable")
+
+
+async def test_sign_in_without_mail_reveals_nothing(harness, staff, broken_mail):
+    assert (await harness.post("/sign-in", email=staff.email)).status_code == 202
+
+
+async def test_undelivered_codes_do_not_count_against_limit(harness, staff, broken_mail):
+    for _ in range(5):
+        await harness.post("/sign-in", email=staff.email)
+    await harness.context.background.drain_tasks(TIMEOUT_SECONDS)
+    harness.context.mailer = Mailbox()
+
+    await harness.post("/sign-in", email=staff.email)
+
+    assert len(await harness.list_mail()) == 1

@@ -1,0 +1,97 @@
+import asyncio
+
+import pytest
+
+from tests.support.clients import get_error, get_field_error
+
+
+async def test_member_updates_own_name_and_availability(staff):
+    await staff.patch("/members/me", displayName="  Maya  Lin ", available=False)
+
+    member = await staff.fetch_json("/members/me")
+
+    assert (member["displayName"], member["available"]) == ("Maya Lin", False)
+
+
+async def test_member_cannot_change_own_role(staff):
+    response = await staff.patch("/members/me", role="admin", isProvider=True)
+
+    assert (response.json()["role"], response.json()["isProvider"]) == ("staff", False)
+
+
+@pytest.mark.parametrize(
+    ("value", "expected"),
+    [
+        ("2026-01-13", "2026-01-13T06:00:00Z"),
+        ("2026-07-01", "2026-07-01T05:00:00Z"),
+        ("2026-01-13T00:00:00Z", "2026-01-13T00:00:00Z"),
+        ("2026-01-13T09:00:00+01:00", "2026-01-13T08:00:00Z"),
+        (None, None),
+    ],
+)
+async def test_off_duty_until_takes_office_date_or_time(admin, staff, value, expected):
+    await admin.update_member(staff, offDutyUntil="2026-02-01")
+
+    assert (await admin.update_member(staff, offDutyUntil=value))["offDutyUntil"] == expected
+
+
+@pytest.mark.parametrize("value", ["tomorrow", "2026-01-13T09:00:00", "9999-12-31", 5])
+async def test_unusable_off_duty_until_is_named(staff, value):
+    response = await staff.patch("/members/me", offDutyUntil=value)
+
+    assert get_field_error(response) == (422, "invalid_field", "offDutyUntil")
+
+
+@pytest.mark.parametrize(
+    ("changes", "is_provider"),
+    [
+        ({"role": "staff", "isProvider": True}, False),
+        ({"role": "provider", "isProvider": False}, True),
+        ({"role": "admin"}, True),
+        ({"role": "admin", "isProvider": False}, False),
+    ],
+)
+async def test_is_provider_is_a_choice_only_for_admin(admin, first_provider, changes, is_provider):
+    assert (await admin.update_member(first_provider, **changes))["isProvider"] is is_provider
+
+
+@pytest.mark.parametrize("changes", [{"active": False}, {"role": "provider"}])
+async def test_last_admin_cannot_be_removed(admin, changes):
+    response = await admin.patch(f"/members/{admin.id}", **changes)
+
+    assert get_error(response) == (409, "last_admin")
+    assert await admin.fetch_json("/members/me") == admin.member
+
+
+async def test_one_of_two_admins_who_resign_together_remains(admin, staff):
+    await admin.update_member(staff, role="admin")
+
+    responses = await asyncio.gather(
+        *(member.patch(f"/members/{member.id}", role="staff") for member in (admin, staff))
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_directory_equals_separate_lists(staff):
+    directory = await staff.fetch_json("/directory")
+
+    for name in ("office", "members", "rooms", "groups", "signals"):
+        assert directory[name] == await staff.fetch_json(f"/{name}")
+
+
+async def test_directory_version_moves_with_member_change(office, staff):
+    previous_version = (await staff.fetch_json("/directory"))["version"]
+
+    await staff.patch("/members/me", available=False)
+
+    version = (await office.fetch_queue())["directoryVersion"]
+    assert previous_version < version == (await staff.fetch_json("/directory"))["version"]
+
+
+async def test_directory_version_ignores_requests(office, staff):
+    version = (await staff.fetch_json("/directory"))["version"]
+
+    await office.first_provider.apply_transition(await office.send_request("next"), "done")
+
+    assert (await office.fetch_queue())["directoryVersion"] == version
