@@ -13,11 +13,13 @@ import { useClientState } from "../src/hooks/useRuntime";
 import { createStylesHook } from "../src/hooks/useTheme";
 import Mailbox from "./Mailbox";
 import TestLogins from "./TestLogins";
+import WatchNotificationList from "./watch/WatchNotificationList";
+import { WatchPreview, WatchPreviewSettings } from "./watch/WatchPreview";
 
 const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: 0, networkMode: "always" } } });
 
 /** Beside the app on a computer. On a phone it is below the app, and folds away after a sign-in. */
-const DevPanel = () => {
+const DevPanel = ({ watch }) => {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const isSignedIn = useClientState(({ session }) => session !== null);
@@ -36,6 +38,13 @@ const DevPanel = () => {
     );
   }
 
+  const accountTools = (
+    <>
+      <TestLogins onSignedIn={() => setIsOpenByChoice(null)} />
+      <Mailbox />
+    </>
+  );
+
   return (
     <SafeAreaView
       edges={["bottom"]}
@@ -46,19 +55,26 @@ const DevPanel = () => {
         <IconButton icon="close" label="Close dev tools" onPress={() => setIsOpenByChoice(false)} />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
-        <TestLogins onSignedIn={() => setIsOpenByChoice(null)} />
-        <Mailbox />
+        {!isSignedIn && accountTools}
+        {watch && (
+          <>
+            <WatchPreview watch={watch} />
+            <WatchNotificationList tray={watch.tray} />
+            <WatchPreviewSettings watch={watch} />
+          </>
+        )}
+        {isSignedIn && accountTools}
       </ScrollView>
     </SafeAreaView>
   );
 };
 
-const DevApp = ({ runtime }) => (
+const DevApp = ({ runtime, watch }) => (
   <AppProviders runtime={runtime}>
     <View style={{ flex: 1, flexDirection: useIsWideLayout() ? "row" : "column" }}>
       <App runtime={runtime} />
       <QueryClientProvider client={queryClient}>
-        <DevPanel />
+        <DevPanel watch={watch} />
       </QueryClientProvider>
     </View>
   </AppProviders>
@@ -80,7 +96,7 @@ const useStyles = createStylesHook((colors) =>
     },
     panel: { backgroundColor: colors.track },
     sidePanel: { width: 320 },
-    bottomPanel: { height: "36%" },
+    bottomPanel: { height: "40%" },
     header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", paddingLeft: 16 },
     content: { gap: 16, paddingHorizontal: 16, paddingBottom: 16 },
   }),

@@ -1,0 +1,88 @@
+import { encodeMessage } from "../../src/utils/watchProtocol";
+
+const SAMPLE_ID = "00000000-0000-4000-8000-000000000000";
+
+/** A snapshot's row: by default "Patient seated" for Room 2, Waiting since `waitSeconds` ago. */
+export const createWatchRow = ({ waitSeconds = 0, roomName = "Room 2", ...fields } = {}) => ({
+  clientId: roomName,
+  status: "waiting",
+  isPending: false,
+  createdAt: new Date(Date.now() - waitSeconds * 1000).toISOString(),
+  signalLabel: "Patient seated",
+  signalColor: "#1565C0",
+  roomName,
+  locationHint: null,
+  senderName: "Jordan",
+  targetText: "To you",
+  assigneeText: null,
+  note: null,
+  actions: ["ack", "done"],
+  ...fields,
+});
+
+export const createWatchRecentSend = ({ roomName = "Room 2", ...fields } = {}) => ({
+  key: roomName,
+  signalLabel: "X-rays ready",
+  signalColor: "#6A35B8",
+  roomName,
+  targetName: "Doctors",
+  status: "ready",
+  draft: {
+    signalTypeId: SAMPLE_ID,
+    roomId: SAMPLE_ID,
+    note: null,
+    targetKind: "group",
+    targetMemberId: null,
+    targetGroupId: SAMPLE_ID,
+  },
+  ...fields,
+});
+
+/**
+ * Takes the relay's end of a `WatchBridge`: feeds queue snapshots to the watch, and records its `actions`.
+ * Each action is answered with `result`. `getReply` may be replaced.
+ */
+export const createFakePhone = (watchBridge) => {
+  let content = { status: "signedOut", queue: null };
+  let version = 0;
+
+  const encodeSnapshot = () => {
+    version += 1;
+    const fields = { relayId: "fake", version, serverTime: Date.now(), memberId: SAMPLE_ID };
+    return encodeMessage({ type: "snapshot", ...fields, ...content });
+  };
+
+  const sendContent = (newContent) => {
+    content = newContent;
+    return watchBridge.sendMessage(encodeSnapshot());
+  };
+
+  const phone = {
+    actions: [],
+    result: { status: "accepted", text: "Accepted", detail: "" },
+    getReply: async (message) => {
+      if (message.type === "sync") return encodeSnapshot();
+      phone.actions.push(message);
+      return encodeMessage({ type: "result", clientId: message.clientId, ...phone.result });
+    },
+    sendStatus: (status) => sendContent({ status, queue: null }),
+    sendQueue: ({ rows = [], ...fields } = {}) =>
+      sendContent({
+        status: "ready",
+        queue: {
+          connection: "live",
+          lastSyncText: null,
+          isMotionReduced: false,
+          waitingCount: rows.filter(({ status }) => status === "waiting").length,
+          rows,
+          omittedCount: 0,
+          recentSends: [],
+          results: [],
+          ...fields,
+        },
+      }),
+  };
+
+  watchBridge.serveRequests((text) => phone.getReply(JSON.parse(text)));
+  return phone;
+};

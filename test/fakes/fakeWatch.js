@@ -1,0 +1,40 @@
+import { randomUUID } from "node:crypto";
+import { createMemoryWatch } from "../../dev/watch/memoryWatch";
+import { createFakeScheduler } from "./fakeScheduler";
+
+const MAX_DATA_LAYER_BYTES = 100000;
+
+/**
+ * An in-memory watch with a clock of its own, on a link that a test can break. `messages` records all that
+ * either device sent. The replies to notification updates have no `type` and are recorded as "receipt".
+ */
+export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) => {
+  const scheduler = createFakeScheduler({ clockErrorMs });
+  const messages = [];
+  const holdRules = [];
+  let droppedTypes = [];
+
+  const transmit = (text, deliver) => {
+    const message = { type: "receipt", ...JSON.parse(text) };
+    messages.push(message);
+    if (droppedTypes.includes(message.type) || Buffer.byteLength(text) > MAX_DATA_LAYER_BYTES) return;
+    const ruleIndex = holdRules.findIndex(({ type }) => type === message.type);
+    if (ruleIndex === -1) deliver();
+    else holdRules.splice(ruleIndex, 1)[0].resolve({ message, deliver });
+  };
+
+  const watch = createMemoryWatch({ scheduler, createId: randomUUID, transmit, areNotificationsEnabled });
+  return {
+    ...watch,
+    scheduler,
+    messages,
+    getState: watch.client.store.getState,
+    getRows: () => watch.client.store.getState().queue?.rows ?? [],
+    getNotifications: () => watch.tray.store.getState().notifications,
+    getAlerts: () => watch.tray.store.getState().alerts,
+    /** Resolves to `{ message, deliver }` for the next message of `type`, which is lost unless delivered. */
+    holdNextMessage: (type) => new Promise((resolve) => holdRules.push({ type, resolve })),
+    /** Loses every message of `types`, in place of those given before. */
+    setDroppedTypes: (types) => (droppedTypes = types),
+  };
+};

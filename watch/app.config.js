@@ -1,0 +1,34 @@
+const phoneConfig = require("../app.config");
+
+const { name, version, android } = phoneConfig;
+const ICON_PATH = "../src/assets/adaptive-icon.png";
+
+module.exports = {
+  name,
+  slug: "roomcue-watch",
+  version,
+  platforms: ["android"],
+  icon: "../src/assets/icon.png",
+  android: {
+    // The Wear OS data layer joins only apps that have the same application id.
+    package: android.package,
+    allowBackup: false,
+    adaptiveIcon: { ...android.adaptiveIcon, foregroundImage: ICON_PATH, monochromeImage: ICON_PATH },
+    permissions: ["android.permission.POST_NOTIFICATIONS"],
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
+  },
+  plugins: [
+    // API level 30 is Wear OS 3. Many watches run 32-bit code, and Google Play requires 64-bit beside it.
+    ["expo-build-properties", { android: { minSdkVersion: 30, buildArchs: ["armeabi-v7a", "arm64-v8a"] } }],
+    ["../modules/watch-bridge/plugins/withWatchBridge", { device: "watch" }],
+    "../plugins/withReleaseSigning",
+    "./plugins/withWearManifest",
+    "./plugins/withWearTheme",
+    "./plugins/withNotificationResources",
+    "./plugins/withRotaryInput",
+  ],
+};

@@ -1,0 +1,26 @@
+import { useEffect, useState } from "react";
+import { SECOND_MS } from "../../../src/constants/durations";
+import { ClockContext } from "../hooks/useClock";
+import { useWatchClient } from "../hooks/useWatchClient";
+
+const readClock = (client) => ({ serverTime: client.getServerTime(), watchTime: client.scheduler.getTime() });
+
+const ClockProvider = ({ children }) => {
+  const client = useWatchClient();
+  const [clock, setClock] = useState(() => readClock(client));
+
+  useEffect(() => {
+    const updateClock = () => setClock(readClock(client));
+    const intervalId = setInterval(updateClock, SECOND_MS);
+    // A snapshot can change the offset to the server's clock.
+    const unsubscribe = client.store.subscribe(updateClock);
+    return () => {
+      unsubscribe();
+      clearInterval(intervalId);
+    };
+  }, [client]);
+
+  return <ClockContext value={clock}>{children}</ClockContext>;
+};
+
+export default ClockProvider;

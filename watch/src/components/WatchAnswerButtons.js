@@ -1,0 +1,38 @@
+import { useIsSending } from "../hooks/useWatchClient";
+import ButtonPair from "./ButtonPair";
+import PillButton from "./PillButton";
+import WatchText from "./WatchText";
+
+/** The answer takes the position of "On my way" and Done stays, so a double tap cannot finish the request. */
+const WatchAnswerButtons = ({ row, onAction }) => {
+  const isSending = useIsSending(row.clientId);
+  const isPending = isSending || row.isPending;
+  const subject = `${row.signalLabel}, ${row.roomName}`;
+
+  const acknowledgeButton = (
+    <PillButton label="On my way" aria-label={`On my way: ${subject}`} onPress={() => onAction(row, "ack")} />
+  );
+  const answer = (
+    <WatchText variant="label" color={isPending ? "warning" : "info"} isCentered>
+      {isPending ? "Pending" : row.assigneeText}
+    </WatchText>
+  );
+  const doneVariant = row.status === "waiting" ? "successTonal" : "success";
+
+  return (
+    <ButtonPair
+      first={row.actions.includes("ack") && !isSending ? acknowledgeButton : answer}
+      second={
+        <PillButton
+          label="Done"
+          aria-label={`Done: ${subject}`}
+          variant={isSending ? "neutral" : doneVariant}
+          disabled={isSending}
+          onPress={() => onAction(row, "done")}
+        />
+      }
+    />
+  );
+};
+
+export default WatchAnswerButtons;

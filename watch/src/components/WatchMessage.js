@@ -1,0 +1,40 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { watchColors } from "../../../src/constants/watchTheme";
+import { useFace } from "../hooks/useWatchClient";
+import WatchIcon from "./WatchIcon";
+import WatchText from "./WatchText";
+
+const ICON_SIZE_FRACTION = 0.15;
+
+/** An icon, a title and help in the middle of the face, above `children`. Without `icon` it shows a spinner. */
+const WatchMessage = ({ icon, color = "info", title, help, children }) => {
+  const iconSize = Math.round(useFace().size * ICON_SIZE_FRACTION);
+  return (
+    <View style={styles.container}>
+      <View aria-live="polite" style={styles.texts}>
+        {icon ? (
+          <WatchIcon name={icon} size={iconSize} color={color} />
+        ) : (
+          <ActivityIndicator aria-hidden size={iconSize} color={watchColors[color]} />
+        )}
+        <WatchText role="heading" variant="title" isCentered style={styles.text}>
+          {title}
+        </WatchText>
+        {Boolean(help) && (
+          <WatchText color="mutedText" isCentered style={styles.text}>
+            {help}
+          </WatchText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: "center", gap: 7 },
+  texts: { alignItems: "center", gap: 3, paddingHorizontal: "3%" },
+  text: { alignSelf: "stretch" },
+});
+
+export default WatchMessage;
