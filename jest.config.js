@@ -7,8 +7,11 @@ module.exports = {
   moduleNameMapper: {
     // The builds for Node, which reach a real server; Jest has no native networking module.
     "^axios$": require.resolve("axios"),
+    // Jest resolves the package to its source but these subpaths to its build, a second copy.
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    "^react-native-gesture-handler/jest-utils$":
+      "<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils",
   },
   // A file's first render also loads and transforms React Native.
   testTimeout: 120000,

@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { formatCount } from "../utils/text";
+import { appendPendingWarning } from "../utils/pendingWarning";
 import { useConfirm } from "./useConfirm";
 import { useRuntime } from "./useRuntime";
 import { useSession } from "./useSession";
@@ -15,10 +15,9 @@ export const useSignOut = () => {
   return useCallback(
     async ({ title, message } = DEFAULT_QUESTION) => {
       const pendingCount = session.store.getState().outboxEntries.length;
-      const warning = `${formatCount(pendingCount, "action is", "actions are")} still Pending and will be lost.`;
       const isConfirmed = await confirm({
         title,
-        message: pendingCount > 0 ? `${message} ${warning}` : message,
+        message: appendPendingWarning(message, pendingCount),
         confirmLabel: "Sign out",
         cancelLabel: "Stay signed in",
         isDestructive: true,

@@ -1,4 +1,8 @@
+/** @typedef {import("./apiSchema").components["schemas"]} Schemas */
+
+/** @returns {Promise<Schemas["MemberResponse"]>} */
 export const updateCurrentMember = (httpClient, changes) => httpClient.patch("/members/me", changes);
 
+/** @returns {Promise<Schemas["MemberResponse"]>} */
 export const updateMember = (httpClient, memberId, changes) =>
   httpClient.patch(`/members/${memberId}`, changes);

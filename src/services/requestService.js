@@ -1,12 +1,21 @@
-/** Without `since` the reply is a snapshot. */
+/** @typedef {import("./apiSchema").components["schemas"]} Schemas */
+
+/**
+ * Without `since` the reply is a snapshot.
+ * @returns {Promise<Schemas["QueueResponse"]>}
+ */
 export const getRequests = (httpClient, since) => httpClient.get("/requests", { params: { since } });
 
+/** @returns {Promise<Schemas["RequestDetailResponse"]>} */
 export const getRequest = (httpClient, requestId) => httpClient.get(`/requests/${requestId}`);
 
+/** @returns {Promise<Schemas["RecentSendResponse"][]>} */
 export const getSendHistory = (httpClient) => httpClient.get("/requests/recent");
 
+/** @returns {Promise<Schemas["RequestResponse"]>} */
 export const createRequest = (httpClient, body) => httpClient.post("/requests", body);
 
+/** @returns {Promise<Schemas["RequestResponse"]>} */
 export const postTransition = (httpClient, requestId, { clientId, action }) =>
   httpClient.post(`/requests/${requestId}/transition`, { clientId, action });
 

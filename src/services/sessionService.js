@@ -1,3 +1,6 @@
+/** @typedef {import("./apiSchema").components["schemas"]} Schemas */
+
+/** @returns {Promise<Schemas["InvitePreviewResponse"]>} */
 export const lookUpInvite = (httpClient, token) => httpClient.post("/invites/lookup", { token });
 
 export const requestActivationCode = (httpClient, { token, email, displayName }) =>
@@ -5,6 +8,7 @@ export const requestActivationCode = (httpClient, { token, email, displayName })
 
 export const requestSignInCode = (httpClient, { email }) => httpClient.post("/sign-in", { email });
 
+/** @returns {Promise<Schemas["SessionResponse"]>} */
 export const verifyCode = (httpClient, { email, code }) => httpClient.post("/verify", { email, code });
 
 export const revokeSession = (httpClient) => httpClient.post("/sign-out");

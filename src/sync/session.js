@@ -21,7 +21,7 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
   const testAlerts = createEmitter();
 
   const httpClient = createHttpClient({ serverUrl, sessionToken, onUnauthorized });
-  const memberStorage = createMemberStorage(storage, memberId);
+  const memberStorage = createMemberStorage({ storage, scheduler, memberId });
   const cache = createServerCache({ memberStorage, memberId });
   const cacheUpdater = createCacheUpdater({ cache, httpClient, scheduler });
   const { getServerTime } = cacheUpdater;

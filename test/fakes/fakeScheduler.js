@@ -8,8 +8,11 @@ import { clearTimeout, setTimeout } from "node:timers";
 export const createFakeScheduler = ({ clockErrorMs = 0 } = {}) => {
   const tasks = new Set();
   let offsetMs = clockErrorMs;
+  let pausedRealTime = null;
 
-  const getTime = () => Math.round(performance.timeOrigin + performance.now()) + offsetMs;
+  const getRealTime = () => pausedRealTime ?? Math.round(performance.timeOrigin + performance.now());
+
+  const getTime = () => getRealTime() + offsetMs;
 
   const cancelTask = (task) => {
     clearTimeout(task.timeout);
@@ -24,6 +27,7 @@ export const createFakeScheduler = ({ clockErrorMs = 0 } = {}) => {
 
   const startTimeout = (task) => {
     clearTimeout(task.timeout);
+    if (pausedRealTime !== null) return;
     task.timeout = setTimeout(() => runTask(task), Math.max(0, task.dueTime - getTime())).unref();
   };
 
@@ -42,5 +46,11 @@ export const createFakeScheduler = ({ clockErrorMs = 0 } = {}) => {
     tasks.forEach(startTimeout);
   };
 
-  return { getTime, schedule, acquireWakeLock: () => {}, advanceTime };
+  /** From now on only `advanceTime` moves the time. */
+  const pauseTime = () => {
+    pausedRealTime = getRealTime();
+    tasks.forEach(startTimeout);
+  };
+
+  return { getTime, schedule, acquireWakeLock: () => {}, advanceTime, pauseTime };
 };

@@ -22,8 +22,10 @@ export const createScreen = (element) => {
   const queries = within(element);
   return {
     ...queries,
-    press: async (name, role = "button") =>
-      fireEvent.press(await queries.findByRole(role, { name, disabled: false })),
+    // The handler's promise is not awaited, because it can wait for the answer to a dialog.
+    press: async (name, role = "button") => {
+      fireEvent.press(await queries.findByRole(role, { name, disabled: false }));
+    },
     openTab: async (name) =>
       fireEvent.press(await queries.findByRole("tab", { name: new RegExp(`^${name}`) })),
     enterText: async (label, text) => fireEvent.changeText(await queries.findByLabelText(label), text),
@@ -63,3 +65,6 @@ export const renderApps = (devices) =>
 /** Starts a signed-in phone for each of `members`, and renders the app on it. */
 export const openApps = async (server, members) =>
   renderApps(await Promise.all(members.map((member) => startDevice(server, { member }))));
+
+export const findAncestor = (element, matches) =>
+  matches(element) ? element : findAncestor(element.parent, matches);

@@ -11,7 +11,7 @@ import OptionRow from "./OptionRow";
 const DAY_OFFSETS = Array.from({ length: 60 }, (_, index) => index + 1);
 
 /** Calls `onConfirm` with the time at which the chosen day begins at the office, then `onDismiss`. */
-const OffDutyDialog = ({ onConfirm, onDismiss }) => {
+const OffDutyDialog = ({ confirmLabel = "Go off duty", onConfirm, onDismiss }) => {
   const { timeZone } = useDirectory().office;
   const today = dayjs(getOfficeDate(useServerMinute(), timeZone));
   const [selectedOffset, setSelectedOffset] = useState(1);
@@ -25,7 +25,7 @@ const OffDutyDialog = ({ onConfirm, onDismiss }) => {
     <DialogLayout
       title="Off duty until"
       message="Alerts and offers stop now, and start again by themselves on this day."
-      actions={<ActionButton label="Go off duty" icon="moon" onPress={confirmDay} />}
+      actions={<ActionButton label={confirmLabel} icon="moon" onPress={confirmDay} />}
       onDismiss={onDismiss}
     >
       <View role="radiogroup" aria-label="First day back">

@@ -7,6 +7,7 @@ import ReceivedRow from "../../components/queue/ReceivedRow";
 import RequestGrid from "../../components/queue/RequestGrid";
 import RequestList from "../../components/queue/RequestList";
 import SendButton from "../../components/queue/SendButton";
+import SetupPrompt from "../../components/settings/SetupPrompt";
 import { useGuardedTransition } from "../../hooks/useGuardedTransition";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useOpenRequest } from "../../hooks/useOpenRequest";
@@ -52,7 +53,9 @@ const ReceivedScreen = () => {
           <SegmentedControl label="Show" options={FILTER_OPTIONS} value={filter} onValueChange={setFilter} />
         }
         emptyState={
-          <EmptyState icon="checkmark-done" title="Nothing waiting" message={EMPTY_MESSAGES[filter]} />
+          <EmptyState icon="checkmark-done" title="Nothing waiting" message={EMPTY_MESSAGES[filter]}>
+            <SetupPrompt />
+          </EmptyState>
         }
       />
       <SendButton />

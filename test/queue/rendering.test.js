@@ -1,0 +1,58 @@
+import RequestCard from "../../src/components/queue/RequestCard";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { openApps } from "../support/renderApp";
+import { waitUntil } from "../support/waitUntil";
+
+// The real component, wrapped so that its renders can be counted.
+jest.mock("../../src/components/queue/RequestCard", () =>
+  jest.fn(jest.requireActual("../../src/components/queue/RequestCard").default),
+);
+
+const server = setUpTestServer();
+let office;
+let requests;
+let provider;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+  requests = [await office.createRequest(), await office.createRequest(), await office.createRequest()];
+  for (const { id } of requests) await office.providerB.httpClient.post(`/requests/${id}/receipt`);
+  [provider] = await openApps(server, [office.providerB]);
+  await provider.findAllByText("Room 2");
+  RequestCard.mockClear();
+});
+
+const getRenderedRequestIds = () => [...new Set(RequestCard.mock.calls.map(([{ request }]) => request.id))];
+
+test("a timer tick renders no row", async () => {
+  provider.device.scheduler.advanceTime(20000);
+
+  await provider.findAllByText(/^0:2\d$/);
+
+  expect(getRenderedRequestIds()).toEqual([]);
+});
+
+test("an update renders only its own row", async () => {
+  await office.providerB.postTransition(requests[1], "ack");
+
+  await provider.findByText("Acknowledged");
+
+  expect(getRenderedRequestIds()).toEqual([requests[1].id]);
+});
+
+test("a new request at the top renders only its own row", async () => {
+  const urgentRequest = await office.createRequest({ signal: "Urgent" });
+
+  await provider.findByText("Urgent");
+
+  expect(getRenderedRequestIds()).toEqual([urgentRequest.id]);
+});
+
+test("a teammate's change of availability renders no row", async () => {
+  await office.staff.httpClient.patch("/members/me", { available: false });
+
+  await waitUntil(() => !provider.device.getState().directory.membersById[office.staff.id].available);
+
+  expect(getRenderedRequestIds()).toEqual([]);
+});

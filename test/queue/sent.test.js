@@ -1,0 +1,206 @@
+import { fireEvent } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { findAncestor, openApps } from "../support/renderApp";
+import { waitUntil } from "../support/waitUntil";
+
+// Native layout is not available, and the swipeable row measures its action.
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  measure: () => ({ pageX: 0 }),
+}));
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  // 15:50 on 8 January at the office.
+  await server.setClock("2027-01-08T23:50:00Z");
+  office = await createOffice(server, { timeZone: "America/Los_Angeles" });
+});
+
+const openSentTab = async () => {
+  const [sender] = await openApps(server, [office.staff]);
+  await sender.openTab("Sent");
+  return sender;
+};
+
+const swipeLeft = (element) => {
+  const detector = findAncestor(element, ({ props }) => props.gesture?.handlerName === "PanGestureHandler");
+  const row = detector.find(({ type, props }) => type === "View" && props.onLayout);
+  fireEvent(row, "layout", { nativeEvent: { layout: { width: 328 } } });
+  fireGestureHandler(detector.props.gesture, [
+    { state: State.ACTIVE, translationX: -20 },
+    { translationX: -200 },
+    { state: State.END, translationX: -200, velocityX: 0 },
+  ]);
+};
+
+describe("cancelling", () => {
+  test("a swipe removes the request from the recipient's queue and records the event", async () => {
+    const request = await office.createRequest();
+    const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
+    await sender.openTab("Sent");
+
+    swipeLeft(await sender.findByText("Waiting"));
+
+    expect(await provider.findByText("Nothing waiting")).toBeOnTheScreen();
+    expect((await office.staff.getRequest(request)).events.map(({ kind }) => kind)).toEqual([
+      "created",
+      "cancel",
+    ]);
+  });
+
+  test("the detail screen has a button for it", async () => {
+    const request = await office.createRequest();
+    const sender = await openSentTab();
+    await sender.press(/Waiting/);
+
+    await sender.press("Cancel request");
+    await sender.device.waitForEmptyOutbox();
+
+    expect((await office.staff.getRequest(request)).status).toBe("cancelled");
+  });
+});
+
+describe("Done today", () => {
+  const finishRequest = async () => office.providerB.postTransition(await office.createRequest(), "done");
+
+  test("keeps a request after midnight in UTC", async () => {
+    await finishRequest();
+    await server.advanceClock(20 * MINUTE_MS);
+
+    const sender = await openSentTab();
+
+    expect(sender.getByText("Done today")).toBeOnTheScreen();
+  });
+
+  test("drops a request after the office's midnight, even offline", async () => {
+    await finishRequest();
+    const sender = await openSentTab();
+    await sender.device.goOffline();
+
+    sender.device.scheduler.advanceTime(8 * HOUR_MS + 10 * MINUTE_MS);
+
+    expect(await sender.findByText("Nothing sent today")).toBeOnTheScreen();
+  });
+
+  test("shows the time that the request took, not the time since", async () => {
+    await office.providerB.postTransition(await office.createRequest({ queuedSeconds: 270 }), "done");
+    await server.advanceClock(HOUR_MS);
+
+    const sender = await openSentTab();
+
+    expect(sender.getByRole("timer")).toHaveTextContent(/^4:3\d$/);
+  });
+
+  test("shows a request that was open for 12 hours as Expired", async () => {
+    await office.createRequest();
+    await server.advanceClock(12 * HOUR_MS);
+
+    const sender = await openSentTab();
+
+    expect(sender.getByText("Expired")).toBeOnTheScreen();
+  });
+});
+
+describe("delivery", () => {
+  test("reads Not delivered yet when no device has confirmed", async () => {
+    await office.createRequest();
+    const sender = await openSentTab();
+
+    sender.device.scheduler.advanceTime(15 * SECOND_MS);
+
+    expect(await sender.findByText("Not delivered yet")).toBeOnTheScreen();
+  });
+
+  test("reads Delivered after a recipient's receipt", async () => {
+    const request = await office.createRequest();
+    const sender = await openSentTab();
+
+    await office.providerB.httpClient.post(`/requests/${request.id}/receipt`);
+
+    expect(await sender.findByText("Delivered")).toBeOnTheScreen();
+  });
+});
+
+describe("Send again", () => {
+  const getWaitingRequests = async (sender) => {
+    await waitUntil(() => sender.device.getState().outboxResults.length > 0);
+    await sender.device.waitForEmptyOutbox();
+    return (await office.staff.getRequests()).filter(({ status }) => status === "waiting");
+  };
+
+  beforeEach(async () => {
+    await office.providerB.postTransition(await office.createRequest({ note: "Old note" }), "done");
+  });
+
+  test("repeats the signal, the room and the target in one tap", async () => {
+    const sender = await openSentTab();
+
+    await sender.press("Send again: Patient seated, Room 2, Provider B");
+
+    expect(await getWaitingRequests(sender)).toMatchObject([office.createDraft({ note: null })]);
+  });
+
+  test("offers a signal from an earlier day", async () => {
+    await server.advanceClock(72 * HOUR_MS);
+
+    const sender = await openSentTab();
+
+    expect(sender.getByRole("button", { name: /^Send again: Patient seated/ })).toBeOnTheScreen();
+  });
+
+  test("sends once for a double tap", async () => {
+    const sender = await openSentTab();
+    sender.device.scheduler.pauseTime();
+
+    await sender.press(/^Send again/);
+    await sender.press(/^Send again/);
+
+    expect(await getWaitingRequests(sender)).toHaveLength(1);
+    expect(sender.queryByText("Already waiting")).toBeNull();
+  });
+
+  test("is cancelled by Undo in the toast", async () => {
+    const sender = await openSentTab();
+    await sender.press(/^Send again/);
+
+    await sender.press("Undo");
+
+    expect(await getWaitingRequests(sender)).toEqual([]);
+  });
+
+  test("asks before it sends a signal that is already waiting", async () => {
+    await office.createRequest({ sender: office.admin });
+    const sender = await openSentTab();
+
+    await sender.press(/^Send again/);
+
+    expect(await sender.findByText(/^Avery Admin already sent Patient seated · Room 2/)).toBeOnTheScreen();
+    expect(sender.device.getState().openRequests).toHaveLength(1);
+  });
+
+  test("sends the duplicate after Send anyway", async () => {
+    await office.createRequest();
+    const sender = await openSentTab();
+    await sender.press(/^Send again/);
+
+    await sender.press("Send anyway");
+
+    expect(await getWaitingRequests(sender)).toHaveLength(2);
+  });
+
+  test("opens the target step when the last target is off duty", async () => {
+    await office.providerB.httpClient.patch("/members/me", { offDutyUntil: "2027-01-10" });
+    const sender = await openSentTab();
+
+    await sender.press(/^Send again/);
+
+    expect(await sender.findByText("Who is it for?")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,26 @@
+import { ApiError, createHttpClient } from "../../src/services/httpClient";
+
+test.each([
+  { status: undefined, isRetryable: true },
+  { status: 200, isRetryable: true },
+  { status: 408, isRetryable: true },
+  { status: 429, isRetryable: true },
+  { status: 500, isRetryable: true },
+  { status: 503, isRetryable: true },
+  { status: 403, isRetryable: false },
+  { status: 404, isRetryable: false },
+  { status: 409, isRetryable: false },
+  { status: 422, isRetryable: false },
+])("a failed call with status $status has isRetryable $isRetryable", ({ status, isRetryable }) => {
+  expect(new ApiError({ message: "failed", response: status && { status } }).isRetryable).toBe(isRetryable);
+});
+
+test("a proxy's HTML error page counts as a network error", () => {
+  const error = new ApiError({ message: "failed", response: { status: 502, data: "<h1>Bad Gateway</h1>" } });
+
+  expect(error.code).toBe("network_error");
+});
+
+test("calls time out after 10 seconds", () => {
+  expect(createHttpClient({ serverUrl: "http://127.0.0.1" }).defaults.timeout).toBe(10000);
+});

@@ -1,0 +1,30 @@
+import { colord } from "colord";
+import { darkColors, lightColors } from "../../src/constants/theme";
+import { getReadableColor } from "../../src/utils/color";
+
+const TEXT_PAIRS = [
+  ...["info", "warning", "success", "error", "neutral"].map((tone) => [tone, `${tone}Fill`]),
+  ...["surface", "background", "surfaceSelected", "surfaceUrgent"].map((fill) => ["mutedText", fill]),
+  ...["primary", "titleBar", "confirm", "destructive"].map((fill) => ["onPrimary", fill]),
+  ["neutral", "track"],
+  ["inversePrimary", "inverseSurface"],
+];
+
+describe.each([
+  ["light", lightColors],
+  ["dark", darkColors],
+])("the %s scheme", (_, colors) => {
+  test.each(TEXT_PAIRS)("has AA contrast for %s on %s", (text, fill) => {
+    expect(colord(colors[text]).contrast(colors[fill])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test.each(["#FFFF00", "#000000", "#FFFFFF", "#C62828"])("makes the signal colour %s readable", (color) => {
+    expect(colord(getReadableColor(color, colors.surface)).contrast(colors.surface)).toBeGreaterThanOrEqual(
+      4.5,
+    );
+  });
+});
+
+test("a readable signal colour is left as it is", () => {
+  expect(getReadableColor("#00796B", "#FFFFFF")).toBe("#00796b");
+});
