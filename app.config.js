@@ -1,16 +1,32 @@
+const unusedPermissions = require("./plugins/unusedPermissions");
+const application = require("./src/constants/application.json");
+
+const TONES = ["chime", "bell", "marimba", "ping"];
 const BRAND_COLOR = "#1976D2";
 
 module.exports = {
-  name: "Roomcue",
+  name: application.name,
   slug: "roomcue",
-  scheme: "roomcue",
+  scheme: application.scheme,
   version: require("./package.json").version,
   platforms: ["android", "web"],
   userInterfaceStyle: "automatic",
   icon: "./src/assets/icon.png",
   android: {
-    package: "app.roomcue",
+    package: application.androidPackage,
     allowBackup: false,
+    permissions: [
+      "ACCESS_NETWORK_STATE",
+      "FOREGROUND_SERVICE",
+      "FOREGROUND_SERVICE_SPECIAL_USE",
+      "INTERNET",
+      "POST_NOTIFICATIONS",
+      "RECEIVE_BOOT_COMPLETED",
+      "REQUEST_IGNORE_BATTERY_OPTIMIZATIONS",
+      "VIBRATE",
+      "WAKE_LOCK",
+    ].map((name) => `android.permission.${name}`),
+    blockedPermissions: unusedPermissions,
     adaptiveIcon: {
       foregroundImage: "./src/assets/adaptive-icon.png",
       monochromeImage: "./src/assets/adaptive-icon.png",
@@ -25,5 +41,16 @@ module.exports = {
       { image: "./src/assets/adaptive-icon.png", imageWidth: 240, backgroundColor: BRAND_COLOR },
     ],
     "expo-secure-store",
+    [
+      "expo-notifications",
+      {
+        icon: "./src/assets/notification-icon.png",
+        color: BRAND_COLOR,
+        sounds: TONES.map((tone) => `./src/assets/tones/${tone}.wav`),
+      },
+    ],
+    "./plugins/withBackgroundService",
+    "./plugins/withReleaseSigning",
+    ["./modules/watch-bridge/plugins/withWatchBridge", { device: "phone" }],
   ],
 };

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { createPlatformAdapters } from "../src/adapters/platformAdapters";
+import { uncontendedLock } from "../src/adapters/uncontendedLock";
 
 // Session storage belongs to one tab, so each tab can be a different member.
 const tabStorage = {
@@ -23,5 +24,6 @@ export const createDevAdapters = () => {
     serverUrl: getServerUrl(window.location.hostname),
     storage: tabStorage,
     secureStorage: tabStorage,
+    instanceLock: uncontendedLock,
   };
 };

@@ -1,21 +1,56 @@
+import { createStore } from "zustand/vanilla";
+import { createDeviceAlerts } from "./alerts/deviceAlerts";
 import { createClient } from "./sync/client";
+import { serializeTask } from "./sync/serializeTask";
+import { createWatchRelay } from "./watchRelay/watchRelay";
+
+/**
+ * Instances that share storage, as a browser's tabs do, would overwrite each other's outbox, so only the
+ * one that holds this lock runs.
+ * @typedef {object} InstanceLock
+ * @property {(onStatusChange: (status: "held" | "waiting" | "unavailable") => void) => void} request
+ * @property {() => void} steal Takes the lock from its holder.
+ */
 
 /** Joins everything that runs without React. The entry point hands in the `adapters`. */
 export const createRuntime = (adapters) => {
+  const store = createStore(() => ({ lockStatus: null }));
   const client = createClient(adapters);
+  const deviceAlerts = createDeviceAlerts({ client, adapters });
+  const watchRelay = createWatchRelay({ client, adapters });
   let unsubscribeFromNetwork = null;
+  let isRunning = false;
 
   const handleNetworkChange = () => client.store.getState().session?.reconnect({ hasNetworkChanged: true });
 
-  const start = async () => {
+  const startParts = async () => {
     unsubscribeFromNetwork = adapters.network.subscribe(handleNetworkChange);
     await client.start();
+    await Promise.all([deviceAlerts.start(), watchRelay.start()]);
   };
 
-  const stop = async () => {
-    unsubscribeFromNetwork?.();
+  const stopParts = async () => {
+    unsubscribeFromNetwork();
+    await Promise.all([deviceAlerts.stop(), watchRelay.stop()]);
     await client.stop();
   };
 
-  return { adapters, client, start, stop };
+  const applyLockStatus = serializeTask(async () => {
+    const isLockHeld = store.getState().lockStatus === "held";
+    if (isLockHeld === isRunning) return;
+    isRunning = isLockHeld;
+    await (isRunning ? startParts() : stopParts());
+  });
+
+  const setLockStatus = (lockStatus) => {
+    store.setState({ lockStatus });
+    return applyLockStatus();
+  };
+
+  const start = () => {
+    adapters.instanceLock.request(setLockStatus);
+    return applyLockStatus();
+  };
+
+  return { adapters, store, client, deviceAlerts, watchRelay, start, stop: () => setLockStatus(null) };
 };

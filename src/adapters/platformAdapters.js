@@ -1,5 +1,7 @@
 import { Platform } from "react-native";
-import { createAndroidAdapters } from "./android/androidAdapters";
-import { createBrowserAdapters } from "./browser/browserAdapters";
 
-export const createPlatformAdapters = Platform.OS === "web" ? createBrowserAdapters : createAndroidAdapters;
+// With `require`, each bundle loads only its own platform's packages; some act as soon as they are imported.
+export const createPlatformAdapters =
+  Platform.OS === "web"
+    ? require("./browser/browserAdapters").createBrowserAdapters
+    : require("./android/androidAdapters").createAndroidAdapters;

@@ -16,6 +16,7 @@ export const alertHistorySchema = z.object({
   remindedAt: z.number(),
   unansweredIds: z.array(z.string()),
   pendingIds: z.array(z.string()),
+  rejectedIds: z.array(z.string()),
   // The content of each posted notification, by id. Null when the device may no longer show it.
   contents: z.record(z.string(), z.string().nullable()),
 });
@@ -25,6 +26,7 @@ export const EMPTY_ALERT_HISTORY = {
   remindedAt: 0,
   unansweredIds: [],
   pendingIds: [],
+  rejectedIds: [],
   contents: {},
 };
 

@@ -14,6 +14,8 @@ import { createReceiptSender } from "./receiptSender";
  */
 
 const POST_WAKE_LOCK_MS = 2 * SECOND_MS;
+// No rule dismisses these, so their ids are reused before they can crowd out a signal's notification.
+const MAX_REJECTION_NOTIFICATION_COUNT = 4;
 
 /**
  * Carries out `planAlerts` for one session on one device, the phone or its watch, until `stop` is called.
@@ -23,6 +25,7 @@ const POST_WAKE_LOCK_MS = 2 * SECOND_MS;
  * @param {string} options.deviceId Test alerts for this id are posted.
  * @param {string[]} options.sources As for `planAlerts`.
  * @param {(state: object) => object} options.selectPrefs
+ * @param {() => boolean} [options.isForeground] As for `planAlerts`.
  * @param {(result: object) => boolean} [options.shouldReportRejection] Whether a rejected action gets a
  *   notification, which marks it as reported.
  * @param {(wasAlerted: boolean) => boolean} [options.canConfirmDelivery] Whether a request gets a receipt.
@@ -35,6 +38,7 @@ export const startAlertRunner = ({
   deviceId,
   sources,
   selectPrefs,
+  isForeground = () => true,
   shouldReportRejection = () => false,
   canConfirmDelivery = (wasAlerted) => wasAlerted,
 }) => {
@@ -42,6 +46,7 @@ export const startAlertRunner = ({
   let history = null;
   // A reboot or an update removes the device's notifications, so every start restores them.
   let isRestoreDue = true;
+  let rejectionCount = 0;
   let isStopped = false;
 
   const receiptSender = createReceiptSender({
@@ -59,7 +64,9 @@ export const startAlertRunner = ({
   const reportRejections = async (state) => {
     for (const result of state.outboxResults) {
       if (isStopped || result.isReported || !shouldReportRejection(result)) continue;
-      await postNotification(createRejectionNotification(result, state));
+      const id = `rejection.${rejectionCount % MAX_REJECTION_NOTIFICATION_COUNT}`;
+      await postNotification(createRejectionNotification(id, result, state));
+      rejectionCount += 1;
       await session.markResultReported(result.clientId);
     }
   };
@@ -85,7 +92,14 @@ export const startAlertRunner = ({
     isRestoreDue = false;
 
     const isEnabled = selectPrefs(state).notify;
-    const plan = planAlerts({ state, history, now: session.getServerTime(), sources, isEnabled });
+    const plan = planAlerts({
+      state,
+      history,
+      now: session.getServerTime(),
+      sources,
+      isEnabled,
+      isForeground: isForeground(),
+    });
     if (plan.nextPlanTime === Infinity) planTimer.cancel();
     else planTimer.start(plan.nextPlanTime - session.getServerTime());
 

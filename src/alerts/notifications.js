@@ -77,14 +77,20 @@ export const createPendingNotification = (entries, { directory }) =>
     body: "Check your connection. Roomcue keeps trying.",
   });
 
-export const createRejectionNotification = (result, { directory }) => {
+export const createRejectionNotification = (id, result, { directory }) => {
   const { title, reason } = getRejectionLabels(result, directory);
   return createNotification({
-    id: `rejection.${result.clientId}`,
+    id,
     title,
     body: reason,
     requestClientId: result.kind === "transition" ? result.request.clientId : null,
   });
+};
+
+export const createUnreportedNotification = (results, state) => {
+  const notification = createRejectionNotification("unreported", results.at(-1), state);
+  const suffix = results.length > 1 ? `. Open Roomcue to see ${results.length - 1} more` : "";
+  return { ...notification, body: notification.body + suffix };
 };
 
 export const ENDED_REQUEST_NOTIFICATION = createNotification({

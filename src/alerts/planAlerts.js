@@ -1,12 +1,12 @@
 import { isOffDuty } from "../utils/members";
 import { getWaitingRequests } from "../utils/requestRules";
 import { EMPTY_ALERT_HISTORY, clampTimes } from "./alertHistory";
-import { planPendingNotice, planUnansweredNotice } from "./notices";
+import { planPendingNotice, planRejectionNotice, planUnansweredNotice } from "./notices";
 import { planReminder } from "./reminder";
 import { planRequestAlerts } from "./requestAlerts";
 
 /** Selects what the rules look at. */
-const createContext = ({ state, history, now, sources }) => {
+const createContext = ({ state, history, now, sources, isForeground }) => {
   const { member, outboxEntries, outboxResults, connectionStatus } = state;
   const isOwnAction = ({ source }) => sources.includes(source);
   // A send has the same `clientId` as its request.
@@ -19,6 +19,7 @@ const createContext = ({ state, history, now, sources }) => {
     state,
     history: clampTimes(history, now),
     now,
+    isForeground,
     // Offline, a request that looks Waiting may have been answered long ago.
     isQueueCurrent: connectionStatus === "online" || connectionStatus === "polling",
     waitingRequests: getWaitingRequests(requests, member.id).filter(
@@ -57,6 +58,7 @@ const selectPosts = (notifications, postedContents) => {
  * @param {number} input.now The server's time in epoch milliseconds.
  * @param {string[]} input.sources The outbox `source` values that mean a tap on this device.
  * @param {boolean} input.isEnabled The device's `notify` preference.
+ * @param {boolean} input.isForeground Whether the app is on the screen, where it reports rejections itself.
  * @returns {{ posts: import("./notifications").AlertNotification[], dismissedIds: string[], history: object,
  *   nextPlanTime: number }} `nextPlanTime` is Infinity when only a change of `state` can make anything due.
  */
@@ -70,9 +72,10 @@ export const planAlerts = ({ isEnabled, ...input }) => {
   const requestPlan = planRequestAlerts(context);
   const reminderPlan = planReminder(context, requestPlan.records);
   const pendingPlan = planPendingNotice(context);
+  const rejectionPlan = planRejectionNotice(context);
   const unansweredPlan = planUnansweredNotice(context);
 
-  const plans = [requestPlan, pendingPlan, reminderPlan, unansweredPlan];
+  const plans = [requestPlan, rejectionPlan, pendingPlan, reminderPlan, unansweredPlan];
   const notifications = plans.flatMap((plan) => plan.notifications);
   const contents = Object.fromEntries(
     notifications.map((notification) => [notification.id, serializeContent(notification)]),
@@ -88,6 +91,7 @@ export const planAlerts = ({ isEnabled, ...input }) => {
       remindedAt: reminderPlan.remindedAt,
       unansweredIds: unansweredPlan.notifiedIds,
       pendingIds: pendingPlan.notifiedIds,
+      rejectedIds: rejectionPlan.notifiedIds,
       contents,
     },
     nextPlanTime: Math.min(...dueTimes.filter((time) => time > now)),

@@ -20,3 +20,10 @@ export const VIBRATION_PATTERNS = {
   long: [0, 1200],
   pulse: [0, 180, 140, 180, 140, 180, 140, 180],
 };
+
+/** How Settings names the current device, by its kind. */
+export const DEVICE_STYLES = {
+  phone: { title: "This phone", icon: "phone-portrait-outline" },
+  desktop: { title: "This computer", icon: "desktop-outline" },
+  web: { title: "This browser", icon: "browsers-outline" },
+};

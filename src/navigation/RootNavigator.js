@@ -1,17 +1,23 @@
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import SessionProviders from "../components/common/SessionProviders";
 import { useActivationLink } from "../hooks/useActivationLink";
-import { useClientState } from "../hooks/useRuntime";
+import { useClientState, useRuntime } from "../hooks/useRuntime";
 import { createStylesHook } from "../hooks/useTheme";
+import { useMarkAppOpened } from "../hooks/useWatch";
+import InactiveTabScreen from "../screens/auth/InactiveTabScreen";
 import SignedInNavigator from "./SignedInNavigator";
 import SignedOutNavigator from "./SignedOutNavigator";
 
-const RootNavigator = () => {
+const CurrentNavigator = () => {
   const styles = useStyles();
+  const lockStatus = useStore(useRuntime().store, (state) => state.lockStatus);
   const isStarted = useClientState((state) => state.isStarted);
   const session = useClientState((state) => state.session);
   const activationLink = useActivationLink();
 
+  if (lockStatus === "waiting" || lockStatus === "unavailable")
+    return <InactiveTabScreen lockStatus={lockStatus} />;
   if (!isStarted) return <View style={styles.splash} />;
   if (!session) return <SignedOutNavigator activationLink={activationLink} />;
   return (
@@ -21,8 +27,21 @@ const RootNavigator = () => {
   );
 };
 
+const RootNavigator = () => {
+  const styles = useStyles();
+  const { recordUse } = useRuntime().deviceAlerts;
+  useMarkAppOpened();
+
+  return (
+    <View style={styles.root} onTouchStart={recordUse} onPointerMove={recordUse} onKeyDownCapture={recordUse}>
+      <CurrentNavigator />
+    </View>
+  );
+};
+
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
+    root: { flex: 1 },
     splash: { flex: 1, backgroundColor: colors.gradientStart },
   }),
 );

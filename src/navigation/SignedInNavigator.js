@@ -1,9 +1,16 @@
+import { useNavigationContainerRef } from "@react-navigation/native";
+import { useState } from "react";
 import { useActivationSignOutPrompt } from "../hooks/useActivationLink";
+import { useAlertSetup, useNotificationNavigation } from "../hooks/useAlerts";
 import { useReducedMotion } from "../hooks/useReducedMotion";
 import { useSessionState } from "../hooks/useSession";
 import FirstSyncScreen from "../screens/auth/FirstSyncScreen";
 import RequestDetailScreen from "../screens/queue/RequestDetailScreen";
 import SendScreen from "../screens/send/SendScreen";
+import AccountScreen from "../screens/settings/AccountScreen";
+import DeviceAlertsScreen from "../screens/settings/DeviceAlertsScreen";
+import WatchSettingsScreen from "../screens/settings/WatchSettingsScreen";
+import { ADMIN_SCREENS } from "./adminScreens";
 import QueueTabNavigator from "./QueueTabNavigator";
 import ScreenStack from "./ScreenStack";
 
@@ -11,14 +18,31 @@ const SCREENS = {
   Queue: QueueTabNavigator,
   Send: SendScreen,
   RequestDetail: RequestDetailScreen,
+  Account: AccountScreen,
+  DeviceAlerts: DeviceAlertsScreen,
+  WatchSettings: WatchSettingsScreen,
 };
 
 const SignedInNavigator = ({ activationLink }) => {
   const isLoaded = useSessionState((state) => state.isLoaded);
+  const isAdmin = useSessionState((state) => state.member?.role === "admin");
   const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   useActivationSignOutPrompt(activationLink);
+  useAlertSetup(isReady);
+  useNotificationNavigation(navigationRef, isReady);
 
-  return isLoaded ? <ScreenStack screens={SCREENS} isMotionReduced={isMotionReduced} /> : <FirstSyncScreen />;
+  if (!isLoaded) return <FirstSyncScreen />;
+  // An open admin screen closes by itself when the member stops being an admin.
+  return (
+    <ScreenStack
+      ref={navigationRef}
+      screens={isAdmin ? { ...SCREENS, ...ADMIN_SCREENS } : SCREENS}
+      isMotionReduced={isMotionReduced}
+      onReady={() => setIsReady(true)}
+    />
+  );
 };
 
 export default SignedInNavigator;

@@ -1,11 +1,12 @@
 import { TONE_LABELS, VIBRATION_LABELS, VIBRATION_PATTERNS } from "../constants/prefs";
 
+export const formatSound = ({ sound, tone }) => (sound ? TONE_LABELS[tone] : "No sound");
+
 export const formatVibration = (vibration) =>
   vibration === "off" ? "No vibration" : `${VIBRATION_LABELS[vibration]} vibration`;
 
 /** Returns, for example, "Chime · Short vibration". */
-export const formatAlertStyle = ({ sound, tone, vibration }) =>
-  `${sound ? TONE_LABELS[tone] : "No sound"} · ${formatVibration(vibration)}`;
+export const formatAlertStyle = (prefs) => `${formatSound(prefs)} · ${formatVibration(prefs.vibration)}`;
 
 /**
  * Returns the Android notification channel for `prefs`. A channel's sound and vibration cannot be edited,

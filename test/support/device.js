@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createRuntime } from "../../src/runtime";
 import { createEmitter } from "../../src/utils/emitter";
+import { createFakeAlertAdapters } from "../fakes/fakeAlertAdapters";
 import { createFakeLinks } from "../fakes/fakeLinks";
 import { createFakeScheduler } from "../fakes/fakeScheduler";
 import { createFakeStorage } from "../fakes/fakeStorage";
@@ -23,6 +24,8 @@ export const startDevice = async (server, { member, ...adapterOverrides } = {}) 
     createId: randomUUID,
     network: createEmitter(),
     links: createFakeLinks(),
+    ...createFakeAlertAdapters(),
+    watchBridge: null,
     ...adapterOverrides,
   };
 

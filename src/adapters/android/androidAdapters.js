@@ -1,9 +1,18 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import * as SecureStore from "expo-secure-store";
+import { backgroundServiceModule } from "../../../modules/background-service";
+import { timerScheduler } from "../../utils/timerScheduler";
+import { appVisibility } from "../appVisibility";
 import { network } from "../network";
-import { timerScheduler } from "../timerScheduler";
+import { uncontendedLock } from "../uncontendedLock";
 import { androidLinks } from "./androidLinks";
+import { createAndroidNotifier } from "./androidNotifier";
+import { createAndroidPreview } from "./androidPreview";
+import { createAndroidResponses } from "./androidResponses";
+import { createAndroidRestrictions } from "./androidRestrictions";
+import { createNativeScheduler } from "./nativeScheduler";
+import { createPhoneWatchBridge } from "./phoneWatchBridge";
 
 const secureStorage = {
   getItem: SecureStore.getItemAsync,
@@ -13,14 +22,25 @@ const secureStorage = {
 
 export const createAndroidAdapters = ({ serverUrl }) => {
   if (!serverUrl) throw new Error("serverUrl is empty: set EXPO_PUBLIC_SERVER_URL when building for Android");
+  const hasBackgroundService = backgroundServiceModule !== null;
+  const scheduler = hasBackgroundService ? createNativeScheduler(backgroundServiceModule) : timerScheduler;
   return {
     serverUrl,
     deviceKind: "phone",
     storage: AsyncStorage,
     secureStorage,
-    scheduler: timerScheduler,
+    scheduler,
     createId: randomUUID,
     network,
+    watchBridge: createPhoneWatchBridge(),
     links: androidLinks,
+    appVisibility,
+    instanceLock: uncontendedLock,
+    notifier: createAndroidNotifier(scheduler),
+    notificationResponses: createAndroidResponses(backgroundServiceModule),
+    alertRestrictions: createAndroidRestrictions({ hasBackgroundService }),
+    alertPreview: createAndroidPreview(scheduler),
+    backgroundService: backgroundServiceModule,
+    showWaitingCount: null,
   };
 };

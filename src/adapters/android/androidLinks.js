@@ -7,4 +7,5 @@ export const androidLinks = {
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },
+  openActivationInApp: null,
 };

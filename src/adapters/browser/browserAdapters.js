@@ -1,20 +1,43 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { z } from "zod";
+import application from "../../constants/application.json";
+import { timerScheduler } from "../../utils/timerScheduler";
+import { appVisibility } from "../appVisibility";
 import { network } from "../network";
-import { timerScheduler } from "../timerScheduler";
 import { browserLinks } from "./browserLinks";
+import { browserResponses, createBrowserNotifier } from "./browserNotifier";
+import { createBrowserRestrictions } from "./browserRestrictions";
 import { createBrowserSound } from "./browserSound";
+import { createTabLock } from "./tabLock";
+
+// The server's content security policy forbids the `eval` with which Zod compiles its schemas.
+z.config({ jitless: true });
+
+const showWaitingCount = (count) => {
+  document.title = count > 0 ? `(${count}) ${application.name}` : application.name;
+};
 
 /** A page always talks to the server that served it. */
-export const createBrowserAdapters = () => ({
-  serverUrl: window.location.origin,
-  deviceKind: window.matchMedia("(display-mode: standalone)").matches ? "desktop" : "web",
-  storage: AsyncStorage,
-  secureStorage: AsyncStorage,
-  scheduler: timerScheduler,
-  createId: randomUUID,
-  network,
-  watchBridge: null,
-  links: browserLinks,
-  alertPreview: { playTone: createBrowserSound().playTone, playVibration: () => {} },
-});
+export const createBrowserAdapters = () => {
+  const sound = createBrowserSound();
+  return {
+    serverUrl: window.location.origin,
+    deviceKind: window.matchMedia("(display-mode: standalone)").matches ? "desktop" : "web",
+    storage: AsyncStorage,
+    secureStorage: AsyncStorage,
+    scheduler: timerScheduler,
+    createId: randomUUID,
+    network,
+    watchBridge: null,
+    links: browserLinks,
+    appVisibility,
+    instanceLock: createTabLock(),
+    notifier: createBrowserNotifier(sound),
+    notificationResponses: browserResponses,
+    alertRestrictions: createBrowserRestrictions(sound),
+    alertPreview: { playTone: sound.playTone, playVibration: () => {} },
+    backgroundService: null,
+    showWaitingCount,
+  };
+};

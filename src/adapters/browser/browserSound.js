@@ -2,27 +2,29 @@ import { Asset } from "expo-asset";
 import { createStore } from "zustand/vanilla";
 import { TONE_ASSETS } from "../toneAssets";
 
-const ACTIVATION_EVENT_NAMES = ["click", "keyup"];
-
-const createAudio = (tone) => new Audio(Asset.fromModule(TONE_ASSETS[tone]).uri);
-
-/** Plays the tones. `store` has `isBlocked` while the browser's autoplay policy mutes the page. */
+/** Plays the tones. `store` has `isBlocked` while the browser's autoplay policy may mute the page. */
 export const createBrowserSound = () => {
-  const store = createStore(() => ({ isBlocked: !navigator.userActivation.hasBeenActive }));
+  const readState = () => ({ isBlocked: !navigator.userActivation.hasBeenActive });
+  const store = createStore(readState);
 
-  // These events end a press, so the banner that leaves does not move a button from under the pointer.
-  for (const eventName of ACTIVATION_EVENT_NAMES) {
-    const updateStore = () => store.setState({ isBlocked: !navigator.userActivation.hasBeenActive });
-    window.addEventListener(eventName, updateStore, { capture: true });
-  }
+  // After the press has been handled, so that the banner leaves without moving a button from under it.
+  const handlePressEnd = () => setTimeout(() => store.getState().isBlocked && store.setState(readState));
+  for (const eventName of ["click", "keyup"])
+    window.addEventListener(eventName, handlePressEnd, { capture: true });
+
+  // Loaded at once, because the notice of a Pending action has to sound while the server is unreachable.
+  const audioByTone = Object.fromEntries(
+    Object.entries(TONE_ASSETS).map(([tone, asset]) => [tone, new Audio(Asset.fromModule(asset).uri)]),
+  );
 
   const playTone = (tone) => {
-    createAudio(tone)
-      .play()
-      .then(
-        () => store.setState({ isBlocked: false }),
-        (error) => store.setState({ isBlocked: error.name === "NotAllowedError" }),
-      );
+    const audio = audioByTone[tone];
+    if (audio.error) audio.load();
+    audio.currentTime = 0;
+    audio.play().then(
+      () => store.setState({ isBlocked: false }),
+      (error) => store.setState({ isBlocked: error.name === "NotAllowedError" }),
+    );
   };
 
   return { store, playTone };

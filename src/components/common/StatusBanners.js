@@ -1,8 +1,10 @@
+import { useAlertRestrictions } from "../../hooks/useAlerts";
 import { useIsOffline, useReconnect } from "../../hooks/useConnection";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useSession, useSessionState } from "../../hooks/useSession";
 import { formatRecentTime } from "../../utils/time";
 import Banner from "./Banner";
+import RestrictionBanner from "./RestrictionBanner";
 
 const OfflineBanner = () => {
   const lastSyncedAt = useSessionState((state) => state.lastSyncedAt);
@@ -25,10 +27,13 @@ const StatusBanners = () => {
   const isOffline = useIsOffline();
   const hasUnsavedData = useSessionState((state) => state.hasUnsavedData);
   const hasDamagedOutbox = useSessionState((state) => state.hasDamagedOutbox);
+  const isNotifying = useSessionState((state) => state.devicePrefs.notify);
+  const isMuted = useAlertRestrictions().includes("autoplay");
 
   return (
     <>
       {isOffline && <OfflineBanner />}
+      {isNotifying && isMuted && <RestrictionBanner restriction="autoplay" />}
       {hasUnsavedData && (
         <Banner
           tone="error"

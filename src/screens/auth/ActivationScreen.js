@@ -7,11 +7,14 @@ import Disclaimer from "../../components/common/Disclaimer";
 import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
 import TextField from "../../components/common/TextField";
+import ThemedText from "../../components/common/ThemedText";
 import { useIdentityForm, useInviteLookup } from "../../hooks/useAuthForms";
+import { useRuntime } from "../../hooks/useRuntime";
 import { getErrorMessage } from "../../utils/errorMessages";
 
 const ActivationScreen = ({ navigation, route }) => {
   const { token } = route.params;
+  const { openActivationInApp } = useRuntime().adapters.links;
   const invite = useInviteLookup(token);
   const { form, submit } = useIdentityForm({
     token,
@@ -45,6 +48,19 @@ const ActivationScreen = ({ navigation, route }) => {
 
   return (
     <AuthLayout overline="You’re invited to join" title={invite.data.officeName} onBack={navigation.goBack}>
+      {openActivationInApp && (
+        <>
+          <ActionButton
+            label="Open in the app"
+            icon="open-outline"
+            variant="outlined"
+            onPress={() => openActivationInApp(token)}
+          />
+          <ThemedText color="mutedText">
+            The app alerts you while your phone is locked. Or continue in this browser:
+          </ThemedText>
+        </>
+      )}
       <TextField
         control={form.control}
         name="displayName"

@@ -3,16 +3,21 @@ import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import ScreenLayout from "../../components/common/ScreenLayout";
 import AlertsSection from "../../components/settings/AlertsSection";
+import OfficeSection from "../../components/settings/OfficeSection";
 import ProfilePanel from "../../components/settings/ProfilePanel";
+import SetupChecklist from "../../components/settings/SetupChecklist";
+import SystemRestrictionBanner from "../../components/settings/SystemRestrictionBanner";
 import { useSignOut } from "../../hooks/useSignOut";
 
 const SettingsScreen = () => {
   const signOut = useSignOut();
   return (
-    <ScreenLayout title="Settings">
+    <ScreenLayout title="Settings" header={<SystemRestrictionBanner />}>
       <ProfilePanel />
       <Disclaimer />
+      <SetupChecklist />
       <AlertsSection />
+      <OfficeSection />
       <ListSection>
         <ListRow icon="log-out-outline" title="Sign out" isDestructive trailing={null} onPress={signOut} />
       </ListSection>

@@ -81,13 +81,17 @@ export const test = baseTest.extend({
         return { id: output.split(" ")[0], adminEmail };
       };
 
-      /** Follows the invitation that was mailed to `email`, and ends on the Received tab. */
+      /** Follows the invitation that was mailed to `email`, allows notifications, and ends on the Received tab. */
       const activateMember = async (page, { email, displayName }) => {
         await page.goto(await mailServer.readMail(email, ACTIVATION_URL_PATTERN));
         await page.getByLabel("Name your team will see").fill(displayName);
         await page.getByLabel("Work email").fill(email);
         await page.getByRole("button", { name: "Email me a code" }).click();
         await page.getByLabel("6-digit code").fill(await mailServer.readMail(email, CODE_PATTERN));
+        const permissionButton = page.getByRole("button", { name: "Turn on notifications" });
+        await permissionButton.waitFor();
+        await page.context().grantPermissions(["notifications"]);
+        await permissionButton.click();
         await expect(page.getByRole("tab", { name: /^Received/ })).toBeVisible();
       };
 

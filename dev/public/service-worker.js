@@ -1,0 +1,1 @@
+../../public/service-worker.js

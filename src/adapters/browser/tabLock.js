@@ -1,0 +1,47 @@
+const LOCK_NAME = "roomcue.instance";
+
+/**
+ * A Web Lock that one tab holds until it closes or another steals it. A tab without it stays in the lock's
+ * queue, so alerts go on when the holder closes.
+ * @returns {import("../../runtime").InstanceLock}
+ */
+export const createTabLock = () => {
+  let onStatusChange = null;
+  let queuedRequest = null;
+
+  const holdLock = (lock) => {
+    if (!lock) return joinQueue();
+    queuedRequest = null;
+    onStatusChange("held");
+    return new Promise(() => {});
+  };
+
+  const requestLock = (options) => {
+    navigator.locks.request(LOCK_NAME, options, holdLock).catch((error) => {
+      // An AbortError means that the lock was stolen, or that `steal` withdrew this request from the queue.
+      if (error.name !== "AbortError") onStatusChange("unavailable");
+      else if (!options.signal?.aborted) joinQueue();
+    });
+  };
+
+  const joinQueue = () => {
+    onStatusChange("waiting");
+    queuedRequest = new AbortController();
+    requestLock({ signal: queuedRequest.signal });
+  };
+
+  const request = (listener) => {
+    onStatusChange = listener;
+    if (window.isSecureContext) requestLock({ ifAvailable: true });
+    else onStatusChange("unavailable");
+  };
+
+  const steal = () => {
+    if (!queuedRequest) return;
+    queuedRequest.abort();
+    queuedRequest = null;
+    requestLock({ steal: true });
+  };
+
+  return { request, steal };
+};

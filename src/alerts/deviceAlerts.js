@@ -1,0 +1,101 @@
+import { createStore } from "zustand/vanilla";
+import { serializeTask } from "../sync/serializeTask";
+import { createRestrictionMonitor } from "./restrictionMonitor";
+import { startSessionAlerts } from "./sessionAlerts";
+import { createStatusReporter } from "./statusReporter";
+
+/**
+ * A tap on a notification or on one of its buttons.
+ * @typedef {object} NotificationResponse
+ * @property {"open" | "ack" | "done"} action
+ * @property {string} memberId The member for whom the notification was posted.
+ * @property {string | null} requestClientId
+ * @property {number} pressedAt The device's time in epoch milliseconds.
+ * @property {string} [clientId] For a press that may be reported again.
+ */
+
+/**
+ * Alerts whoever is signed in on this device. Its store holds what the screens have yet to do:
+ * `isSetupDue` after a sign-in, and the `openedRequestClientId` of a tapped notification.
+ */
+export const createDeviceAlerts = ({ client, adapters }) => {
+  const { notifier, notificationResponses, alertRestrictions, appVisibility } = adapters;
+  const store = createStore(() => ({ isSetupDue: false, openedRequestClientId: null }));
+  const statusReporter = createStatusReporter(adapters);
+  let session = null;
+  let sessionAlerts = null;
+  let unsubscribeFromSession = null;
+  let unsubscribers = [];
+  let isRunning = false;
+
+  const getSessionState = () => client.store.getState().session?.store.getState() ?? null;
+
+  const restrictionMonitor = createRestrictionMonitor({
+    alertRestrictions,
+    getPrefs: () => getSessionState()?.devicePrefs,
+  });
+
+  const handleStateChange = (state, previousState) => {
+    statusReporter.reportState(state);
+    if (state.devicePrefs !== previousState.devicePrefs) restrictionMonitor.refresh();
+  };
+
+  const switchSession = serializeTask(async () => {
+    const previousSession = session;
+    session = isRunning ? client.store.getState().session : null;
+    if (session && session === previousSession) return;
+
+    unsubscribeFromSession?.();
+    await sessionAlerts?.stop();
+    sessionAlerts = null;
+    // After `stop` the member is still signed in, so the notifications and the service stay.
+    if (!isRunning) return;
+
+    unsubscribeFromSession = session?.store.subscribe(handleStateChange);
+    statusReporter.reportState(getSessionState());
+    if (previousSession || !session) await notifier.dismissAll();
+    await restrictionMonitor.refresh();
+    if (session) sessionAlerts = startSessionAlerts({ session, adapters, restrictionMonitor });
+  });
+
+  const handleClientChange = (state, previousState) => {
+    if (state.session === previousState.session) return;
+    store.setState({ isSetupDue: state.session !== null, openedRequestClientId: null });
+    switchSession();
+  };
+
+  const handleVisibilityChange = () => {
+    sessionAlerts?.refresh();
+    if (!appVisibility.isForeground()) return;
+    sessionAlerts?.recordUse();
+    restrictionMonitor.refresh();
+    statusReporter.reportState(getSessionState(), { isForced: true });
+  };
+
+  /** @param {NotificationResponse} response */
+  const handleResponse = async (response) => {
+    if (!sessionAlerts || response.memberId !== session?.memberId) return;
+    if (response.action === "open") store.setState({ openedRequestClientId: response.requestClientId });
+    else await sessionAlerts.handleButtonPress(response);
+  };
+
+  /** Call it after `client.start`, so that a press from before this process finds its session. */
+  const start = async () => {
+    isRunning = true;
+    unsubscribers = [
+      client.store.subscribe(handleClientChange),
+      appVisibility.subscribe(handleVisibilityChange),
+      alertRestrictions.subscribe(restrictionMonitor.refresh),
+    ];
+    await switchSession();
+    unsubscribers.push(notificationResponses.subscribe(handleResponse));
+  };
+
+  const stop = () => {
+    isRunning = false;
+    for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
+    return switchSession();
+  };
+
+  return { store, restrictionMonitor, recordUse: () => sessionAlerts?.recordUse(), start, stop };
+};

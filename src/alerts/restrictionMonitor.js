@@ -1,0 +1,30 @@
+import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
+import { serializeTask } from "../sync/serializeTask";
+
+/**
+ * What in the system or the browser holds alerts back. The names are the keys of `ALERT_RESTRICTIONS`.
+ * @typedef {object} AlertRestrictions
+ * @property {(prefs: object) => Promise<string[]>} list The most serious comes first.
+ * @property {(restriction: string, prefs: object) => Promise<void>} resolve Asks the member, or opens settings.
+ * @property {(listener: () => void) => () => void} subscribe Reports that the list may have changed.
+ */
+
+/** Keeps the device's current `restrictions` in a store. `getPrefs` returns undefined while signed out. */
+export const createRestrictionMonitor = ({ alertRestrictions, getPrefs }) => {
+  const store = createStore(() => ({ restrictions: [] }));
+
+  const refresh = serializeTask(async () => {
+    const prefs = getPrefs();
+    const restrictions = prefs ? await alertRestrictions.list(prefs) : [];
+    if (!shallow(restrictions, store.getState().restrictions)) store.setState({ restrictions });
+    return restrictions;
+  });
+
+  const resolve = async (restriction) => {
+    await alertRestrictions.resolve(restriction, getPrefs());
+    await refresh();
+  };
+
+  return { store, refresh, resolve };
+};
