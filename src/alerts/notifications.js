@@ -48,7 +48,7 @@ export const createReminderNotification = (requests, { directory }, time) => {
   const longestWaitMs = Math.max(...requests.map((request) => getWaitMs(request, time)));
   return createNotification({
     id: "reminder",
-    title: `${requests.length} waiting, longest ${Math.floor(longestWaitMs / MINUTE_MS)} min`,
+    title: `${requests.length} waiting, longest ${Math.round(longestWaitMs / MINUTE_MS)} min`,
     body: `Next: ${formatRequestTitle(requests[0], directory)}`,
   });
 };

@@ -16,8 +16,10 @@ export const createRestrictionMonitor = ({ alertRestrictions, getPrefs }) => {
 
   const refresh = serializeTask(async () => {
     const prefs = getPrefs();
-    const restrictions = prefs ? await alertRestrictions.list(prefs) : [];
-    if (!shallow(restrictions, store.getState().restrictions)) store.setState({ restrictions });
+    const previousRestrictions = store.getState().restrictions;
+    // Alerts wait for this function, so a failed query must not reject it.
+    const restrictions = prefs ? await alertRestrictions.list(prefs).catch(() => previousRestrictions) : [];
+    if (!shallow(restrictions, previousRestrictions)) store.setState({ restrictions });
     return restrictions;
   });
 
