@@ -29,7 +29,7 @@ async def add_member(transaction: OfficeTransaction, seed: MemberSeed, email: st
 async def sign_in_member(context: AppContext, office_id: UUID, member_id: UUID) -> SessionResponse:
     async with begin_office_transaction(context, office_id) as transaction:
         member = await Member.get_in_office(transaction.session, office_id, member_id)
-        return await create_session(transaction, member, context.secret_key)
+        return await create_session(transaction, member, context.token_key)
 
 
 async def add_signed_in_members(
@@ -41,5 +41,5 @@ async def add_signed_in_members(
         for index, seed in enumerate(seeds):
             member = await add_member(transaction, seed, f"member-{uuid4().hex}@example.com")
             member.last_active_at -= timedelta(milliseconds=len(seeds) - index)
-            sessions.append(await create_session(transaction, member, context.secret_key))
+            sessions.append(await create_session(transaction, member, context.token_key))
     return sessions

@@ -4,11 +4,12 @@ import os
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
+from urllib.parse import quote
 from uuid import uuid4
 
 import psycopg
 from psycopg import sql
-from sqlalchemy import make_url
+from psycopg.conninfo import conninfo_to_dict
 from sqlalchemy.exc import DBAPIError
 
 from roomcue.database import describe_database_error
@@ -22,12 +23,16 @@ def get_database_url(name: str | None = None) -> str:
     """Return DATABASE_URL or its default, with `name` as the database if it is given."""
     is_set = bool(os.environ.get("DATABASE_URL"))
     url = load_settings(DatabaseSettings).database_url if is_set else DEFAULT_DATABASE_URL
-    return make_url(url).set(database=name).render_as_string(hide_password=False)
+    if name is None:
+        return url
+    address, separator, query = url.partition("?")
+    server_url = "/".join(address.split("/")[:3])
+    return f"{server_url}/{quote(name)}{separator}{query}"
 
 
 def create_database(database_url: str) -> None:
     """Create the database unless it exists."""
-    name = _get_name(database_url)
+    name = get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
         if _has_database(connection, name):
             return
@@ -38,7 +43,7 @@ def create_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = _get_name(database_url)
+    name = get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
         if not _has_database(connection, name):
             return
@@ -79,11 +84,11 @@ def exit_on_database_error() -> Iterator[None]:
         )
 
 
-def _get_name(database_url: str) -> str:
-    name = make_url(database_url).database
+def get_database_name(database_url: str) -> str:
+    name = conninfo_to_dict(database_url).get("dbname")
     if not name:
         raise SettingsError("DATABASE_URL must end with a database name, such as /roomcue_dev")
-    return name
+    return str(name)
 
 
 def _has_database(connection: psycopg.Connection, name: str) -> bool:

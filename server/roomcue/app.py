@@ -73,9 +73,9 @@ def create_app(
     app.state.hub = hub
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
+    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(hub.server))
     for router in _ROUTERS:
         app.include_router(router)
-    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(hub.server))
     if settings.web_directory is not None:
         mount_web_app(app, settings.web_directory)
     return app

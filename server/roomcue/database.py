@@ -6,11 +6,15 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 import psycopg
-from sqlalchemy import URL, DateTime, MetaData, Row, Text, Uuid, event, exc, make_url
+from psycopg.conninfo import conninfo_to_dict
+from sqlalchemy import DateTime, MetaData, Row, Text, Uuid, event, exc
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+# Names only the driver. libpq parses DATABASE_URL, as it does for the LISTEN connection and psql.
+DRIVER_URL = "postgresql+psycopg://"
 
 AnyRow = Row[*tuple[Any, ...]]
 
@@ -20,6 +24,9 @@ DATABASE_UNAVAILABLE_ERRORS = (
     exc.TimeoutError,
     psycopg.OperationalError,
 )
+
+# Just under the app's 10 s timeout, after which nobody waits for the reply.
+POOL_TIMEOUT_SECONDS = 9.5
 
 CONNECTION_PARAMETERS: dict[str, Any] = {
     "connect_timeout": 3,
@@ -60,23 +67,19 @@ class Entity(Base):
             setattr(self, name, value)
 
 
-def build_driver_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
-
-
 def create_database_engine(
     database_url: str, *, pool_size: int, pool_pre_ping: bool = False
 ) -> AsyncEngine:
     """Create an engine on which every statement commits by itself."""
     engine = create_async_engine(
-        build_driver_url(database_url),
-        connect_args=CONNECTION_PARAMETERS,
+        DRIVER_URL,
+        connect_args=conninfo_to_dict(database_url) | CONNECTION_PARAMETERS,
         isolation_level="AUTOCOMMIT",
         skip_autocommit_rollback=True,
         hide_parameters=True,
         pool_size=pool_size,
         max_overflow=0,
-        pool_timeout=8,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=pool_pre_ping,
     )
     event.listen(engine.sync_engine, "handle_error", _remove_error_detail)

@@ -41,7 +41,7 @@ async def _decode_claims(
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(_BEARER_SCHEME)],
 ) -> SessionClaims:
     context = await get_context(request)
-    return decode_session_token(bearer.credentials if bearer else "", context.secret_key)
+    return decode_session_token(bearer.credentials if bearer else "", context.token_key)
 
 
 # A token with a valid signature. Whoever takes it still has to check the session that it names.

@@ -1,8 +1,9 @@
 """Scheduled work. Each job queries for what is due, so any number of processes may run it."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -57,7 +58,6 @@ async def erase_old_data(context: AppContext) -> None:
         )
 
 
-# Sessions come first, so that no offer goes to a member whose last session has expired.
 JOB_INTERVAL_SECONDS: dict[Job, int] = {
     expire_sessions: 10,
     refresh_due_requests: 1,
@@ -79,7 +79,9 @@ async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
 
 async def _run_job(job: Job, context: AppContext) -> None:
     try:
-        await job(context)
+        # Shutdown cancels a running job, which APScheduler would log as a failure.
+        with suppress(asyncio.CancelledError):
+            await job(context)
     except DATABASE_UNAVAILABLE_ERRORS as error:
         logger.warning("Job %s skipped: %s", job.__name__, describe_database_error(error))
 

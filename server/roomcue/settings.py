@@ -4,10 +4,10 @@ from email.utils import parseaddr
 from pathlib import Path
 from typing import Literal, Self, TypeVar
 
+from psycopg import ProgrammingError
+from psycopg.conninfo import conninfo_to_dict
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
-from sqlalchemy import make_url
-from sqlalchemy.exc import ArgumentError
 
 
 class SettingsError(Exception):
@@ -24,12 +24,13 @@ class DatabaseSettings(BaseSettings):
     @classmethod
     def validate_database_url(cls, value: str) -> str:
         value = value.strip()
-        try:
-            scheme = make_url(value).drivername
-        except (ArgumentError, ValueError):
-            scheme = None
-        if scheme not in ("postgresql", "postgres"):
+        if not value.startswith(("postgresql://", "postgres://")):
             raise ValueError("expected postgresql://user:password@host:port/database")
+        try:
+            conninfo_to_dict(value)
+        except ProgrammingError:
+            # The driver's own message may quote the password.
+            raise ValueError("malformed URL; percent-encode special characters") from None
         return value
 
 

@@ -71,6 +71,7 @@ async def test_create_office_prints_link_when_mail_is_down(run_command):
     ("option", "value", "message"),
     [
         ("--time-zone", "Central", "Invalid time zone"),
+        ("--time-zone", "CET", "Invalid time zone"),
         ("--admin-email", "owner", "Invalid email"),
         ("--name", " ", "Invalid name"),
     ],
@@ -123,6 +124,7 @@ async def test_invite_admin_promotes_existing_member(run_command, office, staff)
         ("SECRET_KEY", "short"),
         ("DATABASE_URL", "sqlite:///roomcue"),
         ("DATABASE_URL", "postgresql://127.0.0.1:{free_port}/roomcue"),
+        ("DATABASE_URL", "postgresql://roomcue:100%@/roomcue"),
         ("PUBLIC_URL", "clinic.example.com"),
         ("SMTP_PORT", "smtp"),
         ("SMTP_SECURITY", "ssl"),

@@ -3,9 +3,13 @@ from contextlib import contextmanager
 import psycopg
 import pytest
 from psycopg import sql
-from sqlalchemy import make_url
 
-from dev.databases import create_temporary_database, drop_database, get_database_url
+from dev.databases import (
+    create_temporary_database,
+    drop_database,
+    get_database_name,
+    get_database_url,
+)
 from tests.support.clients import MemberClient, get_error
 from tests.support.database_proxy import DatabaseProxy
 from tests.support.harness import open_harness, wait_until
@@ -34,7 +38,7 @@ async def proxied_server(harness, proxy):
 
 @contextmanager
 def copy_database(database_url):
-    name = make_url(database_url).database
+    name = get_database_name(database_url)
     copy_url = get_database_url(f"{name}_copy")
     with psycopg.connect(database_url, dbname="postgres", autocommit=True) as connection:
         names = map(sql.Identifier, [f"{name}_copy", name])

@@ -82,14 +82,14 @@ async def test_concurrent_sends_get_distinct_versions(office):
 
 
 async def test_send_sees_deactivation_between_its_read_and_its_write(office, admin, monkeypatch):
-    check_caller_row = sending.check_caller_row
+    check_caller_rows = sending.check_caller_rows
 
     async def deactivate_target_once(*arguments):
         monkeypatch.undo()
         await admin.update_member(office.first_provider, active=False)
-        return await check_caller_row(*arguments)
+        return await check_caller_rows(*arguments)
 
-    monkeypatch.setattr(sending, "check_caller_row", deactivate_target_once)
+    monkeypatch.setattr(sending, "check_caller_rows", deactivate_target_once)
 
     assert get_error(await office.post_request()) == (422, "no_recipient")
 

@@ -54,7 +54,9 @@ async def test_member_whose_sessions_expired_is_shown_as_signed_out(harness, adm
     assert [member["id"] for member in members if member["isSignedIn"]] == [admin.id]
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 async def test_token_without_server_signature_is_refused(staff, key, algorithm):
     claims = jwt.decode(staff.token, options={"verify_signature": False})
     staff.token = jwt.encode(claims, key, algorithm)

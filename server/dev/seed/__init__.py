@@ -43,7 +43,7 @@ async def _create_sample_office(context: AppContext) -> UUID:
     body = OfficeCreate(name=OFFICE_NAME, plan="pro", time_zone=get_localzone_name() or "UTC")
     office = await create_office(context, body)
     async with begin_office_transaction(context, office.id) as transaction:
-        await populate_office(transaction, context.secret_key)
+        await populate_office(transaction, context.token_key)
         await add_history(transaction, await _load_ids_by_name(transaction), office.time_zone)
     return office.id
 

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+import jwt
 from sqlalchemy import select
 
 from dev.accounts import MemberSeed, add_member
@@ -62,7 +63,7 @@ async def find_seeded_office_id(context: AppContext) -> UUID | None:
         return await session.scalar(statement.order_by(Office.created_at))
 
 
-async def populate_office(transaction: OfficeTransaction, secret_key: str) -> None:
+async def populate_office(transaction: OfficeTransaction, token_key: jwt.Key) -> None:
     member_ids = {}
     for email, seed in MEMBERS.items():
         member = await add_member(transaction, seed, email)
@@ -71,7 +72,7 @@ async def populate_office(transaction: OfficeTransaction, secret_key: str) -> No
         member_ids[seed.display_name] = member.id
         if member.active:
             # Only a provider who is signed in somewhere is offered a next-available request.
-            await create_session(transaction, member, secret_key)
+            await create_session(transaction, member, token_key)
     for name, location_hint in LOCATION_HINTS.items():
         await create_room(transaction, RoomCreate(name=name, location_hint=location_hint))
     group_ids = {}

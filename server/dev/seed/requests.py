@@ -56,7 +56,7 @@ async def send_sample_request(
         queued_seconds=sample.age_seconds,
     )
     session = await sign_in_member(context, office_id, ids[sample.sender])
-    claims = decode_session_token(session.session_token, context.secret_key)
+    claims = decode_session_token(session.session_token, context.token_key)
     request = (await create_request(context, claims, body)).request
     if sample.assignee is not None:
         assignee = Caller(uuid4(), ids[sample.assignee], office_id, is_admin=False)

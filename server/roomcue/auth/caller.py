@@ -1,5 +1,6 @@
 """Checks the session of every HTTP call and socket handshake."""
 
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -42,16 +43,18 @@ async def authenticate_caller(
     connection: AsyncConnection, claims: SessionClaims, now: datetime
 ) -> Caller:
     """Check and renew the session that `claims` names. Raise a 401 error that gives the cause."""
-    row = (await connection.execute(SELECT_CALLER, claims._asdict())).first()
-    return await check_caller_row(connection, claims, row, now)
+    result = await connection.execute(SELECT_CALLER, claims._asdict())
+    row = await check_caller_rows(connection, claims, result.all(), now)
+    return Caller(*claims, is_admin=row.caller_role == "admin")
 
 
-async def check_caller_row(
-    connection: AsyncConnection, claims: SessionClaims, row: AnyRow | None, now: datetime
-) -> Caller:
-    """Finish `authenticate_caller` from a row that has the columns of `SELECT_CALLER`."""
-    if row is None:
+async def check_caller_rows(
+    connection: AsyncConnection, claims: SessionClaims, rows: Sequence[AnyRow], now: datetime
+) -> AnyRow:
+    """Authenticate from the result of a query built on `SELECT_CALLER`. Return its first row."""
+    if not rows:
         raise ApiError(ErrorCode.SESSION_EXPIRED, f"member {claims.member_id} does not exist")
+    row = rows[0]
     require_active(is_member_active=row.is_member_active, is_office_active=row.is_office_active)
     expires_at = row.session_expires_at
     if expires_at is None or expires_at <= now:
@@ -63,7 +66,7 @@ async def check_caller_row(
             .where(AuthSession.id == claims.session_id)
             .values(expires_at=renewed_expiry)
         )
-    return Caller(*claims, is_admin=row.caller_role == "admin")
+    return row
 
 
 def require_active(*, is_member_active: bool, is_office_active: bool) -> None:

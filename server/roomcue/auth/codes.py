@@ -98,4 +98,5 @@ async def _check_code_limits(session: AsyncSession, email: str, now: datetime) -
 
 def _hash_code(context: AppContext, email: str, code: str) -> str:
     """Use a keyed hash: a plain hash of six digits can be reversed by enumeration."""
-    return hmac.new(context.secret_key.encode(), f"{email}:{code}".encode(), "sha256").hexdigest()
+    key = context.settings.secret_key.get_secret_value().encode()
+    return hmac.new(key, f"{email}:{code}".encode(), "sha256").hexdigest()

@@ -65,7 +65,7 @@ async def verify_code(context: AppContext, body: Verification) -> SessionRespons
             await accept_invite(transaction, code.invite_token_hash, code.display_name)
         member = await find_member_by_email(transaction, code.email)
         assert member is not None, "members are never deleted"
-        session = await create_session(transaction, member, context.secret_key)
+        session = await create_session(transaction, member, context.token_key)
         if code.invite_token_hash is not None:
             # A new provider or admin may be a recipient of the requests that have fallen back.
             await reroute_open_requests(transaction)

@@ -2,6 +2,7 @@
 
 from uuid import uuid4
 
+import jwt
 from sqlalchemy import ColumnElement, delete, exists, select
 
 from roomcue.auth.caller import SESSION_IDLE_TIMEOUT, require_active
@@ -15,7 +16,7 @@ from roomcue.offices.transaction import OfficeTransaction
 
 
 async def create_session(
-    transaction: OfficeTransaction, member: Member, secret_key: str
+    transaction: OfficeTransaction, member: Member, token_key: jwt.Key
 ) -> SessionResponse:
     office = await transaction.session.get_one(Office, member.office_id)
     require_active(is_member_active=member.active, is_office_active=office.active)
@@ -32,7 +33,7 @@ async def create_session(
     if not member.is_signed_in:
         member.is_signed_in = True
         emit_member_update(transaction, member)
-    return SessionResponse(session_token=encode_session_token(claims, secret_key), member=member)
+    return SessionResponse(session_token=encode_session_token(claims, token_key), member=member)
 
 
 async def revoke_sessions(transaction: OfficeTransaction, *conditions: ColumnElement[bool]) -> None:

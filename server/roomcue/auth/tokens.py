@@ -7,8 +7,6 @@ import jwt
 
 from roomcue.errors import ApiError, ErrorCode
 
-_ALGORITHM = "HS256"
-
 
 class SessionClaims(NamedTuple):
     session_id: UUID
@@ -16,18 +14,18 @@ class SessionClaims(NamedTuple):
     office_id: UUID
 
 
-def encode_session_token(claims: SessionClaims, secret_key: str) -> str:
+def encode_session_token(claims: SessionClaims, token_key: jwt.Key) -> str:
     payload = {
         "sid": str(claims.session_id),
         "sub": str(claims.member_id),
         "office": str(claims.office_id),
     }
-    return jwt.encode(payload, secret_key, _ALGORITHM)
+    return jwt.encode(payload, token_key)
 
 
-def decode_session_token(token: str, secret_key: str) -> SessionClaims:
+def decode_session_token(token: str, token_key: jwt.Key) -> SessionClaims:
     try:
-        payload = jwt.decode(token, secret_key, [_ALGORITHM])
+        payload = jwt.decode(token, token_key)
         return SessionClaims(UUID(payload["sid"]), UUID(payload["sub"]), UUID(payload["office"]))
     except (jwt.InvalidTokenError, KeyError, ValueError):
         message = "the session token is missing or invalid"

@@ -4,9 +4,10 @@ from alembic import command
 from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from psycopg.conninfo import conninfo_to_dict
 from sqlalchemy import Engine, NullPool, create_engine
 
-from roomcue.database import build_driver_url
+from roomcue.database import DRIVER_URL
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -18,7 +19,9 @@ def build_alembic_config(database_url: str) -> Config:
 def create_migration_engine(database_url: str) -> Engine:
     """Create a synchronous engine without the server's statement timeout."""
     return create_engine(
-        build_driver_url(database_url), poolclass=NullPool, connect_args={"connect_timeout": 5}
+        DRIVER_URL,
+        poolclass=NullPool,
+        connect_args=conninfo_to_dict(database_url, connect_timeout=5),
     )
 
 

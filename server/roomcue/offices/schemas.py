@@ -16,7 +16,8 @@ from roomcue.signals.schemas import SignalTypeResponse
 
 @cache
 def _index_time_zones() -> dict[str, str]:
-    return {name.lower(): name for name in available_timezones() - {"localtime", "Factory"}}
+    # PostgreSQL reads a bare name such as CET as a fixed offset, without daylight saving.
+    return {name.lower(): name for name in available_timezones() if "/" in name or name == "UTC"}
 
 
 def _normalize_time_zone(value: str) -> str:

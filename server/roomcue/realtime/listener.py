@@ -22,10 +22,10 @@ RECONNECT_DELAY_SECONDS = 0.5
 @asynccontextmanager
 async def run_listener(context: AppContext, hub: SocketHub) -> AsyncIterator[None]:
     """Relay the channel to `hub`. Entering waits until the first connection is listening."""
-    is_listening = asyncio.Event()
-    task = asyncio.create_task(_listen_with_retries(context, hub, is_listening))
+    has_started = asyncio.Event()
+    task = asyncio.create_task(_listen_with_retries(context, hub, has_started))
     try:
-        await is_listening.wait()
+        await has_started.wait()
         yield
     finally:
         task.cancel()
@@ -33,21 +33,19 @@ async def run_listener(context: AppContext, hub: SocketHub) -> AsyncIterator[Non
 
 
 async def _listen_with_retries(
-    context: AppContext, hub: SocketHub, is_listening: asyncio.Event
+    context: AppContext, hub: SocketHub, has_started: asyncio.Event
 ) -> None:
     while True:
         try:
-            await _relay_messages(context, hub, is_listening)
+            await _relay_messages(context, hub, has_started)
         except psycopg.Error as error:
-            if is_listening.is_set():
-                logger.warning("LISTEN connection lost: %s", describe_database_error(error))
+            logger.warning("LISTEN connection failed: %s", describe_database_error(error))
         except Exception:
-            logger.exception("LISTEN connection failed")
-        is_listening.clear()
+            logger.exception("Relaying a message failed")
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
-async def _relay_messages(context: AppContext, hub: SocketHub, is_listening: asyncio.Event) -> None:
+async def _relay_messages(context: AppContext, hub: SocketHub, has_started: asyncio.Event) -> None:
     async with await psycopg.AsyncConnection.connect(
         context.settings.database_url,
         autocommit=True,
@@ -59,7 +57,7 @@ async def _relay_messages(context: AppContext, hub: SocketHub, is_listening: asy
         # were missed meanwhile, so the clients have to reconnect, which makes them fetch.
         await context.engine.dispose()
         await hub.disconnect_all()
-        is_listening.set()
+        has_started.set()
         async with aclosing(connection.notifies()) as notifications:
             async for message in read_messages(notifications):
                 await hub.deliver_message(message)

@@ -6,8 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import REGCLASS, distinct_on
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
+from roomcue.auth.caller import SELECT_CALLER, check_caller_rows
+from roomcue.auth.tokens import SessionClaims
 from roomcue.clock import get_day_start, get_local_date
 from roomcue.database import AnyRow
 from roomcue.offices.models import Office
@@ -25,13 +27,13 @@ from roomcue.signals.models import SignalType
 RECENT_SEND_COUNT = 5
 RECENT_SEND_SCAN_LIMIT = 200
 
-_SELECT_OFFICE_STATE = select(
+_SELECT_OFFICE_STATE = SELECT_CALLER.add_columns(
     Office.version,
     Office.directory_version,
     Office.time_zone,
     func.pg_postmaster_start_time().label("server_started_at"),
     func.pg_relation_filepath(cast(Office.__tablename__, REGCLASS)).label("table_path"),
-).where(Office.id == bindparam("office_id"))
+)
 
 _SELECT_REQUESTS = select(
     *(getattr(SignalRequest, name) for name in RequestResponse.model_fields)
@@ -45,11 +47,12 @@ _SELECT_CHANGES = _SELECT_REQUESTS.where(
 
 
 async def fetch_queue(
-    session: AsyncSession, office_id: UUID, cursor: str, now: datetime
+    connection: AsyncConnection, claims: SessionClaims, cursor: str, now: datetime
 ) -> QueueResponse:
-    connection = await session.connection()
+    """Authenticate and fetch. A current cursor costs one query, for mass reconnections."""
     # The version is read before the rows, so a concurrent write is fetched twice, never skipped.
-    office = (await connection.execute(_SELECT_OFFICE_STATE, {"office_id": office_id})).one()
+    result = await connection.execute(_SELECT_OFFICE_STATE, claims._asdict())
+    office = await check_caller_rows(connection, claims, result.all(), now)
     epoch = build_epoch(office.server_started_at, office.table_path)
     since_version = decode_cursor(cursor, epoch, office.version)
     rows: Sequence[AnyRow] = ()
@@ -57,7 +60,7 @@ async def fetch_queue(
         day_start = get_day_start(get_local_date(now, office.time_zone), office.time_zone)
         result = await connection.execute(
             _SELECT_SNAPSHOT if since_version is None else _SELECT_CHANGES,
-            {"office_id": office_id, "since_version": since_version, "day_start": day_start},
+            {"office_id": claims.office_id, "since_version": since_version, "day_start": day_start},
         )
         rows = result.all()
     return QueueResponse(

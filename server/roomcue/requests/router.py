@@ -37,14 +37,16 @@ async def create_request(
 
 @router.get("")
 async def get_queue(
-    read: MemberRead,
+    context: Context,
+    claims: Claims,
     since: Annotated[str, Query(description="The cursor of the previous reply.")] = "",
 ) -> QueueResponse:
     """The requests changed since the cursor, or a snapshot if there is no usable cursor.
 
     A snapshot lists the open requests in queue order, then those that ended today.
     """
-    return await queries.fetch_queue(read.session, read.caller.office_id, since, read.now)
+    async with context.connect_for_sync() as connection:
+        return await queries.fetch_queue(connection, claims, since, context.clock())
 
 
 @router.get("/recent")

@@ -13,7 +13,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from roomcue.auth.caller import check_caller_row
+from roomcue.auth.caller import check_caller_rows
 from roomcue.auth.tokens import SessionClaims
 from roomcue.context import AppContext
 from roomcue.database import AnyRow
@@ -74,8 +74,7 @@ async def _attempt_send(
     """Return None, with nothing stored, if another write to the office came in between."""
     parameters = claims._asdict() | vars(body)
     rows = (await connection.execute(SELECT_SEND_STATE[body.target_kind], parameters)).all()
-    await check_caller_row(connection, claims, rows[0] if rows else None, now)
-    state = rows[0]
+    state = await check_caller_rows(connection, claims, rows, now)
     if state.stored_request_id is not None:
         statement = select(SignalRequest).filter_by(id=state.stored_request_id)
         stored_request = (await connection.execute(statement)).one()

@@ -4,7 +4,6 @@ import asyncio
 from contextlib import closing, suppress
 
 import psycopg
-from sqlalchemy import make_url
 
 from dev.server_process import find_free_port
 from dev.settings import LOOPBACK_HOST
@@ -16,8 +15,8 @@ class DatabaseProxy:
             self._target = connection.info.host, connection.info.port
         self._port = find_free_port()
         self._writers = []
-        url = make_url(database_url).difference_update_query(["host", "port"])
-        self.database_url = url.set(host=LOOPBACK_HOST, port=self._port).render_as_string(False)
+        separator = "&" if "?" in database_url else "?"
+        self.database_url = f"{database_url}{separator}host={LOOPBACK_HOST}&port={self._port}"
 
     async def start_forwarding(self):
         self._server = await asyncio.start_server(self._handle_client, LOOPBACK_HOST, self._port)

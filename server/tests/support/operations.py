@@ -95,7 +95,10 @@ async def build_valid_body(harness, office, operation):
             return {"name": name}
         case "POST /groups" | "PATCH /groups/{id}":
             members = await office.admin.fetch_json("/members")
-            return {"name": name, "memberIds": [member["id"] for member in members]}
+            return {
+                "name": name,
+                "memberIds": [member["id"] for member in members if member["email"]],
+            }
         case "POST /signals" | "PATCH /signals/{id}":
             return {"label": name, "colour": "#5E35B1", "urgency": 2}
         case "PUT /prefs/{deviceId}":
