@@ -37,7 +37,7 @@ const checkSend = ({ draft, isDuplicateConfirmed }, { directory, openRequests },
 const checkNewAction = (message, state, now) => {
   // The absolute value also refuses a stored tap after the phone's clock was set back.
   if (Math.abs(now - message.tappedAt) > MAX_WATCH_ACTION_AGE_MS) {
-    return createRejection("That took too long", "Nothing was sent. Try again.");
+    return createRejection("Not sent. Try again", "Your tap reached your phone too late.");
   }
   if (message.type === "send") return checkSend(message, state, now);
   const isKnown = state.requests.some(({ clientId }) => clientId === message.requestClientId);

@@ -63,6 +63,7 @@ export const createWatchAlerts = ({ client, relayStore, adapters, sendUpdate, is
       notifier = createWatchNotifier({ session, createId, sendUpdate, onReply: relayStore.setState });
     }
     currentTarget = target;
+    notifier.forgetPlannedPosts();
     if (isReachable) removeStaleNotifications();
     runner = isReachable && session ? startRunner(session) : null;
   });

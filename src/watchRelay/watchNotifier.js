@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { ANSWER_LABELS } from "../constants/answers";
 import {
   WATCH_PROTOCOL_VERSION,
   WATCH_REQUEST_ATTEMPT_COUNT,
@@ -12,11 +13,6 @@ import {
   getFailureTag,
   getUnconfirmedLabels,
 } from "../utils/watchNotifications";
-
-// Android drops an app's new notifications beyond about 24, and no rule dismisses a rejection's.
-const MAX_NOTIFICATION_COUNT = 20;
-
-const BUTTON_LABELS = { ack: "On my way", done: "Done" };
 
 const SILENT_CHANNEL = {
   id: "silent",
@@ -55,7 +51,7 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
   });
 
   const createButton = (action, { title, requestClientId }) => ({
-    label: BUTTON_LABELS[action],
+    label: ANSWER_LABELS[action],
     message: {
       protocolVersion: WATCH_PROTOCOL_VERSION,
       type: "transition",
@@ -75,17 +71,11 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
     return isSameAlert ? previousPost.tag : createId();
   };
 
-  const evictOldestNotice = () => {
-    const [id] = [...postsById].find(([, { hasButtons }]) => !hasButtons);
-    postsById.delete(id);
-  };
-
   const post = async (notification, prefs) => {
     const { id, title, body, actions, isAudible } = notification;
     const tag = chooseTag(notification);
-    const record = { tag, hasButtons: actions.length > 0, isAlertUnconfirmed: isAudible };
+    const record = { tag, isAlertUnconfirmed: isAudible };
     postsById.set(id, record);
-    if (postsById.size > MAX_NOTIFICATION_COUNT) evictOldestNotice();
 
     const channel = isAudible ? createAudibleChannel(prefs) : SILENT_CHANNEL;
     const buttons = actions.map((action) => createButton(action, notification));
@@ -99,5 +89,12 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
     return flush();
   };
 
-  return { post, dismiss, flush };
+  /** For a new runner, which posts again what is current but may not know all that the last one posted. */
+  const forgetPlannedPosts = () => {
+    for (const id of postsById.keys()) {
+      if (!id.startsWith("rejection.")) postsById.delete(id);
+    }
+  };
+
+  return { post, dismiss, forgetPlannedPosts, flush };
 };
