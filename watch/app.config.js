@@ -15,11 +15,7 @@ module.exports = {
     allowBackup: false,
     adaptiveIcon: { ...android.adaptiveIcon, foregroundImage: ICON_PATH, monochromeImage: ICON_PATH },
     permissions: ["android.permission.POST_NOTIFICATIONS"],
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-    ],
+    blockedPermissions: android.blockedPermissions,
   },
   plugins: [
     // API level 30 is Wear OS 3. Many watches run 32-bit code, and Google Play requires 64-bit beside it.

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useIsSending } from "../hooks/useWatchClient";
 import ButtonPair from "./ButtonPair";
 import PillButton from "./PillButton";
@@ -13,7 +14,7 @@ const WatchAnswerButtons = ({ row, onAction }) => {
     <PillButton label="On my way" aria-label={`On my way: ${subject}`} onPress={() => onAction(row, "ack")} />
   );
   const answer = (
-    <WatchText variant="label" color={isPending ? "warning" : "info"} isCentered>
+    <WatchText variant="label" color={isPending ? "warning" : "info"} isCentered style={styles.answer}>
       {isPending ? "Pending" : row.assigneeText}
     </WatchText>
   );
@@ -34,5 +35,9 @@ const WatchAnswerButtons = ({ row, onAction }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  answer: { alignSelf: "center", maxWidth: "80%" },
+});
 
 export default WatchAnswerButtons;

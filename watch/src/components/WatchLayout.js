@@ -1,12 +1,13 @@
 import dayjs from "dayjs";
 import { createContext, useEffect, useRef, useState } from "react";
-import { Animated, StyleSheet } from "react-native";
+import { Animated, StyleSheet, View } from "react-native";
+import { watchColors } from "../../../src/constants/watchTheme";
 import { useClock } from "../hooks/useClock";
 import { useFace, useWatchClient } from "../hooks/useWatchClient";
 import WatchText from "./WatchText";
 
-/** The scroll offset in dp, as an animated value. */
-export const ScrollOffsetContext = createContext(null);
+/** `scrollOffset` is an animated value in dp, and `contentRef` is the view that it scrolls. */
+export const ScrollContext = createContext(null);
 
 // Fractions of the face's size. A round face needs room to scroll the last item out of its narrow bottom.
 const ROUND_PADDING = { horizontal: 0.08, listBottom: 0.22 };
@@ -24,9 +25,14 @@ const WatchLayout = ({ title, isList, children }) => {
   const { device } = useWatchClient();
   const { size, isRound } = useFace();
   const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
   const contentHeightRef = useRef(0);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const padding = isRound ? ROUND_PADDING : SQUARE_PADDING;
+  const paddingStyle = {
+    paddingHorizontal: size * padding.horizontal,
+    paddingBottom: size * (isList ? padding.listBottom : BOTTOM_PADDING),
+  };
 
   useEffect(() => {
     let offset = 0;
@@ -42,34 +48,42 @@ const WatchLayout = ({ title, isList, children }) => {
   }, [device, scrollOffset, size]);
 
   return (
-    <Animated.ScrollView
-      ref={scrollViewRef}
-      scrollEventThrottle={16}
-      onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
-        useNativeDriver: true,
-      })}
-      onContentSizeChange={(_, height) => (contentHeightRef.current = height)}
-      contentContainerStyle={[
-        styles.content,
-        {
-          paddingHorizontal: size * padding.horizontal,
-          paddingBottom: size * (isList ? padding.listBottom : BOTTOM_PADDING),
-        },
-      ]}
-    >
-      <TimeOfDay />
-      {title && (
-        <WatchText role="heading" variant="heading" isCentered>
-          {title}
-        </WatchText>
-      )}
-      <ScrollOffsetContext value={scrollOffset}>{children}</ScrollOffsetContext>
-    </Animated.ScrollView>
+    <>
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        scrollEventThrottle={16}
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
+          useNativeDriver: true,
+        })}
+        onContentSizeChange={(_, height) => (contentHeightRef.current = height)}
+        contentContainerStyle={styles.scrollContent}
+      >
+        <View ref={contentRef} collapsable={false} style={[styles.content, paddingStyle]}>
+          <TimeOfDay />
+          {title && (
+            <WatchText role="heading" variant="heading" isCentered>
+              {title}
+            </WatchText>
+          )}
+          <ScrollContext value={{ scrollOffset, contentRef }}>{children}</ScrollContext>
+        </View>
+      </Animated.ScrollView>
+      {isList && <View style={styles.bottomFade} />}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: 5, paddingTop: 7 },
+  bottomFade: {
+    position: "absolute",
+    top: "100%",
+    width: "100%",
+    height: 40,
+    pointerEvents: "none",
+    boxShadow: `0 0 22px 14px ${watchColors.background}`,
+  },
   time: { marginBottom: -3 },
 });
 

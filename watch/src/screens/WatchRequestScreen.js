@@ -21,7 +21,7 @@ const WatchRequestScreen = ({ queue, row }) => {
     <WatchLayout isList>
       {!isLive && <StaleQueueBanner queue={queue} />}
       <View style={styles.fields}>
-        <SignalLabel item={row} isCentered />
+        <SignalLabel item={row} isCentered style={styles.signal} />
         <WatchText
           role="heading"
           variant={row.roomName.length > LONG_ROOM_NAME_LENGTH ? "title" : "display"}
@@ -63,6 +63,7 @@ const WatchRequestScreen = ({ queue, row }) => {
 
 const styles = StyleSheet.create({
   fields: { gap: 1, paddingHorizontal: "3%", paddingVertical: 5 },
+  signal: { paddingHorizontal: "14%" },
   note: { paddingHorizontal: "18%" },
 });
 
