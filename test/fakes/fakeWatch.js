@@ -4,6 +4,14 @@ import { createFakeScheduler } from "./fakeScheduler";
 
 const MAX_DATA_LAYER_BYTES = 100000;
 
+const parseMessage = (text) => {
+  try {
+    return { type: "receipt", ...JSON.parse(text) };
+  } catch {
+    return { type: "malformed" };
+  }
+};
+
 /**
  * An in-memory watch with a clock of its own, on a link that a test can break. `messages` records all that
  * either device sent. The replies to notification updates have no `type` and are recorded as "receipt".
@@ -15,7 +23,7 @@ export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) 
   let droppedTypes = [];
 
   const transmit = (text, deliver) => {
-    const message = { type: "receipt", ...JSON.parse(text) };
+    const message = parseMessage(text);
     messages.push(message);
     if (droppedTypes.includes(message.type) || Buffer.byteLength(text) > MAX_DATA_LAYER_BYTES) return;
     const ruleIndex = holdRules.findIndex(({ type }) => type === message.type);

@@ -1,0 +1,53 @@
+import { ROW_MOVE_GUARD_MS } from "../../../src/constants/durations";
+import { checkScreen } from "../support/checkScreen";
+import { test } from "../support/devStack";
+import { expect } from "../support/fixtures";
+import { createSampleOffice } from "../support/sampleOffice";
+
+const ANSWER_BUTTON = { name: "On my way: Patient seated, Consult" };
+
+test("a signal reaches another member's phone and watch preview, whose answer changes the sender's row", async ({
+  openDevApp,
+}) => {
+  const sender = await openDevApp("Priya");
+  const provider = await openDevApp("Dr. Lindqvist", { viewport: { width: 1100, height: 780 } });
+  const watchButton = provider
+    .getByRole("region", { name: "Watch preview" })
+    .getByRole("button", ANSWER_BUTTON);
+
+  await sender.getByRole("button", { name: "Send a signal" }).click();
+  await sender.getByRole("button", { name: /^Patient seated/ }).click();
+  await sender.getByRole("radio", { name: /^Consult/ }).click();
+  await sender.getByRole("radio", { name: /^Dr. Lindqvist/ }).click();
+  await sender.getByRole("button", { name: "Send to Dr. Lindqvist" }).click();
+  // One on the phone's screen and one on the watch.
+  await expect(provider.getByRole("button", ANSWER_BUTTON)).toHaveCount(2);
+  await checkScreen(provider, "dev-watch-preview");
+  await provider.waitForTimeout(ROW_MOVE_GUARD_MS);
+  await watchButton.click();
+
+  await expect(sender.getByText("Dr. Lindqvist is on the way")).toBeVisible();
+});
+
+test("Watch settings with a watch", async ({ openDevApp }) => {
+  const page = await openDevApp("Dr. Haddad");
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: /^Watch Connected · Pulse vibration/ }).click();
+  await checkScreen(page, "settings-watch");
+
+  await page.getByRole("button", { name: "Open dev tools" }).click();
+  await page.getByRole("switch", { name: "In range of the phone" }).click();
+  await page.getByRole("button", { name: "Close dev tools" }).click();
+  await expect(page.getByText("Pair your watch")).toBeVisible();
+  await checkScreen(page, "settings-watch-setup");
+});
+
+test("Watch settings on the Basic plan", async ({ server, openApp }) => {
+  const office = await createSampleOffice(server, { plan: "basic" });
+  const { page } = await openApp({ member: office.providerB });
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: /^Watch/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Not included in your office plan" })).toBeVisible();
+  await checkScreen(page, "settings-watch-plan");
+});

@@ -1,0 +1,47 @@
+import { execFileSync } from "node:child_process";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { EXPO_TEST_ENVIRONMENT } from "./exportWebApp";
+import { test as baseTest } from "./fixtures";
+
+// Playwright answers every request from the export; nothing listens at this address.
+const GALLERY_URL = "http://localhost/index.html";
+
+export const test = baseTest.extend({
+  galleryDirectory: [
+    async ({}, provide) => {
+      const outputDirectory = mkdtempSync(path.join(tmpdir(), "roomcue-watch-gallery-"));
+      execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", outputDirectory], {
+        cwd: path.resolve(__dirname, "../watchGallery"),
+        env: { ...process.env, ...EXPO_TEST_ENVIRONMENT },
+      });
+      await provide(outputDirectory);
+      rmSync(outputDirectory, { recursive: true });
+    },
+    { scope: "worker", timeout: 180000 },
+  ],
+
+  /** The watch app on four faces. `face` is the large round one. */
+  gallery: async ({ galleryDirectory, createPage }, provide) => {
+    const page = await createPage({ viewport: { width: 940, height: 255 }, deviceScaleFactor: 2 });
+    await page.route("**/*", (route) =>
+      route.fulfill({ path: path.join(galleryDirectory, new URL(route.request().url()).pathname) }),
+    );
+    await page.goto(GALLERY_URL);
+    await provide({
+      page,
+      face: page.getByRole("region", { name: "Round 227" }),
+      sendQueue: (queue) => page.evaluate((fields) => window.gallery.phone.sendQueue(fields), queue),
+      sendStatus: (status) => page.evaluate((value) => window.gallery.phone.sendStatus(value), status),
+      setResult: (result) => page.evaluate((value) => (window.gallery.phone.result = value), result),
+      setPeerStatus: (status) => page.evaluate((value) => window.gallery.watch.setPeerStatus(value), status),
+      /** Makes the phone answer everything with `replyText`, or never with null. */
+      setReplyText: (replyText) =>
+        page.evaluate((text) => {
+          window.gallery.phone.getReply = () => new Promise((resolve) => text !== null && resolve(text));
+        }, replyText),
+      runTimers: () => page.evaluate(() => window.gallery.runTasks()),
+    });
+  },
+});
