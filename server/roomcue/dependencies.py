@@ -49,7 +49,7 @@ Claims = Annotated[SessionClaims, Depends(_decode_claims)]
 
 
 @asynccontextmanager
-async def begin_write(context: AppContext, claims: Claims) -> AsyncIterator[WriteAccess]:
+async def begin_write(context: AppContext, claims: SessionClaims) -> AsyncIterator[WriteAccess]:
     """Lock the office, then authenticate, so that no write follows its author's deactivation."""
     async with begin_office_transaction(context, claims.office_id) as transaction:
         caller = await authenticate_caller(transaction.connection, claims, transaction.now)

@@ -90,5 +90,5 @@ def build_reference_error(field: str, value: object) -> ApiError:
 
 
 def build_count_error(resource: str, limit: int) -> ApiError:
-    message = f"the office has reached its limit of {limit} {resource}"
+    message = f"the office has reached its limit of {limit} {resource.replace('_', ' ')}"
     return ApiError(ErrorCode.COUNT_LIMIT, message, limit=limit, resource=resource)

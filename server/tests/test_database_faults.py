@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import contextmanager
 
 import psycopg
@@ -82,6 +83,31 @@ async def test_server_recovers_when_database_returns(office, proxy, proxied_serv
     request = await office.send_request(sender=staff)
 
     assert await socket.wait_for_event("request:created") == request
+
+
+@pytest.fixture
+async def sync_backlog(harness, office):
+    """Hold every connection that handshakes and queue fetches may use, with more waiting."""
+    is_released = asyncio.Event()
+
+    async def hold_connection():
+        async with harness.context.connect_for_sync():
+            await is_released.wait()
+
+    holders = asyncio.gather(*(hold_connection() for _ in range(30)))
+    yield
+    is_released.set()
+    await holders
+
+
+async def test_send_does_not_wait_for_backlog_of_fetches(office, sync_backlog):
+    assert (await office.post_request()).status_code == 201
+
+
+async def test_fetch_behind_backlog_times_out_with_error_code(staff, sync_backlog, monkeypatch):
+    monkeypatch.setattr("roomcue.context.POOL_TIMEOUT_SECONDS", 0)
+
+    assert get_error(await staff.get("/requests")) == (503, "database_unavailable")
 
 
 async def test_cursor_from_before_restore_gets_snapshot_after_counter_passes_it():

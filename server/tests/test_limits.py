@@ -84,7 +84,7 @@ async def test_office_allows_500_open_requests(harness, office, group_request):
     await copy_only_request(harness, 498)
 
     assert (await office.post_request()).status_code == 201
-    assert_count_limit(await office.post_request(), "requests")
+    assert_count_limit(await office.post_request(), "open_requests")
 
 
 async def test_ended_request_does_not_count_against_limit(harness, office, group_request):

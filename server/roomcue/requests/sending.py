@@ -85,7 +85,7 @@ async def _attempt_send(
     change = RequestChange(_build_request(write, claims.member_id, body, state.urgency), now)
     open_request(change, _build_target_roster(body, rows))
     if change.request.status == "waiting" and state.open_count >= MAX_ITEM_COUNT:
-        raise build_count_error("requests", MAX_ITEM_COUNT)
+        raise build_count_error("open_requests", MAX_ITEM_COUNT)
     response = announce_change(write, change, "request:created")
 
     parameters = build_insert_parameters(change.request)
