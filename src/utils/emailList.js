@@ -1,0 +1,65 @@
+import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
+import { emailSchema, normalizeText } from "./validation";
+
+const HEADER_CELL_PATTERN = /^"?(work )?e-?mails?( address(es)?)?:?"?$/i;
+const MAIL_FIELD_PATTERN = /^\s*(to|cc|bcc|from):/i;
+// Outlook leaves out the quotes around "Doe, Jane", and separates recipients with semicolons.
+const SURNAME_PATTERN = /(^|;) *[A-Z][^@,;."\t]*,(?=[^@,;"\t]+<)/g;
+const QUOTED_NAME_PATTERN = /^"[^"]*"(?= ?<)/;
+const WORD_SEPARATOR_PATTERN = /mailto:|[\s<>()[\]"“”,;]/i;
+const SURROUNDING_PUNCTUATION_PATTERN = /^['‘]|['’.]$/g;
+const DOMAIN_ENDING_PATTERN = /\w\.[a-z]{2,}>?$/;
+
+const hasAddress = (text) => text.includes("@");
+
+const splitCells = (line) =>
+  convertSeparatorsToTabs(line.replace(MAIL_FIELD_PATTERN, "").replace(SURNAME_PATTERN, "$1"))
+    .split("\t")
+    .map(normalizeText);
+
+const isHeaderRow = (cells) =>
+  !cells.some(hasAddress) && cells.some((cell) => HEADER_CELL_PATTERN.test(cell));
+
+/** True when there are several rows with an address, all of one width and with it in the same column. */
+const hasAddressColumn = (rows) => {
+  const addressPositions = rows.flatMap((cells) =>
+    cells.flatMap((cell, index) => (hasAddress(cell) ? `${index}/${cells.length}` : [])),
+  );
+  return addressPositions.length > 1 && new Set(addressPositions).size === 1;
+};
+
+/** Drops a table's other columns, such as names. A mistyped address stays, so that it is reported. */
+const selectAddressCells = (cells) => {
+  const addressCells = cells.filter((cell) => hasAddress(cell) || DOMAIN_ENDING_PATTERN.test(cell));
+  return addressCells.length > 0 ? addressCells : [normalizeText(cells.join(" "))];
+};
+
+/** Returns the addresses in `cell`, or the whole cell when it is unclear what they are. */
+const extractAddresses = (cell) => {
+  const words = cell.replace(QUOTED_NAME_PATTERN, "").split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+  const addresses = words.filter(hasAddress);
+  // Without brackets, "sam lee@example.com" may be a mistyped "sam.lee@example.com".
+  const isBracketed = (address) => ["<", "(", "[", ":"].some((prefix) => cell.includes(prefix + address));
+  const isUnambiguous = addresses.length === words.length || addresses.some(isBracketed);
+  return isUnambiguous
+    ? addresses.map((address) => address.replace(SURROUNDING_PUNCTUATION_PATTERN, ""))
+    : [cell];
+};
+
+const createEntry = (address) => {
+  const { data: email = address, error } = emailSchema.safeParse(address);
+  return { key: email, label: email, text: email, problem: error?.issues[0].message };
+};
+
+/**
+ * Reads email addresses that were typed, or copied from a mail client or a spreadsheet.
+ * @returns {import("./pastedList").ListEntry[]} The `key` is the address in lower case.
+ */
+export const parseEmailList = (text) => {
+  const rows = cleanPastedText(text).split("\n").map(splitCells);
+  const isTable = text.includes("\t") || rows.some(isHeaderRow) || hasAddressColumn(rows);
+  const cells = rows
+    .filter((row) => !isHeaderRow(row))
+    .flatMap((row) => (isTable ? selectAddressCells(row) : row));
+  return removeRepeatedEntries(cells.filter(Boolean).flatMap(extractAddresses).map(createEntry));
+};
