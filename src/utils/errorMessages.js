@@ -13,6 +13,12 @@ const INVALID_FIELD_MESSAGES = {
   offDutyUntil: "That day can’t be chosen",
 };
 
+/** `signalCount` exceeds `signalLimit` after a downgrade. */
+export const formatPlanLimit = (signalLimit, signalCount = signalLimit) => {
+  const removalCount = signalCount > signalLimit ? signalCount - signalLimit + 1 : "one";
+  return `Your plan includes ${formatCount(signalLimit, "custom signal")}. Remove ${removalCount} to add another`;
+};
+
 const MESSAGE_FORMATTERS = {
   network_error: () => "Can’t reach Roomcue. Check your connection and try again",
   database_unavailable: () => "Roomcue isn’t responding. Try again in a moment",
@@ -34,9 +40,9 @@ const MESSAGE_FORMATTERS = {
   status_conflict: () => "This request has changed since you saw it",
   duplicate_name: ({ archived }) =>
     archived ? "An archived item has this name. Restore it instead" : "This name is already in use",
-  already_member: () => "Already a member of your office",
+  already_member: () => "Already in your office. If they were deactivated, reactivate them under Members",
   already_invited: () => "Already invited",
-  plan_limit: ({ limit }) => `Your plan includes ${formatCount(limit, "custom signal")}`,
+  plan_limit: ({ limit }) => formatPlanLimit(limit),
   count_limit: ({ limit, resource }) =>
     `Your office has reached its limit of ${limit} ${resource.replaceAll("_", " ")}`,
   last_admin: () => "Your office needs at least one admin. Make someone else an admin first",

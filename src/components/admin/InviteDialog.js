@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+import { useResendInvite } from "../../hooks/useInvites";
+import { getErrorMessage } from "../../utils/errorMessages";
+import ActionButton from "../common/ActionButton";
+import DialogLayout from "../common/DialogLayout";
+import ErrorNotice from "../common/ErrorNotice";
+import InviteLinkDialog from "./InviteLinkDialog";
+
+/** Offers to resend or revoke a pending invite, and shows the new link after a resend. */
+const InviteDialog = ({ invite, onRevoke, onDismiss }) => {
+  const { data: resentInvite, error, isPending, mutate: resendInvite } = useResendInvite(invite);
+  if (resentInvite) return <InviteLinkDialog invite={resentInvite} onDismiss={onDismiss} />;
+
+  const revokeInvite = () => {
+    onRevoke(invite);
+    onDismiss();
+  };
+
+  return (
+    <DialogLayout
+      title="Pending invite"
+      message={`${invite.email} hasn’t joined yet. If you resend or revoke the invite, their old link stops working.`}
+      onDismiss={onDismiss}
+      actions={
+        <View style={styles.actions}>
+          <ErrorNotice message={error && getErrorMessage(error)} />
+          <ActionButton label="Resend invite" icon="mail" isLoading={isPending} onPress={resendInvite} />
+          <ActionButton
+            label="Revoke invite"
+            variant="destructiveTonal"
+            isDisabled={isPending}
+            onPress={revokeInvite}
+          />
+        </View>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { gap: 8 },
+});
+
+export default InviteDialog;

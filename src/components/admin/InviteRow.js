@@ -1,0 +1,28 @@
+import { useServerMinute } from "../../hooks/useServerTime";
+import { formatInviteExpiry, isInviteExpired } from "../../utils/invites";
+import { formatRole } from "../../utils/members";
+import Avatar from "../common/Avatar";
+import Icon from "../common/Icon";
+import ListRow from "../common/ListRow";
+
+const InviteRow = ({ invite, onPress }) => {
+  const now = useServerMinute();
+  return (
+    <ListRow
+      leading={
+        isInviteExpired(invite, now) ? (
+          <Avatar icon="time-outline" tone="warning" />
+        ) : (
+          <Avatar icon="mail-outline" />
+        )
+      }
+      title={invite.email}
+      subtitle={`${formatRole(invite)} · ${formatInviteExpiry(invite, now)}`}
+      trailing={<Icon name="ellipsis-vertical" color="mutedText" />}
+      accessibilityHint="Resend or revoke the invite"
+      onPress={onPress}
+    />
+  );
+};
+
+export default InviteRow;

@@ -1,0 +1,21 @@
+import ListRow from "../common/ListRow";
+import ListSection from "../common/ListSection";
+
+/** Delete, below the rows in `children`, for the saved and unarchived item of a `form` from `useCatalogForm`. */
+const ItemActions = ({ form, noun, children }) => {
+  if (!form.item || form.item.archived) return null;
+  return (
+    <ListSection>
+      {children}
+      <ListRow
+        icon="trash-outline"
+        title={`Delete ${noun}`}
+        isDestructive
+        trailing={null}
+        onPress={form.removeItem}
+      />
+    </ListSection>
+  );
+};
+
+export default ItemActions;

@@ -1,0 +1,27 @@
+import Banner from "../common/Banner";
+
+/** Says that the item of a `form` from `useCatalogForm` is archived or was deleted. `noun` names its kind. */
+const ItemNotice = ({ form, noun }) => {
+  if (form.wasDeletedElsewhere) {
+    return (
+      <Banner
+        isInline
+        icon="alert-circle"
+        message={`Someone just deleted this ${noun}. Save to add it again.`}
+      />
+    );
+  }
+  if (!form.item?.archived) return null;
+  return (
+    <Banner
+      isInline
+      tone="neutral"
+      icon="archive"
+      message={`This ${noun} is archived, so nobody can choose it.`}
+      actionLabel="Restore"
+      onActionPress={form.restoreItem}
+    />
+  );
+};
+
+export default ItemNotice;

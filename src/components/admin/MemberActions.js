@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { useServerTime } from "../../hooks/useServerTime";
+import { useDirectory } from "../../hooks/useSession";
+import { isOffDuty } from "../../utils/members";
+import { formatOfficeDay } from "../../utils/time";
+import ListRow from "../common/ListRow";
+import ListSection from "../common/ListSection";
+import OffDutyDialog from "../common/OffDutyDialog";
+
+/** Time off duty and deactivation for an active member. `actions` comes from `useMemberActions`. */
+const MemberActions = ({ member, actions }) => {
+  const { timeZone } = useDirectory().office;
+  const isMemberOffDuty = useServerTime((now) => isOffDuty(member, now));
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <>
+      <ListSection>
+        {!member.roomId && (
+          <ListRow
+            icon="moon-outline"
+            title={
+              isMemberOffDuty
+                ? `Off duty until ${formatOfficeDay(member.offDutyUntil, timeZone)}`
+                : "Off duty until…"
+            }
+            onPress={() => setIsDialogOpen(true)}
+          />
+        )}
+        {isMemberOffDuty && (
+          <ListRow
+            icon="sunny-outline"
+            title="Put back on duty"
+            trailing={null}
+            onPress={actions.endOffDuty}
+          />
+        )}
+        <ListRow
+          icon="person-remove-outline"
+          title={member.roomId ? "Deactivate computer" : "Deactivate member"}
+          isDestructive
+          trailing={null}
+          onPress={actions.deactivateMember}
+        />
+      </ListSection>
+      {isDialogOpen && (
+        <OffDutyDialog
+          confirmLabel="Set off duty"
+          onConfirm={actions.startOffDuty}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default MemberActions;

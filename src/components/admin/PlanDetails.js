@@ -1,0 +1,24 @@
+import { useDirectory } from "../../hooks/useSession";
+import { getPlanUsage } from "../../utils/plan";
+import ListRow from "../common/ListRow";
+import ListSection from "../common/ListSection";
+
+const PlanDetails = () => {
+  const directory = useDirectory();
+  const { name, timeZone, watchEnabled } = directory.office;
+  const { planName, usageText } = getPlanUsage(directory);
+  return (
+    <ListSection title="Office and plan">
+      <ListRow icon="business-outline" title={name} subtitle={planName} />
+      <ListRow icon="color-palette-outline" title="Custom signals" subtitle={usageText} />
+      <ListRow
+        icon="watch-outline"
+        title="Watch"
+        subtitle={watchEnabled ? "Included" : "Not included in your office plan"}
+      />
+      <ListRow icon="globe-outline" title="Time zone" subtitle={timeZone.replaceAll("_", " ")} />
+    </ListSection>
+  );
+};
+
+export default PlanDetails;

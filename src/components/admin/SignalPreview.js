@@ -1,0 +1,45 @@
+import { StyleSheet, View } from "react-native";
+import { CUSTOM_SIGNAL_ICON } from "../../constants/signals";
+import { useRequestLabels } from "../../hooks/useRequests";
+import { useServerMinute } from "../../hooks/useServerTime";
+import { useDirectory, useSession } from "../../hooks/useSession";
+import { omitArchived } from "../../utils/directory";
+import { NEXT_AVAILABLE_TARGET } from "../../utils/targets";
+import { normalizeText } from "../../utils/validation";
+import SectionHeading from "../common/SectionHeading";
+import RequestCard from "../queue/RequestCard";
+
+/** The row that a request with the form's `draft` signal would have in the queue. */
+const SignalPreview = ({ draft: { label, colour, urgency, defaultTarget } }) => {
+  const request = {
+    ...(defaultTarget ?? NEXT_AVAILABLE_TARGET),
+    status: "waiting",
+    urgency,
+    senderId: useSession().memberId,
+    roomId: omitArchived(useDirectory().rooms)[0]?.id,
+    createdAt: new Date(useServerMinute()).toISOString(),
+  };
+  const labels = {
+    ...useRequestLabels(request),
+    signalLabel: normalizeText(label) || "Your signal",
+    signalColor: colour,
+    signalIcon: CUSTOM_SIGNAL_ICON,
+  };
+
+  return (
+    <View style={styles.preview}>
+      <SectionHeading>Preview</SectionHeading>
+      <RequestCard
+        request={request}
+        labels={labels}
+        summary={`From ${labels.senderName} · ${labels.targetText}`}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  preview: { gap: 8 },
+});
+
+export default SignalPreview;

@@ -1,0 +1,45 @@
+import { useDirectory } from "../../hooks/useSession";
+import { omitArchived } from "../../utils/directory";
+import { getTargetableMembers } from "../../utils/members";
+import {
+  NEXT_AVAILABLE_TARGET,
+  createGroupTarget,
+  createPersonTarget,
+  getTargetName,
+} from "../../utils/targets";
+import SearchableList from "./SearchableList";
+
+const GENERAL_OPTIONS = [
+  { id: "none", target: null },
+  { id: "next", target: NEXT_AVAILABLE_TARGET },
+];
+
+/** Every possible default target of a signal. `renderOption` gets `{ target }`. */
+const TargetOptions = ({ renderOption }) => {
+  const directory = useDirectory();
+  const groupOptions = omitArchived(directory.groups).map(({ id }) => ({
+    id,
+    target: createGroupTarget(id),
+  }));
+  const personOptions = getTargetableMembers(directory).map(({ id }) => ({
+    id,
+    target: createPersonTarget(id),
+  }));
+  const sectionFields = {
+    renderRow: renderOption,
+    getSearchText: ({ target }) => (target ? getTargetName(target, directory) : ""),
+  };
+
+  return (
+    <SearchableList
+      searchLabel="Search people and groups"
+      sections={[
+        { ...sectionFields, key: "general", data: GENERAL_OPTIONS },
+        { ...sectionFields, key: "groups", title: "Groups", data: groupOptions },
+        { ...sectionFields, key: "people", title: "People", data: personOptions },
+      ]}
+    />
+  );
+};
+
+export default TargetOptions;

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { Modal } from "react-native";
+import { useDirectory } from "../../hooks/useSession";
+import { getTargetMembers, getTargetName, isSameTarget } from "../../utils/targets";
+import Avatar from "../common/Avatar";
+import ListRow from "../common/ListRow";
+import OptionRow from "../common/OptionRow";
+import Panel from "../common/Panel";
+import ScreenLayout from "../common/ScreenLayout";
+import TargetAvatar from "../common/TargetAvatar";
+import TargetOptions from "./TargetOptions";
+
+const getRowProps = (target, directory) => {
+  if (!target) return { title: "No default", leading: <Avatar icon="remove" tone="neutral" /> };
+  const title = getTargetName(target, directory);
+  return {
+    title,
+    subtitle: getTargetMembers(target, directory).length === 0 && "Has nobody to receive it now",
+    leading: <TargetAvatar targetKind={target.targetKind} name={title} />,
+  };
+};
+
+/** A row with the chosen `Target`, or null for none, that opens the list of all targets. */
+const TargetPicker = ({ label, value, onValueChange }) => {
+  const directory = useDirectory();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeList = () => setIsOpen(false);
+  const selectedRowProps = getRowProps(value, directory);
+
+  const renderOption = ({ target }) => (
+    <OptionRow
+      {...getRowProps(target, directory)}
+      isSelected={target && value ? isSameTarget(target, value) : target === value}
+      onPress={() => {
+        onValueChange(target);
+        closeList();
+      }}
+    />
+  );
+
+  return (
+    <Panel>
+      <ListRow
+        {...selectedRowProps}
+        aria-label={`${label}: ${selectedRowProps.title}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Modal animationType="fade" aria-label={label} onRequestClose={closeList}>
+          <ScreenLayout title={label} onBack={closeList} isCloseButton isScrollable={false}>
+            <TargetOptions renderOption={renderOption} />
+          </ScreenLayout>
+        </Modal>
+      )}
+    </Panel>
+  );
+};
+
+export default TargetPicker;

@@ -1,0 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import { useSetupProgress } from "../../hooks/useSetupProgress";
+import ActionButton from "../common/ActionButton";
+
+/** Leads a new office's admin to the setup checklist. Renders nothing for anyone else. */
+const SetupPrompt = () => {
+  const navigation = useNavigation();
+  if (!useSetupProgress().isOpen) return null;
+  return (
+    <ActionButton label="Set up your office" icon="list" onPress={() => navigation.navigate("Settings")} />
+  );
+};
+
+export default SetupPrompt;

@@ -1,0 +1,60 @@
+import { useEditForm } from "./useEditForm";
+import { useLastKnownItem } from "./useLastKnownItem";
+import { useServerAction } from "./useServerAction";
+
+const getName = ({ name, label }) => name ?? label;
+
+/**
+ * What the forms of rooms, groups and custom signals share: add or save, delete or archive, and restore.
+ * `item` is undefined for a new one, and once another admin has deleted it; saving then adds it again.
+ * `getValues(item)` gives the form's values, and `getBody(values, item)` turns any of them into API fields.
+ */
+export const useCatalogForm = ({
+  item,
+  getValues,
+  getBody = (values) => values,
+  createItem,
+  updateItem,
+  deleteItem,
+  ...formOptions
+}) => {
+  const lastKnownItem = useLastKnownItem(item);
+  const { runAction, isRunning } = useServerAction();
+  const editForm = useEditForm({
+    ...formOptions,
+    savedValues: getValues(lastKnownItem),
+    isNew: !item,
+    save: (httpClient, { values, changes }) =>
+      item
+        ? updateItem(httpClient, item.id, getBody(changes, item))
+        : createItem(httpClient, getBody(values, lastKnownItem)),
+    getSuccessMessage: (values) => `${item ? "Saved" : "Added"} ${getName(values)}`,
+  });
+
+  const removeItem = () =>
+    runAction({
+      question: {
+        title: `Delete ${getName(item)}?`,
+        message:
+          "Nobody will be able to choose it. If it has been used, it’s archived instead, and you can restore it.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      perform: async (httpClient) => {
+        const reply = await deleteItem(httpClient, item.id);
+        return reply ? `Archived ${getName(item)}, because it has been used` : `Deleted ${getName(item)}`;
+      },
+      onSuccess: editForm.closeScreen,
+    });
+
+  const restoreItem = () =>
+    runAction({
+      perform: async (httpClient) => {
+        await updateItem(httpClient, item.id, { archived: false });
+        return `Restored ${getName(item)}`;
+      },
+    });
+
+  const wasDeletedElsewhere = Boolean(lastKnownItem) && !item && !isRunning && !editForm.isSaving;
+  return { ...editForm, item, lastKnownItem, wasDeletedElsewhere, removeItem, restoreItem };
+};

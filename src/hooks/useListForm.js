@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { getErrorMessage } from "../utils/errorMessages";
+import { formatEntryProblems } from "../utils/pastedList";
+import { useDiscardGuard } from "./useDiscardGuard";
+import { useSession } from "./useSession";
+
+// Any other error, such as a lost connection or a count limit, would repeat for every later entry.
+const ENTRY_ERROR_CODES = ["duplicate_name", "already_member", "already_invited", "invalid_field"];
+
+const addEntries = async (entries, addEntry, onProgress) => {
+  const addedItems = [];
+  const rejectedEntries = [];
+  for (const [index, entry] of entries.entries()) {
+    onProgress(`${index + 1} of ${entries.length}`);
+    try {
+      addedItems.push(await addEntry(entry));
+    } catch (error) {
+      if (!ENTRY_ERROR_CODES.includes(error.code)) {
+        return { addedItems, rejectedEntries, unsentEntries: entries.slice(index), error };
+      }
+      rejectedEntries.push({ ...entry, problem: getErrorMessage(error) });
+    }
+  }
+  return { addedItems, rejectedEntries, unsentEntries: [], error: null };
+};
+
+const getValidationMessage = (entries, emptyMessage) => {
+  if (entries.length === 0) return emptyMessage;
+  const unreadableEntries = entries.filter(({ problem }) => problem);
+  if (unreadableEntries.length > 0) return formatEntryProblems(unreadableEntries);
+  if (entries.some(({ skipReason }) => !skipReason)) return null;
+  return formatEntryProblems(entries.map(({ label, skipReason }) => ({ label, problem: skipReason })));
+};
+
+/**
+ * Submits the `entries` that were parsed from the `text` field of `form`, except those with a `skipReason`.
+ * Nothing is sent while one is unreadable, and those that the server did not add stay in the field.
+ * `onAdded(items, { isComplete, closeScreen })` gets the replies of `addEntry(httpClient, entry)`, if any.
+ */
+export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) => {
+  const session = useSession();
+  const [progressText, setProgressText] = useState(null);
+  const { closeScreen } = useDiscardGuard(entries.length > 0);
+  const newEntries = entries.filter(({ problem, skipReason }) => !problem && !skipReason);
+
+  const showTextError = (message) => form.setError("text", { message }, { shouldFocus: true });
+
+  const submit = form.handleSubmit(async () => {
+    const validationMessage = getValidationMessage(entries, emptyMessage);
+    if (validationMessage) {
+      showTextError(validationMessage);
+      return;
+    }
+
+    const { addedItems, rejectedEntries, unsentEntries, error } = await addEntries(
+      newEntries,
+      (entry) => addEntry(session.httpClient, entry),
+      setProgressText,
+    );
+    if (addedItems.length > 0) await session.refresh();
+
+    const remainingEntries = [...rejectedEntries, ...unsentEntries];
+    form.setValue("text", remainingEntries.map(({ text }) => text).join("\n"));
+    setProgressText(null);
+    if (rejectedEntries.length > 0) showTextError(formatEntryProblems(rejectedEntries));
+    if (error) form.setError("root", { message: getErrorMessage(error) });
+    if (addedItems.length > 0)
+      onAdded(addedItems, { isComplete: remainingEntries.length === 0, closeScreen });
+  });
+
+  return {
+    control: form.control,
+    entries,
+    newEntryCount: newEntries.length,
+    progressText,
+    isSaving: progressText !== null,
+    submit,
+  };
+};

@@ -1,0 +1,20 @@
+import { useMutation } from "@tanstack/react-query";
+import { useSession } from "./useSession";
+
+/** A mutation of `callServer(httpClient, variables)` that succeeds only once the lists show its result. */
+export const useServerMutation = (callServer, { onSuccess, onError } = {}) => {
+  const session = useSession();
+  return useMutation({
+    mutationFn: async (variables) => {
+      const reply = await callServer(session.httpClient, variables);
+      await session.refresh();
+      return reply;
+    },
+    onSuccess,
+    onError: (error) => {
+      // The lists may be behind the server, or the connection may be gone.
+      session.refresh();
+      onError?.(error);
+    },
+  });
+};

@@ -1,0 +1,68 @@
+import FormLayout from "../../components/admin/FormLayout";
+import ItemActions from "../../components/admin/ItemActions";
+import ItemNotice from "../../components/admin/ItemNotice";
+import MemberAvatar from "../../components/admin/MemberAvatar";
+import SearchableList from "../../components/admin/SearchableList";
+import OptionRow from "../../components/common/OptionRow";
+import TextField from "../../components/common/TextField";
+import { useGroupForm } from "../../hooks/useGroupForm";
+import { useDirectory } from "../../hooks/useSession";
+import { formatRole, getTargetableMembers } from "../../utils/members";
+
+const getSearchText = (member) => `${member.displayName} ${formatRole(member)}`;
+
+const GroupFormScreen = ({ route }) => {
+  const groupId = route.params?.groupId;
+  const form = useGroupForm(groupId);
+  const members = getTargetableMembers(useDirectory());
+  const selectedCount = members.filter(({ id }) => form.selectedIds.has(id)).length;
+
+  const renderRow = (member) => (
+    <OptionRow
+      role="checkbox"
+      leading={<MemberAvatar member={member} />}
+      title={member.displayName}
+      subtitle={formatRole(member)}
+      isSelected={form.selectedIds.has(member.id)}
+      onPress={() => form.toggleMember(member.id)}
+    />
+  );
+
+  return (
+    <FormLayout
+      title={groupId ? "Edit group" : "New group"}
+      form={form}
+      submitLabel="Save"
+      isScrollable={false}
+    >
+      <SearchableList
+        searchLabel="Search members"
+        header={
+          <>
+            <ItemNotice form={form} noun="group" />
+            <TextField
+              control={form.control}
+              name="name"
+              label="Group name"
+              hint="Such as Doctors or Front desk"
+              autoCapitalize="words"
+              autoFocus={!groupId}
+            />
+          </>
+        }
+        sections={[
+          {
+            key: "members",
+            title: `Members · ${selectedCount} selected`,
+            data: members,
+            renderRow,
+            getSearchText,
+          },
+        ]}
+        footer={<ItemActions form={form} noun="group" />}
+      />
+    </FormLayout>
+  );
+};
+
+export default GroupFormScreen;

@@ -1,0 +1,34 @@
+import EntryPreview from "../../components/admin/EntryPreview";
+import FormLayout from "../../components/admin/FormLayout";
+import InviteResult from "../../components/admin/InviteResult";
+import IssuedInvites from "../../components/admin/IssuedInvites";
+import ListField from "../../components/admin/ListField";
+import RoleField from "../../components/admin/RoleField";
+import { useInviteForm } from "../../hooks/useInviteForm";
+
+const formatSubmitLabel = ({ isSaving, progressText, newEntryCount }) => {
+  if (isSaving) return `Sending ${progressText}`;
+  return newEntryCount > 1 ? `Send ${newEntryCount} invites` : "Send invite";
+};
+
+const InviteFormScreen = () => {
+  const form = useInviteForm();
+  if (form.isComplete) return <InviteResult invites={form.issuedInvites} onInviteMore={form.reopenForm} />;
+
+  return (
+    <FormLayout title="Invite by email" form={form} submitLabel={formatSubmitLabel(form)}>
+      <ListField
+        form={form}
+        label="Email addresses"
+        hint="Type one, or paste a list from an email or a spreadsheet"
+        inputMode="email"
+        autoCapitalize="none"
+      />
+      <RoleField control={form.control} />
+      {form.entries.length > 1 && <EntryPreview entries={form.entries} />}
+      <IssuedInvites invites={form.issuedInvites} />
+    </FormLayout>
+  );
+};
+
+export default InviteFormScreen;

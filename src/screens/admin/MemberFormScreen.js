@@ -1,0 +1,54 @@
+import { Controller } from "react-hook-form";
+import FormLayout from "../../components/admin/FormLayout";
+import MemberActions from "../../components/admin/MemberActions";
+import MemberSummary from "../../components/admin/MemberSummary";
+import RoleField, { ROLE_DESCRIPTIONS } from "../../components/admin/RoleField";
+import Banner from "../../components/common/Banner";
+import Panel from "../../components/common/Panel";
+import SwitchRow from "../../components/common/SwitchRow";
+import TextField from "../../components/common/TextField";
+import { useLastKnownItem } from "../../hooks/useLastKnownItem";
+import { useMemberActions } from "../../hooks/useMemberActions";
+import { useMemberForm } from "../../hooks/useMemberForm";
+import { useDirectory } from "../../hooks/useSession";
+
+const renderProviderSwitch = ({ field: { value, onChange } }) => (
+  <Panel>
+    <SwitchRow
+      title="Also a provider"
+      subtitle={ROLE_DESCRIPTIONS.provider}
+      value={value}
+      onValueChange={onChange}
+    />
+  </Panel>
+);
+
+const MemberFormScreen = ({ route }) => {
+  const member = useLastKnownItem(useDirectory().membersById[route.params.memberId]);
+  const form = useMemberForm(member);
+  const actions = useMemberActions(member, { onDeactivated: form.closeScreen });
+
+  return (
+    <FormLayout title={member.roomId ? "Room computer" : "Edit member"} form={form} submitLabel="Save">
+      {!member.active && (
+        <Banner
+          isInline
+          tone="neutral"
+          icon="person-remove"
+          message="Deactivated, and can’t sign in."
+          actionLabel="Reactivate"
+          onActionPress={actions.reactivateMember}
+        />
+      )}
+      <MemberSummary member={member} />
+      <TextField control={form.control} name="displayName" label="Name" autoCapitalize="words" />
+      {!member.roomId && <RoleField control={form.control} />}
+      {form.draft.role === "admin" && (
+        <Controller control={form.control} name="isProvider" render={renderProviderSwitch} />
+      )}
+      {member.active && <MemberActions member={member} actions={actions} />}
+    </FormLayout>
+  );
+};
+
+export default MemberFormScreen;

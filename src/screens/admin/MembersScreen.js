@@ -1,0 +1,68 @@
+import { useState } from "react";
+import InviteDialog from "../../components/admin/InviteDialog";
+import InviteRow from "../../components/admin/InviteRow";
+import MemberRow from "../../components/admin/MemberRow";
+import SearchableList from "../../components/admin/SearchableList";
+import ActionButton from "../../components/common/ActionButton";
+import ErrorNotice from "../../components/common/ErrorNotice";
+import ScreenLayout from "../../components/common/ScreenLayout";
+import { useInvites, useRevokeInvite } from "../../hooks/useInvites";
+import { useDirectory } from "../../hooks/useSession";
+import { formatRole } from "../../utils/members";
+
+/** `person` is a member or an invite. */
+const getSearchText = (person) => [person.displayName, person.email, formatRole(person)].join(" ");
+
+const renderMember = (member) => <MemberRow member={member} />;
+
+const createSection = (title, data, renderRow) => ({ key: title, title, data, renderRow, getSearchText });
+
+const MembersScreen = ({ navigation }) => {
+  const { members } = useDirectory();
+  const { invites, isError, refetch } = useInvites();
+  const revokeInvite = useRevokeInvite();
+  const [openInvite, setOpenInvite] = useState(null);
+  const activeMembers = members.filter(({ active }) => active);
+  const deactivatedMembers = members.filter(({ active }) => !active);
+
+  const renderInvite = (invite) => <InviteRow invite={invite} onPress={() => setOpenInvite(invite)} />;
+
+  return (
+    <ScreenLayout
+      title="Members"
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={
+        <ActionButton
+          label="Invite by email"
+          icon="person-add"
+          onPress={() => navigation.navigate("InviteForm")}
+        />
+      }
+    >
+      <SearchableList
+        searchLabel="Search members"
+        minItemCount={0}
+        header={
+          isError && (
+            <ErrorNotice
+              message="Couldn’t load the pending invites"
+              actionLabel="Try again"
+              onActionPress={refetch}
+            />
+          )
+        }
+        sections={[
+          createSection("Invited", invites, renderInvite),
+          createSection("Active", activeMembers, renderMember),
+          createSection("Deactivated", deactivatedMembers, renderMember),
+        ]}
+      />
+      {openInvite && (
+        <InviteDialog invite={openInvite} onRevoke={revokeInvite} onDismiss={() => setOpenInvite(null)} />
+      )}
+    </ScreenLayout>
+  );
+};
+
+export default MembersScreen;

@@ -1,0 +1,45 @@
+import FormLayout from "../../components/admin/FormLayout";
+import ItemActions from "../../components/admin/ItemActions";
+import ItemNotice from "../../components/admin/ItemNotice";
+import ListRow from "../../components/common/ListRow";
+import TextField from "../../components/common/TextField";
+import { useRoomComputer } from "../../hooks/useRoomComputer";
+import { useRoomForm } from "../../hooks/useRoomForm";
+
+const RoomFormScreen = ({ route }) => {
+  const roomId = route.params?.roomId;
+  const form = useRoomForm(roomId);
+  const assignDeviceToRoom = useRoomComputer();
+
+  return (
+    <FormLayout title={roomId ? "Edit room" : "New room"} form={form} submitLabel="Save">
+      <ItemNotice form={form} noun="room" />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Room name"
+        hint="As your team says it, such as Room 2 or Hygiene 1"
+        autoCapitalize="words"
+        autoFocus={!roomId}
+        onSubmitEditing={form.submit}
+      />
+      <TextField
+        control={form.control}
+        name="locationHint"
+        label="Location hint (optional)"
+        hint="Shown beside the name, such as Back hall"
+        onSubmitEditing={form.submit}
+      />
+      <ItemActions form={form} noun="room">
+        <ListRow
+          icon="desktop-outline"
+          title="Use as this room’s computer"
+          subtitle="For a shared computer or tablet that stays in the room"
+          onPress={() => assignDeviceToRoom(form.item)}
+        />
+      </ItemActions>
+    </FormLayout>
+  );
+};
+
+export default RoomFormScreen;

@@ -1,0 +1,43 @@
+import FormLayout from "../../components/admin/FormLayout";
+import MemberSummary from "../../components/admin/MemberSummary";
+import PlanDetails from "../../components/admin/PlanDetails";
+import ListRow from "../../components/common/ListRow";
+import ListSection from "../../components/common/ListSection";
+import TextField from "../../components/common/TextField";
+import { useAccountForm, useSignOutOtherDevices } from "../../hooks/useAccount";
+import { useCurrentMember } from "../../hooks/useSession";
+
+const AccountScreen = () => {
+  const member = useCurrentMember();
+  const form = useAccountForm();
+  const signOutOtherDevices = useSignOutOtherDevices();
+
+  return (
+    <FormLayout title="Account" form={form} submitLabel={form.hasChanges ? "Save" : null}>
+      <MemberSummary member={member} />
+      {!member.roomId && (
+        <TextField
+          control={form.control}
+          name="displayName"
+          label="Name your team will see"
+          autoCapitalize="words"
+          autoComplete="name"
+          onSubmitEditing={form.submit}
+        />
+      )}
+      <PlanDetails />
+      <ListSection>
+        <ListRow
+          icon="phone-portrait-outline"
+          title="Sign out my other devices"
+          subtitle="If you lost a phone, or left a computer signed in"
+          isDestructive
+          trailing={null}
+          onPress={signOutOtherDevices}
+        />
+      </ListSection>
+    </FormLayout>
+  );
+};
+
+export default AccountScreen;
