@@ -31,8 +31,8 @@ export const createRuntime = (adapters) => {
 
   const stopParts = async () => {
     unsubscribeFromNetwork();
-    await Promise.all([deviceAlerts.stop(), watchRelay.stop()]);
-    await client.stop();
+    // The client does not wait for the others, because the lock's next holder already uses the storage.
+    await Promise.all([deviceAlerts.stop(), watchRelay.stop(), client.stop()]);
   };
 
   const applyLockStatus = serializeTask(async () => {

@@ -390,6 +390,20 @@ describe("the end of a session", () => {
   });
 });
 
+test("an instance that is stopped during a slow post releases its session at once", async () => {
+  let finishPost;
+  jest
+    .spyOn(phone.notifier, "post")
+    .mockImplementationOnce(() => new Promise((resolve) => (finishPost = resolve)));
+  await office.createRequest();
+  registerCleanup(await waitUntil(() => finishPost));
+
+  phone.runtime.stop();
+
+  await waitUntil(() => !phone.runtime.client.store.getState().isStarted);
+  expect(phone.getSession()).toBeNull();
+});
+
 describe("the background service", () => {
   test("shows the state of the connection", async () => {
     expect(phone.backgroundService.statusText).toBe("Connected and ready for signals");
