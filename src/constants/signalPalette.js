@@ -5,7 +5,7 @@ export const SIGNAL_PALETTE = [
   { value: "#2E7D32", label: "Green" },
   { value: "#546E7A", label: "Slate" },
   { value: "#6D4C41", label: "Brown" },
-  { value: "#283593", label: "Navy" },
+  { value: "#6F6A00", label: "Olive" },
   { value: "#1565C0", label: "Blue" },
   { value: "#00796B", label: "Teal" },
   { value: "#B45309", label: "Orange" },

@@ -24,10 +24,10 @@ export const useCatalogForm = ({
     ...formOptions,
     savedValues: getValues(lastKnownItem),
     isNew: !item,
-    save: (httpClient, { values, changes }) =>
+    save: async (httpClient, { values, changes }) =>
       item
-        ? updateItem(httpClient, item.id, getBody(changes, item))
-        : createItem(httpClient, getBody(values, lastKnownItem)),
+        ? updateItem(httpClient, item.id, await getBody(changes, item))
+        : createItem(httpClient, await getBody(values, lastKnownItem)),
     getSuccessMessage: (values) => `${item ? "Saved" : "Added"} ${getName(values)}`,
   });
 
@@ -55,6 +55,7 @@ export const useCatalogForm = ({
       },
     });
 
-  const wasDeletedElsewhere = Boolean(lastKnownItem) && !item && !isRunning && !editForm.isSaving;
-  return { ...editForm, item, lastKnownItem, wasDeletedElsewhere, removeItem, restoreItem };
+  const isSaving = editForm.isSaving || isRunning;
+  const wasDeletedElsewhere = Boolean(lastKnownItem) && !item && !isSaving;
+  return { ...editForm, isSaving, item, lastKnownItem, wasDeletedElsewhere, removeItem, restoreItem };
 };

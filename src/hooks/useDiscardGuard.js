@@ -11,13 +11,15 @@ const DISCARD_QUESTION = {
 };
 
 /** Asks before the screen is left, by any route, while `hasChanges`. `closeScreen` leaves without asking. */
-export const useDiscardGuard = (hasChanges) => {
+export const useDiscardGuard = (hasChanges, onDiscard) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [isClosing, setIsClosing] = useState(false);
 
   usePreventRemove(hasChanges && !isClosing, async ({ data: { action } }) => {
-    if (await confirm(DISCARD_QUESTION)) navigation.dispatch(action);
+    if (!(await confirm(DISCARD_QUESTION))) return;
+    onDiscard?.();
+    navigation.dispatch(action);
   });
 
   // In an effect, so that the guard is lifted first, and a save that outlives its screen closes no other.

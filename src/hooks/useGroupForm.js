@@ -1,9 +1,9 @@
 import { useController } from "react-hook-form";
 import { z } from "zod";
-import { createGroup, deleteGroup, updateGroup } from "../services/groupService";
+import { createGroup, deleteGroup, listGroups, updateGroup } from "../services/groupService";
 import { createNameSchema } from "../utils/validation";
 import { useCatalogForm } from "./useCatalogForm";
-import { useDirectory } from "./useSession";
+import { useDirectory, useSession } from "./useSession";
 
 // `memberChanges` maps a member's id to true (added) or false (removed). It is applied to the group's latest
 // members, so that it keeps what another admin changed while the form was open.
@@ -17,10 +17,16 @@ const applyMemberChanges = (group, memberChanges) => {
   return [...memberIds].filter((memberId) => memberChanges[memberId] !== false);
 };
 
-const getBody = ({ memberChanges, ...fields }, group) =>
-  memberChanges ? { ...fields, memberIds: applyMemberChanges(group, memberChanges) } : fields;
-
 export const useGroupForm = (groupId) => {
+  const { httpClient } = useSession();
+
+  const getBody = async ({ memberChanges, ...fields }, cachedGroup) => {
+    if (!memberChanges) return fields;
+    // The server replaces the whole list, and the cache can be a poll interval behind it.
+    const latestGroup = groupId && (await listGroups(httpClient)).find(({ id }) => id === groupId);
+    return { ...fields, memberIds: applyMemberChanges(latestGroup ?? cachedGroup, memberChanges) };
+  };
+
   const groupForm = useCatalogForm({
     item: useDirectory().groupsById[groupId],
     schema: groupSchema,

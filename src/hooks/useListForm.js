@@ -7,10 +7,14 @@ import { useSession } from "./useSession";
 // Any other error, such as a lost connection or a count limit, would repeat for every later entry.
 const ENTRY_ERROR_CODES = ["duplicate_name", "already_member", "already_invited", "invalid_field"];
 
-const addEntries = async (entries, addEntry, onProgress) => {
+// No office has more rooms or members than this, so a longer list was pasted by mistake.
+const MAX_ENTRY_COUNT = 500;
+
+const addEntries = async (entries, { addEntry, onProgress, signal }) => {
   const addedItems = [];
   const rejectedEntries = [];
   for (const [index, entry] of entries.entries()) {
+    if (signal.aborted) break;
     onProgress(`${index + 1} of ${entries.length}`);
     try {
       addedItems.push(await addEntry(entry));
@@ -26,6 +30,9 @@ const addEntries = async (entries, addEntry, onProgress) => {
 
 const getValidationMessage = (entries, emptyMessage) => {
   if (entries.length === 0) return emptyMessage;
+  if (entries.length > MAX_ENTRY_COUNT) {
+    return `This list has ${entries.length} entries, and the limit is ${MAX_ENTRY_COUNT}`;
+  }
   const unreadableEntries = entries.filter(({ problem }) => problem);
   if (unreadableEntries.length > 0) return formatEntryProblems(unreadableEntries);
   if (entries.some(({ skipReason }) => !skipReason)) return null;
@@ -40,23 +47,26 @@ const getValidationMessage = (entries, emptyMessage) => {
 export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) => {
   const session = useSession();
   const [progressText, setProgressText] = useState(null);
-  const { closeScreen } = useDiscardGuard(entries.length > 0);
   const newEntries = entries.filter(({ problem, skipReason }) => !problem && !skipReason);
+
+  // Discarding the form during a save stops the entries that have not been sent yet.
+  const [abortController] = useState(() => new AbortController());
+  const { closeScreen } = useDiscardGuard(entries.length > 0, () => abortController.abort());
 
   const showTextError = (message) => form.setError("text", { message }, { shouldFocus: true });
 
-  const submit = form.handleSubmit(async () => {
+  const submitEntries = async () => {
     const validationMessage = getValidationMessage(entries, emptyMessage);
     if (validationMessage) {
       showTextError(validationMessage);
       return;
     }
 
-    const { addedItems, rejectedEntries, unsentEntries, error } = await addEntries(
-      newEntries,
-      (entry) => addEntry(session.httpClient, entry),
-      setProgressText,
-    );
+    const { addedItems, rejectedEntries, unsentEntries, error } = await addEntries(newEntries, {
+      addEntry: (entry) => addEntry(session.httpClient, entry),
+      onProgress: setProgressText,
+      signal: abortController.signal,
+    });
     if (addedItems.length > 0) await session.refresh();
 
     const remainingEntries = [...rejectedEntries, ...unsentEntries];
@@ -64,9 +74,9 @@ export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) 
     setProgressText(null);
     if (rejectedEntries.length > 0) showTextError(formatEntryProblems(rejectedEntries));
     if (error) form.setError("root", { message: getErrorMessage(error) });
-    if (addedItems.length > 0)
-      onAdded(addedItems, { isComplete: remainingEntries.length === 0, closeScreen });
-  });
+    const isComplete = remainingEntries.length === 0;
+    if (addedItems.length > 0) onAdded(addedItems, { isComplete, closeScreen });
+  };
 
   return {
     control: form.control,
@@ -74,6 +84,6 @@ export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) 
     newEntryCount: newEntries.length,
     progressText,
     isSaving: progressText !== null,
-    submit,
+    submit: form.handleSubmit(submitEntries),
   };
 };

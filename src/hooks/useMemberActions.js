@@ -12,7 +12,7 @@ const getDeactivationMessage = (member, isSelf) => {
 /** The changes to `member` that take effect at once, without the form's Save button. */
 export const useMemberActions = (member, { onDeactivated }) => {
   const isSelf = useSession().memberId === member.id;
-  const { runAction } = useServerAction();
+  const { runAction, isRunning } = useServerAction();
   const { displayName } = member;
 
   const applyChanges = (changes, message, actionOptions) =>
@@ -36,6 +36,7 @@ export const useMemberActions = (member, { onDeactivated }) => {
     });
 
   return {
+    isRunning,
     deactivateMember,
     reactivateMember: () => applyChanges({ active: true }, `Reactivated ${displayName}`),
     startOffDuty: (offDutyUntil) => applyChanges({ offDutyUntil }, `${displayName} is off duty`),

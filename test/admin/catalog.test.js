@@ -51,7 +51,7 @@ describe("forms", () => {
     await app.enterText("Room name", "Lab");
 
     await app.device.goOffline();
-    await app.findByText("Saving needs a connection. What you typed stays here.");
+    await app.findByText("You can save when you’re back online. What you typed stays here.");
     await app.device.goOnline();
     await app.press("Save");
 
@@ -186,6 +186,29 @@ describe("a pasted list of rooms", () => {
     expect(app.getByLabelText("Room names")).toHaveDisplayValue("Room 2");
   });
 
+  test("is refused when it is longer than an office can have", async () => {
+    const app = await openAsAdmin("Rooms", "Add several");
+
+    await app.enterText("Room names", Array.from({ length: 501 }, (_, index) => `Exam ${index}`).join("\n"));
+    await app.press("Add 501 rooms");
+
+    expect(await app.findByText("This list has 501 entries, and the limit is 500")).toBeOnTheScreen();
+  });
+
+  test("stops when the form is discarded during the save", async () => {
+    const app = await openAsAdmin("Rooms", "Add several");
+    const firstReply = app.device.proxy.holdNextReply(/^POST \/rooms$/);
+    await app.enterText("Room names", "Lab, Consult, Surgery");
+    await app.press("Add 3 rooms");
+
+    await app.press("Back");
+    await app.press("Discard");
+    await app.findByRole("heading", { name: "Rooms" });
+    (await firstReply).deliver();
+
+    expect(await app.findByText("Added 1 room")).toBeOnTheScreen();
+  });
+
   test("keeps the unconfirmed rooms when the connection breaks", async () => {
     const app = await openAsAdmin("Rooms", "Add several");
     app.device.proxy.holdNextReply(/^POST \/rooms$/).then(({ deliver }) => deliver());
@@ -223,6 +246,18 @@ describe("groups", () => {
 
     const [{ memberIds }] = await api.get("/groups");
     expect(new Set(memberIds)).toEqual(new Set([providerB.id, staff.id]));
+  });
+
+  test("adding one member keeps a removal that has not arrived yet", async () => {
+    const app = await openAsAdmin("Groups", /^Doctors/);
+    app.device.proxy.stallWebSockets();
+    await api.patch(`/groups/${office.group.id}`, { memberIds: [] });
+
+    await app.press(/^Staff A/, "checkbox");
+    await app.press("Save");
+    await app.findByText("Saved Doctors");
+
+    expect((await api.get("/groups"))[0].memberIds).toEqual([office.staff.id]);
   });
 });
 

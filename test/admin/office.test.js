@@ -268,6 +268,16 @@ describe("wait times", () => {
     expect(await app.findByText("No signals today")).toBeOnTheScreen();
   });
 
+  test("a failed load can be tried again", async () => {
+    const app = await openAsAdmin();
+    app.device.proxy.dropNextReply(/^GET \/reports/);
+    await app.press("Wait times");
+
+    await app.press("Try again");
+
+    expect(await app.findByText("No signals in the last 7 days")).toBeOnTheScreen();
+  });
+
   test("the report loads when the connection returns", async () => {
     const app = await openAsAdmin();
     await app.device.goOffline();

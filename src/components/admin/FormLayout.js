@@ -15,7 +15,7 @@ const FormLayout = ({ form: { control, isSaving, submit }, submitLabel, ...layou
   const footer = submitLabel && (
     <>
       {isOffline ? (
-        <FooterNote>Saving needs a connection. What you typed stays here.</FooterNote>
+        <FooterNote>You can save when you’re back online. What you typed stays here.</FooterNote>
       ) : (
         <ErrorNotice message={errors.root?.message} />
       )}

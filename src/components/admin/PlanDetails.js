@@ -1,3 +1,4 @@
+import { WATCH_STATUSES } from "../../constants/watchStatuses";
 import { useDirectory } from "../../hooks/useSession";
 import { getPlanUsage } from "../../utils/plan";
 import ListRow from "../common/ListRow";
@@ -14,7 +15,7 @@ const PlanDetails = () => {
       <ListRow
         icon="watch-outline"
         title="Watch"
-        subtitle={watchEnabled ? "Included" : "Not included in your office plan"}
+        subtitle={watchEnabled ? "Included" : WATCH_STATUSES.planExcluded.label}
       />
       <ListRow icon="globe-outline" title="Time zone" subtitle={timeZone.replaceAll("_", " ")} />
     </ListSection>

@@ -29,7 +29,11 @@ const MemberFormScreen = ({ route }) => {
   const actions = useMemberActions(member, { onDeactivated: form.closeScreen });
 
   return (
-    <FormLayout title={member.roomId ? "Room computer" : "Edit member"} form={form} submitLabel="Save">
+    <FormLayout
+      title={member.roomId ? "Room computer" : "Edit member"}
+      form={{ ...form, isSaving: form.isSaving || actions.isRunning }}
+      submitLabel="Save"
+    >
       {!member.active && (
         <Banner
           isInline

@@ -43,7 +43,7 @@ const SignalFormScreen = ({ route }) => {
         control={control}
         name="defaultTarget"
         label="Default target"
-        hint="Selected for the sender, who can still choose someone else"
+        hint="The sender can still choose someone else"
         renderControl={(controlProps) => <TargetPicker {...controlProps} />}
       />
       <ItemActions form={form} noun="signal" />

@@ -13,7 +13,7 @@ test.beforeEach(async ({ server }) => {
 });
 
 const openSettings = async (openApp, member = office.admin) => {
-  const app = await openApp({ member });
+  const app = await openApp({ member, permissions: ["notifications"] });
   await app.page.getByRole("tab", { name: "Settings" }).click();
   return app;
 };
@@ -89,9 +89,7 @@ test("rooms and groups", async ({ openApp }) => {
   await checkScreen(page, "room-form-offline");
 });
 
-test("a list of 500 rooms renders only the rows near the screen, and search finds the others", async ({
-  openApp,
-}) => {
+test("a list of 500 rooms is virtualized and searchable", async ({ openApp }) => {
   for (let number = 1; number <= 495; number += 1) await api.post("/rooms", { name: `Exam ${number}` });
   const { page } = await openSettings(openApp);
   await clickButtons(page, "Rooms");
