@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -11,12 +11,13 @@ import Touchable from "../src/components/common/Touchable";
 import { useIsWideLayout } from "../src/hooks/useLayout";
 import { useClientState } from "../src/hooks/useRuntime";
 import { createStylesHook } from "../src/hooks/useTheme";
+import { createQueryClient } from "../src/sync/queryClient";
 import Mailbox from "./Mailbox";
 import TestLogins from "./TestLogins";
 import WatchNotificationList from "./watch/WatchNotificationList";
 import { WatchPreview, WatchPreviewSettings } from "./watch/WatchPreview";
 
-const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: 0, networkMode: "always" } } });
+const queryClient = createQueryClient({ gcTime: 0 });
 
 /** Beside the app on a computer. On a phone it is below the app, and folds away after a sign-in. */
 const DevPanel = ({ watch }) => {

@@ -1,10 +1,7 @@
 import { useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useRuntime } from "./useRuntime";
 
-const subscribeToAppState = (listener) => {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
+export const useIsForeground = () => {
+  const { appVisibility } = useRuntime().adapters;
+  return useSyncExternalStore(appVisibility.subscribe, appVisibility.isForeground);
 };
-
-export const useIsForeground = () =>
-  useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");

@@ -3,11 +3,11 @@ import { useMemo } from "react";
 import { getRequest } from "../services/requestService";
 import { getRequestLabels } from "../utils/requestLabels";
 import {
-  compareQueueOrder,
   getAllowedActions,
   getWaitingRequests,
   isExpired,
   isOpen,
+  sortInQueueOrder,
 } from "../utils/requestRules";
 import { getOfficeDate } from "../utils/time";
 import { useIsOffline } from "./useConnection";
@@ -36,7 +36,7 @@ export const useSentRequests = () => {
 
   return useMemo(
     () => ({
-      openRequests: sentRequests.filter(isOpen).sort(compareQueueOrder),
+      openRequests: sortInQueueOrder(sentRequests.filter(isOpen)),
       endedRequests: sentRequests
         .filter((request) => request.status === "done" || isExpired(request))
         .filter((request) => getOfficeDate(getEndTime(request), timeZone) >= today)

@@ -1,7 +1,8 @@
 import { useNavigationContainerRef } from "@react-navigation/native";
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useSystemReducedMotion } from "../hooks/useReducedMotion";
+import { useRuntime } from "../hooks/useRuntime";
 import ActivationScreen from "../screens/auth/ActivationScreen";
 import CodeEntryScreen from "../screens/auth/CodeEntryScreen";
 import PasteLinkScreen from "../screens/auth/PasteLinkScreen";
@@ -17,16 +18,11 @@ const SCREENS = {
   CodeEntry: CodeEntryScreen,
 };
 
-// Invite tokens and session tokens are not kept once their screen has closed.
-const QUERY_DEFAULTS = { gcTime: 0, networkMode: "always", retry: false, refetchOnWindowFocus: false };
-
 const SignedOutNavigator = ({ activationLink: { token, clearToken } }) => {
   const navigationRef = useNavigationContainerRef();
   const isMotionReduced = useSystemReducedMotion();
   const [isReady, setIsReady] = useState(false);
-  const [queryClient] = useState(
-    () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS, mutations: QUERY_DEFAULTS } }),
-  );
+  const { queryClient } = useRuntime().client;
 
   useEffect(() => {
     if (!isReady || !token) return;

@@ -3,6 +3,7 @@ import { createHttpClient } from "../services/httpClient";
 import { createCredentialStorage } from "./credentialStorage";
 import { loadDevice } from "./device";
 import { OUTBOX_RECORD_NAME } from "./outbox";
+import { createQueryClient } from "./queryClient";
 import { createSession } from "./session";
 import { createSessionRevoker } from "./sessionRevoker";
 import { SIGN_OUT_REASONS } from "./signOutReasons";
@@ -104,5 +105,15 @@ export const createClient = (adapters) => {
       store.setState({ isStarted: false, session: null });
     });
 
-  return { store, httpClient: createHttpClient({ serverUrl }), start, stop, signIn, replaceSession, signOut };
+  return {
+    store,
+    // These two serve the screens before sign-in, whose tokens are dropped when the screen closes.
+    httpClient: createHttpClient({ serverUrl }),
+    queryClient: createQueryClient({ gcTime: 0 }),
+    start,
+    stop,
+    signIn,
+    replaceSession,
+    signOut,
+  };
 };

@@ -1,6 +1,6 @@
-import { QueryClient } from "@tanstack/react-query";
 import { createEmitter } from "../utils/emitter";
 import { isOpen } from "../utils/requestRules";
+import { createQueryClient } from "./queryClient";
 import { cacheSchema } from "./recordSchemas";
 
 const QUERY_KEY_PREFIX = "sync";
@@ -21,9 +21,8 @@ export const createServerCache = ({ memberStorage, memberId }) => {
   const record = memberStorage.createRecord("cache", cacheSchema);
   const { subscribe, emit } = createEmitter();
 
-  // A locked phone has no observer, so nothing may be garbage-collected. Sync detects the offline state.
-  const defaults = { gcTime: Infinity, networkMode: "always", retry: false };
-  const queryClient = new QueryClient({ defaultOptions: { queries: defaults, mutations: defaults } });
+  // A locked phone has no observer, so nothing may be garbage-collected.
+  const queryClient = createQueryClient({ gcTime: Infinity });
   // Structural sharing compares by index, and would copy every request that moved in the list.
   queryClient.setQueryDefaults([QUERY_KEY_PREFIX], { structuralSharing: false });
 

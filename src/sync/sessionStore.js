@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { DEFAULT_DEVICE_PREFS, DEFAULT_WATCH_PREFS } from "../constants/prefs";
 import { indexDirectory } from "../utils/directory";
-import { compareQueueOrder, isOpen } from "../utils/requestRules";
+import { isOpen, sortInQueueOrder } from "../utils/requestRules";
 import { applyOutboxToMember, applyOutboxToPrefs, applyOutboxToRequests } from "./optimisticState";
 import { OUTBOX_RECORD_NAME } from "./outbox";
 
@@ -33,7 +33,7 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
   const getDirectory = memoizeOne(indexDirectory);
   const getMember = memoizeOne(applyOutboxToMember);
   const getRequests = memoizeOne(applyOutboxToRequests);
-  const getOpenRequests = memoizeOne((requests) => requests.filter(isOpen).sort(compareQueueOrder));
+  const getOpenRequests = memoizeOne((requests) => sortInQueueOrder(requests.filter(isOpen)));
 
   const deriveState = (previousState) => {
     const cached = cache.getState();

@@ -7,10 +7,16 @@ export const isOpen = ({ status }) => status === "waiting" || status === "acknow
 export const isRecipient = ({ recipientIds }, memberId) => recipientIds.includes(memberId);
 
 /** Urgency descending, then the longest wait. `clientId` gives ties the same order on every device. */
-export const compareQueueOrder = (left, right) =>
-  right.urgency - left.urgency ||
-  Date.parse(left.createdAt) - Date.parse(right.createdAt) ||
-  (left.clientId < right.clientId ? -1 : 1);
+export const sortInQueueOrder = (requests) =>
+  requests
+    .map((request) => ({ request, createdTime: Date.parse(request.createdAt) }))
+    .sort(
+      (left, right) =>
+        right.request.urgency - left.request.urgency ||
+        left.createdTime - right.createdTime ||
+        (left.request.clientId < right.request.clientId ? -1 : 1),
+    )
+    .map(({ request }) => request);
 
 /** Returns the requests that Received lists under "For me". */
 export const getReceivedRequests = (requests, memberId) =>

@@ -1,4 +1,4 @@
-import { isOpen } from "../../src/utils/requestRules";
+import { isOpen, sortInQueueOrder } from "../../src/utils/requestRules";
 import { waitUntil } from "../support/waitUntil";
 
 const countBy = (items, getKey) => {
@@ -58,14 +58,16 @@ const hasSecondWinner = ({ events }) => {
   return false;
 };
 
+const serializeQueue = (requests) => JSON.stringify(sortInQueueOrder(requests));
+
 /** Makes no device fetch: each must have reached the server's queue by itself. */
 const findDivergedMembers = async (office, actors) => {
   let divergedActors;
   // Receipts and offers go on after the last tap, so one comparison can catch an event in flight.
   const haveAllConverged = async () => {
-    const queueText = JSON.stringify((await office.admin.getRequests()).filter(isOpen));
+    const queueText = serializeQueue((await office.admin.getRequests()).filter(isOpen));
     divergedActors = actors.filter(
-      ({ phone }) => JSON.stringify(phone.getState().openRequests) !== queueText,
+      ({ phone }) => serializeQueue(phone.getState().openRequests) !== queueText,
     );
     return divergedActors.length === 0;
   };

@@ -3,6 +3,7 @@ import { getAllowedActions } from "../../src/utils/requestRules";
 const SIGNAL_LABELS = ["Patient seated", "Ready for check", "Step out first", "Urgent"];
 // Members mostly act on the top of the queue, which is what makes them race.
 const VISIBLE_ROW_COUNT = 2;
+const LONG_QUEUE_LENGTH = 40;
 
 export const pickItem = (items, randomInteger) => items[randomInteger % items.length];
 
@@ -16,17 +17,26 @@ const sendFromPhone = (office, { phone }, step) => {
     .sendSignal(office.createDraft({ signal: pickItem(SIGNAL_LABELS, step.choice), target }));
 };
 
-/** A member with nothing to answer sends a signal, so that every step is one action. */
+const listTransitions = ({ openRequests, member }, actions) =>
+  openRequests.flatMap((request) =>
+    getAllowedActions(request, member)
+      .filter((action) => actions.includes(action))
+      .map((action) => ({ request, action })),
+  );
+
+const transitionFromPhone = ({ phone }, { request, action }, step) => {
+  const isOnNotification = step.source === "notification" && ["ack", "done"].includes(action);
+  const source = isOnNotification ? "notification" : "app";
+  return phone.getSession().transitionRequest(request.clientId, action, { source });
+};
+
+/** A member shortens a long queue, and with nothing to answer sends a signal: every step is one action. */
 const tapOnPhone = async (office, actor, step) => {
-  const { openRequests, member } = actor.phone.getState();
-  const requests = openRequests.filter((request) => getAllowedActions(request, member).includes(step.action));
-  const request = pickItem(requests.slice(0, VISIBLE_ROW_COUNT), step.choice);
-  const isOnNotification = step.source === "notification" && ["ack", "done"].includes(step.action);
-  const options = { source: isOnNotification ? "notification" : "app" };
-  const clientId = await (request
-    ? actor.phone.getSession().transitionRequest(request.clientId, step.action, options)
-    : sendFromPhone(office, actor, step));
-  actor.tapClientIds.push(clientId);
+  const state = actor.phone.getState();
+  const actions = state.openRequests.length > LONG_QUEUE_LENGTH ? ["done", "cancel"] : [step.action];
+  const transition = pickItem(listTransitions(state, actions).slice(0, VISIBLE_ROW_COUNT), step.choice);
+  const tap = transition ? transitionFromPhone(actor, transition, step) : sendFromPhone(office, actor, step);
+  actor.tapClientIds.push(await tap);
 };
 
 /** Returns the promise of the tap's outcome, or null when the watch offers no such action now. */

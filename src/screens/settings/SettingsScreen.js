@@ -13,9 +13,9 @@ const SettingsScreen = () => {
   const signOut = useSignOut();
   return (
     <ScreenLayout title="Settings" header={<SystemRestrictionBanner />}>
+      <SetupChecklist />
       <ProfilePanel />
       <Disclaimer />
-      <SetupChecklist />
       <AlertsSection />
       <OfficeSection />
       <ListSection>
