@@ -2,7 +2,7 @@ import { EMPTY_ALERT_HISTORY, invalidateContents } from "../../src/alerts/alertH
 import { planAlerts } from "../../src/alerts/planAlerts";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
 import { indexDirectory } from "../../src/utils/directory";
-import { compareQueueOrder, isOpen } from "../../src/utils/requestRules";
+import { isOpen, sortInQueueOrder } from "../../src/utils/requestRules";
 
 const START_TIME = Date.parse("2027-01-11T10:00:00Z");
 const MEMBER = { id: "me", displayName: "Provider B", available: true, offDutyUntil: null };
@@ -60,7 +60,7 @@ const createPlanner = (initialFields) => {
   return (elapsedMs, { isRestart, ...changes } = {}) => {
     fields = { ...fields, ...changes };
     const { isEnabled = true, isForeground = false, member, ...state } = fields;
-    const openRequests = state.requests.filter(isOpen).sort(compareQueueOrder);
+    const openRequests = sortInQueueOrder(state.requests.filter(isOpen));
     const plan = planAlerts({
       state: { ...state, openRequests, directory: DIRECTORY, member: { ...MEMBER, ...member } },
       history: isRestart ? invalidateContents(history) : history,
