@@ -3,21 +3,41 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { SEND_BUTTON_CLEARANCE } from "./SendButton";
 
 const MIN_COLUMN_WIDTH = 360;
+const MIN_ROW_HEIGHT = 110;
+const OVERSCAN_ROW_COUNT = 1;
 
-/** The computer's layout. Cards wrap in one container, so a card that moves keeps the keyboard focus. */
+const countRows = (height) => Math.ceil(height / MIN_ROW_HEIGHT);
+
+/**
+ * The computer's layout. Cards wrap in one container, where a `FlatList` with columns would remount every
+ * card that changes its row and drop the keyboard focus. Cards below the viewport are not rendered.
+ */
 const RequestGrid = ({ items, renderItem, header, emptyState }) => {
   const [columnCount, setColumnCount] = useState(2);
-  const updateColumnCount = ({ nativeEvent }) =>
-    setColumnCount(Math.max(1, Math.floor(nativeEvent.layout.width / MIN_COLUMN_WIDTH)));
+  const [viewportRowCount, setViewportRowCount] = useState(6);
+  const [scrolledRowCount, setScrolledRowCount] = useState(0);
+  const renderedCount = columnCount * (scrolledRowCount + viewportRowCount + OVERSCAN_ROW_COUNT);
+
+  const handleLayout = ({ nativeEvent: { layout } }) => {
+    // A browser reports no size for a screen that another one covers.
+    if (layout.width === 0) return;
+    setColumnCount(Math.max(1, Math.floor(layout.width / MIN_COLUMN_WIDTH)));
+    setViewportRowCount(countRows(layout.height));
+  };
 
   return (
-    <ScrollView onLayout={updateColumnCount} contentContainerStyle={styles.content}>
+    <ScrollView
+      onLayout={handleLayout}
+      onScroll={({ nativeEvent }) => setScrolledRowCount(countRows(nativeEvent.contentOffset.y))}
+      scrollEventThrottle={50}
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.header}>{header}</View>
       {items.length === 0 && emptyState}
       <View style={styles.grid}>
-        {items.map((request) => (
-          <View key={request.clientId} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            {renderItem({ item: request })}
+        {items.slice(0, renderedCount).map((item) => (
+          <View key={item.clientId} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            {renderItem({ item })}
           </View>
         ))}
       </View>
