@@ -1,26 +1,34 @@
 import { create as createAxiosInstance } from "axios";
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
 
-/** Every failed call rejects with this. `status` is null after a timeout or a network error. */
+/**
+ * Every failed call rejects with this. Only a reply with an error `code` comes from the server; `status` is
+ * null after a timeout, a network error or a proxy's own page.
+ */
 export class ApiError extends Error {
   constructor({ message, response }) {
-    super(response?.data?.message ?? message);
+    const serverError = response?.data?.code ? response.data : null;
+    super(serverError?.message ?? message);
     this.name = "ApiError";
-    this.status = response?.status ?? null;
-    this.code = response?.data?.code ?? (this.isRetryable ? "network_error" : "unknown_error");
-    this.details = response?.data ?? {};
+    this.status = serverError ? response.status : null;
+    this.code = serverError?.code ?? "network_error";
+    this.details = serverError ?? {};
   }
 
   get isRetryable() {
-    // A 2xx status means that the connection broke while the reply's body was arriving.
-    const isClientError = this.status >= 400 && this.status < 500;
-    return !isClientError || this.status === 408 || this.status === 429;
+    return this.status === null || this.status === 429 || this.status >= 500;
   }
 }
 
 /** `sessionToken` and `onUnauthorized` are omitted for the calls that come before sign-in. */
 export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized }) => {
-  const httpClient = createAxiosInstance({ baseURL: serverUrl, timeout: NETWORK_TIMEOUT_MS });
+  const httpClient = createAxiosInstance({
+    baseURL: serverUrl,
+    timeout: NETWORK_TIMEOUT_MS,
+    // A body that is not JSON then rejects the call, whatever its status.
+    responseType: "json",
+    transitional: { silentJSONParsing: false },
+  });
 
   httpClient.interceptors.request.use((config) => {
     if (sessionToken) config.headers.setAuthorization(`Bearer ${sessionToken}`);

@@ -1,4 +1,7 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
 import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
+import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
@@ -136,6 +139,26 @@ test("a call whose reply is lost is retried without a change of network", async 
 
   expect(device.proxy.calls.filter((call) => call === "POST /requests")).toHaveLength(2);
 });
+
+test.each([200, 401, 404])(
+  "a send that a reverse proxy answers with its own %i page is retried",
+  async (status) => {
+    const reverseProxy = createServer((_, response) =>
+      response.writeHead(status).end("<h1>Maintenance</h1>"),
+    );
+    await once(reverseProxy.listen(0, "127.0.0.1"), "listening");
+    registerCleanup(() => reverseProxy.close());
+    device.proxy.setTargetPort(reverseProxy.address().port);
+    const reply = device.proxy.holdNextReply(/^POST \/requests$/);
+    await sendSignal();
+
+    (await reply).deliver();
+    device.proxy.setTargetPort(server.port);
+    await device.waitForEmptyOutbox();
+
+    expect(await office.staff.getRequests()).toHaveLength(1);
+  },
+);
 
 test("an entry whose clientId was already settled is ignored", async () => {
   const clientId = await sendSignal();
