@@ -42,8 +42,11 @@ export const createClient = (adapters) => {
 
   const eraseSession = async (session, { keptNames } = {}) => {
     await session.stop();
-    await credentialStorage.removeCredentials();
-    await session.memberStorage.clear({ keptNames });
+    // A storage failure must not leave a stopped session on the screen.
+    await Promise.allSettled([
+      credentialStorage.removeCredentials(),
+      session.memberStorage.clear({ keptNames }),
+    ]);
   };
 
   const handleUnauthorized = async (session, code) => {

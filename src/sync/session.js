@@ -38,6 +38,7 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
     scheduler,
     cacheUpdater,
     onUnauthorized,
+    // Stored entries wait for the first fetch, because a send is dated with its clock offset.
     onReachable: outbox.flush,
     onInvitesChanged: () => cache.queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY }),
     onTestAlert: testAlerts.emit,
@@ -45,11 +46,6 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
   const store = createSessionStore({ memberId, device, cache, outbox, liveSync, memberStorage });
 
   const load = () => Promise.all([cache.load(), outbox.load()]);
-
-  const start = () => {
-    liveSync.start();
-    outbox.flush();
-  };
 
   const stop = () => {
     liveSync.stop();
@@ -71,7 +67,7 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
     reconnect: liveSync.reconnect,
     subscribeToTestAlerts: testAlerts.subscribe,
     load,
-    start,
+    start: liveSync.start,
     stop,
   };
 };

@@ -11,6 +11,7 @@ import { DEFAULT_DEVICE_PREFS } from "../../src/constants/prefs";
 import { createFakeBackgroundServiceModule } from "../fakes/fakeBackgroundServiceModule";
 import { AndroidImportance, DEFAULT_ACTION_IDENTIFIER, system } from "../fakes/fakeExpoNotifications";
 import { createFakeScheduler } from "../fakes/fakeScheduler";
+import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
@@ -232,6 +233,16 @@ describe("the native scheduler", () => {
     scheduler.schedule(() => {}, 35 * SECOND_MS);
 
     await expect(reminder).resolves.toBe("ran");
+  });
+
+  test("keeps its time when the device's clock is set forward", () => {
+    const scheduler = createNativeScheduler(nativeModule);
+    const startTime = scheduler.getTime();
+
+    const dateNow = jest.spyOn(Date, "now").mockReturnValue(startTime + 30 * MINUTE_MS);
+    registerCleanup(() => dateNow.mockRestore());
+
+    expect(scheduler.getTime() - startTime).toBeLessThan(MINUTE_MS);
   });
 
   test("wakes a sleeping phone no sooner than in a minute", () => {

@@ -1,4 +1,5 @@
-import { SECOND_MS } from "../../src/constants/durations";
+import { HOUR_MS, SECOND_MS } from "../../src/constants/durations";
+import { createFakeScheduler } from "../fakes/fakeScheduler";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
@@ -30,6 +31,11 @@ const waitForSignOutReason = () => {
   device.proxy.setOnline(true);
   device.network.emit();
   return waitUntil(() => device.runtime.client.store.getState().signOutReason);
+};
+
+const expireSession = async () => {
+  await office.staff.httpClient.post("/sign-out-others");
+  await waitForSignOutReason();
 };
 
 describe("damage", () => {
@@ -95,6 +101,17 @@ describe("signing out", () => {
     expect(getMemberKeys()).toEqual([]);
   });
 
+  test.each(["storage", "secureStorage"])(
+    "ends the session although %s cannot remove items",
+    async (name) => {
+      jest.spyOn(device[name], "removeItem").mockRejectedValue(new Error("SQLITE_IOERR: disk I/O error"));
+
+      await device.runtime.client.signOut();
+
+      expect(device.getSession()).toBeNull();
+    },
+  );
+
   test("revokes the session once the device is online, even after a restart", async () => {
     const { httpClient } = device.getSession();
     await device.runtime.client.signOut();
@@ -111,10 +128,7 @@ describe("signing out", () => {
 });
 
 describe("an expired session", () => {
-  beforeEach(async () => {
-    await office.staff.httpClient.post("/sign-out-others");
-    await waitForSignOutReason();
-  });
+  beforeEach(expireSession);
 
   test("keeps the outbox for the same member's next sign-in", async () => {
     await device.signIn(office.staff);
@@ -127,6 +141,19 @@ describe("an expired session", () => {
 
     expect(await getDeliveredNotes()).toEqual([]);
   });
+});
+
+test("a send that outlasts its session does not expire on a device whose clock is a day ahead", async () => {
+  const scheduler = createFakeScheduler({ clockErrorMs: 24 * HOUR_MS });
+  device = await startDevice(server, { member: office.staff, scheduler });
+  await device.goOffline();
+  await device.getSession().sendSignal(office.createDraft());
+  await expireSession();
+
+  await device.signIn(office.staff);
+  await device.waitForEmptyOutbox();
+
+  expect(await office.admin.getRequests()).toMatchObject([{ status: "waiting" }]);
 });
 
 test("deactivation removes the member's records", async () => {

@@ -10,6 +10,8 @@ const MIN_ALARM_DELAY_MS = MINUTE_MS;
  */
 export const createNativeScheduler = (nativeModule) => {
   const tasks = new Set();
+  // Read once, so that a later change of the device's clock cannot age a Pending send or a watch's tap.
+  const bootTime = Date.now() - nativeModule.getElapsedTime();
 
   const resetTimer = () => {
     if (tasks.size === 0) {
@@ -41,7 +43,7 @@ export const createNativeScheduler = (nativeModule) => {
   };
 
   return {
-    getTime: () => Date.now(),
+    getTime: () => bootTime + nativeModule.getElapsedTime(),
     schedule,
     acquireWakeLock: (durationMs) => nativeModule.acquireWakeLock(durationMs),
   };
