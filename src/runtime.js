@@ -16,8 +16,8 @@ import { createWatchRelay } from "./watchRelay/watchRelay";
 export const createRuntime = (adapters) => {
   const store = createStore(() => ({ lockStatus: null }));
   const client = createClient(adapters);
-  const deviceAlerts = createDeviceAlerts({ client, adapters });
   const watchRelay = createWatchRelay({ client, adapters });
+  const deviceAlerts = createDeviceAlerts({ client, watchRelay, adapters });
   let unsubscribeFromNetwork = null;
   let isRunning = false;
 

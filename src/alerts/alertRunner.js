@@ -1,6 +1,7 @@
 import { SECOND_MS } from "../constants/durations";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer, createTimer } from "../sync/timers";
+import { isSilent } from "../utils/alertPrefs";
 import { EMPTY_ALERT_HISTORY, alertHistorySchema, invalidateContents } from "./alertHistory";
 import { TEST_NOTIFICATION, createRejectionNotification } from "./notifications";
 import { planAlerts } from "./planAlerts";
@@ -25,10 +26,12 @@ const MAX_REJECTION_NOTIFICATION_COUNT = 4;
  * @param {string} options.deviceId Test alerts for this id are posted.
  * @param {string[]} options.sources As for `planAlerts`.
  * @param {(state: object) => object} options.selectPrefs
+ * @param {() => boolean} [options.isPaused] While true nothing is planned, so the history does not advance.
+ * @param {() => string[]} [options.getPendingSources] Returns `pendingSources` for `planAlerts`.
  * @param {() => boolean} [options.isForeground] As for `planAlerts`.
- * @param {(result: object) => boolean} [options.shouldReportRejection] Whether a rejected action gets a
+ * @param {(result: object) => boolean} options.shouldReportRejection Whether a rejected action gets a
  *   notification, which marks it as reported.
- * @param {(wasAlerted: boolean) => boolean} [options.canConfirmDelivery] Whether a request gets a receipt.
+ * @param {(wasAlerted: boolean) => boolean} options.canConfirmDelivery Whether a request gets a receipt.
  */
 export const startAlertRunner = ({
   session,
@@ -38,9 +41,11 @@ export const startAlertRunner = ({
   deviceId,
   sources,
   selectPrefs,
+  isPaused = () => false,
+  getPendingSources = () => sources,
   isForeground = () => true,
-  shouldReportRejection = () => false,
-  canConfirmDelivery = (wasAlerted) => wasAlerted,
+  shouldReportRejection,
+  canConfirmDelivery,
 }) => {
   const record = session.memberStorage.createRecord(recordName, alertHistorySchema);
   let history = null;
@@ -52,7 +57,8 @@ export const startAlertRunner = ({
   const receiptSender = createReceiptSender({
     session,
     scheduler,
-    canConfirm: ({ clientId }) => canConfirmDelivery(clientId in history.requests),
+    canConfirm: ({ clientId }) =>
+      canConfirmDelivery(clientId in history.requests && !isSilent(selectPrefs(session.store.getState()))),
   });
 
   const postNotification = async (notification) => {
@@ -87,17 +93,17 @@ export const startAlertRunner = ({
     history ??= (await record.load()) ?? EMPTY_ALERT_HISTORY;
     const state = session.store.getState();
     // Until the first fetch ends, the stored queue may list requests that have ended.
-    if (isStopped || !state.isLoaded || state.connectionStatus === "connecting") return;
+    if (isStopped || isPaused() || !state.isLoaded || state.connectionStatus === "connecting") return;
     if (isRestoreDue) history = invalidateContents(history);
     isRestoreDue = false;
 
-    const isEnabled = selectPrefs(state).notify;
     const plan = planAlerts({
       state,
       history,
       now: session.getServerTime(),
       sources,
-      isEnabled,
+      pendingSources: getPendingSources(),
+      isEnabled: selectPrefs(state).notify,
       isForeground: isForeground(),
     });
     if (plan.nextPlanTime === Infinity) planTimer.cancel();

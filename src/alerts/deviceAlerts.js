@@ -18,7 +18,7 @@ import { createStatusReporter } from "./statusReporter";
  * Alerts whoever is signed in on this device. Its store holds what the screens have yet to do:
  * `isSetupDue` after a sign-in, and the `openedRequestClientId` of a tapped notification.
  */
-export const createDeviceAlerts = ({ client, adapters }) => {
+export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
   const { notifier, notificationResponses, alertRestrictions, appVisibility } = adapters;
   const store = createStore(() => ({ isSetupDue: false, openedRequestClientId: null }));
   const statusReporter = createStatusReporter(adapters);
@@ -53,9 +53,10 @@ export const createDeviceAlerts = ({ client, adapters }) => {
 
     unsubscribeFromSession = session?.store.subscribe(handleStateChange);
     statusReporter.reportState(getSessionState());
-    if (previousSession || !session) await notifier.dismissAll();
+    // A failure must not leave the next member without alerts.
+    if (previousSession || !session) await notifier.dismissAll().catch(() => {});
     await restrictionMonitor.refresh();
-    if (session) sessionAlerts = startSessionAlerts({ session, adapters, restrictionMonitor });
+    if (session) sessionAlerts = startSessionAlerts({ session, watchRelay, adapters, restrictionMonitor });
   });
 
   const handleClientChange = (state, previousState) => {

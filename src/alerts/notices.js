@@ -36,12 +36,12 @@ export const planUnansweredNotice = ({ state, history, now, isQueueCurrent, sent
 const getPendingTimeoutTime = ({ queuedAt }) => queuedAt + PENDING_TIMEOUT_MS;
 
 /** Tells the member that an action made on this device has not reached the server. */
-export const planPendingNotice = ({ state, history, now, ownEntries }) => {
-  const items = ownEntries.filter((entry) => now >= getPendingTimeoutTime(entry));
+export const planPendingNotice = ({ state, history, now, pendingEntries }) => {
+  const items = pendingEntries.filter((entry) => now >= getPendingTimeoutTime(entry));
   const notifiedIds = history.pendingIds;
   return {
     ...planNotice({ items, notifiedIds, createNotification: createPendingNotification, state }),
-    dueTimes: ownEntries.map(getPendingTimeoutTime),
+    dueTimes: pendingEntries.map(getPendingTimeoutTime),
   };
 };
 

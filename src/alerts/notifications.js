@@ -14,6 +14,7 @@ import { getWaitMs } from "../utils/time";
  * @property {string | null} requestClientId The request that a tap opens and that the buttons answer.
  * @property {string | null} color The signal's colour.
  * @property {boolean} isAudible Whether posting it plays the tone and vibrates.
+ * @property {string} [alertKey] Identifies what the sound announces. A retried post has the same key.
  */
 
 const createNotification = (fields) => ({
@@ -84,6 +85,7 @@ export const createRejectionNotification = (id, result, { directory }) => {
     title,
     body: reason,
     requestClientId: result.kind === "transition" ? result.request.clientId : null,
+    alertKey: result.clientId,
   });
 };
 

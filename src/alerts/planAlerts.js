@@ -6,7 +6,7 @@ import { planReminder } from "./reminder";
 import { planRequestAlerts } from "./requestAlerts";
 
 /** Selects what the rules look at. */
-const createContext = ({ state, history, now, sources, isForeground }) => {
+const createContext = ({ state, history, now, sources, pendingSources, isForeground }) => {
   const { member, outboxEntries, outboxResults, connectionStatus } = state;
   const isOwnAction = ({ source }) => sources.includes(source);
   // A send has the same `clientId` as its request.
@@ -29,7 +29,9 @@ const createContext = ({ state, history, now, sources, isForeground }) => {
     sentRequests: requests.filter(
       ({ senderId, status, isPending }) => senderId === member.id && status === "waiting" && !isPending,
     ),
-    ownEntries: outboxEntries.filter((entry) => isOwnAction(entry) && entry.kind !== "prefs"),
+    pendingEntries: outboxEntries.filter(
+      ({ source, kind }) => pendingSources.includes(source) && kind !== "prefs",
+    ),
   };
 };
 
@@ -38,7 +40,8 @@ const serializeContent = ({ title, body, actions, requestClientId }) =>
 
 /** Only the first audible notification sounds. It is posted last, which puts it on top. */
 const selectPosts = (notifications, postedContents) => {
-  const audibleNotification = notifications.find(({ isAudible }) => isAudible);
+  const audibleNotifications = notifications.filter(({ isAudible }) => isAudible);
+  const [audibleNotification] = audibleNotifications;
   const silentPosts = notifications
     .filter((notification) => notification !== audibleNotification)
     .filter(
@@ -47,7 +50,9 @@ const selectPosts = (notifications, postedContents) => {
     )
     .map((notification) => ({ ...notification, isAudible: false }))
     .reverse();
-  return audibleNotification ? [...silentPosts, audibleNotification] : silentPosts;
+  if (!audibleNotification) return silentPosts;
+  const alertKey = audibleNotifications.map(({ id }) => id).join();
+  return [...silentPosts, { ...audibleNotification, alertKey }];
 };
 
 /**
@@ -57,6 +62,7 @@ const selectPosts = (notifications, postedContents) => {
  * @param {typeof EMPTY_ALERT_HISTORY} input.history The `history` of the previous plan.
  * @param {number} input.now The server's time in epoch milliseconds.
  * @param {string[]} input.sources The outbox `source` values that mean a tap on this device.
+ * @param {string[]} input.pendingSources The `source` values whose Pending actions this device reports.
  * @param {boolean} input.isEnabled The device's `notify` preference.
  * @param {boolean} input.isForeground Whether the app is on the screen, where it reports rejections itself.
  * @returns {{ posts: import("./notifications").AlertNotification[], dismissedIds: string[], history: object,

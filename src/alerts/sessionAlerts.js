@@ -3,9 +3,10 @@ import { startAlertRunner } from "./alertRunner";
 import { ENDED_REQUEST_NOTIFICATION } from "./notifications";
 
 const RECENT_USE_MS = MINUTE_MS;
+const DEVICE_SOURCES = ["app", "notification"];
 
 /** One session's alerts on this phone or computer, with the rules for its buttons and its receipts. */
-export const startSessionAlerts = ({ session, adapters, restrictionMonitor }) => {
+export const startSessionAlerts = ({ session, watchRelay, adapters, restrictionMonitor }) => {
   const { scheduler, notifier, appVisibility } = adapters;
   let lastUseTime = -Infinity;
   let lastPress = null;
@@ -29,10 +30,13 @@ export const startSessionAlerts = ({ session, adapters, restrictionMonitor }) =>
     notifier: { post, dismiss: notifier.dismiss },
     recordName: "alerts",
     deviceId: session.device.id,
-    sources: ["app", "notification"],
+    sources: DEVICE_SOURCES,
     selectPrefs: (state) => state.devicePrefs,
     isForeground: appVisibility.isForeground,
-    shouldReportRejection: ({ source }) => source === "notification",
+    // The phone reports on the watch's taps while the watch cannot.
+    getPendingSources: () => (watchRelay.canNotify() ? DEVICE_SOURCES : [...DEVICE_SOURCES, "watch"]),
+    shouldReportRejection: (result) =>
+      result.source === "notification" || (watchRelay.isLateResult(result) && !watchRelay.canNotify()),
     canConfirmDelivery: (wasAlerted) => isRecentlyUsed() || (wasAlerted && canAlertAudibly()),
   });
 
@@ -40,6 +44,8 @@ export const startSessionAlerts = ({ session, adapters, restrictionMonitor }) =>
   const unsubscribeFromRestrictions = restrictionMonitor.store.subscribe((state, previousState) => {
     if (previousState.restrictions.some((name) => !state.restrictions.includes(name))) runner.restore();
   });
+
+  const unsubscribeFromWatch = watchRelay.store.subscribe(() => runner.refresh());
 
   const recordUse = () => {
     const wasRecentlyUsed = isRecentlyUsed();
@@ -56,15 +62,16 @@ export const startSessionAlerts = ({ session, adapters, restrictionMonitor }) =>
       Math.abs(pressedAt - lastPress.pressedAt) < ROW_MOVE_GUARD_MS;
     if (isDoubleTap) return;
     lastPress = press;
-    const entryId = await session.transitionRequest(requestClientId, action, {
-      clientId,
-      source: "notification",
-    });
+    const enqueueAnswer = () =>
+      session.transitionRequest(requestClientId, action, { clientId, source: "notification" });
+    // A cache that could not be written or read lacks the request until a fetch.
+    const entryId = (await enqueueAnswer()) ?? (await session.refresh().then(enqueueAnswer));
     if (entryId === null) await runner.postNotification(ENDED_REQUEST_NOTIFICATION);
   };
 
   const stop = () => {
     unsubscribeFromRestrictions();
+    unsubscribeFromWatch();
     return runner.stop();
   };
 

@@ -1,5 +1,7 @@
 import { TONE_LABELS, VIBRATION_LABELS, VIBRATION_PATTERNS } from "../constants/prefs";
 
+export const isSilent = ({ sound, vibration }) => !sound && vibration === "off";
+
 export const formatSound = ({ sound, tone }) => (sound ? TONE_LABELS[tone] : "No sound");
 
 export const formatVibration = (vibration) =>

@@ -97,8 +97,9 @@ export const createActionHandler = (scheduler) => {
     return result;
   };
 
-  const isReplyPending = (clientId) =>
-    [...unansweredMessages].some((message) => message.clientId === clientId);
+  /** Whether an `OutboxResult` belongs to a tap on the watch whose reply has already been sent. */
+  const isLateResult = ({ source, clientId }) =>
+    source === "watch" && ![...unansweredMessages].some((message) => message.clientId === clientId);
 
-  return { handleAction, isReplyPending };
+  return { handleAction, isLateResult };
 };

@@ -6,23 +6,31 @@ import { getSessionStatus } from "./snapshot";
 import { createWatchNotifier } from "./watchNotifier";
 
 /**
- * Runs the watch's alerts while it is reachable. The runner's history outlasts an absence, so on return the
- * watch is alerted for what it missed and for nothing else. Returns the function to call after any change.
+ * Runs the watch's alerts. They pause while it is unreachable, so on return it is alerted for what it missed
+ * and for nothing else. Call `update` after any change.
  */
-export const createWatchAlerts = ({ client, relayStore, adapters, sendUpdate, isReplyPending }) => {
+export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate, isLateResult }) => {
   const { scheduler, createId } = adapters;
   let currentTarget = null;
   let notifier = null;
   let runner = null;
 
   const getTarget = () => {
-    const { session } = client.store.getState();
+    const session = getSession();
     const { peerStatus, areNotificationsEnabled } = relayStore.getState();
     return {
       session: getSessionStatus(session) === "ready" ? session : null,
       isReachable: peerStatus === "reachable",
       areNotificationsEnabled,
     };
+  };
+
+  /** Whether a notification that is posted now appears on the watch. */
+  const canNotify = () => {
+    const { session, isReachable, areNotificationsEnabled } = getTarget();
+    return (
+      session !== null && isReachable && areNotificationsEnabled && session.store.getState().watchPrefs.notify
+    );
   };
 
   const removeStaleNotifications = async () => {
@@ -36,8 +44,6 @@ export const createWatchAlerts = ({ client, relayStore, adapters, sendUpdate, is
 
   const retryTimer = createRetryTimer(scheduler, removeStaleNotifications);
 
-  const canNotify = () => relayStore.getState().areNotificationsEnabled;
-
   const startRunner = (session) =>
     startAlertRunner({
       session,
@@ -47,24 +53,26 @@ export const createWatchAlerts = ({ client, relayStore, adapters, sendUpdate, is
       deviceId: session.device.watchId,
       sources: ["watch"],
       selectPrefs: (state) => state.watchPrefs,
-      shouldReportRejection: ({ source, clientId }) =>
-        source === "watch" && canNotify() && !isReplyPending(clientId),
+      isPaused: () => !getTarget().isReachable,
+      shouldReportRejection: (result) => isLateResult(result) && canNotify(),
       canConfirmDelivery: (wasAlerted) => wasAlerted && canNotify(),
     });
 
-  return serializeTask(async () => {
-    if (shallow(getTarget(), currentTarget)) return;
-    await runner?.stop();
-    retryTimer.reset();
-
+  const update = serializeTask(async () => {
     const target = getTarget();
+    if (shallow(target, currentTarget)) return;
     const { session, isReachable } = target;
     if (session !== currentTarget?.session) {
+      await runner?.stop();
       notifier = createWatchNotifier({ session, createId, sendUpdate, onReply: relayStore.setState });
+      runner = session && startRunner(session);
     }
     currentTarget = target;
-    notifier.forgetPlannedPosts();
-    if (isReachable) removeStaleNotifications();
-    runner = isReachable && session ? startRunner(session) : null;
+    retryTimer.reset();
+    if (!isReachable) return;
+    removeStaleNotifications();
+    runner?.restore();
   });
+
+  return { update, canNotify };
 };

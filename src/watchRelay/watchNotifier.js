@@ -65,23 +65,24 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
   });
 
   /** An alert whose reply was lost keeps its tag, so that its repetition does not alert twice. */
-  const chooseTag = ({ id, isAudible }) => {
+  const chooseTag = ({ id, isAudible, alertKey }) => {
     const previousPost = postsById.get(id);
-    const isSameAlert = previousPost && (!isAudible || previousPost.isAlertUnconfirmed);
-    return isSameAlert ? previousPost.tag : createId();
+    if (!previousPost) return createId();
+    const isRetry = alertKey !== undefined && alertKey === previousPost.unconfirmedAlertKey;
+    return isAudible && !isRetry ? createId() : previousPost.tag;
   };
 
   const post = async (notification, prefs) => {
-    const { id, title, body, actions, isAudible } = notification;
+    const { id, title, body, actions, isAudible, alertKey } = notification;
     const tag = chooseTag(notification);
-    const record = { tag, isAlertUnconfirmed: isAudible };
+    const record = { tag, unconfirmedAlertKey: alertKey };
     postsById.set(id, record);
 
     const channel = isAudible ? createAudibleChannel(prefs) : SILENT_CHANNEL;
     const buttons = actions.map((action) => createButton(action, notification));
     unsentNotifications.push({ tag, title, body, channel, buttons });
     await flush();
-    record.isAlertUnconfirmed = false;
+    record.unconfirmedAlertKey = null;
   };
 
   const dismiss = (id) => {
@@ -89,12 +90,5 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
     return flush();
   };
 
-  /** For a new runner, which posts again what is current but may not know all that the last one posted. */
-  const forgetPlannedPosts = () => {
-    for (const id of postsById.keys()) {
-      if (!id.startsWith("rejection.")) postsById.delete(id);
-    }
-  };
-
-  return { post, dismiss, forgetPlannedPosts, flush };
+  return { post, dismiss, flush };
 };

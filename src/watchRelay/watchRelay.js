@@ -22,7 +22,7 @@ const REFUSAL = { type: "refusal", text: "Update Roomcue on your phone and watch
 export const createWatchRelay = ({ client, adapters }) => {
   const { watchBridge: bridge, storage, scheduler, createId } = adapters;
   const store = createStore(() => ({ peerStatus: "disconnected", areNotificationsEnabled: true }));
-  const { handleAction, isReplyPending } = createActionHandler(scheduler);
+  const { handleAction, isLateResult } = createActionHandler(scheduler);
   // Versions are ordered within one `relayId`, so neither a restart nor a wrong clock can disorder them.
   const relayId = createId();
   let version = 0;
@@ -32,7 +32,7 @@ export const createWatchRelay = ({ client, adapters }) => {
   let unsubscribeFunctions = [];
   let unsubscribeFromSession = null;
 
-  const getSession = () => client.store.getState().session;
+  const getSession = () => (isStarted ? client.store.getState().session : null);
 
   const encodeVersionedMessage = (type, fields) => {
     version += 1;
@@ -60,9 +60,9 @@ export const createWatchRelay = ({ client, adapters }) => {
     return bridge.sendRequest(encodeVersionedMessage("notifications", update), WATCH_REQUEST_TIMEOUT_MS);
   };
 
-  const updateAlerts = createWatchAlerts({ client, relayStore: store, adapters, sendUpdate, isReplyPending });
+  const alerts = createWatchAlerts({ getSession, relayStore: store, adapters, sendUpdate, isLateResult });
 
-  const updateWatch = () => Promise.all([pushSnapshot(), updateAlerts()]);
+  const updateWatch = () => Promise.all([pushSnapshot(), alerts.update()]);
 
   const refreshPeerStatus = serializeTask(async () => {
     const peerStatus = await bridge.getPeerStatus();
@@ -124,5 +124,5 @@ export const createWatchRelay = ({ client, adapters }) => {
     await updateWatch();
   };
 
-  return { store, markAppOpened, refreshPeerStatus, start, stop };
+  return { store, canNotify: alerts.canNotify, isLateResult, markAppOpened, refreshPeerStatus, start, stop };
 };

@@ -202,6 +202,17 @@ describe("answers", () => {
     expect((await office.staff.getRequest(request)).status).toBe(expectedStatus);
   });
 
+  test("a button answers a request that a lost cache no longer lists", async () => {
+    const request = await sendAndAlert();
+    await phone.restart(() => phone.storage.values.delete(`roomcue.member.${office.providerB.id}.cache`));
+
+    pressButton(request, "ack");
+    await settleAlerts();
+    await phone.waitForEmptyOutbox();
+
+    expect((await office.staff.getRequest(request)).status).toBe("acknowledged");
+  });
+
   test("a button for a request that the phone no longer knows says so", async () => {
     pressButton({ clientId: "unknown" }, "ack");
 
@@ -323,6 +334,15 @@ describe("receipts", () => {
     },
   );
 
+  test("a phone with sound and vibration off does not confirm", async () => {
+    await phone.getSession().updateDevicePrefs({ sound: false, vibration: "off" });
+
+    await sendAndAlert();
+    await settleAlerts();
+
+    expect(countReceipts(phone)).toBe(0);
+  });
+
   test("a phone with notifications off confirms only when it is opened", async () => {
     await phone.getSession().updateDevicePrefs({ notify: false });
     const request = await office.createRequest();
@@ -377,6 +397,16 @@ describe("the end of a session", () => {
     await settleAlerts();
 
     expect(phone.notifier.listVisible()).toEqual([]);
+  });
+
+  test("the next member is alerted although clearing the notifications failed", async () => {
+    jest.spyOn(phone.notifier, "dismissAll").mockRejectedValueOnce(new Error("Binder transaction failed"));
+
+    await phone.signIn(office.providerC);
+    await office.createRequest({ target: office.providerC.target });
+    await settleAlerts();
+
+    expect(phone.notifier.countSounds()).toBe(1);
   });
 
   test("a button of the previous member's does not answer for the next one", async () => {

@@ -66,6 +66,7 @@ const createPlanner = (initialFields) => {
       history: isRestart ? invalidateContents(history) : history,
       now: START_TIME + elapsedMs,
       sources: ["app"],
+      pendingSources: ["app"],
       isEnabled,
       isForeground,
     });
@@ -92,6 +93,7 @@ describe("a request", () => {
         requestClientId: "first",
         color: "#1565C0",
         isAudible: true,
+        alertKey: "request.first",
       },
     ]);
   });

@@ -195,14 +195,45 @@ describe("an unreliable link", () => {
     expect(getAlertTitles(watch)).toEqual([TITLE]);
   });
 
-  test("an unconfirmed notification is removed when its request ended while the watch was away", async () => {
+  /** The watch alerts, and leaves range before its reply reaches the phone. */
+  const startWithUnconfirmedAlert = async () => {
+    const devices = await startInPocket();
+    await flushPromises();
+    const lostReply = devices.watch.holdNextMessage("receipt");
+    const request = await office.createRequest();
+    await lostReply;
+    devices.watch.setPeerStatus("disconnected");
+    devices.advanceTime(5 * SECOND_MS);
+    await flushPromises();
+    return { ...devices, request };
+  };
+
+  test("an unconfirmed alert is not repeated when the watch returns into range", async () => {
+    const { watch } = await startWithUnconfirmedAlert();
+
+    watch.setPeerStatus("reachable");
+    await flushPromises();
+
+    expect(getAlertTitles(watch)).toEqual([TITLE]);
+  });
+
+  test("a signal that follows an alert whose reply was lost is felt too", async () => {
     const { phone, watch, advanceTime } = await startInPocket();
     await flushPromises();
     const lostReply = watch.holdNextMessage("receipt");
-    const request = await office.createRequest();
+    await office.createRequest();
     await lostReply;
-    watch.setPeerStatus("disconnected");
+    const laterRequest = await office.createRequest({ roomId: office.otherRoom.id });
+    await waitUntil(() => phone.findRequest(laterRequest));
+
     advanceTime(5 * SECOND_MS);
+    await flushPromises();
+
+    expect(watch.getAlerts()).toHaveLength(2);
+  });
+
+  test("an unconfirmed notification is removed when its request ended while the watch was away", async () => {
+    const { phone, watch, request } = await startWithUnconfirmedAlert();
     await office.staff.postTransition(request, "cancel");
     await waitUntil(() => phone.findRequest(request).status === "cancelled");
 
@@ -310,5 +341,39 @@ describe("buttons", () => {
       title: TITLE,
       body: "Already taken by Provider C",
     });
+  });
+});
+
+describe.each([
+  ["has left range", ({ watch }) => watch.setPeerStatus("disconnected")],
+  ["has notifications off", ({ phone }) => phone.getSession().updateWatchPrefs({ notify: false })],
+])("with a Pending tap from a watch that %s", (_, disableWatchAlerts) => {
+  let devices;
+
+  const listPhoneAlerts = () => devices.phone.notifier.posts.filter(({ isAudible }) => isAudible);
+
+  beforeEach(async () => {
+    devices = await startWithNotification({ target: office.groupTarget });
+    await devices.phone.goOffline();
+    await devices.watch.tray.pressButton(devices.notification, "On my way");
+    await disableWatchAlerts(devices);
+    await flushPromises();
+  });
+
+  test("the phone reports it after 30 seconds", async () => {
+    devices.advanceTime(30 * SECOND_MS);
+    await flushPromises();
+
+    expect(listPhoneAlerts()[1]).toMatchObject({ title: `Not sent yet: your update to ${TITLE}` });
+  });
+
+  test("the phone reports its rejection", async () => {
+    await office.providerC.postTransition(devices.request, "ack");
+
+    await devices.phone.goOnline();
+    await devices.phone.waitForEmptyOutbox();
+    await flushPromises();
+
+    expect(listPhoneAlerts()[1]).toMatchObject({ title: TITLE, body: "Already taken by Provider C" });
   });
 });
