@@ -18,6 +18,18 @@ const listNotifications = (page) =>
     }));
   });
 
+/** A test cannot click the operating system's notification, so it dispatches the browser's event. */
+const pressNotificationButton = async (context, buttonAction) => {
+  const serviceWorker = await waitUntil(() => context.serviceWorkers()[0]);
+  await serviceWorker.evaluate(async (action) => {
+    // Only a real click may open a window.
+    self.clients.openWindow = async () => null;
+    const [notification] = await self.registration.getNotifications();
+    const event = new self.NotificationEvent("notificationclick", { notification, action });
+    await new Promise((resolve) => self.dispatchEvent(Object.assign(event, { waitUntil: resolve })));
+  }, buttonAction);
+};
+
 /** Resolves to a function that lists the addresses of the sounds that have started since. */
 const recordSounds = async (page) => {
   await page.evaluate(() => {
@@ -80,14 +92,23 @@ test("On my way on a browser notification acknowledges the request", async ({ op
   const { page } = await openApp({ member: office.providerB, permissions: ["notifications"] });
   const request = await office.createRequest();
   await expect.poll(() => listNotifications(page)).toHaveLength(1);
-  const serviceWorker = await waitUntil(() => page.context().serviceWorkers()[0]);
 
-  // A test cannot click the operating system's notification, so it dispatches the browser's event.
-  await serviceWorker.evaluate(async () => {
-    const [notification] = await self.registration.getNotifications();
-    const event = new self.NotificationEvent("notificationclick", { notification, action: "ack" });
-    self.dispatchEvent(Object.assign(event, { waitUntil: () => {} }));
-  });
+  await pressNotificationButton(page.context(), "ack");
+
+  await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
+});
+
+test("On my way after every tab has closed acknowledges the request once the app opens", async ({
+  openApp,
+}) => {
+  const { page } = await openApp({ member: office.providerB, permissions: ["notifications"] });
+  const request = await office.createRequest();
+  await expect.poll(() => listNotifications(page)).toHaveLength(1);
+  const appUrl = page.url();
+  await page.goto("about:blank");
+
+  await pressNotificationButton(page.context(), "ack");
+  await page.goto(appUrl);
 
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });

@@ -52,6 +52,8 @@ export const browserResponses = {
   subscribe: (listener) => {
     const handleMessage = ({ data }) => listener(data);
     navigator.serviceWorker.addEventListener("message", handleMessage);
+    // The service worker answers with the click that opened this page, if one did.
+    navigator.serviceWorker.controller?.postMessage("subscribed");
     return () => navigator.serviceWorker.removeEventListener("message", handleMessage);
   },
 };
