@@ -15,7 +15,7 @@ const RELEASE_SECONDS = 0.08;
 // A note is [start in seconds, frequency in Hz]. A partial is [frequency ratio, gain, decay per second].
 const TONES = {
   chime: {
-    seconds: 1.2,
+    durationSeconds: 1.2,
     notes: [
       [0, 1319],
       [0.28, 1047],
@@ -27,7 +27,7 @@ const TONES = {
     ],
   },
   bell: {
-    seconds: 1.4,
+    durationSeconds: 1.4,
     notes: [[0, 880]],
     partials: [
       [1, 1, 2.5],
@@ -38,7 +38,7 @@ const TONES = {
     ],
   },
   marimba: {
-    seconds: 0.9,
+    durationSeconds: 0.9,
     notes: [
       [0, 587],
       [0.14, 740],
@@ -51,7 +51,7 @@ const TONES = {
     ],
   },
   ping: {
-    seconds: 0.5,
+    durationSeconds: 0.5,
     notes: [[0, 1760]],
     partials: [
       [1, 1, 8],
@@ -60,7 +60,7 @@ const TONES = {
   },
 };
 
-const computeSample = ({ seconds, notes, partials }, time) => {
+const computeSample = ({ durationSeconds, notes, partials }, time) => {
   let sample = 0;
   for (const [startTime, frequency] of notes) {
     const age = Math.max(0, time - startTime);
@@ -69,7 +69,7 @@ const computeSample = ({ seconds, notes, partials }, time) => {
       sample += gain * envelope * Math.sin(2 * Math.PI * frequency * ratio * age);
     }
   }
-  return sample * Math.min(1, (seconds - time) / RELEASE_SECONDS);
+  return sample * Math.min(1, (durationSeconds - time) / RELEASE_SECONDS);
 };
 
 /** Returns a mono 16-bit PCM WAV file, normalized to `PEAK_AMPLITUDE`. */
@@ -96,7 +96,7 @@ const encodeWav = (samples) => {
 };
 
 for (const [name, tone] of Object.entries(TONES)) {
-  const length = Math.round(tone.seconds * SAMPLE_RATE);
-  const samples = Array.from({ length }, (_, index) => computeSample(tone, index / SAMPLE_RATE));
+  const sampleCount = Math.round(tone.durationSeconds * SAMPLE_RATE);
+  const samples = Array.from({ length: sampleCount }, (_, index) => computeSample(tone, index / SAMPLE_RATE));
   writeFileSync(path.join(OUTPUT_DIRECTORY, `${name}.wav`), encodeWav(samples));
 }

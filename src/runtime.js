@@ -23,13 +23,13 @@ export const createRuntime = (adapters) => {
 
   const handleNetworkChange = () => client.store.getState().session?.reconnect({ hasNetworkChanged: true });
 
-  const startParts = async () => {
+  const startSubsystems = async () => {
     unsubscribeFromNetwork = adapters.network.subscribe(handleNetworkChange);
     await client.start();
     await Promise.all([deviceAlerts.start(), watchRelay.start()]);
   };
 
-  const stopParts = async () => {
+  const stopSubsystems = async () => {
     unsubscribeFromNetwork();
     // The client does not wait for the others, because the lock's next holder already uses the storage.
     await Promise.all([deviceAlerts.stop(), watchRelay.stop(), client.stop()]);
@@ -39,7 +39,7 @@ export const createRuntime = (adapters) => {
     const isLockHeld = store.getState().lockStatus === "held";
     if (isLockHeld === isRunning) return;
     isRunning = isLockHeld;
-    await (isRunning ? startParts() : stopParts());
+    await (isRunning ? startSubsystems() : stopSubsystems());
   });
 
   const setLockStatus = (lockStatus) => {

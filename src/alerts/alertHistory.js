@@ -39,7 +39,7 @@ export const invalidateContents = (history) => ({
   contents: mapValues(history.contents, () => null),
 });
 
-/** A time recorded while the clock was ahead would hold reminders back for as long as the error. */
+/** A time recorded while the clock was ahead would delay reminders by the clock error. */
 export const clampTimes = (history, now) => ({
   ...history,
   remindedAt: Math.min(history.remindedAt, now),

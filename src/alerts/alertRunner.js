@@ -15,7 +15,7 @@ import { createReceiptSender } from "./receiptSender";
  */
 
 const POST_WAKE_LOCK_MS = 2 * SECOND_MS;
-// No rule dismisses these, so their ids are reused before they can crowd out a signal's notification.
+// No rule dismisses these, so their ids are reused to stay below Android's limit on notifications.
 const MAX_REJECTION_NOTIFICATION_COUNT = 4;
 
 /**

@@ -25,7 +25,7 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
   let session = null;
   let sessionAlerts = null;
   let unsubscribeFromSession = null;
-  let unsubscribers = [];
+  let unsubscribeFunctions = [];
   let isRunning = false;
 
   const getSessionState = () => client.store.getState().session?.store.getState() ?? null;
@@ -83,18 +83,18 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
   /** Call it after `client.start`, so that a press from before this process finds its session. */
   const start = async () => {
     isRunning = true;
-    unsubscribers = [
+    unsubscribeFunctions = [
       client.store.subscribe(handleClientChange),
       appVisibility.subscribe(handleVisibilityChange),
       alertRestrictions.subscribe(restrictionMonitor.refresh),
     ];
     await switchSession();
-    unsubscribers.push(notificationResponses.subscribe(handleResponse));
+    unsubscribeFunctions.push(notificationResponses.subscribe(handleResponse));
   };
 
   const stop = () => {
     isRunning = false;
-    for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
+    for (const unsubscribe of unsubscribeFunctions.splice(0)) unsubscribe();
     return switchSession();
   };
 

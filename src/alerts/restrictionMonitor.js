@@ -3,7 +3,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import { serializeTask } from "../sync/serializeTask";
 
 /**
- * What in the system or the browser holds alerts back. The names are the keys of `ALERT_RESTRICTIONS`.
+ * System or browser settings that block or delay alerts. The names are the keys of `ALERT_RESTRICTIONS`.
  * @typedef {object} AlertRestrictions
  * @property {(prefs: object) => Promise<string[]>} list The most serious comes first.
  * @property {(restriction: string, prefs: object) => Promise<void>} resolve Asks the member, or opens settings.

@@ -1,6 +1,6 @@
 const NOTIFICATIONS_OFF = { icon: "notifications-off", message: "Notifications are off for Roomcue." };
 
-/** The banner for each thing that holds alerts back. */
+/** The banner for each setting that blocks or delays alerts. */
 export const ALERT_RESTRICTIONS = {
   permissionNeeded: { ...NOTIFICATIONS_OFF, actionLabel: "Turn on" },
   permissionDenied: { ...NOTIFICATIONS_OFF, actionLabel: "Open settings" },

@@ -10,7 +10,7 @@ export const createCredentialStorage = (secureStorage) => {
     try {
       return schema.parse(JSON.parse(await secureStorage.getItem(key)));
     } catch {
-      // Missing, damaged, or encrypted with a key that Android has discarded.
+      // Missing, corrupt, or encrypted with a key that Android has discarded.
       return null;
     }
   };

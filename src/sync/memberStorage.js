@@ -16,7 +16,7 @@ const WRITE_RETRY_DELAY_MS = 10 * SECOND_MS;
  */
 export const createMemberStorage = ({ storage, scheduler, memberId }) => {
   const keyPrefix = `roomcue.member.${memberId}.`;
-  const store = createStore(() => ({ unsavedNames: [], damagedNames: [] }));
+  const store = createStore(() => ({ unsavedNames: [], corruptNames: [] }));
   const pendingWrites = new Set();
   let isClosed = false;
 
@@ -34,13 +34,13 @@ export const createMemberStorage = ({ storage, scheduler, memberId }) => {
     const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), data: schema });
     let latestData;
 
-    /** Resolves to null when the record is missing or damaged. */
+    /** Resolves to null when the record is missing or corrupt. */
     const load = async () => {
       try {
         const text = await storage.getItem(key);
         return text === null ? null : envelopeSchema.parse(JSON.parse(text)).data;
       } catch {
-        store.setState(({ damagedNames }) => ({ damagedNames: [...damagedNames, name] }));
+        store.setState(({ corruptNames }) => ({ corruptNames: [...corruptNames, name] }));
         return null;
       }
     };
@@ -83,7 +83,7 @@ export const createMemberStorage = ({ storage, scheduler, memberId }) => {
     await Promise.all(removedKeys.map((key) => storage.removeItem(key)));
   };
 
-  const dismissDamage = () => store.setState({ damagedNames: [] });
+  const clearCorruptNames = () => store.setState({ corruptNames: [] });
 
-  return { store, createRecord, dismissDamage, close, clear };
+  return { store, createRecord, clearCorruptNames, close, clear };
 };

@@ -1,6 +1,6 @@
 /**
  * Merges two lists by `id`; the higher `version` wins, whatever the order of arrival.
- * Unchanged items keep their identity, and so does the list, which spares their rows a render.
+ * Unchanged items keep their identity, and so does the list, so their rows do not render again.
  */
 export const mergeByVersion = (currentItems, incomingItems) => {
   const itemsById = new Map(currentItems.map((item) => [item.id, item]));

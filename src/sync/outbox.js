@@ -14,7 +14,7 @@ const EXPIRED_SEND_MESSAGE = "It waited too long for a connection and has expire
 
 /**
  * Stores every action and delivers them one at a time, in order. An entry leaves only with the server's
- * verdict, and its `clientId` makes a repeated delivery harmless.
+ * reply, and its `clientId` makes a repeated delivery harmless.
  */
 export const createOutbox = ({ memberStorage, scheduler, deliverEntry, onRejected }) => {
   const record = memberStorage.createRecord(OUTBOX_RECORD_NAME, outboxSchema);

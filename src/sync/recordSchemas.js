@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-// These schemas detect a damaged record on the device. They check what the app would crash without,
+// These schemas detect a corrupt record on the device. They check what the app would crash without,
 // and keep every other field.
 
 const createListSchema = (shape) => z.array(z.looseObject(shape));

@@ -1,6 +1,6 @@
 /**
  * The actions that go through the outbox. Each shows at once, and resolves to its entry's `clientId`
- * once the entry is stored; the server's verdict arrives later, in `outboxResults`.
+ * once the entry is stored; the server's result arrives later, in `outboxResults`.
  * `options` may carry the `clientId` and `source` of a tap on the watch or on a notification.
  */
 export const createSessionActions = ({ store, outbox, device, createId, getServerTime }) => {

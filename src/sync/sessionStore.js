@@ -23,7 +23,7 @@ import { OUTBOX_RECORD_NAME } from "./outbox";
  * @property {"connecting" | "online" | "polling" | "offline"} connectionStatus
  * @property {number | null} lastSyncedAt When the queue was last known to be current, unless "online".
  * @property {boolean} hasUnsavedData The last write to the device's storage failed.
- * @property {boolean} hasDamagedOutbox The stored outbox could not be read at start-up.
+ * @property {boolean} hasCorruptOutbox The stored outbox could not be read at start-up.
  */
 
 const NO_REQUESTS = [];
@@ -38,7 +38,7 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
   const deriveState = (previousState) => {
     const cached = cache.getState();
     const { entries, results } = outbox.store.getState();
-    const { unsavedNames, damagedNames } = memberStorage.store.getState();
+    const { unsavedNames, corruptNames } = memberStorage.store.getState();
     const directory = cached.directory && getDirectory(cached.directory);
     const member = directory && getMember(directory.membersById[memberId], entries);
     const requests = directory ? getRequests(cached.queue.requests, entries, member, directory) : NO_REQUESTS;
@@ -62,7 +62,7 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
       connectionStatus: liveSync.store.getState().status,
       lastSyncedAt: cached.clock.lastSyncedAt,
       hasUnsavedData: unsavedNames.length > 0,
-      hasDamagedOutbox: damagedNames.includes(OUTBOX_RECORD_NAME),
+      hasCorruptOutbox: corruptNames.includes(OUTBOX_RECORD_NAME),
     };
   };
 

@@ -4,7 +4,7 @@ import { SECOND_MS } from "../constants/durations";
 
 export const isOpen = ({ status }) => status === "waiting" || status === "acknowledged";
 
-export const isRecipient = ({ recipientIds }, memberId) => recipientIds.includes(memberId);
+const isRecipient = ({ recipientIds }, memberId) => recipientIds.includes(memberId);
 
 /** Urgency descending, then the longest wait. `clientId` gives ties the same order on every device. */
 export const sortInQueueOrder = (requests) =>
@@ -26,7 +26,7 @@ export const getWaitingRequests = (requests, memberId) =>
   requests.filter((request) => request.status === "waiting" && isRecipient(request, memberId));
 
 /**
- * The server has the last word; this decides which buttons to draw.
+ * The server enforces the transitions; this only decides which buttons to draw.
  * @returns {TransitionAction[]}
  */
 export const getAllowedActions = (request, member) => {

@@ -7,7 +7,7 @@ import { formatOutboxEntry, formatOutboxResult } from "./actionResults";
 import { getSessionStatus } from "./snapshot";
 
 // Shorter than WATCH_REQUEST_TIMEOUT_MS, so that a slow server gives "Pending" and not a timeout.
-const VERDICT_TIMEOUT_MS = 3 * SECOND_MS;
+const RESULT_TIMEOUT_MS = 3 * SECOND_MS;
 
 const createRejection = (text, detail) => ({ status: "rejected", text, detail });
 
@@ -65,7 +65,7 @@ const findResult = (session, message) => {
 export const createActionHandler = (scheduler) => {
   const unansweredMessages = new Set();
 
-  const waitForVerdict = (session, message) =>
+  const waitForResult = (session, message) =>
     new Promise((resolve) => {
       const finish = () => {
         unsubscribe();
@@ -76,7 +76,7 @@ export const createActionHandler = (scheduler) => {
         if (connectionStatus === "offline" || findResult(session, message).status !== "pending") finish();
       };
       const unsubscribe = session.store.subscribe(checkState);
-      const cancelTimeout = scheduler.schedule(finish, VERDICT_TIMEOUT_MS);
+      const cancelTimeout = scheduler.schedule(finish, RESULT_TIMEOUT_MS);
       checkState(session.store.getState());
     });
 
@@ -90,7 +90,7 @@ export const createActionHandler = (scheduler) => {
 
     unansweredMessages.add(message);
     if (isNew) await enqueueAction(session, message);
-    await waitForVerdict(session, message);
+    await waitForResult(session, message);
     const result = findResult(session, message);
     if (result.status === "rejected") await session.markResultReported(message.clientId);
     unansweredMessages.delete(message);

@@ -9,7 +9,7 @@ const CONFIRMATION_TEXTS = {
   release: "Back in the queue",
 };
 
-/** Turns the server's verdict, an `OutboxResult`, into what the watch shows. */
+/** Turns an `OutboxResult` into what the watch shows. */
 export const formatOutboxResult = (result, directory) => {
   const { clientId, status, kind, action, request } = result;
   if (status === "accepted") {

@@ -11,11 +11,11 @@ import { createWatchNotifier } from "./watchNotifier";
  */
 export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate, isLateResult }) => {
   const { scheduler, createId } = adapters;
-  let currentTarget = null;
+  let appliedWatchState = null;
   let notifier = null;
   let runner = null;
 
-  const getTarget = () => {
+  const getWatchState = () => {
     const session = getSession();
     const { peerStatus, areNotificationsEnabled } = relayStore.getState();
     return {
@@ -27,7 +27,7 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
 
   /** Whether a notification that is posted now appears on the watch. */
   const canNotify = () => {
-    const { session, isReachable, areNotificationsEnabled } = getTarget();
+    const { session, isReachable, areNotificationsEnabled } = getWatchState();
     return (
       session !== null && isReachable && areNotificationsEnabled && session.store.getState().watchPrefs.notify
     );
@@ -38,7 +38,7 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
       await notifier.flush();
       retryTimer.reset();
     } catch {
-      if (getTarget().isReachable) retryTimer.start();
+      if (getWatchState().isReachable) retryTimer.start();
     }
   };
 
@@ -53,21 +53,21 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
       deviceId: session.device.watchId,
       sources: ["watch"],
       selectPrefs: (state) => state.watchPrefs,
-      isPaused: () => !getTarget().isReachable,
+      isPaused: () => !getWatchState().isReachable,
       shouldReportRejection: (result) => isLateResult(result) && canNotify(),
       canConfirmDelivery: (wasAlerted) => wasAlerted && canNotify(),
     });
 
   const update = serializeTask(async () => {
-    const target = getTarget();
-    if (shallow(target, currentTarget)) return;
-    const { session, isReachable } = target;
-    if (session !== currentTarget?.session) {
+    const watchState = getWatchState();
+    if (shallow(watchState, appliedWatchState)) return;
+    const { session, isReachable } = watchState;
+    if (session !== appliedWatchState?.session) {
       await runner?.stop();
       notifier = createWatchNotifier({ session, createId, sendUpdate, onReply: relayStore.setState });
       runner = session && startRunner(session);
     }
-    currentTarget = target;
+    appliedWatchState = watchState;
     retryTimer.reset();
     if (!isReachable) return;
     removeStaleNotifications();

@@ -9,7 +9,7 @@ import { createSnapshotContent } from "./snapshot";
 import { createWatchAlerts } from "./watchAlerts";
 
 const APP_OPENED_KEY = "roomcue.wasAppOpened";
-// A failed look-up or a missed capability event must not silence the watch for good.
+// A failed look-up or a missed capability event must not silence the watch permanently.
 const PEER_POLL_INTERVAL_MS = MINUTE_MS;
 
 const REFUSAL = { type: "refusal", text: "Update Roomcue on your phone and watch" };

@@ -118,15 +118,24 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
     expect(nativeModule.listButtonPresses()).toEqual([]);
   });
 
-  test("opens the request of the tap that started the process, and only that once", async () => {
-    const request = await office.createRequest();
-    const notification = await waitForNotification(request);
+  describe("started by a tap on a notification,", () => {
+    let request;
 
-    await phone.restart(() => system.sendResponse(notification, DEFAULT_ACTION_IDENTIFIER));
-    expect(phone.runtime.deviceAlerts.store.getState().openedRequestClientId).toBe(request.clientId);
+    beforeEach(async () => {
+      request = await office.createRequest();
+      const notification = await waitForNotification(request);
+      await phone.restart(() => system.sendResponse(notification, DEFAULT_ACTION_IDENTIFIER));
+    });
 
-    await phone.restart();
-    expect(phone.runtime.deviceAlerts.store.getState().openedRequestClientId).toBeNull();
+    test("opens its request", () => {
+      expect(phone.runtime.deviceAlerts.store.getState().openedRequestClientId).toBe(request.clientId);
+    });
+
+    test("does not open it again after a restart", async () => {
+      await phone.restart();
+
+      expect(phone.runtime.deviceAlerts.store.getState().openedRequestClientId).toBeNull();
+    });
   });
 
   test("uses Pulse for the next alert after a change from Short", async () => {
@@ -179,7 +188,7 @@ describe("restrictions", () => {
       ["permissionNeeded"],
     ],
     [
-      "a permission that was refused for good",
+      "a permission that was permanently denied",
       { permission: { status: "denied", granted: false, canAskAgain: false } },
       ["permissionDenied"],
     ],

@@ -2,7 +2,7 @@ import { uncontendedLock } from "../../src/adapters/uncontendedLock";
 import { createEmitter } from "../../src/utils/emitter";
 
 /** `posts` lists every post, also the replaced and the dismissed ones. */
-export const createFakeNotifier = () => {
+const createFakeNotifier = () => {
   const visibleNotifications = new Map();
   const posts = [];
   return {

@@ -1,4 +1,4 @@
-/** In-memory storage. `values` is exposed, so that a test can inspect or damage it. */
+/** In-memory storage. `values` is exposed, so that a test can inspect or corrupt it. */
 export const createFakeStorage = () => {
   const values = new Map();
   const storage = {

@@ -6,7 +6,7 @@ const MAX_DATA_LAYER_BYTES = 100000;
 
 const parseMessage = (text) => {
   try {
-    return { type: "receipt", ...JSON.parse(text) };
+    return { type: "updateReply", ...JSON.parse(text) };
   } catch {
     return { type: "malformed" };
   }
@@ -14,7 +14,7 @@ const parseMessage = (text) => {
 
 /**
  * An in-memory watch with a clock of its own, on a link that a test can break. `messages` records all that
- * either device sent. The replies to notification updates have no `type` and are recorded as "receipt".
+ * either device sent. A reply to a notification update has no `type` and is recorded as "updateReply".
  */
 export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) => {
   const scheduler = createFakeScheduler({ clockErrorMs });

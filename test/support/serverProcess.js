@@ -11,7 +11,7 @@ export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, "server");
 const START_TIMEOUT_MS = 90000;
 
-export const getServerProgramPath = (name) => path.join(SERVER_DIRECTORY, ".venv/bin", name);
+const getServerProgramPath = (name) => path.join(SERVER_DIRECTORY, ".venv/bin", name);
 
 export const findFreePort = async () => {
   const server = createServer().listen(0, "127.0.0.1");

@@ -38,7 +38,7 @@ const expireSession = async () => {
   await waitForSignOutReason();
 };
 
-describe("damage", () => {
+describe("corrupt storage", () => {
   test.each(['{"formatVersion":1,"data":{"que', '{"formatVersion":1,"data":{"queue":null}}', ""])(
     "the cache %j is refetched, with the outbox intact",
     async (text) => {
@@ -51,7 +51,7 @@ describe("damage", () => {
   test("an unreadable outbox is reported", async () => {
     await device.restart(() => device.storage.values.set(getRecordKey("outbox"), "{"));
 
-    expect(device.getState().hasDamagedOutbox).toBe(true);
+    expect(device.getState().hasCorruptOutbox).toBe(true);
   });
 
   test("a cache that is ahead of the server, as after a restored backup, is replaced", async () => {

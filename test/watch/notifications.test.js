@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 /** Provider B's phone is locked, and the watch app is closed. */
-const startInPocket = async (options) => {
+const startInBackground = async (options) => {
   const devices = await startPhoneAndWatch(server, { member: office.providerB, ...options });
   devices.phone.appVisibility.setForeground(false);
   devices.watch.client.stop();
@@ -24,7 +24,7 @@ const startInPocket = async (options) => {
 };
 
 const startWithNotification = async (requestFields, options) => {
-  const devices = await startInPocket(options);
+  const devices = await startInBackground(options);
   const request = await office.createRequest(requestFields);
   return { ...devices, request, notification: await devices.watch.waitForNotification(TITLE) };
 };
@@ -34,7 +34,7 @@ const getAlertTitles = (watch) => watch.getAlerts().map(({ title }) => title);
 const getButtonLabels = ({ buttons }) => buttons.map(({ label }) => label);
 
 /** The watch app's own alerts, and the phone app's if Wear OS mirrors them. */
-const countWristAlerts = ({ phone, watch }) =>
+const countWatchAlerts = ({ phone, watch }) =>
   watch.getAlerts().length + (watch.tray.store.getState().isMirroring ? phone.notifier.countSounds() : 0);
 
 describe("alerts", () => {
@@ -54,7 +54,7 @@ describe("alerts", () => {
   });
 
   test("the next alert uses the watch's changed vibration and tone", async () => {
-    const { phone, watch } = await startInPocket();
+    const { phone, watch } = await startInBackground();
     await phone.getSession().updateWatchPrefs({ vibration: "long", sound: true, tone: "bell" });
 
     await office.createRequest();
@@ -73,7 +73,7 @@ describe("alerts", () => {
   });
 
   test("a test alert for the watch reaches only the watch", async () => {
-    const { phone, watch } = await startInPocket();
+    const { phone, watch } = await startInBackground();
     const { httpClient, device } = phone.getSession();
 
     await sendTestAlert(httpClient, device.watchId);
@@ -83,20 +83,20 @@ describe("alerts", () => {
   });
 
   test.each([true, false])(
-    "a signal alerts the wrist once when areNotificationsEnabled is %s",
+    "a signal alerts the watch once when areNotificationsEnabled is %s",
     async (areNotificationsEnabled) => {
-      const devices = await startInPocket({ watchOptions: { areNotificationsEnabled } });
+      const devices = await startInBackground({ watchOptions: { areNotificationsEnabled } });
 
       await office.createRequest();
       await waitUntil(() => devices.phone.notifier.countSounds() === 1);
       await flushPromises();
 
-      expect(countWristAlerts(devices)).toBe(1);
+      expect(countWatchAlerts(devices)).toBe(1);
     },
   );
 
   test("granting the permission on the watch ends the mirroring of the phone's notifications", async () => {
-    const { watch } = await startInPocket({ watchOptions: { areNotificationsEnabled: false } });
+    const { watch } = await startInBackground({ watchOptions: { areNotificationsEnabled: false } });
 
     await watch.client.enableNotifications();
 
@@ -104,7 +104,7 @@ describe("alerts", () => {
   });
 
   test("an alert on the watch alone confirms the delivery", async () => {
-    const { phone } = await startInPocket();
+    const { phone } = await startInBackground();
     await phone.getSession().updateDevicePrefs({ notify: false });
 
     const request = await office.createRequest();
@@ -122,7 +122,7 @@ describe("alerts", () => {
   });
 
   test("a teammate's answer one second before the reminder removes the notification and the reminder", async () => {
-    const { phone, watch, advanceTime } = await startInPocket();
+    const { phone, watch, advanceTime } = await startInBackground();
     phone.scheduler.pauseTime();
     const request = await office.createRequest({ target: office.groupTarget });
     await watch.waitForNotification(TITLE);
@@ -178,9 +178,9 @@ describe("an unreliable link", () => {
 
   test.each([
     ["update", "notifications"],
-    ["reply", "receipt"],
-  ])("an alert whose %s is lost is felt once", async (_, lostType) => {
-    const { watch, advanceTime } = await startInPocket();
+    ["reply", "updateReply"],
+  ])("an alert whose %s is lost vibrates once", async (_, lostType) => {
+    const { watch, advanceTime } = await startInBackground();
     await flushPromises();
     const lostMessage = watch.holdNextMessage(lostType);
     await office.createRequest();
@@ -197,9 +197,9 @@ describe("an unreliable link", () => {
 
   /** The watch alerts, and leaves range before its reply reaches the phone. */
   const startWithUnconfirmedAlert = async () => {
-    const devices = await startInPocket();
+    const devices = await startInBackground();
     await flushPromises();
-    const lostReply = devices.watch.holdNextMessage("receipt");
+    const lostReply = devices.watch.holdNextMessage("updateReply");
     const request = await office.createRequest();
     await lostReply;
     devices.watch.setPeerStatus("disconnected");
@@ -217,10 +217,10 @@ describe("an unreliable link", () => {
     expect(getAlertTitles(watch)).toEqual([TITLE]);
   });
 
-  test("a signal that follows an alert whose reply was lost is felt too", async () => {
-    const { phone, watch, advanceTime } = await startInPocket();
+  test("a signal that follows an alert whose reply was lost vibrates too", async () => {
+    const { phone, watch, advanceTime } = await startInBackground();
     await flushPromises();
-    const lostReply = watch.holdNextMessage("receipt");
+    const lostReply = watch.holdNextMessage("updateReply");
     await office.createRequest();
     await lostReply;
     const laterRequest = await office.createRequest({ roomId: office.otherRoom.id });
@@ -244,7 +244,7 @@ describe("an unreliable link", () => {
   });
 
   test("a delayed update does not bring back the notification of an ended request", async () => {
-    const { phone, watch, advanceTime } = await startInPocket();
+    const { phone, watch, advanceTime } = await startInBackground();
     await flushPromises();
     const heldUpdate = watch.holdNextMessage("notifications");
     const request = await office.createRequest();

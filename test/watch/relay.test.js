@@ -290,7 +290,7 @@ describe("taps", () => {
     expect(watch.getNoticeTexts()).toEqual(["No answer from your phone"]);
   });
 
-  test("a tap that fails after the wrist was lowered raises a notification", async () => {
+  test("a tap that fails after the watch app left the screen raises a notification", async () => {
     const { watch, row, advanceTime } = await startWithRequest();
     watch.setDroppedTypes(["transition"]);
     watch.client.transitionRequest(row, "ack");

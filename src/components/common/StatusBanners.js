@@ -1,4 +1,4 @@
-import { useAlertRestrictions } from "../../hooks/useAlerts";
+import { useAlertRestrictions } from "../../hooks/alerts/useAlertRestrictions";
 import { useIsOffline, useReconnect } from "../../hooks/useConnection";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useSession, useSessionState } from "../../hooks/useSession";
@@ -26,7 +26,7 @@ const StatusBanners = () => {
   const session = useSession();
   const isOffline = useIsOffline();
   const hasUnsavedData = useSessionState((state) => state.hasUnsavedData);
-  const hasDamagedOutbox = useSessionState((state) => state.hasDamagedOutbox);
+  const hasCorruptOutbox = useSessionState((state) => state.hasCorruptOutbox);
   const isNotifying = useSessionState((state) => state.devicePrefs.notify);
   const isMuted = useAlertRestrictions().includes("autoplay");
 
@@ -41,13 +41,13 @@ const StatusBanners = () => {
           message="This device’s storage is full. Free up some space, and keep Roomcue open while anything is Pending."
         />
       )}
-      {hasDamagedOutbox && (
+      {hasCorruptOutbox && (
         <Banner
           tone="error"
           icon="warning"
           message="Pending actions saved on this device couldn’t be read. Check Sent and Received, and repeat what’s missing."
           actionLabel="OK"
-          onActionPress={session.memberStorage.dismissDamage}
+          onActionPress={session.memberStorage.clearCorruptNames}
         />
       )}
     </>

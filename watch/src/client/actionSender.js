@@ -11,11 +11,11 @@ const formatTitle = ({ signalLabel, roomName }) => `${signalLabel} · ${roomName
 
 /**
  * Sends taps to the phone and reports the outcome of each. Its store holds `sendingKeys`: the `clientId` of
- * each row and the `key` of each recent send that has a tap on its way, and that ignores a second one.
+ * each row and the `key` of each recent send that has a tap in flight, and that ignores a second one.
  */
 export const createActionSender = ({ bridge, device, link, notices }) => {
   const store = createStore(() => ({ sendingKeys: [] }));
-  // Actions without the server's verdict, which a later snapshot may bring. Oldest first.
+  // Actions without the server's result, which a later snapshot may bring. Oldest first.
   let unsettledActions = [];
 
   const reportOutcome = (action, { status, text, detail }) => {

@@ -40,7 +40,7 @@ export const createWatchClient = ({ bridge, device, scheduler }) => {
     await Promise.all([readSystemSettings(), link.start()]);
   };
 
-  /** Call when the app leaves the screen. Taps that are on their way go on. */
+  /** Call when the app leaves the screen. Taps in flight continue. */
   const stop = () => {
     isStarted = false;
     notices.setScreenVisible(false);
