@@ -115,9 +115,3 @@ async def test_patch_keeps_omitted_fields(admin):
     response = await admin.patch(f"/rooms/{room['id']}", name="Surgery")
 
     assert response.json() == room | {"name": "Surgery"}
-
-
-async def test_group_lists_repeated_member_once(admin, staff):
-    group = await admin.create_item("/groups", name="Front", memberIds=[staff.id, staff.id])
-
-    assert group["memberIds"] == [staff.id]

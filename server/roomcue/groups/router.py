@@ -27,7 +27,10 @@ async def create_group(body: GroupCreate, write: AdminWrite) -> Group:
 
 @router.patch("/{id}", response_model=GroupResponse, responses=UPDATE_ITEM_RESPONSES)
 async def update_group(group_id: PathId, body: GroupUpdate, write: AdminWrite) -> Group:
-    """A change to `memberIds` also changes the recipients of the group's open requests."""
+    """`memberIds` replaces the members; `addedMemberIds`, then `removedMemberIds`, edit them.
+
+    The recipients of the group's open requests follow the change.
+    """
     return await service.update_group(write.transaction, group_id, body)
 
 

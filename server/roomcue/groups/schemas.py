@@ -16,6 +16,8 @@ class GroupCreate(ApiModel):
 class GroupUpdate(PatchModel):
     name: Name = OMITTED
     member_ids: MemberIds = OMITTED
+    added_member_ids: MemberIds = OMITTED
+    removed_member_ids: MemberIds = OMITTED
     archived: StrictBool = OMITTED
 
 

@@ -18,7 +18,7 @@ async def create_group(transaction: OfficeTransaction, body: GroupCreate) -> Gro
     await check_item_limit(transaction, Group)
     transaction.session.add(group)
     await transaction.session.flush()
-    await _replace_members(transaction, group, body.member_ids)
+    await _replace_members(transaction, group, set(body.member_ids))
     transaction.emit_resource_update("groups")
     return group
 
@@ -31,8 +31,11 @@ async def update_group(transaction: OfficeTransaction, group_id: UUID, body: Gro
     if "name" in changes:
         await reserve_name(transaction.session, group, "name", body.name)
     transaction.emit_resource_update("groups")
-    if changes.pop("member_ids", None) is not None:
-        await _replace_members(transaction, group, body.member_ids)
+    member_ids = set(changes.pop("member_ids", group.member_ids))
+    member_ids.update(changes.pop("added_member_ids", ()))
+    member_ids.difference_update(changes.pop("removed_member_ids", ()))
+    if member_ids != set(group.member_ids):
+        await _replace_members(transaction, group, member_ids)
         await reroute_open_requests(transaction)
     group.apply_changes(changes)
     return group
@@ -46,13 +49,11 @@ async def delete_group(transaction: OfficeTransaction, group_id: UUID) -> Group 
 
 
 async def _replace_members(
-    transaction: OfficeTransaction, group: Group, member_ids: list[UUID]
+    transaction: OfficeTransaction, group: Group, member_ids: set[UUID]
 ) -> None:
     await check_person_ids(transaction, "memberIds", member_ids)
     session = transaction.session
     await session.execute(delete(GroupMember).where(GroupMember.group_id == group.id))
-    session.add_all(
-        GroupMember(group_id=group.id, member_id=member_id) for member_id in set(member_ids)
-    )
+    session.add_all(GroupMember(group_id=group.id, member_id=member_id) for member_id in member_ids)
     await session.flush()
     await session.refresh(group, ["member_ids"])
