@@ -4,7 +4,7 @@ export const ConfirmContext = createContext(null);
 
 /**
  * Returns a function that shows a dialog and resolves to whether the member confirmed.
- * @returns {(question: { title: string, message: string, confirmLabel: string, cancelLabel?: string,
+ * @returns {(confirmation: { title: string, message: string, confirmLabel: string, cancelLabel?: string,
  *   isDestructive?: boolean }) => Promise<boolean>}
  */
 export const useConfirm = () => useContext(ConfirmContext);

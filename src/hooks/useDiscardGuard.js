@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useConfirm } from "./useConfirm";
 
-const DISCARD_QUESTION = {
+const DISCARD_CONFIRMATION = {
   title: "Discard your changes?",
   message: "They haven’t been saved.",
   confirmLabel: "Discard",
@@ -10,14 +10,14 @@ const DISCARD_QUESTION = {
   isDestructive: true,
 };
 
-/** Asks before the screen is left, by any route, while `hasChanges`. `closeScreen` leaves without asking. */
+/** Requests confirmation before the screen is left, by any route, while `hasChanges`. `closeScreen` skips it. */
 export const useDiscardGuard = (hasChanges, onDiscard) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const [isClosing, setIsClosing] = useState(false);
 
   usePreventRemove(hasChanges && !isClosing, async ({ data: { action } }) => {
-    if (!(await confirm(DISCARD_QUESTION))) return;
+    if (!(await confirm(DISCARD_CONFIRMATION))) return;
     onDiscard?.();
     navigation.dispatch(action);
   });

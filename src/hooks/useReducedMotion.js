@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { useSessionState } from "./useSession";
 
-export const useSystemReducedMotion = () => {
+export const useIsSystemMotionReduced = () => {
   const [isEnabled, setIsEnabled] = useState(false);
 
   useEffect(() => {
@@ -15,8 +15,8 @@ export const useSystemReducedMotion = () => {
 };
 
 /** True when the member's switch or the system's setting asks for it. */
-export const useReducedMotion = () => {
-  const isSystemEnabled = useSystemReducedMotion();
+export const useIsMotionReduced = () => {
+  const isSystemEnabled = useIsSystemMotionReduced();
   const isPrefEnabled = useSessionState((state) => state.devicePrefs.reducedMotion);
   return isSystemEnabled || isPrefEnabled;
 };

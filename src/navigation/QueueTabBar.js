@@ -5,8 +5,8 @@ import Logo from "../components/common/Logo";
 import ThemedText from "../components/common/ThemedText";
 import Touchable from "../components/common/Touchable";
 import { radius } from "../constants/theme";
+import { useWaitingCount } from "../hooks/queue/useRequests";
 import { useIsWideLayout } from "../hooks/useLayout";
-import { useWaitingCount } from "../hooks/useRequests";
 import { createStylesHook } from "../hooks/useTheme";
 
 const TAB_ICONS = { Received: "file-tray", Sent: "paper-plane", Settings: "settings" };

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useWindowDimensions } from "react-native";
 import { useIsWideLayout } from "../hooks/useLayout";
-import { useReducedMotion } from "../hooks/useReducedMotion";
+import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import ReceivedScreen from "../screens/queue/ReceivedScreen";
 import SentScreen from "../screens/queue/SentScreen";
 import SettingsScreen from "../screens/settings/SettingsScreen";
@@ -14,7 +14,7 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = (tabBarProps) => <QueueTabBar {...tabBarProps} />;
 
 const QueueTabNavigator = () => {
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const isWideLayout = useIsWideLayout();
   const { width: screenWidth } = useWindowDimensions();
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import SessionProviders from "../components/common/SessionProviders";
-import { useActivationLink } from "../hooks/useActivationLink";
+import { useActivationLink } from "../hooks/auth/useActivationLink";
+import { useMarkAppOpened } from "../hooks/settings/useWatch";
 import { useClientState, useRuntime } from "../hooks/useRuntime";
 import { createStylesHook } from "../hooks/useTheme";
-import { useMarkAppOpened } from "../hooks/useWatch";
 import InactiveTabScreen from "../screens/auth/InactiveTabScreen";
 import SignedInNavigator from "./SignedInNavigator";
 import SignedOutNavigator from "./SignedOutNavigator";

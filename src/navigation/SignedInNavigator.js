@@ -1,8 +1,9 @@
 import { useNavigationContainerRef } from "@react-navigation/native";
 import { useState } from "react";
-import { useActivationSignOutPrompt } from "../hooks/useActivationLink";
-import { useAlertSetup, useNotificationNavigation } from "../hooks/useAlerts";
-import { useReducedMotion } from "../hooks/useReducedMotion";
+import { useAlertSetup } from "../hooks/alerts/useAlertSetup";
+import { useNotificationNavigation } from "../hooks/alerts/useNotificationNavigation";
+import { useActivationSignOutPrompt } from "../hooks/auth/useActivationLink";
+import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import { useSessionState } from "../hooks/useSession";
 import FirstSyncScreen from "../screens/auth/FirstSyncScreen";
 import RequestDetailScreen from "../screens/queue/RequestDetailScreen";
@@ -26,7 +27,7 @@ const SCREENS = {
 const SignedInNavigator = ({ activationLink }) => {
   const isLoaded = useSessionState((state) => state.isLoaded);
   const isAdmin = useSessionState((state) => state.member?.role === "admin");
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useActivationSignOutPrompt(activationLink);

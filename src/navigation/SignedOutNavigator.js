@@ -1,7 +1,7 @@
 import { useNavigationContainerRef } from "@react-navigation/native";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { useSystemReducedMotion } from "../hooks/useReducedMotion";
+import { useIsSystemMotionReduced } from "../hooks/useReducedMotion";
 import { useRuntime } from "../hooks/useRuntime";
 import ActivationScreen from "../screens/auth/ActivationScreen";
 import CodeEntryScreen from "../screens/auth/CodeEntryScreen";
@@ -20,7 +20,7 @@ const SCREENS = {
 
 const SignedOutNavigator = ({ activationLink: { token, clearToken } }) => {
   const navigationRef = useNavigationContainerRef();
-  const isMotionReduced = useSystemReducedMotion();
+  const isMotionReduced = useIsSystemMotionReduced();
   const [isReady, setIsReady] = useState(false);
   const { queryClient } = useRuntime().client;
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useResendInvite } from "../../hooks/useInvites";
+import { useResendInvite } from "../../hooks/admin/useInvites";
 import { getErrorMessage } from "../../utils/errorMessages";
 import ActionButton from "../common/ActionButton";
 import DialogLayout from "../common/DialogLayout";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { radius } from "../../constants/theme";
-import { useCopyText } from "../../hooks/useCopyText";
+import { useCopyText } from "../../hooks/admin/useCopyText";
 import ActionButton from "../common/ActionButton";
 import Banner from "../common/Banner";
 import ErrorNotice from "../common/ErrorNotice";

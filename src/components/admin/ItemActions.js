@@ -2,14 +2,14 @@ import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 
 /** Delete, below the rows in `children`, for the saved and unarchived item of a `form` from `useCatalogForm`. */
-const ItemActions = ({ form, noun, children }) => {
+const ItemActions = ({ form, typeLabel, children }) => {
   if (!form.item || form.item.archived) return null;
   return (
     <ListSection>
       {children}
       <ListRow
         icon="trash-outline"
-        title={`Delete ${noun}`}
+        title={`Delete ${typeLabel}`}
         isDestructive
         trailing={null}
         onPress={form.removeItem}

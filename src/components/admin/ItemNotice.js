@@ -1,13 +1,13 @@
 import Banner from "../common/Banner";
 
-/** Says that the item of a `form` from `useCatalogForm` is archived or was deleted. `noun` names its kind. */
-const ItemNotice = ({ form, noun }) => {
+/** Says that the item of a `form` from `useCatalogForm` is archived or was deleted. `typeLabel` names its kind. */
+const ItemNotice = ({ form, typeLabel }) => {
   if (form.wasDeletedElsewhere) {
     return (
       <Banner
         isInline
         icon="alert-circle"
-        message={`Someone just deleted this ${noun}. Save to add it again.`}
+        message={`Someone just deleted this ${typeLabel}. Save to add it again.`}
       />
     );
   }
@@ -17,7 +17,7 @@ const ItemNotice = ({ form, noun }) => {
       isInline
       tone="neutral"
       icon="archive"
-      message={`This ${noun} is archived, so nobody can choose it.`}
+      message={`This ${typeLabel} is archived, so nobody can choose it.`}
       actionLabel="Restore"
       onActionPress={form.restoreItem}
     />

@@ -4,7 +4,7 @@ import { useServerTime } from "../../hooks/useServerTime";
 import { useSession } from "../../hooks/useSession";
 import { formatRole, isOffDuty } from "../../utils/members";
 import ListRow from "../common/ListRow";
-import MemberAvatar from "./MemberAvatar";
+import MemberAvatar from "../common/MemberAvatar";
 
 const formatSubtitle = (member, now) => {
   const role = formatRole(member);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { CUSTOM_SIGNAL_ICON } from "../../constants/signals";
-import { useRequestLabels } from "../../hooks/useRequests";
+import { useRequestLabels } from "../../hooks/queue/useRequests";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useDirectory, useSession } from "../../hooks/useSession";
 import { omitArchived } from "../../utils/directory";

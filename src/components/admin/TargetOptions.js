@@ -7,7 +7,7 @@ import {
   createPersonTarget,
   getTargetName,
 } from "../../utils/targets";
-import SearchableList from "./SearchableList";
+import SearchableList from "../common/SearchableList";
 
 const GENERAL_OPTIONS = [
   { id: "none", target: null },

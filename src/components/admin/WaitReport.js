@@ -4,9 +4,9 @@ import { formatCount } from "../../utils/text";
 import { formatWaitSeconds } from "../../utils/waitTimes";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
+import PanelList from "../common/PanelList";
 import SignalAvatar from "../common/SignalAvatar";
 import ThemedText from "../common/ThemedText";
-import PanelList from "./PanelList";
 import WaitChart from "./WaitChart";
 import WaitSummary from "./WaitSummary";
 

@@ -4,8 +4,8 @@ import { formatWaitSeconds } from "../../utils/waitTimes";
 import Panel from "../common/Panel";
 import ThemedText from "../common/ThemedText";
 
-const Figure = ({ label, value }) => (
-  <Panel accessible style={styles.figure}>
+const Metric = ({ label, value }) => (
+  <Panel accessible style={styles.metric}>
     <ThemedText variant="display">{value}</ThemedText>
     <ThemedText variant="caption" color="mutedText">
       {label}
@@ -14,17 +14,17 @@ const Figure = ({ label, value }) => (
 );
 
 const WaitSummary = ({ report: { medianSeconds, p90Seconds, count } }) => (
-  <View style={[styles.figures, !useIsStackedLayout() && styles.horizontalFigures]}>
-    <Figure label="Typical wait" value={formatWaitSeconds(medianSeconds)} />
-    <Figure label="9 in 10 within" value={formatWaitSeconds(p90Seconds)} />
-    <Figure label={count === 1 ? "Signal" : "Signals"} value={count.toLocaleString("en-US")} />
+  <View style={[styles.metrics, !useIsStackedLayout() && styles.horizontalMetrics]}>
+    <Metric label="Typical wait" value={formatWaitSeconds(medianSeconds)} />
+    <Metric label="9 in 10 within" value={formatWaitSeconds(p90Seconds)} />
+    <Metric label={count === 1 ? "Signal" : "Signals"} value={count.toLocaleString("en-US")} />
   </View>
 );
 
 const styles = StyleSheet.create({
-  figures: { gap: 8 },
-  horizontalFigures: { flexDirection: "row", flexWrap: "wrap" },
-  figure: { minWidth: "28%", flexGrow: 1, paddingHorizontal: 10, paddingVertical: 12 },
+  metrics: { gap: 8 },
+  horizontalMetrics: { flexDirection: "row", flexWrap: "wrap" },
+  metric: { minWidth: "28%", flexGrow: 1, paddingHorizontal: 10, paddingVertical: 12 },
 });
 
 export default WaitSummary;

@@ -4,32 +4,32 @@ import ActionButton from "./ActionButton";
 import DialogLayout from "./DialogLayout";
 
 const ConfirmProvider = ({ children }) => {
-  const [question, setQuestion] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
 
   const confirm = useCallback(
-    (content) => new Promise((resolve) => setQuestion({ ...content, resolve })),
+    (content) => new Promise((resolve) => setConfirmation({ ...content, resolve })),
     [],
   );
 
-  const answerQuestion = (isConfirmed) => {
-    question.resolve(isConfirmed);
-    setQuestion(null);
+  const resolveConfirmation = (isConfirmed) => {
+    confirmation.resolve(isConfirmed);
+    setConfirmation(null);
   };
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {question && (
+      {confirmation && (
         <DialogLayout
-          title={question.title}
-          message={question.message}
-          dismissLabel={question.cancelLabel}
-          onDismiss={() => answerQuestion(false)}
+          title={confirmation.title}
+          message={confirmation.message}
+          dismissLabel={confirmation.cancelLabel}
+          onDismiss={() => resolveConfirmation(false)}
           actions={
             <ActionButton
-              label={question.confirmLabel}
-              variant={question.isDestructive ? "destructive" : "primary"}
-              onPress={() => answerQuestion(true)}
+              label={confirmation.confirmLabel}
+              variant={confirmation.isDestructive ? "destructive" : "primary"}
+              onPress={() => resolveConfirmation(true)}
             />
           }
         />

@@ -1,5 +1,5 @@
 import { ALERT_RESTRICTIONS } from "../../constants/alertRestrictions";
-import { useResolveRestriction } from "../../hooks/useAlerts";
+import { useResolveRestriction } from "../../hooks/alerts/useAlertRestrictions";
 import Banner from "./Banner";
 
 const RestrictionBanner = ({ restriction }) => {

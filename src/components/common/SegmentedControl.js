@@ -25,7 +25,7 @@ const SegmentedControl = ({ label, options, value, onValueChange, style }) => {
             onPress={() => onValueChange(option.value)}
             style={[styles.segment, !isStacked && styles.horizontalSegment]}
           >
-            <View style={[styles.face, isSelected && styles.selectedFace]}>
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <ThemedText variant="label" color={isSelected ? "info" : "neutral"} style={styles.label}>
                 {option.label}
               </ThemedText>
@@ -43,8 +43,8 @@ const useStyles = createStylesHook((colors) =>
     horizontalTrack: { flexDirection: "row" },
     segment: { minHeight: size.touchTarget, padding: 4, borderRadius: radius.card },
     horizontalSegment: { flex: 1 },
-    face: { flexGrow: 1, justifyContent: "center", borderRadius: radius.control },
-    selectedFace: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
+    indicator: { flexGrow: 1, justifyContent: "center", borderRadius: radius.control },
+    selectedIndicator: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
     label: { textAlign: "center" },
   }),
 );

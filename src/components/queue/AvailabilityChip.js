@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AVAILABILITY_STYLES } from "../../constants/availability";
 import { size } from "../../constants/theme";
-import { useAvailability } from "../../hooks/useAvailability";
+import { useAvailability } from "../../hooks/settings/useAvailability";
 import { createStylesHook } from "../../hooks/useTheme";
 import DialogLayout from "../common/DialogLayout";
 import OffDutyDialog from "../common/OffDutyDialog";

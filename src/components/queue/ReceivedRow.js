@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { useAllowedActions, useRequestLabels } from "../../hooks/useRequests";
+import { useAllowedActions, useRequestLabels } from "../../hooks/queue/useRequests";
 import AnswerButtons from "./AnswerButtons";
 import RequestCard from "./RequestCard";
 

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useGuardedTransition } from "../../hooks/useGuardedTransition";
+import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
 import ActionButton from "../common/ActionButton";
 import AnswerButtons from "./AnswerButtons";
 

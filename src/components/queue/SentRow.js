@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { useRequestLabels } from "../../hooks/useRequests";
+import { useRequestLabels } from "../../hooks/queue/useRequests";
 import RequestCard from "./RequestCard";
 import SentSummary from "./SentSummary";
 import SwipeToCancel from "./SwipeToCancel";

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { useRecentSends } from "../../hooks/useSendSignal";
+import { useRecentSends } from "../../hooks/send/useRecentSends";
 import { useDirectory } from "../../hooks/useSession";
 import { omitArchived } from "../../utils/directory";
 import ListRow from "../common/ListRow";

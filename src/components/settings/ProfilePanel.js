@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useAvailability } from "../../hooks/useAvailability";
+import { useAvailability } from "../../hooks/settings/useAvailability";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 import { formatRole } from "../../utils/members";
 import Avatar from "../common/Avatar";

@@ -1,16 +1,16 @@
-import { useReducedMotion, useSystemReducedMotion } from "../../hooks/useReducedMotion";
+import { useIsMotionReduced, useIsSystemMotionReduced } from "../../hooks/useReducedMotion";
 import { useSession } from "../../hooks/useSession";
 import SwitchRow from "../common/SwitchRow";
 
 const ReducedMotionRow = () => {
   const session = useSession();
-  const isSystemEnabled = useSystemReducedMotion();
+  const isSystemEnabled = useIsSystemMotionReduced();
   return (
     <SwitchRow
       icon="accessibility-outline"
       title="Reduce motion"
       subtitle={isSystemEnabled && "On in this device’s settings"}
-      value={useReducedMotion()}
+      value={useIsMotionReduced()}
       disabled={isSystemEnabled}
       onValueChange={(reducedMotion) => session.updateDevicePrefs({ reducedMotion })}
     />

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useSetupProgress } from "../../hooks/useSetupProgress";
+import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 import ActionButton from "../common/ActionButton";
 
 /** Leads a new office's admin to the setup checklist. Renders nothing for anyone else. */

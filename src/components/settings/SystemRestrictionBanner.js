@@ -1,4 +1,4 @@
-import { useAlertRestrictions } from "../../hooks/useAlerts";
+import { useAlertRestrictions } from "../../hooks/alerts/useAlertRestrictions";
 import RestrictionBanner from "../common/RestrictionBanner";
 
 /** Shows the most serious restriction; the next one follows once it is lifted. */

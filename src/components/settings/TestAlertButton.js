@@ -1,4 +1,4 @@
-import { useTestAlert } from "../../hooks/useTestAlert";
+import { useTestAlert } from "../../hooks/alerts/useTestAlert";
 import ActionButton from "../common/ActionButton";
 
 const TestAlertButton = ({ deviceId, isDisabled }) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { WATCH_STATUSES } from "../../constants/watchStatuses";
+import { useWatchStatus } from "../../hooks/settings/useWatch";
 import { useSessionState } from "../../hooks/useSession";
-import { useWatchStatus } from "../../hooks/useWatch";
 import { formatVibration } from "../../utils/alertPrefs";
 import ListRow from "../common/ListRow";
 

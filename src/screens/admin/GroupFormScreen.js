@@ -1,11 +1,11 @@
-import FormLayout from "../../components/admin/FormLayout";
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
-import MemberAvatar from "../../components/admin/MemberAvatar";
-import SearchableList from "../../components/admin/SearchableList";
+import FormLayout from "../../components/common/FormLayout";
+import MemberAvatar from "../../components/common/MemberAvatar";
 import OptionRow from "../../components/common/OptionRow";
+import SearchableList from "../../components/common/SearchableList";
 import TextField from "../../components/common/TextField";
-import { useGroupForm } from "../../hooks/useGroupForm";
+import { useGroupForm } from "../../hooks/admin/useGroupForm";
 import { useDirectory } from "../../hooks/useSession";
 import { formatRole, getTargetableMembers } from "../../utils/members";
 
@@ -39,7 +39,7 @@ const GroupFormScreen = ({ route }) => {
         searchLabel="Search members"
         header={
           <>
-            <ItemNotice form={form} noun="group" />
+            <ItemNotice form={form} typeLabel="group" />
             <TextField
               control={form.control}
               name="name"
@@ -59,7 +59,7 @@ const GroupFormScreen = ({ route }) => {
             getSearchText,
           },
         ]}
-        footer={<ItemActions form={form} noun="group" />}
+        footer={<ItemActions form={form} typeLabel="group" />}
       />
     </FormLayout>
   );

@@ -1,10 +1,10 @@
 import { createCatalogSections } from "../../components/admin/catalogSections";
-import SearchableList from "../../components/admin/SearchableList";
 import ActionButton from "../../components/common/ActionButton";
 import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
 import ScreenLayout from "../../components/common/ScreenLayout";
+import SearchableList from "../../components/common/SearchableList";
 import { useDirectory } from "../../hooks/useSession";
 import { getActiveGroupMembers } from "../../utils/members";
 import { formatCount } from "../../utils/text";

@@ -1,10 +1,10 @@
 import EntryPreview from "../../components/admin/EntryPreview";
-import FormLayout from "../../components/admin/FormLayout";
 import InviteResult from "../../components/admin/InviteResult";
 import IssuedInvites from "../../components/admin/IssuedInvites";
 import ListField from "../../components/admin/ListField";
 import RoleField from "../../components/admin/RoleField";
-import { useInviteForm } from "../../hooks/useInviteForm";
+import FormLayout from "../../components/common/FormLayout";
+import { useInviteForm } from "../../hooks/admin/useInviteForm";
 
 const formatSubmitLabel = ({ isSaving, progressText, newEntryCount }) => {
   if (isSaving) return `Sending ${progressText}`;

@@ -1,15 +1,15 @@
 import { Controller } from "react-hook-form";
-import FormLayout from "../../components/admin/FormLayout";
 import MemberActions from "../../components/admin/MemberActions";
-import MemberSummary from "../../components/admin/MemberSummary";
 import RoleField, { ROLE_DESCRIPTIONS } from "../../components/admin/RoleField";
 import Banner from "../../components/common/Banner";
+import FormLayout from "../../components/common/FormLayout";
+import MemberSummary from "../../components/common/MemberSummary";
 import Panel from "../../components/common/Panel";
 import SwitchRow from "../../components/common/SwitchRow";
 import TextField from "../../components/common/TextField";
-import { useLastKnownItem } from "../../hooks/useLastKnownItem";
-import { useMemberActions } from "../../hooks/useMemberActions";
-import { useMemberForm } from "../../hooks/useMemberForm";
+import { useLastKnownItem } from "../../hooks/admin/useLastKnownItem";
+import { useMemberActions } from "../../hooks/admin/useMemberActions";
+import { useMemberForm } from "../../hooks/admin/useMemberForm";
 import { useDirectory } from "../../hooks/useSession";
 
 const renderProviderSwitch = ({ field: { value, onChange } }) => (

@@ -2,11 +2,11 @@ import { useState } from "react";
 import InviteDialog from "../../components/admin/InviteDialog";
 import InviteRow from "../../components/admin/InviteRow";
 import MemberRow from "../../components/admin/MemberRow";
-import SearchableList from "../../components/admin/SearchableList";
 import ActionButton from "../../components/common/ActionButton";
 import ErrorNotice from "../../components/common/ErrorNotice";
 import ScreenLayout from "../../components/common/ScreenLayout";
-import { useInvites, useRevokeInvite } from "../../hooks/useInvites";
+import SearchableList from "../../components/common/SearchableList";
+import { useInvites, useRevokeInvite } from "../../hooks/admin/useInvites";
 import { useDirectory } from "../../hooks/useSession";
 import { formatRole } from "../../utils/members";
 

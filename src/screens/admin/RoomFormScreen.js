@@ -1,10 +1,10 @@
-import FormLayout from "../../components/admin/FormLayout";
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
+import FormLayout from "../../components/common/FormLayout";
 import ListRow from "../../components/common/ListRow";
 import TextField from "../../components/common/TextField";
-import { useRoomComputer } from "../../hooks/useRoomComputer";
-import { useRoomForm } from "../../hooks/useRoomForm";
+import { useRoomComputer } from "../../hooks/admin/useRoomComputer";
+import { useRoomForm } from "../../hooks/admin/useRoomForm";
 
 const RoomFormScreen = ({ route }) => {
   const roomId = route.params?.roomId;
@@ -13,7 +13,7 @@ const RoomFormScreen = ({ route }) => {
 
   return (
     <FormLayout title={roomId ? "Edit room" : "New room"} form={form} submitLabel="Save">
-      <ItemNotice form={form} noun="room" />
+      <ItemNotice form={form} typeLabel="room" />
       <TextField
         control={form.control}
         name="name"
@@ -30,7 +30,7 @@ const RoomFormScreen = ({ route }) => {
         hint="Shown beside the name, such as Back hall"
         onSubmitEditing={form.submit}
       />
-      <ItemActions form={form} noun="room">
+      <ItemActions form={form} typeLabel="room">
         <ListRow
           icon="desktop-outline"
           title="Use as this room’s computer"

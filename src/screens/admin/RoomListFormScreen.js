@@ -1,9 +1,9 @@
 import EntryPreview from "../../components/admin/EntryPreview";
-import FormLayout from "../../components/admin/FormLayout";
 import ListField from "../../components/admin/ListField";
+import FormLayout from "../../components/common/FormLayout";
 import Panel from "../../components/common/Panel";
 import SwitchRow from "../../components/common/SwitchRow";
-import { useRoomListForm } from "../../hooks/useRoomListForm";
+import { useRoomListForm } from "../../hooks/admin/useRoomListForm";
 import { formatCount } from "../../utils/text";
 
 const formatSubmitLabel = ({ isSaving, progressText, newEntryCount }) => {

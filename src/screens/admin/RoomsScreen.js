@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { createCatalogSections } from "../../components/admin/catalogSections";
-import SearchableList from "../../components/admin/SearchableList";
 import ActionButton from "../../components/common/ActionButton";
 import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
 import ScreenLayout from "../../components/common/ScreenLayout";
+import SearchableList from "../../components/common/SearchableList";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useDirectory } from "../../hooks/useSession";
 

@@ -1,13 +1,13 @@
 import ChoiceField from "../../components/admin/ChoiceField";
 import ColorPicker from "../../components/admin/ColorPicker";
-import FormLayout from "../../components/admin/FormLayout";
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
 import SignalPreview from "../../components/admin/SignalPreview";
 import TargetPicker from "../../components/admin/TargetPicker";
+import FormLayout from "../../components/common/FormLayout";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import TextField from "../../components/common/TextField";
-import { useSignalForm } from "../../hooks/useSignalForm";
+import { useSignalForm } from "../../hooks/admin/useSignalForm";
 
 const URGENCY_OPTIONS = [
   { value: 1, label: "1", hint: "Last in the queue, like Patient seated" },
@@ -23,7 +23,7 @@ const SignalFormScreen = ({ route }) => {
 
   return (
     <FormLayout title={signalId ? "Edit signal" : "New signal"} form={form} submitLabel="Save">
-      <ItemNotice form={form} noun="signal" />
+      <ItemNotice form={form} typeLabel="signal" />
       <SignalPreview draft={draft} />
       <TextField control={control} name="label" label="Label" autoFocus={!signalId} />
       <ChoiceField
@@ -46,7 +46,7 @@ const SignalFormScreen = ({ route }) => {
         hint="The sender can still choose someone else"
         renderControl={(controlProps) => <TargetPicker {...controlProps} />}
       />
-      <ItemActions form={form} noun="signal" />
+      <ItemActions form={form} typeLabel="signal" />
     </FormLayout>
   );
 };

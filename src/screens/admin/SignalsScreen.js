@@ -1,12 +1,12 @@
 import { View } from "react-native";
 import { createCatalogSections } from "../../components/admin/catalogSections";
-import FooterNote from "../../components/admin/FooterNote";
-import PanelList from "../../components/admin/PanelList";
 import PlanMeter from "../../components/admin/PlanMeter";
 import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
+import FooterNote from "../../components/common/FooterNote";
 import Icon from "../../components/common/Icon";
 import ListRow from "../../components/common/ListRow";
+import PanelList from "../../components/common/PanelList";
 import ScreenLayout from "../../components/common/ScreenLayout";
 import SignalAvatar from "../../components/common/SignalAvatar";
 import { useDirectory } from "../../hooks/useSession";

@@ -6,8 +6,8 @@ import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
 import ScreenLayout, { contentStyle } from "../../components/common/ScreenLayout";
 import SegmentedControl from "../../components/common/SegmentedControl";
+import { useWaitTimes } from "../../hooks/admin/useWaitTimes";
 import { useIsOffline } from "../../hooks/useConnection";
-import { useWaitTimes } from "../../hooks/useWaitTimes";
 import { getErrorMessage } from "../../utils/errorMessages";
 
 const PERIOD_OPTIONS = [

@@ -8,7 +8,7 @@ import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
 import TextField from "../../components/common/TextField";
 import ThemedText from "../../components/common/ThemedText";
-import { useIdentityForm, useInviteLookup } from "../../hooks/useAuthForms";
+import { useIdentityForm, useInviteLookup } from "../../hooks/auth/useAuthForms";
 import { useRuntime } from "../../hooks/useRuntime";
 import { getErrorMessage } from "../../utils/errorMessages";
 

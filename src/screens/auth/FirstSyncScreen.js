@@ -2,8 +2,8 @@ import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
 import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
+import { useSignOut } from "../../hooks/auth/useSignOut";
 import { useIsOffline, useReconnect } from "../../hooks/useConnection";
-import { useSignOut } from "../../hooks/useSignOut";
 
 /** Shown to a signed-in member until this device has the office's data. */
 const FirstSyncScreen = () => {

@@ -1,7 +1,7 @@
 import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
 import TextField from "../../components/common/TextField";
-import { useLinkForm } from "../../hooks/useAuthForms";
+import { useLinkForm } from "../../hooks/auth/useAuthForms";
 
 const PasteLinkScreen = ({ navigation }) => {
   const { form, submit } = useLinkForm((token) => navigation.navigate("Activation", { token }));

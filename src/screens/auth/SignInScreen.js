@@ -1,7 +1,7 @@
 import AuthLayout from "../../components/auth/AuthLayout";
 import CodeRequestButton from "../../components/auth/CodeRequestButton";
 import EmailField from "../../components/auth/EmailField";
-import { useIdentityForm } from "../../hooks/useAuthForms";
+import { useIdentityForm } from "../../hooks/auth/useAuthForms";
 
 const SignInScreen = ({ navigation }) => {
   const { form, submit } = useIdentityForm({

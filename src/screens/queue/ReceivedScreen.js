@@ -8,9 +8,9 @@ import RequestGrid from "../../components/queue/RequestGrid";
 import RequestList from "../../components/queue/RequestList";
 import SendButton from "../../components/queue/SendButton";
 import SetupPrompt from "../../components/settings/SetupPrompt";
-import { useGuardedTransition } from "../../hooks/useGuardedTransition";
+import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
+import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
 import { useIsWideLayout } from "../../hooks/useLayout";
-import { useOpenRequest } from "../../hooks/useOpenRequest";
 import { useSessionState } from "../../hooks/useSession";
 import { getReceivedRequests } from "../../utils/requestRules";
 

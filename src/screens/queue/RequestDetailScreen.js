@@ -10,7 +10,7 @@ import RequestActions from "../../components/queue/RequestActions";
 import RequestCard from "../../components/queue/RequestCard";
 import RequestTimeline from "../../components/queue/RequestTimeline";
 import { MAX_URGENCY } from "../../constants/signals";
-import { useAllowedActions, useRequestLabels } from "../../hooks/useRequests";
+import { useAllowedActions, useRequestLabels } from "../../hooks/queue/useRequests";
 import { useDirectory, useSessionState } from "../../hooks/useSession";
 import { getTargetName } from "../../utils/targets";
 

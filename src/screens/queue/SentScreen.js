@@ -6,9 +6,11 @@ import RequestList from "../../components/queue/RequestList";
 import SendButton from "../../components/queue/SendButton";
 import SentRow from "../../components/queue/SentRow";
 import RecentSends from "../../components/send/RecentSends";
-import { useOpenRequest } from "../../hooks/useOpenRequest";
-import { useSentRequests } from "../../hooks/useRequests";
-import { useCancelRequest, useRecentSends, useSendSignal } from "../../hooks/useSendSignal";
+import { useCancelRequest } from "../../hooks/queue/useCancelRequest";
+import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
+import { useSentRequests } from "../../hooks/queue/useRequests";
+import { useRecentSends } from "../../hooks/send/useRecentSends";
+import { useSendSignal } from "../../hooks/send/useSendSignal";
 
 const createSection = (heading, requests) =>
   requests.length > 0 ? [{ key: heading, heading }, ...requests] : [];

@@ -7,8 +7,8 @@ import RoomStep from "../../components/send/RoomStep";
 import SignalStep from "../../components/send/SignalStep";
 import StepIndicator from "../../components/send/StepIndicator";
 import TargetStep from "../../components/send/TargetStep";
+import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/send/useSendForm";
 import { useConfirm } from "../../hooks/useConfirm";
-import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/useSendForm";
 import { useDirectory } from "../../hooks/useSession";
 import { omitArchived } from "../../utils/directory";
 import { getTargetName } from "../../utils/targets";
@@ -19,7 +19,7 @@ const REMOVED_CHOICE_MESSAGES = {
   [TARGET_STEP]: "Who you chose can no longer get signals. Choose someone else.",
 };
 
-const DISCARD_QUESTION = {
+const DISCARD_CONFIRMATION = {
   title: "Discard this signal?",
   message: "It hasn’t been sent, and your note will be lost.",
   confirmLabel: "Discard",
@@ -46,7 +46,7 @@ const SendScreen = ({ navigation, route }) => {
     const isBackAction = action.type === "GO_BACK";
     if (isBackAction && step > SIGNAL_STEP && rooms.length > 0) {
       sendForm.goToPreviousStep();
-    } else if (!isBackAction || !form.getValues("note") || (await confirm(DISCARD_QUESTION))) {
+    } else if (!isBackAction || !form.getValues("note") || (await confirm(DISCARD_CONFIRMATION))) {
       navigation.dispatch(action);
     }
   });

@@ -1,10 +1,11 @@
-import FormLayout from "../../components/admin/FormLayout";
-import MemberSummary from "../../components/admin/MemberSummary";
-import PlanDetails from "../../components/admin/PlanDetails";
+import FormLayout from "../../components/common/FormLayout";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
+import MemberSummary from "../../components/common/MemberSummary";
 import TextField from "../../components/common/TextField";
-import { useAccountForm, useSignOutOtherDevices } from "../../hooks/useAccount";
+import PlanDetails from "../../components/settings/PlanDetails";
+import { useAccountForm } from "../../hooks/settings/useAccountForm";
+import { useSignOutOtherDevices } from "../../hooks/settings/useSignOutOtherDevices";
 import { useCurrentMember } from "../../hooks/useSession";
 
 const AccountScreen = () => {

@@ -7,13 +7,15 @@ import OfficeSection from "../../components/settings/OfficeSection";
 import ProfilePanel from "../../components/settings/ProfilePanel";
 import SetupChecklist from "../../components/settings/SetupChecklist";
 import SystemRestrictionBanner from "../../components/settings/SystemRestrictionBanner";
-import { useSignOut } from "../../hooks/useSignOut";
+import { useSignOut } from "../../hooks/auth/useSignOut";
+import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 
 const SettingsScreen = () => {
   const signOut = useSignOut();
+  const { isOpen: isChecklistOpen } = useSetupProgress();
   return (
     <ScreenLayout title="Settings" header={<SystemRestrictionBanner />}>
-      <SetupChecklist />
+      {isChecklistOpen && <SetupChecklist />}
       <ProfilePanel />
       <Disclaimer />
       <AlertsSection />

@@ -9,8 +9,8 @@ import AlertPrefsForm from "../../components/settings/AlertPrefsForm";
 import TestAlertButton from "../../components/settings/TestAlertButton";
 import WatchSetupSteps from "../../components/settings/WatchSetupSteps";
 import { WATCH_STATUSES } from "../../constants/watchStatuses";
+import { useWatchStatus } from "../../hooks/settings/useWatch";
 import { useSession, useSessionState } from "../../hooks/useSession";
-import { useWatchStatus } from "../../hooks/useWatch";
 
 const WatchSettingsScreen = ({ navigation }) => {
   const session = useSession();

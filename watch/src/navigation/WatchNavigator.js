@@ -23,8 +23,8 @@ const WatchNavigator = () => {
   const openRow = queue?.rows.find(({ clientId }) => clientId === route.clientId);
 
   // A request that ends closes its screen, and the app always reopens on Received.
-  const isRouteGone = route === SEND_ROUTE ? !queue : route !== RECEIVED_ROUTE && !openRow;
-  if (isRouteGone) setRoute(RECEIVED_ROUTE);
+  const isRouteStale = route === SEND_ROUTE ? !queue : route !== RECEIVED_ROUTE && !openRow;
+  if (isRouteStale) setRoute(RECEIVED_ROUTE);
 
   const goBack = useCallback(() => {
     if (notice) dismissNotice(notice);

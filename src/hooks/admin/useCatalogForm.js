@@ -1,0 +1,61 @@
+import { useEditForm } from "../useEditForm";
+import { useServerAction } from "../useServerAction";
+import { useLastKnownItem } from "./useLastKnownItem";
+
+const getName = ({ name, label }) => name ?? label;
+
+/**
+ * What the forms of rooms, groups and custom signals share: add or save, delete or archive, and restore.
+ * `item` is undefined for a new one, and once another admin has deleted it; saving then adds it again.
+ * `getValues(item)` gives the form's values, and `getBody(values, item)` turns any of them into API fields.
+ */
+export const useCatalogForm = ({
+  item,
+  getValues,
+  getBody = (values) => values,
+  createItem,
+  updateItem,
+  deleteItem,
+  ...formOptions
+}) => {
+  const lastKnownItem = useLastKnownItem(item);
+  const { runAction, isRunning } = useServerAction();
+  const editForm = useEditForm({
+    ...formOptions,
+    savedValues: getValues(lastKnownItem),
+    isNew: !item,
+    save: async (httpClient, { values, changes }) =>
+      item
+        ? updateItem(httpClient, item.id, await getBody(changes, item))
+        : createItem(httpClient, await getBody(values, lastKnownItem)),
+    getSuccessMessage: (values) => `${item ? "Saved" : "Added"} ${getName(values)}`,
+  });
+
+  const removeItem = () =>
+    runAction({
+      confirmation: {
+        title: `Delete ${getName(item)}?`,
+        message:
+          "Nobody will be able to choose it. If it has been used, it’s archived instead, and you can restore it.",
+        confirmLabel: "Delete",
+        isDestructive: true,
+      },
+      callServer: async (httpClient) => {
+        const reply = await deleteItem(httpClient, item.id);
+        return reply ? `Archived ${getName(item)}, because it has been used` : `Deleted ${getName(item)}`;
+      },
+      onSuccess: editForm.closeScreen,
+    });
+
+  const restoreItem = () =>
+    runAction({
+      callServer: async (httpClient) => {
+        await updateItem(httpClient, item.id, { archived: false });
+        return `Restored ${getName(item)}`;
+      },
+    });
+
+  const isSaving = editForm.isSaving || isRunning;
+  const wasDeletedElsewhere = Boolean(lastKnownItem) && !item && !isSaving;
+  return { ...editForm, isSaving, item, lastKnownItem, wasDeletedElsewhere, removeItem, restoreItem };
+};

@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { updateMember } from "../../services/memberService";
+import { createNameSchema } from "../../utils/validation";
+import { useConfirm } from "../useConfirm";
+import { useEditForm } from "../useEditForm";
+import { useSession } from "../useSession";
+
+const memberSchema = z.looseObject({ displayName: createNameSchema("Enter a name") });
+
+const SELF_DEMOTION_CONFIRMATION = {
+  title: "Stop being an admin?",
+  message: "Only another admin can make you one again.",
+  confirmLabel: "Change my role",
+  isDestructive: true,
+};
+
+export const useMemberForm = ({ id, displayName, role, isProvider }) => {
+  const isSelf = useSession().memberId === id;
+  const confirm = useConfirm();
+  const editForm = useEditForm({
+    schema: memberSchema,
+    savedValues: { displayName, role, isProvider },
+    save: (httpClient, { changes }) => updateMember(httpClient, id, changes),
+    getSuccessMessage: (values) => `Saved ${values.displayName}`,
+    getErrorField: ({ code, details }) => (code === "last_admin" ? "role" : details.field),
+  });
+
+  const submit = async () => {
+    const isSelfDemotion = isSelf && editForm.draft.role !== "admin";
+    if (!isSelfDemotion || (await confirm(SELF_DEMOTION_CONFIRMATION))) await editForm.submit();
+  };
+
+  return { ...editForm, submit };
+};

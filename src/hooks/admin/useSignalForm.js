@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { z } from "zod";
+import { SIGNAL_PALETTE } from "../../constants/signalPalette";
+import { createSignal, deleteSignal, updateSignal } from "../../services/signalService";
+import { omitArchived } from "../../utils/directory";
+import { getDefaultTarget } from "../../utils/targets";
+import { createNameSchema } from "../../utils/validation";
+import { useDirectory } from "../useSession";
+import { useCatalogForm } from "./useCatalogForm";
+
+const DEFAULT_URGENCY = 2;
+
+const signalSchema = z.looseObject({ label: createNameSchema("Enter the signal’s label") });
+
+const getUnusedColor = (signals) => {
+  const usedColors = omitArchived(signals).map(({ colour }) => colour);
+  return (SIGNAL_PALETTE.find(({ value }) => !usedColors.includes(value)) ?? SIGNAL_PALETTE[0]).value;
+};
+
+const getBody = ({ defaultTarget, ...fields }) => {
+  if (defaultTarget === undefined) return fields;
+  return {
+    ...fields,
+    defaultTargetKind: defaultTarget?.targetKind ?? null,
+    defaultTargetMemberId: defaultTarget?.targetMemberId,
+    defaultTargetGroupId: defaultTarget?.targetGroupId,
+  };
+};
+
+const getErrorField = ({ details: { field } }) =>
+  field?.startsWith("defaultTarget") ? "defaultTarget" : field;
+
+export const useSignalForm = (signalId) => {
+  const { signals, signalsById } = useDirectory();
+  const [defaultColor] = useState(() => getUnusedColor(signals));
+
+  return useCatalogForm({
+    item: signalsById[signalId],
+    schema: signalSchema,
+    getValues: (signal) => ({
+      label: signal?.label ?? "",
+      colour: signal?.colour ?? defaultColor,
+      urgency: signal?.urgency ?? DEFAULT_URGENCY,
+      defaultTarget: signal ? getDefaultTarget(signal) : null,
+    }),
+    getBody,
+    getErrorField,
+    createItem: createSignal,
+    updateItem: updateSignal,
+    deleteItem: deleteSignal,
+  });
+};

@@ -1,0 +1,23 @@
+import { useMutation } from "@tanstack/react-query";
+import { sendTestAlert } from "../../services/prefsService";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { useSession } from "../useSession";
+import { useToast } from "../useToast";
+
+const NO_SOCKET_MESSAGE =
+  "No live connection, so the test can’t arrive. Signals may be up to 30 seconds late";
+
+/** Asks the server to alert the device `deviceId`, and reports the outcome in a toast. */
+export const useTestAlert = (deviceId) => {
+  const session = useSession();
+  const showToast = useToast();
+  const { mutate, isPending, isSuccess } = useMutation({
+    mutationFn: () => sendTestAlert(session.httpClient, deviceId),
+    onSuccess: () => {
+      const hasSocket = session.store.getState().connectionStatus === "online";
+      showToast({ message: hasSocket ? "Test alert sent" : NO_SOCKET_MESSAGE });
+    },
+    onError: (error) => showToast({ message: getErrorMessage(error) }),
+  });
+  return { sendTestAlert: mutate, isSending: isPending, isSent: isSuccess };
+};

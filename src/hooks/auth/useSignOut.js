@@ -1,0 +1,30 @@
+import { useCallback } from "react";
+import { appendPendingWarning } from "../../utils/pendingWarning";
+import { useConfirm } from "../useConfirm";
+import { useRuntime } from "../useRuntime";
+import { useSession } from "../useSession";
+
+const DEFAULT_CONFIRMATION = { title: "Sign out?", message: "This device will stop getting your signals." };
+
+/** Returns a function that requests confirmation, warns of Pending actions, signs out, and resolves to whether it did. */
+export const useSignOut = () => {
+  const { client } = useRuntime();
+  const session = useSession();
+  const confirm = useConfirm();
+
+  return useCallback(
+    async ({ title, message } = DEFAULT_CONFIRMATION) => {
+      const pendingCount = session.store.getState().outboxEntries.length;
+      const isConfirmed = await confirm({
+        title,
+        message: appendPendingWarning(message, pendingCount),
+        confirmLabel: "Sign out",
+        cancelLabel: "Stay signed in",
+        isDestructive: true,
+      });
+      if (isConfirmed) await client.signOut();
+      return isConfirmed;
+    },
+    [client, confirm, session],
+  );
+};

@@ -1,0 +1,20 @@
+import { getAvailability } from "../../utils/members";
+import { formatOfficeDay } from "../../utils/time";
+import { useServerTime } from "../useServerTime";
+import { useCurrentMember, useDirectory, useSession } from "../useSession";
+
+export const useAvailability = () => {
+  const session = useSession();
+  const member = useCurrentMember();
+  const { timeZone } = useDirectory().office;
+  const availability = useServerTime((now) => getAvailability(member, now));
+
+  return {
+    availability,
+    offDutyDay: availability === "offDuty" ? formatOfficeDay(member.offDutyUntil, timeZone) : null,
+    /** Takes "available" or "busy", and ends any time off duty. */
+    setAvailability: (value) =>
+      session.updateAvailability({ available: value === "available", offDutyUntil: null }),
+    setOffDutyUntil: (offDutyUntil) => session.updateAvailability({ offDutyUntil }),
+  };
+};

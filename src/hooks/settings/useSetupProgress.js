@@ -1,0 +1,71 @@
+import { useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo } from "react";
+import { z } from "zod";
+import { updateMember } from "../../services/memberService";
+import { getTargetableMembers } from "../../utils/members";
+import { useServerAction } from "../useServerAction";
+import { useCurrentMember, useSession, useSessionState } from "../useSession";
+
+const QUERY_KEY = ["setupProgress"];
+
+const progressSchema = z.object({
+  isOpen: z.boolean(),
+  hasProviderAnswer: z.boolean(),
+  hasTestedAlert: z.boolean(),
+});
+
+const isNewOffice = (directory) =>
+  directory.rooms.length === 0 || getTargetableMembers(directory).length === 1;
+
+/**
+ * The steps of the setup checklist that the office's lists do not show, stored on this device. The checklist
+ * opens for an admin of a new office, and stays until it is closed.
+ */
+export const useSetupProgress = () => {
+  const { memberStorage, queryClient, store } = useSession();
+  const isAdmin = useSessionState(({ member }) => member.role === "admin");
+  const record = useMemo(() => memberStorage.createRecord("setupProgress", progressSchema), [memberStorage]);
+
+  const loadProgress = async () => {
+    const storedProgress = await record.load();
+    if (storedProgress) return storedProgress;
+    const isOpen = isNewOffice(store.getState().directory);
+    const initialProgress = { isOpen, hasProviderAnswer: false, hasTestedAlert: false };
+    if (isOpen) await record.save(initialProgress);
+    return initialProgress;
+  };
+
+  const { data: progress } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: loadProgress,
+    enabled: isAdmin,
+    staleTime: Infinity,
+  });
+
+  const updateProgress = useCallback(
+    (changes) =>
+      record.save(
+        queryClient.setQueryData(QUERY_KEY, (previousProgress) => ({ ...previousProgress, ...changes })),
+      ),
+    [queryClient, record],
+  );
+
+  return { ...progress, isOpen: isAdmin && Boolean(progress?.isOpen), updateProgress };
+};
+
+/** The answer to "Do you see patients?": true, false, or null while there is none. */
+export const useProviderAnswer = () => {
+  const { id, isProvider } = useCurrentMember();
+  const { hasProviderAnswer, updateProgress } = useSetupProgress();
+  const { runAction } = useServerAction();
+
+  const saveAnswer = (answer) =>
+    runAction({
+      callServer: async (httpClient) => {
+        await updateMember(httpClient, id, { isProvider: answer });
+      },
+      onSuccess: () => updateProgress({ hasProviderAnswer: true }),
+    });
+
+  return { answer: isProvider || hasProviderAnswer ? isProvider : null, saveAnswer };
+};
