@@ -1,6 +1,6 @@
 import { io } from "socket.io-client";
 import { NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
-import { createRetryTimer, createTimer } from "./timers";
+import { createRetryTimer, createTimer, getReconnectDelayMs } from "./timers";
 
 // The server pings every 25 seconds.
 const HEARTBEAT_TIMEOUT_MS = 25 * SECOND_MS + NETWORK_TIMEOUT_MS;
@@ -69,7 +69,7 @@ export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onO
     discardSocket();
   };
 
-  const retryTimer = createRetryTimer(scheduler, open);
+  const retryTimer = createRetryTimer(scheduler, open, getReconnectDelayMs);
   const heartbeatTimer = createTimer(scheduler, () => handleFailure());
 
   return { open, reopen, close };

@@ -11,7 +11,7 @@ import { NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
 const INITIAL_BACKOFF_MS = SECOND_MS;
 const MAX_BACKOFF_MS = 15 * SECOND_MS;
 // About five minutes of attempts. A phone that stays offline for hours must be allowed to sleep.
-const MAX_WAKE_LOCK_ATTEMPT_COUNT = 30;
+const MAX_WAKE_LOCK_ATTEMPT_COUNT = 35;
 
 /** A timer with at most one pending run: `start` replaces the previous one. */
 export const createTimer = (scheduler, callback) => {
@@ -24,14 +24,28 @@ export const createTimer = (scheduler, callback) => {
   return { start, cancel };
 };
 
+const getRandomDelayMs = (minimumMs, maximumMs) =>
+  Math.round(minimumMs + Math.random() * (maximumMs - minimumMs));
+
 /** Exponential backoff with jitter, so that an office's devices do not all retry at the same moment. */
-export const createRetryTimer = (scheduler, callback) => {
+const getBackoffDelayMs = (attemptCount) => {
+  const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** attemptCount, MAX_BACKOFF_MS);
+  return getRandomDelayMs(backoffMs / 2, backoffMs);
+};
+
+/**
+ * A server restart closes the sockets of every office at once. After one early attempt, the delay is uniform
+ * over the whole backoff range, so that they return no faster than the server can accept them.
+ */
+export const getReconnectDelayMs = (attemptCount) =>
+  attemptCount === 0 ? getBackoffDelayMs(0) : getRandomDelayMs(INITIAL_BACKOFF_MS, MAX_BACKOFF_MS);
+
+export const createRetryTimer = (scheduler, callback, getDelayMs = getBackoffDelayMs) => {
   const timer = createTimer(scheduler, callback);
   let attemptCount = 0;
 
   const start = () => {
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** attemptCount, MAX_BACKOFF_MS);
-    const delayMs = Math.round(backoffMs * (0.5 + Math.random() / 2));
+    const delayMs = getDelayMs(attemptCount);
     if (attemptCount < MAX_WAKE_LOCK_ATTEMPT_COUNT) scheduler.acquireWakeLock(delayMs + NETWORK_TIMEOUT_MS);
     attemptCount += 1;
     timer.start(delayMs);
