@@ -18,7 +18,7 @@ beforeEach(() => {
 });
 
 /** Returns Testing Library's queries within `element`, and actions that wait for their control. */
-export const createScreen = (element) => {
+const createScreen = (element) => {
   const queries = within(element);
   return {
     ...queries,
