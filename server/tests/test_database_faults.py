@@ -77,10 +77,46 @@ async def test_server_recovers_when_database_returns(office, proxy, proxied_serv
     old_socket = await proxied_server.connect_socket(staff)
     proxy.stop_forwarding()
     await proxy.start_forwarding()
-    await wait_until(lambda: old_socket.is_closed)
+    await wait_until(lambda: old_socket.is_closed and proxied_server.hub.is_accepting_sockets)
 
     socket = await proxied_server.connect_socket(staff)
     request = await office.send_request(sender=staff)
+
+    assert await socket.wait_for_event("request:created") == request
+
+
+async def test_socket_closes_while_listen_connection_stays_down(
+    harness, staff, proxy, proxied_server
+):
+    socket = await proxied_server.connect_socket(staff)
+    proxy.refuse_new_connections()
+
+    await harness.terminate_listen_connections()
+
+    assert await wait_until(lambda: socket.is_closed)
+
+
+async def test_handshake_is_refused_while_listen_connection_stays_down(
+    harness, staff, proxy, proxied_server, caplog
+):
+    # Leaves a working connection in the pool, on which a handshake could check its session.
+    await proxied_server.harness.http_client.get("/health")
+    proxy.refuse_new_connections()
+    await harness.terminate_listen_connections()
+    await wait_until(lambda: "LISTEN connection failed" in caplog.text)
+
+    socket = await proxied_server.connect_socket(staff)
+
+    assert socket.refusal_code == "database_unavailable"
+
+
+async def test_events_resume_after_lost_listen_connection(harness, office, live_server):
+    old_socket = await live_server.connect_socket(office.staff)
+    await harness.terminate_listen_connections()
+    await wait_until(lambda: old_socket.is_closed and live_server.hub.is_accepting_sockets)
+
+    socket = await live_server.connect_socket(office.staff)
+    request = await office.send_request()
 
     assert await socket.wait_for_event("request:created") == request
 

@@ -9,7 +9,7 @@ from roomcue.auth.tokens import SessionClaims, decode_session_token
 from roomcue.context import AppContext
 from roomcue.database import DATABASE_UNAVAILABLE_ERRORS
 from roomcue.error_responses import convert_exception
-from roomcue.errors import ApiError
+from roomcue.errors import ApiError, ErrorCode
 from roomcue.limits import MAX_BODY_BYTES
 from roomcue.realtime.channel import ChannelMessage, get_member_room, get_office_room
 
@@ -17,6 +17,8 @@ from roomcue.realtime.channel import ChannelMessage, get_member_room, get_office
 class SocketHub:
     def __init__(self, context: AppContext) -> None:
         self._context = context
+        # False while no channel message can arrive. A client that has a socket does not poll.
+        self.is_accepting_sockets = False
         # By Socket.IO connection id. Includes connections that are still in their handshake.
         self._session_ids: dict[str, str] = {}
         self.server = socketio.AsyncServer(
@@ -35,7 +37,12 @@ class SocketHub:
         else:
             await self._disconnect_sessions(set(message["session_ids"]))
 
-    async def disconnect_all(self) -> None:
+    def accept_sockets(self) -> None:
+        self.is_accepting_sockets = True
+
+    async def refuse_sockets(self) -> None:
+        """Close every socket and refuse new ones until `accept_sockets` is called."""
+        self.is_accepting_sockets = False
         await self._disconnect_sessions(set(self._session_ids.values()))
 
     async def _disconnect_sessions(self, session_ids: set[str]) -> None:
@@ -61,6 +68,8 @@ class SocketHub:
         # Socket.IO cannot disconnect a socket during its handshake. A revocation that arrives
         # while the query runs removes the entry instead, and the session is checked again.
         while sid not in self._session_ids:
+            if not self.is_accepting_sockets:
+                raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, "the LISTEN connection is down")
             self._session_ids[sid] = str(claims.session_id)
             async with self._context.connect_for_sync() as connection:
                 await authenticate_caller(connection, claims, self._context.clock())

@@ -42,6 +42,8 @@ async def _listen_with_retries(
             logger.warning("LISTEN connection failed: %s", describe_database_error(error))
         except Exception:
             logger.exception("Relaying a message failed")
+        # Messages are missed from here on. Clients poll, and fetch again when they reconnect.
+        await hub.refuse_sockets()
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
@@ -53,10 +55,9 @@ async def _relay_messages(context: AppContext, hub: SocketHub, has_started: asyn
         **CONNECTION_PARAMETERS,
     ) as connection:
         await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(CHANNEL_NAME)))
-        # Whatever broke the previous connection has probably broken the pooled ones too. Messages
-        # were missed meanwhile, so the clients have to reconnect, which makes them fetch.
+        # Whatever broke the previous connection has probably broken the pooled ones too.
         await context.engine.dispose()
-        await hub.disconnect_all()
+        hub.accept_sockets()
         has_started.set()
         async with aclosing(connection.notifies()) as notifications:
             async for message in read_messages(notifications):

@@ -21,8 +21,11 @@ class DatabaseProxy:
     async def start_forwarding(self):
         self._server = await asyncio.start_server(self._handle_client, LOOPBACK_HOST, self._port)
 
-    def stop_forwarding(self):
+    def refuse_new_connections(self):
         self._server.close()
+
+    def stop_forwarding(self):
+        self.refuse_new_connections()
         for writer in self._writers:
             writer.close()
 

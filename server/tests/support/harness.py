@@ -7,6 +7,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import httpx
+from sqlalchemy import text
 
 from dev.accounts import MemberSeed, add_signed_in_members, sign_in_member
 from dev.clock import AdjustableClock, run_due_jobs
@@ -19,6 +20,7 @@ from roomcue.members.models import Member
 from roomcue.offices import service as offices
 from roomcue.offices.schemas import OfficeCreate, OfficeUpdate
 from roomcue.offices.transaction import begin_office_transaction
+from roomcue.realtime.listener import LISTENER_APPLICATION_NAME
 from tests.support.clients import MemberClient, OfficeClient, expect_success, get_invite_token
 
 # 10:00 on a Monday in America/Chicago.
@@ -62,6 +64,13 @@ class Harness:
     async def execute_statement(self, statement, parameters=None):
         async with self.context.engine.begin() as connection:
             return await connection.execute(statement, parameters)
+
+    async def terminate_listen_connections(self):
+        statement = text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND application_name = :name"
+        )
+        await self.execute_statement(statement, {"name": LISTENER_APPLICATION_NAME})
 
     async def advance_time(self, **duration):
         self.clock.advance_time(timedelta(**duration))
