@@ -1,7 +1,6 @@
 """The base of every API schema, and the text types that they share."""
 
 import re
-import unicodedata
 from typing import Annotated, Any
 
 from email_validator import validate_email
@@ -9,6 +8,7 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Fie
 from pydantic.alias_generators import to_camel
 
 from roomcue.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
+from roomcue.names import normalize_name
 
 # The default of a field that may be left out but may not be null.
 OMITTED: Any = None
@@ -49,11 +49,7 @@ def _trim_text(value: object) -> object:
 
 def _normalize_line(value: object) -> object:
     text = _trim_text(value)
-    if not isinstance(text, str):
-        return text
-    # A zero-width space or a byte order mark often comes along with pasted text.
-    words = text.replace("\u200b", "").replace("\ufeff", "").split()
-    return unicodedata.normalize("NFC", " ".join(words))
+    return normalize_name(text) if isinstance(text, str) else text
 
 
 def _convert_empty_to_none(value: str | None) -> str | None:

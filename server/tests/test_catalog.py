@@ -61,6 +61,13 @@ async def test_name_is_unique_whatever_its_case_spacing_or_unicode_form(catalog)
     assert get_field_error(response) == (409, "duplicate_name", catalog.name_field)
 
 
+@pytest.mark.parametrize("name", ["Bay\u200e", "B\u00aday", "Bay\u200d", "Bay \ufe0f"])
+async def test_invisible_character_does_not_make_name_unique(catalog, name):
+    await catalog.create_item("Bay")
+
+    assert (await catalog.post_item(name)).status_code == 409
+
+
 async def test_duplicate_of_archived_item_is_reported_as_archived(catalog):
     await catalog.patch_item(await catalog.create_item("Bay"), archived=True)
 

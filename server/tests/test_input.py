@@ -5,7 +5,35 @@ import pytest
 from tests.support.clients import get_error, get_field_error
 
 
-@pytest.mark.parametrize("name", ["", " \t", "\u200b", "a\x00b", "a\ud800", "\x1b[2J", None, 7])
+@pytest.mark.parametrize(
+    "name", ["", " \t", "\u200b", "\u200e", "\u2060", "\u00ad", "\u200d", "\ufe0f \u3164"]
+)
+async def test_blank_name_is_refused(admin, name):
+    response = await admin.patch("/members/me", displayName=name)
+
+    assert get_field_error(response) == (422, "invalid_field", "displayName")
+
+
+@pytest.mark.parametrize(
+    "name", ["\u202aMaya\u202c", "\u202eMaya", "Maya\x9d", "Ma\u00adya", "\u2068Maya\u2069"]
+)
+async def test_formatting_characters_are_removed_from_name(admin, name):
+    assert (await admin.patch("/members/me", displayName=name)).json()["displayName"] == "Maya"
+
+
+@pytest.mark.parametrize(
+    "name", ["\U0001f469\u200d\u2695\ufe0f", "\u0639\u0644\u06cc\u200c\u0631\u0636\u0627"]
+)
+async def test_name_keeps_joiners_that_change_its_rendering(admin, name):
+    assert (await admin.patch("/members/me", displayName=name)).json()["displayName"] == name
+
+
+@pytest.mark.parametrize("email", ["\u202asam@example.com\u202c", "\u200esam@example.com\u2060"])
+async def test_formatting_characters_are_removed_from_email(office, email):
+    assert (await office.create_invite(email))["email"] == "sam@example.com"
+
+
+@pytest.mark.parametrize("name", ["a\x00b", "a\ud800", "\x1b[2J", None, 7])
 async def test_unusable_name_is_named(admin, name):
     response = await admin.request(
         "PATCH", "/members/me", content=json.dumps({"displayName": name})
