@@ -16,7 +16,7 @@ from roomcue.app import create_app
 from roomcue.clock import get_system_time
 from roomcue.context import AppContext
 from roomcue.database import describe_database_error
-from roomcue.errors import ApiError
+from roomcue.errors import ApiError, get_validation_message
 from roomcue.invites.schemas import InviteCreate
 from roomcue.invites.service import create_invite, send_invite
 from roomcue.mail.smtp_mailer import SmtpMailer
@@ -46,7 +46,7 @@ class _CommandGroup(click.Group):
         except ValidationError as error:
             detail = error.errors()[0]
             name = to_snake(str(detail["loc"][0])).replace("_", " ")
-            message = f"Invalid {name}: {detail['msg'].removeprefix('Value error, ')}"
+            message = f"Invalid {name}: {get_validation_message(detail)}"
         except DBAPIError as error:
             message = f"Cannot use the database at DATABASE_URL: {describe_database_error(error)}"
         raise click.ClickException(message)

@@ -10,7 +10,14 @@ from pydantic import Field
 from starlette.exceptions import HTTPException
 
 from roomcue.database import DATABASE_UNAVAILABLE_ERRORS, describe_database_error
-from roomcue.errors import CODES_BY_STATUS, STATUS_BY_CODE, ApiError, ErrorCode, build_field_error
+from roomcue.errors import (
+    CODES_BY_STATUS,
+    STATUS_BY_CODE,
+    ApiError,
+    ErrorCode,
+    build_field_error,
+    get_validation_message,
+)
 from roomcue.limits import MAX_BODY_BYTES
 from roomcue.schemas import OMITTED, ApiModel
 
@@ -75,7 +82,7 @@ def convert_exception(exception: Exception) -> ApiError:
             detail = exception.errors()[0]
             # The location is ("body", field, ...), or has no field if the body is not an object.
             names = [part for part in detail["loc"][:2] if isinstance(part, str)]
-            return build_field_error(names[-1], detail["msg"].removeprefix("Value error, "))
+            return build_field_error(names[-1], get_validation_message(detail))
         case HTTPException(status_code=400):
             return build_field_error("body", "expected JSON in UTF-8")
         case HTTPException(status_code=404):

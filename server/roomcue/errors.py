@@ -2,6 +2,8 @@
 
 from enum import StrEnum, auto
 
+from pydantic_core import ErrorDetails
+
 
 class ErrorCode(StrEnum):
     SESSION_EXPIRED = auto()
@@ -92,3 +94,8 @@ def build_reference_error(field: str, value: object) -> ApiError:
 def build_count_error(resource: str, limit: int) -> ApiError:
     message = f"the office has reached its limit of {limit} {resource.replace('_', ' ')}"
     return ApiError(ErrorCode.COUNT_LIMIT, message, limit=limit, resource=resource)
+
+
+def get_validation_message(detail: ErrorDetails) -> str:
+    """Return Pydantic's message without the prefix that it adds to a validator's `ValueError`."""
+    return detail["msg"].removeprefix("Value error, ")

@@ -1,6 +1,8 @@
 """Settings, read from environment variables of the same names in upper case."""
 
+import re
 from email.utils import parseaddr
+from ipaddress import ip_address
 from pathlib import Path
 from typing import Literal, Self, TypeVar
 
@@ -8,6 +10,11 @@ from psycopg import ProgrammingError
 from psycopg.conninfo import conninfo_to_dict
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from roomcue.errors import get_validation_message
+
+_HOST_NAME = re.compile(r"[\w-]{1,63}(\.[\w-]{1,63})*\.?")
+_EMAIL_ADDRESS = re.compile(rf"[^\s@]+@{_HOST_NAME.pattern}")
 
 
 class SettingsError(Exception):
@@ -47,10 +54,27 @@ class Settings(DatabaseSettings):
     smtp_timeout_seconds: float = Field(default=6, gt=0, lt=10)
     web_directory: Path | None = None
 
+    @field_validator("public_url")
+    @classmethod
+    def validate_public_url(cls, value: HttpUrl) -> HttpUrl:
+        if value.path != "/" or value.query or value.fragment:
+            raise ValueError("expected a URL without a path, such as https://roomcue.example.com")
+        return value
+
+    @field_validator("smtp_host")
+    @classmethod
+    def validate_smtp_host(cls, value: str) -> str:
+        if _HOST_NAME.fullmatch(value):
+            return value
+        try:
+            return str(ip_address(value))
+        except ValueError:
+            raise ValueError("expected a host name or an IP address, without a port") from None
+
     @field_validator("smtp_from")
     @classmethod
     def validate_smtp_from(cls, value: str) -> str:
-        if not value.isprintable() or "@" not in parseaddr(value)[1]:
+        if not value.isprintable() or not _EMAIL_ADDRESS.fullmatch(parseaddr(value)[1]):
             raise ValueError("expected an email address, alone or as Name <address>")
         return value
 
@@ -77,7 +101,9 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         return settings_class()
     except ValidationError as error:
         problems = [
-            ": ".join([*(str(name).upper() for name in detail["loc"]), detail["msg"]])
+            ": ".join(
+                [*(str(name).upper() for name in detail["loc"]), get_validation_message(detail)]
+            )
             for detail in error.errors()
         ]
         raise SettingsError(f"Invalid settings. {'; '.join(problems)}") from None
