@@ -6,6 +6,8 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, closing
 from email import message_from_bytes, policy
 from email.message import EmailMessage
+from ssl import SSLContext
+from typing import Any
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
@@ -39,10 +41,16 @@ class RecordingSmtpServer:
 
 
 @asynccontextmanager
-async def run_smtp_server() -> AsyncIterator[RecordingSmtpServer]:
+async def run_smtp_server(
+    *, implicit_tls_context: SSLContext | None = None, **smtp_options: Any
+) -> AsyncIterator[RecordingSmtpServer]:
+    """`smtp_options` are those of aiosmtpd's `SMTP`, such as `tls_context` for STARTTLS."""
     recorder = RecordingSmtpServer()
     server = await asyncio.get_running_loop().create_server(
-        lambda: SMTP(recorder, hostname="localhost"), LOOPBACK_HOST, 0
+        lambda: SMTP(recorder, hostname="localhost", **smtp_options),
+        LOOPBACK_HOST,
+        0,
+        ssl=implicit_tls_context,
     )
     recorder.port = server.sockets[0].getsockname()[1]
     with closing(server):

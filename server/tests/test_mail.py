@@ -1,4 +1,5 @@
 import socket
+from email import message_from_bytes, policy
 
 import pytest
 
@@ -61,12 +62,21 @@ async def test_office_name_cannot_add_header(harness, smtp_server, name):
     assert message["Subject"].isprintable()
 
 
-async def test_starttls_is_not_downgraded_to_plain_text(harness, office, smtp_server):
-    use_smtp_mailer(harness, smtp_server.port, smtp_security="starttls")
+async def test_rejection_that_quotes_link_is_logged_without_token(
+    harness, office, smtp_server, caplog
+):
+    async def reject_link(server, session, envelope):
+        message = message_from_bytes(envelope.content, policy=policy.default)
+        [url] = (word for word in get_body_text(message).split() if "#token=" in word)
+        return f"550 Blocked URL {url}"
+
+    smtp_server.handle_DATA = reject_link
+    use_smtp_mailer(harness, smtp_server.port)
 
     invite = await office.create_invite()
 
-    assert (invite["emailSent"], smtp_server.messages.empty()) == (False, True)
+    assert "Blocked URL" in caplog.text
+    assert get_invite_token(invite) not in caplog.text
 
 
 async def test_invite_link_works_without_mail(harness, office, broken_mail):

@@ -1,4 +1,5 @@
 import asyncio
+import re
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 
@@ -32,7 +33,8 @@ class SmtpMailer:
         except TimeoutError as error:
             raise MailError(f"no reply within {settings.smtp_timeout_seconds:g} s") from error
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise MailError(str(error)) from error
+            # The error is logged, and a spam filter's reply may quote the activation link.
+            raise MailError(re.sub(r"#token=\w+", "", str(error))) from None
 
     def _build_mime_message(self, message: MailMessage) -> EmailMessage:
         sender_domain = parseaddr(self._settings.smtp_from)[1].rpartition("@")[2]
