@@ -1,8 +1,11 @@
 """Creates members and sessions without an invite or a code."""
 
+import re
 from collections.abc import Sequence
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
+
+from sqlalchemy import func, select
 
 from roomcue.auth.schemas import SessionResponse
 from roomcue.auth.sessions import create_session
@@ -35,11 +38,29 @@ async def sign_in_member(context: AppContext, office_id: UUID, member_id: UUID) 
 async def add_signed_in_members(
     context: AppContext, office_id: UUID, seeds: Sequence[MemberSeed]
 ) -> list[SessionResponse]:
-    """Add members with unique addresses. An earlier seed gets an older `last_active_at`."""
+    """Give a new office its members. An earlier seed gets an older `last_active_at`."""
     sessions = []
     async with begin_office_transaction(context, office_id) as transaction:
+        emails = _build_emails(seeds, await _allocate_email_domain(transaction))
         for index, seed in enumerate(seeds):
-            member = await add_member(transaction, seed, f"member-{uuid4().hex}@example.com")
+            member = await add_member(transaction, seed, emails[index])
             member.last_active_at -= timedelta(milliseconds=len(seeds) - index)
             sessions.append(await create_session(transaction, member, context.token_key))
     return sessions
+
+
+async def _allocate_email_domain(transaction: OfficeTransaction) -> str:
+    """Return a domain that no other office in the database has, also across processes."""
+    await transaction.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("domain"))))
+    result = await transaction.session.execute(select(func.count(Member.office_id.distinct())))
+    return f"clinic{result.scalar_one() + 1}.example"
+
+
+def _build_emails(seeds: Sequence[MemberSeed], domain: str) -> list[str]:
+    """Derive a distinct address from each name, such as dr.okafor@`domain`."""
+    emails: list[str] = []
+    for index, seed in enumerate(seeds):
+        local_part = ".".join(re.findall("[a-z]+", seed.display_name.lower())) or "member"
+        suffix = index if f"{local_part}@{domain}" in emails else ""
+        emails.append(f"{local_part}{suffix}@{domain}")
+    return emails

@@ -1,13 +1,17 @@
+import asyncio
 import socket
 
 import pytest
 from click.testing import CliRunner
 
 from dev.__main__ import main
+from dev.accounts import MemberSeed, add_signed_in_members
 from dev.logins import create_login_router
 from dev.seed import seed_database
 from dev.server_process import find_free_port
 from dev.settings import LOOPBACK_HOST
+from roomcue.offices.schemas import OfficeCreate
+from roomcue.offices.service import create_office
 from tests.support.clients import MemberClient
 from tests.support.harness import open_harness
 
@@ -37,6 +41,26 @@ async def test_seed_tops_up_open_requests_only_when_none_are_open(seeded_harness
 
 async def test_login_is_limited_to_seeded_office(seeded_harness, other_office):
     assert (await seeded_harness.post(f"/dev/logins/{other_office.admin.id}")).status_code == 404
+
+
+async def test_fixture_emails_derive_from_names(harness, office):
+    seeds = [MemberSeed(display_name=name, role="staff") for name in ("Dr. Ito", "Maya", "Maya")]
+    body = OfficeCreate(name="Elm Eye Care", plan="pro", time_zone="UTC")
+    new_office = await create_office(harness.context, body)
+
+    sessions = await add_signed_in_members(harness.context, new_office.id, seeds)
+
+    assert [session.member.email for session in sessions] == [
+        "dr.ito@clinic2.example",
+        "maya@clinic2.example",
+        "maya2@clinic2.example",
+    ]
+
+
+async def test_concurrent_fixture_offices_get_distinct_emails(harness):
+    offices = await asyncio.gather(*(harness.create_office() for _ in range(5)))
+
+    assert len({office.admin.email for office in offices}) == 5
 
 
 def test_taken_port_is_reported_in_one_line():
