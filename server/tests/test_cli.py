@@ -1,9 +1,12 @@
 import asyncio
 
 import httpx
+import psycopg
 import pytest
 from click.testing import CliRunner
+from psycopg import sql
 
+from dev.databases import drop_database, get_database_name, get_database_url
 from dev.server_process import build_environment, find_free_port, run_server_process
 from dev.smtp_server import get_body_text
 from roomcue.cli import main
@@ -155,6 +158,22 @@ async def test_commands_need_migrated_database(run_command, empty_database_url):
 
     assert "Run `roomcue migrate`" in refused.stderr
     assert accepted.exit_code == 0
+
+
+@pytest.fixture(params=["LATIN1", "SQL_ASCII"])
+def non_utf8_database_url(request, database_url):
+    name = f"{get_database_name(database_url)}_encoding"
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 LOCALE 'C' ENCODING {}")
+    with psycopg.connect(database_url, autocommit=True) as connection:
+        connection.execute(statement.format(sql.Identifier(name), request.param))
+    yield get_database_url(name)
+    drop_database(get_database_url(name))
+
+
+async def test_migrate_refuses_database_that_is_not_utf8(run_command, non_utf8_database_url):
+    result = await run_command("migrate", DATABASE_URL=non_utf8_database_url)
+
+    assert "expected UTF8" in result.stderr
 
 
 async def test_serve_runs_without_dev_features(harness, database_url):

@@ -1,13 +1,15 @@
 """Applies the Alembic migrations in `versions/`."""
 
+import psycopg
 from alembic import command
 from alembic.config import Config
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from psycopg.conninfo import conninfo_to_dict
-from sqlalchemy import Engine, NullPool, create_engine
+from sqlalchemy import Engine, NullPool, create_engine, func, select
 
 from roomcue.database import DRIVER_URL
+from roomcue.settings import SettingsError
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -21,11 +23,12 @@ def create_migration_engine(database_url: str) -> Engine:
     return create_engine(
         DRIVER_URL,
         poolclass=NullPool,
-        connect_args=conninfo_to_dict(database_url, connect_timeout=5),
+        connect_args=conninfo_to_dict(database_url, connect_timeout=5, client_encoding="UTF8"),
     )
 
 
 def apply_migrations(database_url: str) -> None:
+    _check_encoding(database_url)
     command.upgrade(build_alembic_config(database_url), "head")
 
 
@@ -34,3 +37,11 @@ def is_schema_current(database_url: str) -> bool:
     with create_migration_engine(database_url).connect() as connection:
         revision = MigrationContext.configure(connection).get_current_revision()
     return revision == scripts.get_current_head()
+
+
+def _check_encoding(database_url: str) -> None:
+    """In any other encoding than UTF8, a send with an emoji in its note would fail."""
+    with create_migration_engine(database_url).connect() as connection:
+        encoding = connection.scalar(select(func.current_setting("server_encoding")))
+    if encoding != "UTF8":
+        raise SettingsError(f"The database at DATABASE_URL has encoding {encoding}; expected UTF8.")
