@@ -13,6 +13,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from roomcue.errors import get_validation_message
 
+MIN_SECRET_KEY_LENGTH = 32
+
 _HOST_NAME = re.compile(r"[\w-]{1,63}(\.[\w-]{1,63})*\.?")
 _EMAIL_ADDRESS = re.compile(rf"[^\s@]+@{_HOST_NAME.pattern}")
 
@@ -42,7 +44,7 @@ class DatabaseSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
-    secret_key: SecretStr = Field(min_length=32)
+    secret_key: SecretStr
     public_url: HttpUrl
     smtp_host: str
     smtp_port: int = Field(ge=1, le=65535)
@@ -53,6 +55,13 @@ class Settings(DatabaseSettings):
     # A call that waits for the mail server has to answer within the app's 10 s timeout.
     smtp_timeout_seconds: float = Field(default=6, gt=0, lt=10)
     web_directory: Path | None = None
+
+    @field_validator("secret_key")
+    @classmethod
+    def validate_secret_key(cls, value: SecretStr) -> SecretStr:
+        if len(value) < MIN_SECRET_KEY_LENGTH:
+            raise ValueError(f"expected at least {MIN_SECRET_KEY_LENGTH} characters")
+        return value
 
     @field_validator("public_url")
     @classmethod

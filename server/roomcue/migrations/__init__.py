@@ -1,6 +1,5 @@
 """Applies the Alembic migrations in `versions/`."""
 
-import psycopg
 from alembic import command
 from alembic.config import Config
 from alembic.migration import MigrationContext
