@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from "node:timers/promises";
+import { SECOND_MS } from "../../src/constants/durations";
 import { createFakeWatch } from "../fakes/fakeWatch";
 import { registerCleanup } from "./cleanup";
 import { startDevice } from "./device";
@@ -29,4 +31,20 @@ export const startPhoneAndWatch = async (server, { watchOptions, ...deviceOption
   };
 
   return { phone, watch, advanceTime };
+};
+
+/** Provider B's devices, with one Waiting request on the watch. */
+export const startWithRequest = async (server, office, requestFields, options) => {
+  const request = await office.createRequest(requestFields);
+  const devices = await startPhoneAndWatch(server, { member: office.providerB, ...options });
+  return { ...devices, request, row: await devices.watch.waitForRow(request) };
+};
+
+/** Moves the time in steps, so that each retry can start its own timeout. */
+export const advanceInSteps = async (advanceTime, durationMs) => {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
+    await flushPromises();
+    advanceTime(SECOND_MS);
+  }
+  await flushPromises();
 };

@@ -1,0 +1,141 @@
+import { setImmediate as flushPromises } from "node:timers/promises";
+import { SECOND_MS } from "../../src/constants/durations";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { waitUntil } from "../support/waitUntil";
+import { advanceInSteps, startPhoneAndWatch, startWithRequest } from "../support/watch";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+describe("connection", () => {
+  test("a phone app that the watch started, and nobody opened, reports so", async () => {
+    const { watch } = await startPhoneAndWatch(server);
+
+    expect(watch.getState().status).toBe("neverOpened");
+  });
+
+  test("a phone app that was opened once reports signed out, also after a restart", async () => {
+    const { phone, watch } = await startPhoneAndWatch(server);
+    await phone.runtime.watchRelay.markAppOpened();
+
+    await phone.restart();
+    await watch.client.reconnect();
+
+    expect(watch.getState().status).toBe("signedOut");
+  });
+
+  test("a member who signed in and has no data yet is loading", async () => {
+    const { phone, watch } = await startPhoneAndWatch(server);
+    phone.proxy.setOnline(false);
+
+    await phone.runtime.client.signIn(await office.providerB.createSession());
+    await flushPromises();
+
+    expect(watch.getState().status).toBe("loading");
+  });
+
+  test.each(["disconnected", "missingApp"])(
+    "the queue is dropped when the phone is %s",
+    async (peerStatus) => {
+      const { watch } = await startWithRequest(server, office);
+
+      watch.setPeerStatus(peerStatus);
+      await flushPromises();
+
+      expect(watch.getState()).toMatchObject({ status: peerStatus, queue: null });
+    },
+  );
+
+  test("the queue is dropped within 15 seconds when the phone stops answering", async () => {
+    const { phone, watch } = await startWithRequest(server, office);
+    await phone.runtime.stop();
+
+    await advanceInSteps(watch.scheduler.advanceTime, 15 * SECOND_MS);
+
+    expect(watch.getState()).toMatchObject({ status: "connecting", queue: null });
+  });
+
+  test("a delayed snapshot does not bring the queue of a silent phone back", async () => {
+    const { phone, watch } = await startPhoneAndWatch(server, { member: office.providerB });
+    const heldSnapshot = watch.holdNextMessage("snapshot");
+    await office.createRequest();
+    const { deliver } = await heldSnapshot;
+    await phone.runtime.stop();
+    await advanceInSteps(watch.scheduler.advanceTime, 25 * SECOND_MS);
+
+    deliver();
+
+    expect(watch.getState()).toMatchObject({ status: "notResponding", queue: null });
+  });
+
+  test("the queue is dropped when the watch app leaves the screen", async () => {
+    const { watch } = await startWithRequest(server, office);
+
+    watch.client.stop();
+
+    expect(watch.getState().queue).toBeNull();
+  });
+
+  test("the queue catches up when the watch returns into range", async () => {
+    const { phone, watch } = await startPhoneAndWatch(server, { member: office.providerB });
+    watch.setPeerStatus("disconnected");
+    const request = await office.createRequest();
+    await waitUntil(() => phone.findRequest(request));
+
+    watch.setPeerStatus("reachable");
+
+    expect(await watch.waitForRow(request)).toMatchObject({ roomName: "Room 2", senderName: "Staff A" });
+  });
+
+  test("an offline phone's queue is marked with the time of its last sync", async () => {
+    const { phone, watch } = await startWithRequest(server, office);
+
+    await phone.goOffline();
+    await flushPromises();
+
+    expect(watch.getState().queue).toMatchObject({
+      connection: "offline",
+      lastSyncText: expect.stringMatching(/^\d+:\d\d [AP]M/),
+    });
+  });
+
+  test("a downgrade of the plan removes the queue and the notifications", async () => {
+    const { watch } = await startWithRequest(server, office);
+    await watch.waitForNotification("Patient seated · Room 2");
+
+    await office.update({ plan: "basic" });
+    await watch.waitForStatus("planExcluded");
+    await flushPromises();
+
+    expect([watch.getState().queue, watch.getNotifications()]).toEqual([null, []]);
+  });
+
+  test("an upgrade of the plan brings the queue without a restart", async () => {
+    await office.update({ plan: "basic" });
+    const request = await office.createRequest();
+    const { watch } = await startPhoneAndWatch(server, { member: office.providerB });
+
+    await office.update({ plan: "pro" });
+
+    expect(await watch.waitForRow(request)).toMatchObject({ status: "waiting" });
+  });
+
+  test.each([
+    ["text that is not JSON", "{"],
+    ["null", "null"],
+    ["an unknown type", '{"protocolVersion":1,"type":"reboot"}'],
+    ["another protocol version", '{"protocolVersion":2,"type":"sync","areNotificationsEnabled":true}'],
+    ["a send without its fields", '{"protocolVersion":1,"type":"send"}'],
+  ])("the phone refuses %s", async (_, text) => {
+    const { watch } = await startPhoneAndWatch(server);
+
+    const replyText = await watch.sendRequest(text, SECOND_MS);
+
+    expect(JSON.parse(replyText).type).toBe("refusal");
+  });
+});
