@@ -11,6 +11,7 @@ module.exports = {
   version: require("./package.json").version,
   platforms: ["android", "web"],
   userInterfaceStyle: "automatic",
+  primaryColor: BRAND_COLOR,
   icon: "./src/assets/icon.png",
   android: {
     package: application.androidPackage,
