@@ -40,7 +40,7 @@ async def test_activation_creates_member_with_invited_role(harness, office, role
     assert member["isProvider"] is is_provider
 
 
-async def test_used_invite_is_gone(harness, invite):
+async def test_used_invite_is_invalid(harness, invite):
     await harness.activate_invite(invite)
 
     assert get_error(await harness.post_activation(invite)) == (410, "invite_invalid")
@@ -60,11 +60,11 @@ async def test_invite_lasts_seven_days(harness, invite, seconds, status):
 
 
 @pytest.mark.parametrize("token", ["", "unknown", "\x00", "x" * 5000])
-async def test_unknown_token_is_gone(harness, token):
+async def test_unknown_token_is_invalid(harness, token):
     assert get_error(await harness.post("/invites/lookup", token=token)) == (410, "invite_invalid")
 
 
-async def test_invite_of_inactive_office_is_gone(harness, office, invite):
+async def test_invite_of_inactive_office_is_invalid(harness, office, invite):
     await harness.update_office(office, active=False)
 
     assert (await harness.post_activation(invite)).status_code == 410
@@ -80,10 +80,15 @@ async def test_activation_ignores_case_and_spaces_in_email(harness, invite):
     assert (await harness.post_activation(invite, email=" Sam@EXAMPLE.com\n")).status_code == 202
 
 
-async def test_resend_replaces_link(harness, admin, invite):
-    renewed_invite = await admin.create_item(f"/invites/{invite['id']}/resend")
+async def test_resend_invalidates_previous_link(harness, admin, invite):
+    await admin.post(f"/invites/{invite['id']}/resend")
 
     assert (await harness.post_activation(invite)).status_code == 410
+
+
+async def test_resend_issues_valid_link(harness, admin, invite):
+    renewed_invite = await admin.create_item(f"/invites/{invite['id']}/resend")
+
     assert (await harness.post_activation(renewed_invite)).status_code == 202
 
 

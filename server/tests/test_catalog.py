@@ -107,7 +107,7 @@ async def test_item_in_use_is_archived(catalog, office):
     assert response.json() in await catalog.list_items()
 
 
-async def test_restored_item_can_be_picked_again(catalog, office):
+async def test_restored_item_is_selectable_again(catalog, office):
     item = await catalog.create_item("Bay")
     await catalog.patch_item(item, archived=True)
 

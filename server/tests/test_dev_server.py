@@ -3,6 +3,7 @@ import socket
 
 import pytest
 from click.testing import CliRunner
+from sqlalchemy import func, select
 
 from dev.__main__ import main
 from dev.accounts import MemberSeed, add_signed_in_members
@@ -12,6 +13,7 @@ from dev.server_process import find_free_port
 from dev.settings import LOOPBACK_HOST
 from roomcue.offices.schemas import OfficeCreate
 from roomcue.offices.service import create_office
+from roomcue.requests.models import IS_OPEN
 from tests.support.clients import MemberClient
 from tests.support.harness import open_harness
 
@@ -24,19 +26,31 @@ async def seeded_harness(harness, database_url):
         yield seeded_harness
 
 
-async def test_seed_tops_up_open_requests_only_when_none_are_open(seeded_harness):
-    members = (await seeded_harness.http_client.get("/dev/logins")).json()
-    session = (await seeded_harness.post(f"/dev/logins/{members[0]['id']}")).json()
-    member = MemberClient(seeded_harness.http_client, session)
+async def count_open_requests(harness):
+    return (await harness.execute_statement(select(func.count()).where(IS_OPEN))).scalar_one()
 
-    open_counts = []
-    for days in (0, 2):
-        await seeded_harness.advance_time(days=days)
-        await seed_database(seeded_harness.context)
-        requests = (await member.fetch_json("/requests"))["requests"]
-        open_counts.append(sum(item["status"] in ("waiting", "acknowledged") for item in requests))
 
-    assert open_counts == [5, 5]
+async def test_seed_adds_no_request_while_any_is_open(seeded_harness):
+    await seed_database(seeded_harness.context)
+
+    assert await count_open_requests(seeded_harness) == 5
+
+
+async def test_seed_replaces_expired_requests(seeded_harness):
+    await seeded_harness.advance_time(days=2)
+
+    await seed_database(seeded_harness.context)
+
+    assert await count_open_requests(seeded_harness) == 5
+
+
+async def test_login_signs_listed_member_in(seeded_harness):
+    member_id = (await seeded_harness.http_client.get("/dev/logins")).json()[0]["id"]
+
+    session = (await seeded_harness.post(f"/dev/logins/{member_id}")).json()
+
+    client = MemberClient(seeded_harness.http_client, session)
+    assert (await client.fetch_json("/members/me"))["id"] == member_id
 
 
 async def test_login_is_limited_to_seeded_office(seeded_harness, other_office):
@@ -63,7 +77,7 @@ async def test_concurrent_fixture_offices_get_distinct_emails(harness):
     assert len({office.admin.email for office in offices}) == 5
 
 
-def test_taken_port_is_reported_in_one_line():
+def test_port_in_use_is_reported_in_one_line():
     with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         port = listener.getsockname()[1]
 

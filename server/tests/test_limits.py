@@ -22,6 +22,12 @@ async def copy_only_request(harness, copy_count):
     await harness.execute_statement(insert(SignalRequest), copies)
 
 
+async def insert_items(harness, office, model, item_count):
+    names = map(str, range(item_count))
+    rows = [{"office_id": office.id, "name": name, "name_key": name} for name in names]
+    await harness.execute_statement(insert(model), rows)
+
+
 async def test_note_allows_140_code_points(office):
     assert (await office.send_request(note="🦷" * 140))["note"] == "🦷" * 140
 
@@ -54,23 +60,35 @@ async def test_name_allows_60_characters(admin, method, path, field):
 
 @pytest.mark.parametrize(("resource", "model"), [("rooms", Room), ("groups", Group)])
 async def test_office_allows_500_items(harness, office, admin, resource, model):
-    rows = [
-        {"office_id": office.id, "name": name, "name_key": name} for name in map(str, range(498))
-    ]
-    await harness.execute_statement(insert(model), rows)
+    await insert_items(harness, office, model, 498)
 
     assert (await admin.post(f"/{resource}", name="Last", memberIds=[])).status_code == 201
     assert_count_limit(await admin.post(f"/{resource}", name="Extra", memberIds=[]), resource)
 
 
+@pytest.mark.parametrize(("resource", "model"), [("rooms", Room), ("groups", Group)])
+async def test_restore_past_item_limit_is_refused(harness, office, admin, resource, model):
+    item = await admin.create_item(f"/{resource}", name="Archived", memberIds=[])
+    await admin.patch(f"/{resource}/{item['id']}", archived=True)
+    await insert_items(harness, office, model, 499)
+
+    assert_count_limit(await admin.patch(f"/{resource}/{item['id']}", archived=False), resource)
+
+
 async def test_office_allows_500_members_including_invited_ones(harness, office, admin):
     await harness.insert_members(office, 495)
-    last_invite = await office.create_invite()
+    await office.create_invite()
 
     response = await admin.post("/invites", email="extra@example.com", role="staff")
 
     assert_count_limit(response, "members")
-    assert (await harness.activate_invite(last_invite)).email == "sam@example.com"
+
+
+async def test_invite_that_reaches_member_limit_can_be_activated(harness, office):
+    await harness.insert_members(office, 495)
+    invite = await office.create_invite()
+
+    assert (await harness.activate_invite(invite)).email == "sam@example.com"
 
 
 async def test_reactivation_past_member_limit_is_refused(harness, office, admin, staff):

@@ -6,9 +6,9 @@ import pytest
 from dev.mailbox import Mailbox
 from dev.settings import LOOPBACK_HOST
 from dev.smtp_server import get_body_text
+from roomcue.mail.mailer import MailError
 from roomcue.mail.smtp_mailer import SmtpMailer
 from tests.support.clients import get_error, get_invite_token
-from tests.support.harness import TIMEOUT_SECONDS
 
 
 def use_smtp_mailer(harness, port, **overrides):
@@ -97,9 +97,24 @@ async def test_sign_in_without_mail_reveals_nothing(harness, staff, broken_mail)
 async def test_undelivered_codes_do_not_count_against_limit(harness, staff, broken_mail):
     for _ in range(5):
         await harness.post("/sign-in", email=staff.email)
-    await harness.context.background.drain_tasks(TIMEOUT_SECONDS)
+    await harness.wait_for_background_tasks()
     harness.context.mailer = Mailbox()
 
     await harness.post("/sign-in", email=staff.email)
 
     assert len(await harness.list_mail()) == 1
+
+
+async def test_undelivered_code_with_failed_attempt_counts_against_limit(
+    harness, invite, monkeypatch
+):
+    async def fail_after_wrong_attempt(message):
+        wrong_code = "111111" if "000000" in message.text else "000000"
+        await harness.post("/verify", email=message.to, code=wrong_code)
+        raise MailError("no reply")
+
+    monkeypatch.setattr(harness.context.mailer, "send", fail_after_wrong_attempt)
+    for _ in range(5):
+        await harness.post_activation(invite)
+
+    assert get_error(await harness.post_activation(invite)) == (429, "code_limit")

@@ -63,7 +63,7 @@ async def test_last_admin_cannot_be_removed(admin, changes):
     assert await admin.fetch_json("/members/me") == admin.member
 
 
-async def test_one_of_two_admins_who_resign_together_remains(admin, staff):
+async def test_concurrent_demotions_leave_one_admin(admin, staff):
     await admin.update_member(staff, role="admin")
 
     responses = await asyncio.gather(
@@ -71,27 +71,3 @@ async def test_one_of_two_admins_who_resign_together_remains(admin, staff):
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
-
-
-async def test_directory_equals_separate_lists(staff):
-    directory = await staff.fetch_json("/directory")
-
-    for name in ("office", "members", "rooms", "groups", "signals"):
-        assert directory[name] == await staff.fetch_json(f"/{name}")
-
-
-async def test_directory_version_moves_with_member_change(office, staff):
-    previous_version = (await staff.fetch_json("/directory"))["version"]
-
-    await staff.patch("/members/me", available=False)
-
-    version = (await office.fetch_queue())["directoryVersion"]
-    assert previous_version < version == (await staff.fetch_json("/directory"))["version"]
-
-
-async def test_directory_version_ignores_requests(office, staff):
-    version = (await staff.fetch_json("/directory"))["version"]
-
-    await office.first_provider.apply_transition(await office.send_request("next"), "done")
-
-    assert (await office.fetch_queue())["directoryVersion"] == version

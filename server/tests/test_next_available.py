@@ -147,7 +147,7 @@ async def test_acknowledged_request_gets_no_further_offer(harness, office, offer
 
 
 @pytest.mark.parametrize("changes", [{"active": False}, {"role": "staff"}])
-async def test_offer_moves_on_at_once_when_candidate_is_removed(office, offered_request, changes):
+async def test_next_offer_is_immediate_when_candidate_is_removed(office, offered_request, changes):
     await office.admin.update_member(office.first_provider, **changes)
 
     assert await office.fetch_recipient_ids(offered_request) == {office.second_provider.id}

@@ -28,7 +28,7 @@ async def test_delete_affects_only_calling_member_of_shared_device(admin, staff)
     assert [len(await member.fetch_json("/prefs")) for member in (admin, staff)] == [0, 1]
 
 
-async def test_stalest_device_is_dropped_past_fifty(harness, staff):
+async def test_least_recently_saved_device_is_deleted_past_fifty(harness, staff):
     for index in range(51):
         harness.clock.advance_time(timedelta(seconds=1))
         await staff.put(f"/prefs/{index}", **PREFS)
@@ -40,6 +40,6 @@ async def test_stalest_device_is_dropped_past_fifty(harness, staff):
 
 async def test_push_token_is_registered_with_gateway(harness, staff):
     await staff.put("/prefs/phone", deviceKind="phone", pushToken="token-1")
-    await harness.context.background.drain_tasks(5)
+    await harness.wait_for_background_tasks()
 
     assert harness.context.push_gateway.tokens == ["token-1"]

@@ -10,7 +10,7 @@ from tests.support.harness import TIMEOUT_SECONDS
 async def socket_gateway(harness, database_url):
     gateway = harness.context.push_gateway = SocketPushGateway(database_url)
     yield gateway
-    await harness.context.background.drain_tasks(TIMEOUT_SECONDS)
+    await harness.wait_for_background_tasks()
     await gateway.engine.dispose()
 
 

@@ -31,7 +31,7 @@ async def test_events_of_concurrent_writes_arrive_in_version_order(office, socke
     assert events == sorted(requests, key=lambda request: request["version"])
 
 
-async def test_events_add_up_to_fresh_fetch(harness, office, admin, socket):
+async def test_merged_events_equal_fresh_fetch(harness, office, admin, socket):
     requests = [await office.send_request(kind) for kind in ("person", "group", "next")]
     await office.first_provider.apply_transition(requests[0], "ack")
     await office.set_group_members(admin)

@@ -61,10 +61,17 @@ async def test_room_with_computer_is_archived_instead_of_deleted(office, admin, 
     assert (await admin.delete(f"/rooms/{office.room['id']}")).json()["archived"] is True
 
 
-async def test_archived_room_gets_no_computer_and_admin_stays_signed_in(office, admin):
+async def test_archived_room_gets_no_computer(office, admin):
     await admin.patch(f"/rooms/{office.room['id']}", archived=True)
 
     response = await admin.post(f"/rooms/{office.room['id']}/computer")
 
     assert get_error(response) == (422, "invalid_reference")
+
+
+async def test_refused_call_keeps_admin_session(office, admin):
+    await admin.patch(f"/rooms/{office.room['id']}", archived=True)
+
+    await admin.post(f"/rooms/{office.room['id']}/computer")
+
     assert (await admin.get("/office")).status_code == 200

@@ -110,13 +110,20 @@ async def test_newly_activated_provider_joins_fallback(harness, office, group_re
 
 
 async def test_request_of_deactivated_assignee_returns_to_waiting(
-    harness, office, admin, acknowledged_request
+    office, admin, acknowledged_request
 ):
     await admin.update_member(office.first_provider, active=False)
 
     request = await office.fetch_request(acknowledged_request)
     assert (request["status"], request["assigneeId"]) == ("waiting", None)
     assert await office.fetch_history(request) == ["created", "ack", "deactivation"]
+
+
+async def test_deactivating_assignee_alerts_other_recipients(
+    harness, office, admin, acknowledged_request
+):
+    await admin.update_member(office.first_provider, active=False)
+
     assert await harness.take_alerted_ids() == [office.second_provider.id]
 
 

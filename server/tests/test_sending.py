@@ -39,7 +39,7 @@ async def test_stored_request_equals_reply(office, target_kind, queued_seconds):
 
 async def test_push_names_request_without_note(harness, office, first_provider):
     request = await office.send_request(note="Private")
-    await harness.context.background.drain_tasks(5)
+    await harness.wait_for_background_tasks()
 
     [push] = harness.context.push_gateway.pushes
 

@@ -64,7 +64,7 @@ async def test_token_without_server_signature_is_refused(staff, key, algorithm):
     assert get_error(await staff.get("/office")) == (401, "session_expired")
 
 
-async def test_member_of_inactive_office_is_told_why(harness, office, staff):
+async def test_call_to_inactive_office_reports_cause(harness, office, staff):
     await harness.update_office(office, active=False)
 
     assert get_error(await staff.get("/office")) == (401, "office_inactive")

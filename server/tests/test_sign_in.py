@@ -117,7 +117,7 @@ async def test_used_codes_do_not_count_against_limit(harness, staff):
     assert await count_code_emails(harness, staff.email, 1) == 1
 
 
-async def test_fifty_people_sign_in_together(harness, office, admin):
+async def test_fifty_concurrent_sign_ins_each_get_code(harness, office, admin):
     await harness.insert_members(office, 46)
     emails = [member["email"] for member in await admin.fetch_json("/members")]
 

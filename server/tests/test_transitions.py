@@ -26,14 +26,16 @@ async def test_done_on_waiting_request_sets_assignee(group_request, second_provi
     ("actor", "action"),
     [("second_provider", "ack"), ("second_provider", "done"), ("staff", "cancel")],
 )
-async def test_action_on_taken_request_names_assignee(office, acknowledged_request, actor, action):
+async def test_action_on_assigned_request_names_assignee(
+    office, acknowledged_request, actor, action
+):
     response = await getattr(office, actor).post_transition(acknowledged_request, action)
 
     assert get_error(response) == (409, "already_assigned")
     assert response.json()["assigneeName"] == "First Provider"
 
 
-async def test_race_of_many_taps_has_one_winner(office, group_request):
+async def test_concurrent_acknowledgements_have_one_winner(office, group_request):
     providers = [office.first_provider, office.second_provider] * 10
 
     responses = await asyncio.gather(
@@ -74,7 +76,9 @@ async def test_only_assignee_or_admin_releases(office, acknowledged_request, act
     assert response.status_code == status
 
 
-async def test_tap_on_cancelled_request_names_who_cancelled(group_request, staff, first_provider):
+async def test_action_on_cancelled_request_names_who_cancelled(
+    group_request, staff, first_provider
+):
     await staff.apply_transition(group_request, "cancel")
 
     response = await first_provider.post_transition(group_request, "ack")
@@ -83,7 +87,7 @@ async def test_tap_on_cancelled_request_names_who_cancelled(group_request, staff
     assert response.json()["cancelledByName"] == "Staff"
 
 
-async def test_tap_on_expired_request_names_nobody(harness, group_request, first_provider):
+async def test_action_on_expired_request_names_nobody(harness, group_request, first_provider):
     await harness.advance_time(hours=12)
 
     response = await first_provider.post_transition(group_request, "done")
@@ -157,26 +161,3 @@ async def test_release_event_names_actor_and_former_assignee(office, admin, ackn
 
     assert (event["kind"], event["reason"]) == ("reassign", "release")
     assert (event["memberId"], event["subjectMemberId"]) == (admin.id, office.first_provider.id)
-
-
-@pytest.mark.parametrize(("seconds", "status"), [(-1, "acknowledged"), (0, "cancelled")])
-async def test_open_request_expires_after_twelve_hours(
-    harness, office, acknowledged_request, seconds, status
-):
-    await harness.advance_time(hours=12, seconds=seconds)
-
-    request = await office.fetch_request(acknowledged_request)
-
-    assert (request["status"], request["cancelledById"]) == (status, None)
-
-
-@pytest.mark.parametrize(("seconds", "note"), [(-1, "Bring the chart"), (0, None)])
-async def test_note_is_erased_thirty_days_after_request_ends(harness, office, seconds, note):
-    request = await office.send_request(note="Bring the chart", queuedSeconds=3600)
-    await office.first_provider.apply_transition(request, "done")
-    await harness.advance_time(days=15)
-    await office.admin.get("/office")
-
-    await harness.advance_time(days=15, seconds=seconds)
-
-    assert (await office.fetch_request(request))["note"] == note

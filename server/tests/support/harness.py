@@ -76,8 +76,11 @@ class Harness:
         self.clock.advance_time(timedelta(**duration))
         await run_due_jobs(self.context)
 
-    async def list_mail(self):
+    async def wait_for_background_tasks(self):
         await self.context.background.drain_tasks(TIMEOUT_SECONDS)
+
+    async def list_mail(self):
+        await self.wait_for_background_tasks()
         return await self.context.mailer.list_messages()
 
     async def read_codes(self):
@@ -86,7 +89,7 @@ class Harness:
 
     async def take_alerted_ids(self):
         """Return the member id of each push since the previous call, sorted."""
-        await self.context.background.drain_tasks(TIMEOUT_SECONDS)
+        await self.wait_for_background_tasks()
         gateway = self.context.push_gateway
         pushes, gateway.pushes = gateway.pushes, []
         return sorted(str(push.member_id) for push in pushes)
