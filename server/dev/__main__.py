@@ -6,10 +6,12 @@ from uuid import UUID
 
 import click
 
-from dev.app import add_dev_features, exit_if_port_taken, open_dev_context
+from dev.app import add_dev_features
+from dev.context import open_dev_context
 from dev.databases import create_database, exit_on_database_error, get_database_url
 from dev.logins import create_login_router
 from dev.mailbox import Mailbox
+from dev.ports import exit_if_port_in_use
 from dev.seed import seed_database
 from dev.settings import build_dev_settings
 from roomcue.app import create_app
@@ -28,7 +30,7 @@ async def _run_seed(database_url: str) -> UUID:
 @click.option("--host", default="0.0.0.0", help="By default every interface, for a phone.")
 @click.option("--port", default=8000, show_default=True, type=click.IntRange(1, 65535))
 def main(host: str, port: int) -> None:
-    exit_if_port_taken(host, port)
+    exit_if_port_in_use(host, port)
     with exit_on_database_error():
         settings = build_dev_settings(get_database_url())
         create_database(settings.database_url)

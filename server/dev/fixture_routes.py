@@ -73,7 +73,7 @@ def create_fixture_router(clock: AdjustableClock, push_gateway: FakePushGateway)
         return await sign_in_member(context, member.office_id, member.id)
 
     @router.post("/clock")
-    async def move_clock(body: ClockUpdate, context: Context) -> ClockState:
+    async def update_clock(body: ClockUpdate, context: Context) -> ClockState:
         if body.now is not None:
             clock.set_time(body.now)
         clock.advance_time(timedelta(seconds=body.advance_seconds))

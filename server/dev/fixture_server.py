@@ -8,12 +8,13 @@ import threading
 
 import click
 
-from dev.app import add_dev_features, exit_if_port_taken
+from dev.app import add_dev_features
 from dev.clock import AdjustableClock
 from dev.databases import create_database, drop_database, exit_on_database_error, get_database_url
 from dev.fake_push_gateway import FakePushGateway
 from dev.fixture_routes import create_fixture_router
 from dev.mailbox import Mailbox
+from dev.ports import exit_if_port_in_use
 from dev.settings import LOOPBACK_HOST, build_dev_settings
 from roomcue.app import create_app
 from roomcue.migrations import apply_migrations
@@ -39,7 +40,7 @@ def _serve_fixtures(database_url: str, port: int) -> None:
     add_dev_features(app, mailbox)
     app.include_router(create_fixture_router(clock, push_gateway))
     threading.Thread(target=_terminate_on_stdin_close, daemon=True).start()
-    exit_if_port_taken(LOOPBACK_HOST, port)
+    exit_if_port_in_use(LOOPBACK_HOST, port)
     run_server(app, LOOPBACK_HOST, port, logging.ERROR)
 
 

@@ -2,22 +2,17 @@
 
 import asyncio
 import os
-import socket
 import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 
+from dev.ports import find_free_port
 from dev.settings import DEV_SECRET_KEY, LOOPBACK_HOST
 from dev.smtp_server import RecordingSmtpServer, run_smtp_server
 
 COMMAND_PATH = Path(sys.executable).with_name("roomcue")
 START_TIMEOUT_SECONDS = 60
-
-
-def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        return int(listener.getsockname()[1])
 
 
 def build_environment(database_url: str, smtp_port: int) -> dict[str, str]:

@@ -30,7 +30,7 @@ POOL_TIMEOUT_SECONDS = 9.5
 
 CONNECTION_PARAMETERS: dict[str, Any] = {
     "connect_timeout": 3,
-    # Detects a peer that vanished without closing the connection within about 15 s.
+    # Detects an unreachable peer that has not closed the connection within about 15 s.
     "keepalives_idle": 5,
     "keepalives_interval": 3,
     "keepalives_count": 3,

@@ -44,16 +44,26 @@ async def _decode_claims(
     return decode_session_token(bearer.credentials if bearer else "", context.token_key)
 
 
-# A token with a valid signature. Whoever takes it still has to check the session that it names.
+# A token with a valid signature. The route still has to check the session that it names.
 Claims = Annotated[SessionClaims, Depends(_decode_claims)]
 
 
 @asynccontextmanager
-async def begin_write(context: AppContext, claims: SessionClaims) -> AsyncIterator[WriteAccess]:
+async def _begin_write(context: AppContext, claims: SessionClaims) -> AsyncIterator[WriteAccess]:
     """Lock the office, then authenticate, so that no write follows its author's deactivation."""
     async with begin_office_transaction(context, claims.office_id) as transaction:
         caller = await authenticate_caller(transaction.connection, claims, transaction.now)
         yield WriteAccess(caller, transaction)
+
+
+@asynccontextmanager
+async def begin_admin_write(
+    context: AppContext, claims: SessionClaims
+) -> AsyncIterator[WriteAccess]:
+    """Like `AdminWrite`, for a route that must release the lock before it calls the mailer."""
+    async with _begin_write(context, claims) as write:
+        require_admin(write.caller)
+        yield write
 
 
 async def _open_read(request: Request, claims: Claims) -> AsyncIterator[ReadAccess]:
@@ -65,7 +75,7 @@ async def _open_read(request: Request, claims: Claims) -> AsyncIterator[ReadAcce
 
 
 async def _open_write(request: Request, claims: Claims) -> AsyncIterator[WriteAccess]:
-    async with begin_write(await get_context(request), claims) as write:
+    async with _begin_write(await get_context(request), claims) as write:
         yield write
 
 

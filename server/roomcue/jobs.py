@@ -40,11 +40,11 @@ async def refresh_due_requests(context: AppContext) -> None:
     await _process_due_rows(context, SignalRequest, is_due, reroute_open_requests)
 
 
-async def erase_old_data(context: AppContext) -> None:
-    now = context.clock()
+async def erase_old_notes(context: AppContext) -> None:
+    cutoff_time = context.clock() - NOTE_RETENTION
     request_ids = (
         select(SignalRequest.id)
-        .where(SignalRequest.note.is_not(None), SignalRequest.ended_at <= now - NOTE_RETENTION)
+        .where(SignalRequest.note.is_not(None), SignalRequest.ended_at <= cutoff_time)
         .limit(NOTE_BATCH_SIZE)
         .with_for_update(skip_locked=True)
     )
@@ -53,15 +53,19 @@ async def erase_old_data(context: AppContext) -> None:
         await connection.execute(
             update(SignalRequest).where(SignalRequest.id.in_(request_ids)).values(note=None)
         )
-        await connection.execute(
-            delete(OneTimeCode).where(OneTimeCode.created_at <= now - CODE_RETENTION)
-        )
+
+
+async def delete_old_codes(context: AppContext) -> None:
+    cutoff_time = context.clock() - CODE_RETENTION
+    async with context.autocommit_engine.connect() as connection:
+        await connection.execute(delete(OneTimeCode).where(OneTimeCode.created_at <= cutoff_time))
 
 
 JOB_INTERVAL_SECONDS: dict[Job, int] = {
     expire_sessions: 10,
     refresh_due_requests: 1,
-    erase_old_data: 60,
+    erase_old_notes: 60,
+    delete_old_codes: 60,
 }
 
 
@@ -100,5 +104,5 @@ async def _process_due_rows(
             async with begin_office_transaction(context, office_id) as transaction:
                 await process_rows(transaction, is_due)
         except Exception:
-            # One office's failure must not hold back the others. The next run retries it.
+            # One office's failure must not block the others. The next run retries it.
             logger.exception("Processing due %s of office %s failed", model.__name__, office_id)

@@ -7,7 +7,8 @@ from click.testing import CliRunner
 from psycopg import sql
 
 from dev.databases import drop_database, get_database_name, get_database_url
-from dev.server_process import build_environment, find_free_port, run_server_process
+from dev.ports import find_free_port
+from dev.server_process import build_environment, run_server_process
 from dev.smtp_server import get_body_text
 from roomcue.cli import main
 from tests.support.clients import get_error

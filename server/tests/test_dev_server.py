@@ -8,8 +8,8 @@ from sqlalchemy import func, select
 from dev.__main__ import main
 from dev.accounts import MemberSeed, add_signed_in_members
 from dev.logins import create_login_router
+from dev.ports import find_free_port
 from dev.seed import seed_database
-from dev.server_process import find_free_port
 from dev.settings import LOOPBACK_HOST
 from roomcue.offices.schemas import OfficeCreate
 from roomcue.offices.service import create_office

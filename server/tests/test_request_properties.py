@@ -134,7 +134,7 @@ class RequestMachine(RuleBasedStateMachine):
     @invariant()
     def check_offer_goes_to_qualified_provider_not_offered_before(self):
         candidate_id = self.request.candidate_id
-        if candidate_id in self.change.active_member_ids:
+        if candidate_id in self.change.last_active_member_ids:
             candidate = self.roster.members[candidate_id]
             assert all([candidate.is_provider, candidate.available, candidate.is_signed_in])
             assert candidate_id not in {SENDER_ID, *self.roster.assignee_ids}

@@ -31,11 +31,11 @@ async def seed_database(context: AppContext) -> UUID:
         has_open_request = exists().where(SignalRequest.office_id == office_id, IS_OPEN)
         if await transaction.session.scalar(select(has_open_request)):
             return office_id
-        ids = await _load_ids_by_name(transaction)
+        ids_by_name = await _load_ids_by_name(transaction)
     for sample in OPEN_REQUESTS:
         # The developer may have renamed, archived or deactivated what a sample names.
         with suppress(KeyError, ApiError):
-            await send_sample_request(context, office_id, ids, sample)
+            await send_sample_request(context, office_id, ids_by_name, sample)
     return office_id
 
 

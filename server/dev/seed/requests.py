@@ -42,24 +42,24 @@ OPEN_REQUESTS = [
 
 
 async def send_sample_request(
-    context: AppContext, office_id: UUID, ids: dict[str, UUID], sample: SampleRequest
+    context: AppContext, office_id: UUID, ids_by_name: dict[str, UUID], sample: SampleRequest
 ) -> None:
-    target_id = ids[sample.target] if sample.target else None
+    target_id = ids_by_name[sample.target] if sample.target else None
     body = RequestCreate(
         client_id=uuid4(),
-        signal_type_id=ids[sample.signal],
-        room_id=ids[sample.room],
+        signal_type_id=ids_by_name[sample.signal],
+        room_id=ids_by_name[sample.room],
         note=sample.note,
         target_kind="group" if sample.target in GROUPS else "person" if target_id else "next",
         target_member_id=target_id,
         target_group_id=target_id,
         queued_seconds=sample.age_seconds,
     )
-    session = await sign_in_member(context, office_id, ids[sample.sender])
+    session = await sign_in_member(context, office_id, ids_by_name[sample.sender])
     claims = decode_session_token(session.session_token, context.token_key)
     request = (await create_request(context, claims, body)).request
     if sample.assignee is not None:
-        assignee = Caller(uuid4(), ids[sample.assignee], office_id, is_admin=False)
+        assignee = Caller(uuid4(), ids_by_name[sample.assignee], office_id, is_admin=False)
         transition = TransitionCreate(client_id=uuid4(), action="ack")
         async with begin_office_transaction(context, office_id) as transaction:
             await apply_transition(transaction, assignee, request.id, transition)

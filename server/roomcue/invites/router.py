@@ -2,8 +2,7 @@ from collections.abc import Sequence
 
 from fastapi import APIRouter
 
-from roomcue.auth.caller import require_admin
-from roomcue.dependencies import AdminRead, AdminWrite, Claims, Context, PathId, begin_write
+from roomcue.dependencies import AdminRead, AdminWrite, Claims, Context, PathId, begin_admin_write
 from roomcue.error_responses import describe_errors
 from roomcue.invites import service
 from roomcue.invites.models import Invite
@@ -37,9 +36,7 @@ async def list_invites(read: AdminRead) -> Sequence[Invite]:
 async def create_invite(
     body: InviteCreate, context: Context, claims: Claims
 ) -> IssuedInviteResponse:
-    # `AdminWrite` would hold the office's lock while the mail server is called.
-    async with begin_write(context, claims) as write:
-        require_admin(write.caller)
+    async with begin_admin_write(context, claims) as write:
         issued = await service.create_invite(write.transaction, body)
     return await service.send_invite(context, issued)
 
@@ -49,8 +46,7 @@ async def resend_invite(
     invite_id: PathId, context: Context, claims: Claims
 ) -> IssuedInviteResponse:
     """Email a new link, which invalidates the previous one."""
-    async with begin_write(context, claims) as write:
-        require_admin(write.caller)
+    async with begin_admin_write(context, claims) as write:
         issued = await service.renew_invite(write.transaction, invite_id)
     return await service.send_invite(context, issued)
 

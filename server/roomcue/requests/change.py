@@ -22,6 +22,6 @@ class RequestChange:
     events: list[EventDraft] = field(default_factory=list)
     alerted_member_ids: set[UUID] = field(default_factory=set)
     # The members whose `last_active_at` becomes `now`.
-    active_member_ids: set[UUID] = field(default_factory=set)
+    last_active_member_ids: set[UUID] = field(default_factory=set)
     # True if a field that clients see has changed, even though no event was recorded.
     is_modified: bool = False

@@ -51,7 +51,7 @@ async def save_changes(transaction: OfficeTransaction, changes: Sequence[Request
     ]
     if event_rows:
         await transaction.connection.execute(_INSERT_EVENT, event_rows)
-    member_ids = [member_id for change in changes for member_id in change.active_member_ids]
+    member_ids = [member_id for change in changes for member_id in change.last_active_member_ids]
     if member_ids:
         parameters = {"member_ids": member_ids, "now": transaction.now}
         await transaction.connection.execute(_UPDATE_LAST_ACTIVE, parameters)

@@ -88,7 +88,7 @@ def _offer_request(change: RequestChange, roster: Roster) -> None:
         request.offered_member_ids = [*request.offered_member_ids, candidate.id]
         # The roster is updated too, so that the transaction's next offer goes to someone else.
         candidate.last_active_at = change.now
-        change.active_member_ids.add(candidate.id)
+        change.last_active_member_ids.add(candidate.id)
         change.alerted_member_ids.add(candidate.id)
         change.events.append(EventDraft("reassign", reason="offer", subject_member_id=candidate.id))
     elif request.candidate_id is not None or not request.is_fallback:

@@ -116,7 +116,7 @@ def _assign_request(change: RequestChange, member_id: UUID) -> None:
     _stop_offers(request)
     request.assignee_id = member_id
     request.first_answered_at = request.first_answered_at or change.now
-    change.active_member_ids.add(member_id)
+    change.last_active_member_ids.add(member_id)
 
 
 def _end_request(change: RequestChange, status: Literal["done", "cancelled"]) -> None:

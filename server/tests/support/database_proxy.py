@@ -5,7 +5,7 @@ from contextlib import closing, suppress
 
 import psycopg
 
-from dev.server_process import find_free_port
+from dev.ports import find_free_port
 from dev.settings import LOOPBACK_HOST
 
 
