@@ -13,11 +13,11 @@ const DISCARD_CONFIRMATION = {
 /** Requests confirmation before the screen is left, by any route, while `hasChanges`. `closeScreen` skips it. */
 export const useDiscardGuard = (hasChanges, onDiscard) => {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const [isClosing, setIsClosing] = useState(false);
 
   usePreventRemove(hasChanges && !isClosing, async ({ data: { action } }) => {
-    if (!(await confirm(DISCARD_CONFIRMATION))) return;
+    if (!(await confirmAction(DISCARD_CONFIRMATION))) return;
     onDiscard?.();
     navigation.dispatch(action);
   });

@@ -13,14 +13,14 @@ const isEmpty = (object) => Object.keys(object).length === 0;
 
 /**
  * A form that saves to the server and then closes its screen. Untouched fields follow `savedValues`.
- * `save(httpClient, { values, changes })` should send only `changes` for an existing item, so that it does
+ * `saveValues(httpClient, { values, changes })` should send only `changes` for an existing item, so that it does
  * not undo another admin's edit. `getErrorField(error)` names the field that a server error belongs to.
  */
 export const useEditForm = ({
   schema,
   savedValues,
   isNew,
-  save,
+  saveValues,
   getSuccessMessage,
   getErrorField = (error) => error.details.field,
 }) => {
@@ -35,7 +35,7 @@ export const useEditForm = ({
   const hasChanges = !isEmpty(getChanges(draft, savedValues));
   const { isClosing, closeScreen } = useDiscardGuard(hasChanges);
 
-  const { mutate, isPending } = useServerMutation(save, {
+  const { mutate, isPending } = useServerMutation(saveValues, {
     onSuccess: (_, { values }) => {
       showToast({ message: getSuccessMessage(values) });
       closeScreen();
@@ -51,12 +51,12 @@ export const useEditForm = ({
   });
   const isSaving = isPending || isClosing;
 
-  const submit = form.handleSubmit((values) => {
+  const submitForm = form.handleSubmit((values) => {
     if (isSaving) return;
     const changes = getChanges(values, savedValues);
     if (isNew || !isEmpty(changes)) mutate({ values, changes });
     else closeScreen();
   });
 
-  return { control: form.control, draft, hasChanges, isSaving, submit, closeScreen };
+  return { control: form.control, draft, hasChanges, isSaving, submitForm, closeScreen };
 };

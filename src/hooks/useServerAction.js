@@ -8,7 +8,7 @@ import { useToast } from "./useToast";
  * `callServer(httpClient)`, and shows the message that it resolves to, or its error, as a toast.
  */
 export const useServerAction = () => {
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showToast = useToast();
 
   const { mutate, isPending } = useServerMutation((httpClient, callServer) => callServer(httpClient), {
@@ -17,7 +17,7 @@ export const useServerAction = () => {
   });
 
   const runAction = async ({ confirmation, callServer, onSuccess }) => {
-    if (isPending || (confirmation && !(await confirm(confirmation)))) return;
+    if (isPending || (confirmation && !(await confirmAction(confirmation)))) return;
     mutate(callServer, { onSuccess });
   };
 

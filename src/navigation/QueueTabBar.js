@@ -48,7 +48,9 @@ const QueueTabBar = ({ state, navigation, insets }) => {
   return (
     <View
       style={
-        isRail ? [styles.rail, { paddingTop: insets.top }] : [styles.bar, { paddingBottom: insets.bottom }]
+        isRail
+          ? [styles.rail, { borderTopWidth: insets.top }]
+          : [styles.bar, { paddingBottom: insets.bottom }]
       }
     >
       {isRail && (
@@ -75,7 +77,14 @@ const QueueTabBar = ({ state, navigation, insets }) => {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-    rail: { width: 104, borderRightWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+    rail: {
+      width: 104,
+      borderRightWidth: 1,
+      borderRightColor: colors.divider,
+      // The top border lies behind the status bar, whose icons are white.
+      borderTopColor: colors.titleBar,
+      backgroundColor: colors.surface,
+    },
     logo: { alignItems: "center", paddingVertical: 12 },
     barTabs: { flexDirection: "row" },
     tab: { minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2 },

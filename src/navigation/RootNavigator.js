@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import SessionProviders from "../components/common/SessionProviders";
+import WindowFrame from "../components/common/WindowFrame";
 import { useActivationLink } from "../hooks/auth/useActivationLink";
-import { useMarkAppOpened } from "../hooks/settings/useWatch";
+import { useMarkAppOpened } from "../hooks/useMarkAppOpened";
 import { useClientState, useRuntime } from "../hooks/useRuntime";
 import { createStylesHook } from "../hooks/useTheme";
 import InactiveTabScreen from "../screens/auth/InactiveTabScreen";
@@ -28,20 +29,18 @@ const CurrentNavigator = () => {
 };
 
 const RootNavigator = () => {
-  const styles = useStyles();
   const { recordUse } = useRuntime().deviceAlerts;
   useMarkAppOpened();
 
   return (
-    <View style={styles.root} onTouchStart={recordUse} onPointerMove={recordUse} onKeyDownCapture={recordUse}>
+    <WindowFrame onTouchStart={recordUse} onPointerMove={recordUse} onKeyDownCapture={recordUse}>
       <CurrentNavigator />
-    </View>
+    </WindowFrame>
   );
 };
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    root: { flex: 1 },
     splash: { flex: 1, backgroundColor: colors.gradientStart },
   }),
 );

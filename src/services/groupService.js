@@ -1,8 +1,5 @@
 /** @typedef {import("./apiSchema").components["schemas"]} Schemas */
 
-/** @returns {Promise<Schemas["GroupResponse"][]>} */
-export const listGroups = (httpClient) => httpClient.get("/groups");
-
 /** @param {Schemas["GroupCreate"]} fields */
 export const createGroup = (httpClient, fields) => httpClient.post("/groups", fields);
 

@@ -1,10 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { fireEventAsync } from "@testing-library/react-native";
+import { DeviceEventEmitter, KeyboardAvoidingView } from "react-native";
 import { HOUR_MS } from "../../src/constants/durations";
 import { createFakeLinks } from "../fakes/fakeLinks";
+import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps, renderApps } from "../support/renderApp";
+import { findAncestor, openApps, renderApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
@@ -119,6 +122,24 @@ describe("sign-in", () => {
     await app.enterText("6-digit code", `${code.slice(0, 3)} ${code.slice(-3)}`);
 
     expect(await app.findByText("Nothing waiting")).toBeOnTheScreen();
+  });
+
+  test("keeps the code above a keyboard that stayed open from the email field", async () => {
+    const app = await openSignedOutApp();
+    await app.press("Already joined? Sign in");
+    await app.enterText("Work email", office.staff.email);
+    DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { screenY: 480, height: 300 } });
+    registerCleanup(() => DeviceEventEmitter.emit("keyboardDidHide"));
+
+    await app.press("Email me a code");
+    const codeInput = await app.findByLabelText("6-digit code");
+    const frame = findAncestor(codeInput, ({ type }) => type === KeyboardAvoidingView).findByType("View");
+    await fireEventAsync(frame, "layout", {
+      persist: () => {},
+      nativeEvent: { layout: { y: 0, height: 780 } },
+    });
+
+    expect(frame).toHaveStyle({ paddingBottom: 300 });
   });
 
   test("explains a wrong code", async () => {

@@ -2,6 +2,7 @@ import { fireEvent } from "@testing-library/react-native";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
+import { openSettings } from "../support/openSettings";
 import { openApps, renderApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 
@@ -12,17 +13,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const openSettings = async () => {
-  const [app] = await openApps(server, [office.providerB]);
-  await app.openTab("Settings");
-  return app;
-};
-
-const openPhoneSettings = async () => {
-  const app = await openSettings();
-  await app.press(/^This phone/);
-  return app;
-};
+const openPhoneSettings = () => openSettings(server, office.providerB, /^This phone/);
 
 describe("after a sign-in", () => {
   const signInWithRestrictions = async () => {
@@ -32,7 +23,7 @@ describe("after a sign-in", () => {
     return renderApps([device])[0];
   };
 
-  test("the app gives a reason before each of the system's questions", async () => {
+  test("the app gives a reason before each of the system's permission prompts", async () => {
     const app = await signInWithRestrictions();
     const { resolve } = app.device.alertRestrictions;
     await app.findByText("Know when a room is ready");
@@ -61,8 +52,8 @@ test.each([
   ["permissionDenied", "Notifications are off for Roomcue.", "Open settings"],
   ["doNotDisturb", "Do Not Disturb is silencing signals.", "Open settings"],
   ["batteryOptimization", "Battery saving can delay signals while this phone is locked.", "Fix this"],
-])("Settings shows %s until its link has lifted it", async (name, message, linkLabel) => {
-  const app = await openSettings();
+])("Settings shows %s until its link has resolved it", async (name, message, linkLabel) => {
+  const app = await openSettings(server, office.providerB);
   app.device.alertRestrictions.setNames([name]);
   expect(await app.findByText(message)).toBeOnTheScreen();
 
@@ -85,13 +76,19 @@ describe("This phone", () => {
     ]);
   });
 
-  test("previews a tone and a vibration when they are pressed", async () => {
+  test("previews a tone when it is pressed", async () => {
     const app = await openPhoneSettings();
 
     await app.press("Marimba", "radio");
-    await app.press("Long", "radio");
 
     expect(app.device.alertPreview.playTone).toHaveBeenCalledWith("marimba");
+  });
+
+  test("previews a vibration when it is pressed", async () => {
+    const app = await openPhoneSettings();
+
+    await app.press("Long", "radio");
+
     expect(app.device.alertPreview.playVibration).toHaveBeenCalledWith("long");
   });
 

@@ -21,7 +21,17 @@ const swipeSentRow = async (roomName, startX) => {
   await page.mouse.up();
 };
 
-const getStatus = async (someRequest) => (await office.staff.getRequest(someRequest)).status;
+const getStatus = async ({ id }) => (await office.staff.getRequest({ id })).status;
+
+test("a double click on a signal chooses no room", async () => {
+  await page.getByRole("button", { name: "Send a signal" }).click();
+  const signalButton = page.getByRole("button", { name: /^Ready for check/ });
+
+  // The first room appears at this position.
+  await signalButton.dblclick({ position: { x: 60, y: 8 } });
+
+  await expect(page.getByRole("radio", { name: /^Room 2/ })).not.toBeChecked();
+});
 
 test("a swipe cancels a Sent row", async () => {
   await page.getByRole("tab", { name: "Sent" }).click();

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { createSampleOffice } from "./support/sampleOffice";
+import { COMPUTER_VIEWPORT } from "./support/viewports";
 
-const COMPUTER_VIEWPORT = { width: 1280, height: 720 };
 const MAX_TAB_COUNT = 25;
 
 /** Presses Tab until the control has the focus, then Enter. */

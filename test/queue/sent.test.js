@@ -60,7 +60,7 @@ describe("cancelling", () => {
     const sender = await openSentTab();
     await sender.press(/Waiting/);
 
-    await sender.press("Cancel request");
+    await sender.pressRowButton("Cancel request");
     await sender.device.waitForEmptyOutbox();
 
     expect((await office.staff.getRequest(request)).status).toBe("cancelled");

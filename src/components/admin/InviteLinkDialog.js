@@ -9,7 +9,7 @@ const InviteLinkDialog = ({ invite, onDismiss }) => (
 );
 
 const styles = StyleSheet.create({
-  link: { paddingHorizontal: 20, paddingTop: 4 },
+  link: { paddingHorizontal: 20, paddingTop: 4, paddingBottom: 16 },
 });
 
 export default InviteLinkDialog;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
 import { useColors } from "../../hooks/useTheme";
 import Panel from "../common/Panel";
 import ThemedText from "../common/ThemedText";
@@ -6,15 +7,19 @@ import ThemedText from "../common/ThemedText";
 /** `usage` comes from `getPlanUsage`. */
 const PlanMeter = ({ usage: { planName, usageText, signalCount, signalLimit, isAtLimit } }) => {
   const colors = useColors();
-  const width = isAtLimit ? "100%" : `${(100 * signalCount) / signalLimit}%`;
   return (
     <Panel isPadded>
       <View style={styles.texts}>
         <ThemedText variant="heading">{planName}</ThemedText>
         <ThemedText color="mutedText">{usageText}</ThemedText>
       </View>
-      <View style={[styles.bar, { backgroundColor: colors.track }]}>
-        <View style={[styles.bar, { width, backgroundColor: isAtLimit ? colors.warning : colors.info }]} />
+      {/* In a browser the bar takes its parent's whole height. */}
+      <View aria-hidden>
+        <ProgressBar
+          animatedValue={isAtLimit ? 1 : signalCount / signalLimit}
+          color={isAtLimit ? colors.warning : colors.info}
+          style={styles.bar}
+        />
       </View>
     </Panel>
   );

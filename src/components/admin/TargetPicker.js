@@ -8,6 +8,7 @@ import OptionRow from "../common/OptionRow";
 import Panel from "../common/Panel";
 import ScreenLayout from "../common/ScreenLayout";
 import TargetAvatar from "../common/TargetAvatar";
+import WindowFrame from "../common/WindowFrame";
 import TargetOptions from "./TargetOptions";
 
 const getRowProps = (target, directory) => {
@@ -47,9 +48,11 @@ const TargetPicker = ({ label, value, onValueChange }) => {
       />
       {isOpen && (
         <Modal animationType="fade" aria-label={label} onRequestClose={closeList}>
-          <ScreenLayout title={label} onBack={closeList} isCloseButton isScrollable={false}>
-            <TargetOptions renderOption={renderOption} />
-          </ScreenLayout>
+          <WindowFrame>
+            <ScreenLayout title={label} onBack={closeList} isCloseButton isScrollable={false}>
+              <TargetOptions renderOption={renderOption} />
+            </ScreenLayout>
+          </WindowFrame>
         </Modal>
       )}
     </Panel>

@@ -1,7 +1,8 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { createStylesHook, useColors } from "../../hooks/useTheme";
 import IconButton from "../common/IconButton";
@@ -14,51 +15,53 @@ const AuthLayout = ({ overline, title, message, onBack, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  useAnnouncement(title);
 
   return (
-    <LinearGradient colors={[colors.gradientStart, colors.gradientEnd]} style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 20 }]}
-        >
-          <View style={[styles.brand, !isWideLayout && styles.expandedBrand]}>
-            <View style={styles.logoTile}>
-              <Logo size={64} />
-            </View>
-            <ThemedText variant="display" color="onPrimary">
-              Roomcue
-            </ThemedText>
-            <ThemedText color="onPrimary" style={styles.tagline}>
-              What’s ready, who it’s for, where to go
-            </ThemedText>
+    <LinearGradient
+      colors={[colors.gradientStart, colors.gradientEnd]}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 20 }]}
+      >
+        <View style={[styles.brand, !isWideLayout && styles.expandedBrand]}>
+          <View style={styles.logoTile}>
+            <Logo size={64} />
           </View>
-          <View style={styles.card}>
-            {title && (
-              <View style={styles.heading}>
-                {overline && <ThemedText color="mutedText">{overline}</ThemedText>}
-                <ThemedText role="heading" variant="title">
-                  {title}
-                </ThemedText>
-                {message && <ThemedText color="mutedText">{message}</ThemedText>}
-              </View>
-            )}
-            {children}
-          </View>
-          {onBack && (
-            <View style={styles.backButton}>
-              <IconButton icon="chevron-back" label="Back" color="onPrimary" onPress={onBack} />
+          <ThemedText variant="display" color="onPrimary">
+            Roomcue
+          </ThemedText>
+          <ThemedText color="onPrimary" style={styles.tagline}>
+            What’s ready, who it’s for, where to go
+          </ThemedText>
+        </View>
+        <View style={styles.card}>
+          {title && (
+            <View style={styles.heading}>
+              {overline && <ThemedText color="mutedText">{overline}</ThemedText>}
+              <ThemedText role="heading" variant="title">
+                {title}
+              </ThemedText>
+              {message && <ThemedText color="mutedText">{message}</ThemedText>}
             </View>
           )}
-        </ScrollView>
-      </KeyboardAvoidingView>
+          {children}
+        </View>
+        {onBack && (
+          <View style={styles.backButton}>
+            <IconButton icon="chevron-back" label="Back" color="onPrimary" onPress={onBack} />
+          </View>
+        )}
+      </ScrollView>
     </LinearGradient>
   );
 };
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    fill: { flex: 1 },
+    screen: { flex: 1 },
     content: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 16 },
     brand: { alignItems: "center", justifyContent: "center", gap: 6, paddingVertical: 24 },
     expandedBrand: { flexGrow: 1 },

@@ -6,7 +6,7 @@ import DialogLayout from "./DialogLayout";
 const ConfirmProvider = ({ children }) => {
   const [confirmation, setConfirmation] = useState(null);
 
-  const confirm = useCallback(
+  const confirmAction = useCallback(
     (content) => new Promise((resolve) => setConfirmation({ ...content, resolve })),
     [],
   );
@@ -17,7 +17,7 @@ const ConfirmProvider = ({ children }) => {
   };
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={confirmAction}>
       {children}
       {confirmation && (
         <DialogLayout

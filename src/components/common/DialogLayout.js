@@ -14,7 +14,7 @@ const DialogLayout = ({ title, message, actions, dismissLabel = "Cancel", onDism
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
       <View style={styles.backdrop}>
         <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
             <View style={styles.heading}>
               <ThemedText variant="title" role="heading">
                 {title}
@@ -23,7 +23,7 @@ const DialogLayout = ({ title, message, actions, dismissLabel = "Cancel", onDism
             </View>
             {children}
           </ScrollView>
-          <View style={styles.actions}>
+          <View style={[styles.actions, children && styles.dividedActions]}>
             {actions}
             <ActionButton label={dismissLabel} variant="text" onPress={onDismiss} />
           </View>
@@ -61,6 +61,7 @@ const useStyles = createStylesHook((colors) =>
     content: { paddingTop: 20 },
     heading: { gap: 8, paddingHorizontal: 20, paddingBottom: 8 },
     actions: { gap: 4, paddingHorizontal: 20, paddingTop: 12, paddingBottom: 8 },
+    dividedActions: { borderTopWidth: 1, borderTopColor: colors.divider },
   }),
 );
 

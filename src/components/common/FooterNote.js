@@ -3,7 +3,7 @@ import ThemedText from "./ThemedText";
 
 /** Says why the button below it is disabled. */
 const FooterNote = ({ children }) => (
-  <ThemedText color="mutedText" aria-live="polite" style={styles.note}>
+  <ThemedText color="mutedText" isLive style={styles.note}>
     {children}
   </ThemedText>
 );

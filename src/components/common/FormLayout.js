@@ -7,7 +7,7 @@ import FooterNote from "./FooterNote";
 import ScreenLayout from "./ScreenLayout";
 
 /** The screen of a `form` from `useEditForm` or `useListForm`. Without `submitLabel` it has no footer. */
-const FormLayout = ({ form: { control, isSaving, submit }, submitLabel, ...layoutProps }) => {
+const FormLayout = ({ form: { control, isSaving, submitForm }, submitLabel, ...layoutProps }) => {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { errors } = useFormState({ control });
@@ -19,7 +19,7 @@ const FormLayout = ({ form: { control, isSaving, submit }, submitLabel, ...layou
       ) : (
         <ErrorNotice message={errors.root?.message} />
       )}
-      <ActionButton label={submitLabel} isDisabled={isOffline} isLoading={isSaving} onPress={submit} />
+      <ActionButton label={submitLabel} isDisabled={isOffline} isLoading={isSaving} onPress={submitForm} />
     </>
   );
 

@@ -18,11 +18,12 @@ const ListRow = ({
   style,
   ...controlProps
 }) => {
+  const titleColor = controlProps.disabled ? "mutedText" : "text";
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={isDestructive ? "error" : "info"} /> : leading}
       <View style={styles.texts}>
-        <ThemedText variant="item" color={isDestructive ? "error" : "text"}>
+        <ThemedText variant="item" color={isDestructive ? "error" : titleColor}>
           {title}
         </ThemedText>
         {Boolean(subtitle) && <ThemedText color="mutedText">{subtitle}</ThemedText>}
@@ -36,7 +37,9 @@ const ListRow = ({
       {content}
     </Touchable>
   ) : (
-    <View style={[styles.row, style]}>{content}</View>
+    <View accessible style={[styles.row, style]}>
+      {content}
+    </View>
   );
 };
 

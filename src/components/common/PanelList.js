@@ -3,6 +3,15 @@ import PanelSlice from "./PanelSlice";
 import { contentStyle } from "./ScreenLayout";
 import SectionHeading from "./SectionHeading";
 
+/** For a virtualized list that has a text field in its header. */
+export const VIRTUALIZED_FORM_PROPS = {
+  initialNumToRender: 16,
+  windowSize: 5,
+  keyboardShouldPersistTaps: "handled",
+  // On Android, clipping takes the focus from the field.
+  removeClippedSubviews: false,
+};
+
 const renderSectionHeader = ({ section: { title } }) =>
   title ? <SectionHeading style={styles.heading}>{title}</SectionHeading> : null;
 
@@ -24,12 +33,8 @@ const PanelList = ({ sections, header, footer, emptyState, ...listProps }) => (
     ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
     ListFooterComponent={footer}
     ListEmptyComponent={emptyState}
-    initialNumToRender={16}
-    windowSize={5}
-    keyboardShouldPersistTaps="handled"
-    // On Android, clipping takes the focus from a text field in the header.
-    removeClippedSubviews={false}
     contentContainerStyle={styles.content}
+    {...VIRTUALIZED_FORM_PROPS}
     {...listProps}
   />
 );

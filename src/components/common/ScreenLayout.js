@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size } from "../../constants/theme";
+import { useIsWideLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useTheme";
 import StatusBanners from "./StatusBanners";
 import TitleBar from "./TitleBar";
@@ -15,38 +16,30 @@ export const contentStyle = {
 
 /**
  * The frame of every signed-in screen. `header` stays below the title bar and `footer` above the keyboard.
- * A screen with `onBack` is on the stack; one without is a tab, where the tab bar takes the bottom inset.
- * A new `scrollKey` scrolls back to the top.
+ * A screen with `onBack` is on the stack; one without is a tab.
  */
 const ScreenLayout = ({
   header,
   footer,
   isScrollable = true,
-  scrollKey,
   onBannersLayout,
   children,
   ...titleBarProps
 }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const bottomInset = titleBarProps.onBack ? insets.bottom : 0;
+  const isAboveTabBar = !useIsWideLayout() && !titleBarProps.onBack;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
+    <View style={styles.screen}>
       <TitleBar {...titleBarProps} />
       <View onLayout={onBannersLayout}>
         <StatusBanners />
       </View>
       {header}
       {isScrollable ? (
-        <ScrollView
-          key={scrollKey}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
           {children}
         </ScrollView>
       ) : (
@@ -55,7 +48,7 @@ const ScreenLayout = ({
       <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
         {footer && <View style={styles.footerContent}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

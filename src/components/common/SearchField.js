@@ -16,6 +16,9 @@ const SearchField = ({ label, value, onChangeText }) => {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.mutedText}
+        cursorColor={colors.info}
+        selectionHandleColor={colors.info}
+        selectionColor={colors.infoFill}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,27 +1,12 @@
-import { useState } from "react";
-import { createSearchMatcher } from "../../utils/search";
-import EmptyState from "./EmptyState";
+import { useSearch } from "../../hooks/useSearch";
+import NoMatches from "./NoMatches";
 import PanelList from "./PanelList";
 import SearchField from "./SearchField";
 
-const LONG_LIST_LENGTH = 10;
-
-const NO_MATCHES = (
-  <EmptyState icon="search" title="No matches" message="Check the spelling, or try fewer letters." />
-);
-
-/** A `PanelList` that has a search field from `minItemCount` items. Each section adds `getSearchText(item)`. */
-const SearchableList = ({
-  searchLabel,
-  minItemCount = LONG_LIST_LENGTH,
-  sections,
-  header,
-  footer,
-  emptyState,
-}) => {
-  const [query, setQuery] = useState("");
-  const matchesQuery = createSearchMatcher(query);
-  const hasSearchField = query !== "" || sections.flatMap(({ data }) => data).length >= minItemCount;
+/** A `PanelList` with a search field; `minItemCount` is as for `useSearch`. Each section adds `getSearchText(item)`. */
+const SearchableList = ({ searchLabel, minItemCount, sections, header, footer, emptyState }) => {
+  const itemCount = sections.flatMap(({ data }) => data).length;
+  const { query, setQuery, matchesQuery, hasSearchField } = useSearch(itemCount, minItemCount);
 
   return (
     <PanelList
@@ -38,7 +23,7 @@ const SearchableList = ({
         )
       }
       footer={footer}
-      emptyState={query === "" ? emptyState : NO_MATCHES}
+      emptyState={query === "" ? emptyState : <NoMatches />}
     />
   );
 };

@@ -44,7 +44,7 @@ const useStyles = createStylesHook((colors) =>
     segment: { minHeight: size.touchTarget, padding: 4, borderRadius: radius.card },
     horizontalSegment: { flex: 1 },
     indicator: { flexGrow: 1, justifyContent: "center", borderRadius: radius.control },
-    selectedIndicator: { backgroundColor: colors.surface, boxShadow: `0 1px 2px ${colors.shadow}` },
+    selectedIndicator: { backgroundColor: colors.selectedSegment, boxShadow: `0 1px 2px ${colors.shadow}` },
     label: { textAlign: "center" },
   }),
 );

@@ -38,7 +38,7 @@ const TextField = ({ control, name, label, hint, countLimit, ...inputProps }) =>
       />
       {Boolean(helperText || countLimit) && (
         <View style={styles.helperRow}>
-          <ThemedText variant="caption" color={helperColor} aria-live="polite" style={styles.helperText}>
+          <ThemedText variant="caption" color={helperColor} isLive style={styles.helperText}>
             {helperText}
           </ThemedText>
           {countLimit && (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createStylesHook } from "../../hooks/useTheme";
 import IconButton from "./IconButton";
 import ThemedText from "./ThemedText";
@@ -10,6 +11,9 @@ export const TITLE_BAR_MAX_FONT_SCALE = 1.2;
 const TitleBar = ({ title, onBack, isCloseButton, action }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A tab's button already speaks its title.
+  useAnnouncement(onBack && title);
+
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
       <View style={styles.side}>

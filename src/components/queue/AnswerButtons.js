@@ -21,7 +21,7 @@ const AnswerButtons = ({ request, labels, onAction }) => {
           style={itemStyle}
         />
       ) : (
-        <ThemedText variant="label" color="info" aria-live="polite" style={[styles.assignee, itemStyle]}>
+        <ThemedText variant="label" color="info" isLive style={[styles.assignee, itemStyle]}>
           {labels.assigneeText}
         </ThemedText>
       )}

@@ -21,7 +21,7 @@ const AvailabilityChip = () => {
 
   const options = [
     { value: "available", title: "Available", subtitle: "Ready for any signal" },
-    { value: "busy", title: "Busy", subtitle: "Only signals sent to you or your groups" },
+    { value: "busy", title: "Busy", subtitle: "Skipped for Next available" },
     {
       value: "offDuty",
       title: `Off duty until${offDutyDay ? ` ${offDutyDay}` : "…"}`,

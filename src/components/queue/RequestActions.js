@@ -1,6 +1,8 @@
 import { useMemo } from "react";
+import { StyleSheet } from "react-native";
 import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
 import ActionButton from "../common/ActionButton";
+import DoubleTapGuard from "../common/DoubleTapGuard";
 import AnswerButtons from "./AnswerButtons";
 
 /** The detail screen's buttons, for the allowed `actions`. */
@@ -10,7 +12,7 @@ const RequestActions = ({ request, labels, actions }) => {
   const transitionRequest = useGuardedTransition(requests, request.status);
 
   return (
-    <>
+    <DoubleTapGuard style={styles.actions}>
       {actions.includes("release") && (
         <ActionButton
           label="Return to queue"
@@ -30,8 +32,12 @@ const RequestActions = ({ request, labels, actions }) => {
       {actions.includes("done") && (
         <AnswerButtons request={request} labels={labels} onAction={transitionRequest} />
       )}
-    </>
+    </DoubleTapGuard>
   );
 };
+
+const styles = StyleSheet.create({
+  actions: { gap: 8 },
+});
 
 export default RequestActions;

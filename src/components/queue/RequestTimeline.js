@@ -1,4 +1,4 @@
-import { useRequestEvents } from "../../hooks/queue/useRequests";
+import { useRequestEvents } from "../../hooks/queue/useRequestEvents";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 import { describeRequestEvent } from "../../utils/requestHistory";
 import { formatClockTime } from "../../utils/time";

@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -16 },
   scrolledTiles: { gap: 10, paddingHorizontal: 16, paddingVertical: 4 },
   wrappedTiles: { flexDirection: "row", flexWrap: "wrap", gap: 10, paddingVertical: 4 },
-  tile: { minWidth: 144, maxWidth: 260, paddingHorizontal: 12, paddingVertical: 8 },
+  tile: { minWidth: 120, maxWidth: 260, paddingHorizontal: 12, paddingVertical: 8 },
   signal: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 10 },
   signalLabel: { flexShrink: 1 },
 });

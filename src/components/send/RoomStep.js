@@ -1,14 +1,35 @@
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { MAX_NOTE_LENGTH } from "../../constants/limits";
 import { useIsStackedLayout } from "../../hooks/useLayout";
+import { useSearch } from "../../hooks/useSearch";
+import NoMatches from "../common/NoMatches";
 import OptionTile from "../common/OptionTile";
+import { VIRTUALIZED_FORM_PROPS } from "../common/PanelList";
+import { contentStyle } from "../common/ScreenLayout";
+import SearchField from "../common/SearchField";
 import TextField from "../common/TextField";
-import StepContent from "./StepContent";
+import StepQuestion from "./StepQuestion";
+
+const CELL_PADDING = 5;
 
 const RoomStep = ({ control, rooms, selectedRoom, onSelect }) => {
-  const cellWidth = useIsStackedLayout() ? "100%" : "50%";
-  return (
-    <StepContent question="Which room?">
+  const columnCount = useIsStackedLayout() ? 1 : 2;
+  const { query, setQuery, matchesQuery, hasSearchField } = useSearch(rooms.length);
+
+  const renderRoom = ({ item: room }) => (
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+      <OptionTile
+        title={room.name}
+        subtitle={room.locationHint}
+        isSelected={room.id === selectedRoom?.id}
+        onPress={() => onSelect(room.id)}
+      />
+    </View>
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <StepQuestion>Which room?</StepQuestion>
       <TextField
         control={control}
         name="note"
@@ -18,25 +39,29 @@ const RoomStep = ({ control, rooms, selectedRoom, onSelect }) => {
         autoComplete="off"
         enterKeyHint="done"
       />
-      <View role="radiogroup" aria-label="Room" style={styles.grid}>
-        {rooms.map((room) => (
-          <View key={room.id} style={[styles.cell, { width: cellWidth }]}>
-            <OptionTile
-              title={room.name}
-              subtitle={room.locationHint}
-              isSelected={room.id === selectedRoom?.id}
-              onPress={() => onSelect(room.id)}
-            />
-          </View>
-        ))}
-      </View>
-    </StepContent>
+      {hasSearchField && <SearchField label="Search rooms" value={query} onChangeText={setQuery} />}
+    </View>
+  );
+
+  return (
+    <FlatList
+      // A mounted list cannot change its number of columns.
+      key={columnCount}
+      {...VIRTUALIZED_FORM_PROPS}
+      numColumns={columnCount}
+      data={rooms.filter(({ name, locationHint }) => matchesQuery([name, locationHint].join(" ")))}
+      renderItem={renderRoom}
+      ListHeaderComponent={header}
+      ListEmptyComponent={NoMatches}
+      contentContainerStyle={styles.content}
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -5 },
-  cell: { padding: 5 },
+  content: { ...contentStyle, paddingHorizontal: contentStyle.padding - CELL_PADDING },
+  header: { gap: 12, paddingHorizontal: CELL_PADDING, paddingBottom: 12 - CELL_PADDING },
+  cell: { padding: CELL_PADDING },
 });
 
 export default RoomStep;

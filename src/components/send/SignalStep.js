@@ -1,13 +1,14 @@
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useRecentSends } from "../../hooks/send/useRecentSends";
 import { useDirectory } from "../../hooks/useSession";
 import { omitArchived } from "../../utils/directory";
 import ListRow from "../common/ListRow";
 import Panel from "../common/Panel";
+import { contentStyle } from "../common/ScreenLayout";
 import SectionHeading from "../common/SectionHeading";
 import SignalAvatar from "../common/SignalAvatar";
 import RecentSends from "./RecentSends";
-import StepContent from "./StepContent";
+import StepQuestion from "./StepQuestion";
 
 const SignalStep = ({ onSelect, onSelectRecentSend }) => {
   const signals = omitArchived(useDirectory().signals);
@@ -27,18 +28,18 @@ const SignalStep = ({ onSelect, onSelectRecentSend }) => {
   );
 
   return (
-    <>
+    <ScrollView contentContainerStyle={styles.content}>
       {recentSends.length > 0 && <RecentSends recentSends={recentSends} onSelect={onSelectRecentSend} />}
-      <StepContent question="What’s ready?">
-        {signals.filter(({ builtIn }) => builtIn).map(renderSignal)}
-        {customSignals.length > 0 && <SectionHeading>Your office</SectionHeading>}
-        {customSignals.map(renderSignal)}
-      </StepContent>
-    </>
+      <StepQuestion>What’s ready?</StepQuestion>
+      {signals.filter(({ builtIn }) => builtIn).map(renderSignal)}
+      {customSignals.length > 0 && <SectionHeading>Your office</SectionHeading>}
+      {customSignals.map(renderSignal)}
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
+  content: { ...contentStyle, gap: 12 },
   row: { minHeight: 68 },
 });
 

@@ -1,4 +1,3 @@
-import { StyleSheet, View } from "react-native";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useSessionState } from "../../hooks/useSession";
 import { omitArchived } from "../../utils/directory";
@@ -12,12 +11,12 @@ import {
   isSameTarget,
 } from "../../utils/targets";
 import { formatCount } from "../../utils/text";
-import ListSection from "../common/ListSection";
 import OptionRow from "../common/OptionRow";
 import OptionTile from "../common/OptionTile";
+import SearchableList from "../common/SearchableList";
 import TargetAvatar from "../common/TargetAvatar";
 import MemberStatus from "./MemberStatus";
-import StepContent from "./StepContent";
+import StepQuestion from "./StepQuestion";
 
 const formatFreeProviders = (count) =>
   count === 0
@@ -45,7 +44,6 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
     const memberCount = getActiveGroupMembers(group, directory).length;
     return (
       <OptionRow
-        key={group.id}
         {...getOptionProps(createGroupTarget(group.id), group.name)}
         subtitle={memberCount > 0 ? formatCount(memberCount, "person", "people") : "Nobody in this group"}
         disabled={memberCount === 0}
@@ -55,7 +53,6 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
 
   const renderMember = (member) => (
     <OptionRow
-      key={member.id}
       {...getOptionProps(
         createPersonTarget(member.id),
         member.id === state.member.id ? `${member.displayName} (you)` : member.displayName,
@@ -66,26 +63,40 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
   );
 
   return (
-    <StepContent question="Who is it for?">
-      <View role="radiogroup" aria-label="Who" style={styles.options}>
-        <OptionTile
-          {...getOptionProps(NEXT_AVAILABLE_TARGET, "Next available")}
-          subtitle={
-            hasProviders
-              ? formatFreeProviders(countFreeProviders(state, now))
-              : "Your office has no providers yet"
-          }
-          disabled={!hasProviders}
-        />
-        <ListSection title="Groups">{omitArchived(directory.groups).map(renderGroup)}</ListSection>
-        <ListSection title="People">{getTargetableMembers(directory).map(renderMember)}</ListSection>
-      </View>
-    </StepContent>
+    <SearchableList
+      searchLabel="Search people and groups"
+      header={
+        <>
+          <StepQuestion>Who is it for?</StepQuestion>
+          <OptionTile
+            {...getOptionProps(NEXT_AVAILABLE_TARGET, "Next available")}
+            subtitle={
+              hasProviders
+                ? formatFreeProviders(countFreeProviders(state, now))
+                : "Your office has no providers yet"
+            }
+            disabled={!hasProviders}
+          />
+        </>
+      }
+      sections={[
+        {
+          key: "groups",
+          title: "Groups",
+          data: omitArchived(directory.groups),
+          renderRow: renderGroup,
+          getSearchText: ({ name }) => name,
+        },
+        {
+          key: "people",
+          title: "People",
+          data: getTargetableMembers(directory),
+          renderRow: renderMember,
+          getSearchText: ({ displayName }) => displayName,
+        },
+      ]}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  options: { gap: 16 },
-});
 
 export default TargetStep;

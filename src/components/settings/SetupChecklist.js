@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useInvites } from "../../hooks/admin/useInvites";
 import { useTestAlert } from "../../hooks/alerts/useTestAlert";
-import { useProviderAnswer, useSetupProgress } from "../../hooks/settings/useSetupProgress";
+import { useProviderAnswer } from "../../hooks/settings/useProviderAnswer";
+import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 import { useDirectory, useSession } from "../../hooks/useSession";
 import { omitArchived } from "../../utils/directory";
 import { getTargetableMembers } from "../../utils/members";
@@ -44,7 +45,7 @@ const SetupChecklist = () => {
           <ThemedText role="heading" aria-level={2} variant="heading">
             Set up your office
           </ThemedText>
-          <ThemedText color="mutedText" aria-live="polite">
+          <ThemedText color="mutedText" isLive>
             {formatProgress([hasAnswer, hasRooms, hasTeam, hasTestedAlert])}
           </ThemedText>
         </View>

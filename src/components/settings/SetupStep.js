@@ -5,7 +5,7 @@ import ListRow from "../common/ListRow";
 const SetupStep = ({ isDone, ...rowProps }) => (
   <ListRow
     leading={
-      <View accessible role="img" aria-label={isDone ? "Finished" : "To do"}>
+      <View role="img" aria-label={isDone ? "Finished" : "To do"}>
         {isDone ? (
           <Icon name="checkmark-circle" size={24} color="success" />
         ) : (

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { WATCH_STATUSES } from "../../constants/watchStatuses";
-import { useWatchStatus } from "../../hooks/settings/useWatch";
+import { useWatchStatus } from "../../hooks/settings/useWatchStatus";
 import { useSessionState } from "../../hooks/useSession";
 import { formatVibration } from "../../utils/alertPrefs";
 import ListRow from "../common/ListRow";

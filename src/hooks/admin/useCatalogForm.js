@@ -7,12 +7,14 @@ const getName = ({ name, label }) => name ?? label;
 /**
  * What the forms of rooms, groups and custom signals share: add or save, delete or archive, and restore.
  * `item` is undefined for a new one, and once another admin has deleted it; saving then adds it again.
- * `getValues(item)` gives the form's values, and `getBody(values, item)` turns any of them into API fields.
+ * `getValues(item)` gives the form's values. `getCreateBody(values, deletedItem)` and `getUpdateBody(changes)`
+ * turn them into API fields.
  */
 export const useCatalogForm = ({
   item,
   getValues,
-  getBody = (values) => values,
+  getCreateBody = (values) => values,
+  getUpdateBody = (changes) => changes,
   createItem,
   updateItem,
   deleteItem,
@@ -24,10 +26,10 @@ export const useCatalogForm = ({
     ...formOptions,
     savedValues: getValues(lastKnownItem),
     isNew: !item,
-    save: async (httpClient, { values, changes }) =>
+    saveValues: (httpClient, { values, changes }) =>
       item
-        ? updateItem(httpClient, item.id, await getBody(changes, item))
-        : createItem(httpClient, await getBody(values, lastKnownItem)),
+        ? updateItem(httpClient, item.id, getUpdateBody(changes))
+        : createItem(httpClient, getCreateBody(values, lastKnownItem)),
     getSuccessMessage: (values) => `${item ? "Saved" : "Added"} ${getName(values)}`,
   });
 

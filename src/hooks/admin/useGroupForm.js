@@ -1,12 +1,12 @@
 import { useController } from "react-hook-form";
 import { z } from "zod";
-import { createGroup, deleteGroup, listGroups, updateGroup } from "../../services/groupService";
+import { createGroup, deleteGroup, updateGroup } from "../../services/groupService";
 import { createNameSchema } from "../../utils/validation";
-import { useDirectory, useSession } from "../useSession";
+import { useDirectory } from "../useSession";
 import { useCatalogForm } from "./useCatalogForm";
 
-// `memberChanges` maps a member's id to true (added) or false (removed). It is applied to the group's latest
-// members, so that it keeps what another admin changed while the form was open.
+// `memberChanges` maps a member's id to true (added) or false (removed). Only these changes are saved, which
+// keeps what another admin changed while the form was open.
 const groupSchema = z.object({
   name: createNameSchema("Enter the group’s name"),
   memberChanges: z.record(z.string(), z.boolean()),
@@ -17,21 +17,24 @@ const applyMemberChanges = (group, memberChanges) => {
   return [...memberIds].filter((memberId) => memberChanges[memberId] !== false);
 };
 
+const getCreateBody = ({ name, memberChanges }, deletedGroup) => ({
+  name,
+  memberIds: applyMemberChanges(deletedGroup, memberChanges),
+});
+
+const getUpdateBody = ({ name, memberChanges = {} }) => ({
+  name,
+  addedMemberIds: Object.keys(memberChanges).filter((memberId) => memberChanges[memberId]),
+  removedMemberIds: Object.keys(memberChanges).filter((memberId) => !memberChanges[memberId]),
+});
+
 export const useGroupForm = (groupId) => {
-  const { httpClient } = useSession();
-
-  const getBody = async ({ memberChanges, ...fields }, cachedGroup) => {
-    if (!memberChanges) return fields;
-    // The server replaces the whole list, and the cache can be a poll interval behind it.
-    const latestGroup = groupId && (await listGroups(httpClient)).find(({ id }) => id === groupId);
-    return { ...fields, memberIds: applyMemberChanges(latestGroup ?? cachedGroup, memberChanges) };
-  };
-
   const groupForm = useCatalogForm({
     item: useDirectory().groupsById[groupId],
     schema: groupSchema,
     getValues: (group) => ({ name: group?.name ?? "", memberChanges: {} }),
-    getBody,
+    getCreateBody,
+    getUpdateBody,
     createItem: createGroup,
     updateItem: updateGroup,
     deleteItem: deleteGroup,

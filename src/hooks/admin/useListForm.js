@@ -84,6 +84,6 @@ export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) 
     newEntryCount: newEntries.length,
     progressText,
     isSaving: progressText !== null,
-    submit: form.handleSubmit(submitEntries),
+    submitForm: form.handleSubmit(submitEntries),
   };
 };

@@ -16,19 +16,19 @@ const SELF_DEMOTION_CONFIRMATION = {
 
 export const useMemberForm = ({ id, displayName, role, isProvider }) => {
   const isSelf = useSession().memberId === id;
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const editForm = useEditForm({
     schema: memberSchema,
     savedValues: { displayName, role, isProvider },
-    save: (httpClient, { changes }) => updateMember(httpClient, id, changes),
+    saveValues: (httpClient, { changes }) => updateMember(httpClient, id, changes),
     getSuccessMessage: (values) => `Saved ${values.displayName}`,
     getErrorField: ({ code, details }) => (code === "last_admin" ? "role" : details.field),
   });
 
-  const submit = async () => {
+  const submitForm = async () => {
     const isSelfDemotion = isSelf && editForm.draft.role !== "admin";
-    if (!isSelfDemotion || (await confirm(SELF_DEMOTION_CONFIRMATION))) await editForm.submit();
+    if (!isSelfDemotion || (await confirmAction(SELF_DEMOTION_CONFIRMATION))) await editForm.submitForm();
   };
 
-  return { ...editForm, submit };
+  return { ...editForm, submitForm };
 };

@@ -23,7 +23,7 @@ const SETUP_CONFIRMATIONS = {
 export const useAlertSetup = (isReady) => {
   const { store, restrictionMonitor } = useRuntime().deviceAlerts;
   const isSetupDue = useStore(store, (state) => state.isSetupDue);
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const resolveRestriction = useResolveRestriction();
 
   useEffect(() => {
@@ -32,11 +32,11 @@ export const useAlertSetup = (isReady) => {
     const requestPermissions = async () => {
       for (const [restriction, confirmation] of Object.entries(SETUP_CONFIRMATIONS)) {
         const isRestricted = (await restrictionMonitor.refresh()).includes(restriction);
-        if (isRestricted && (await confirm({ ...confirmation, cancelLabel: "Not now" }))) {
+        if (isRestricted && (await confirmAction({ ...confirmation, cancelLabel: "Not now" }))) {
           await resolveRestriction(restriction);
         }
       }
     };
     requestPermissions();
-  }, [confirm, isReady, isSetupDue, resolveRestriction, restrictionMonitor, store]);
+  }, [confirmAction, isReady, isSetupDue, resolveRestriction, restrictionMonitor, store]);
 };

@@ -11,7 +11,7 @@ const NO_SOCKET_MESSAGE =
 export const useTestAlert = (deviceId) => {
   const session = useSession();
   const showToast = useToast();
-  const { mutate, isPending, isSuccess } = useMutation({
+  const { mutate, isPending } = useMutation({
     mutationFn: () => sendTestAlert(session.httpClient, deviceId),
     onSuccess: () => {
       const hasSocket = session.store.getState().connectionStatus === "online";
@@ -19,5 +19,5 @@ export const useTestAlert = (deviceId) => {
     },
     onError: (error) => showToast({ message: getErrorMessage(error) }),
   });
-  return { sendTestAlert: mutate, isSending: isPending, isSent: isSuccess };
+  return { sendTestAlert: mutate, isSending: isPending };
 };

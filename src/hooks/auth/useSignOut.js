@@ -10,12 +10,12 @@ const DEFAULT_CONFIRMATION = { title: "Sign out?", message: "This device will st
 export const useSignOut = () => {
   const { client } = useRuntime();
   const session = useSession();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
 
   return useCallback(
     async ({ title, message } = DEFAULT_CONFIRMATION) => {
       const pendingCount = session.store.getState().outboxEntries.length;
-      const isConfirmed = await confirm({
+      const isConfirmed = await confirmAction({
         title,
         message: appendPendingWarning(message, pendingCount),
         confirmLabel: "Sign out",
@@ -25,6 +25,6 @@ export const useSignOut = () => {
       if (isConfirmed) await client.signOut();
       return isConfirmed;
     },
-    [client, confirm, session],
+    [client, confirmAction, session],
   );
 };

@@ -83,7 +83,7 @@ export const useSendForm = ({ initialDraft, onSent }) => {
     return selectRoom(draft.roomId);
   };
 
-  const submit = form.handleSubmit(({ note }) =>
+  const submitForm = form.handleSubmit(({ note }) =>
     sendDraft({ signalTypeId, roomId, note: note || null, ...target }),
   );
 
@@ -99,6 +99,6 @@ export const useSendForm = ({ initialDraft, onSent }) => {
     selectTarget: (newTarget) => form.setValue("target", newTarget),
     selectRecentSend,
     goToPreviousStep: () => setRequestedStep(step - 1),
-    submit,
+    submitForm,
   };
 };

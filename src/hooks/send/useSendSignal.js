@@ -21,7 +21,7 @@ const createDuplicateConfirmation = (duplicate, { directory, member }) => {
 /** Returns a function that sends a draft, after a confirmation if it is a duplicate, and resolves to whether it did. */
 export const useSendSignal = () => {
   const session = useSession();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const showToast = useToast();
   const cancelRequest = useCancelRequest();
   const lastTapTimeRef = useRef(-Infinity);
@@ -33,7 +33,7 @@ export const useSendSignal = () => {
 
     const state = session.store.getState();
     const duplicate = findDuplicateRequest(state.openRequests, draft);
-    if (duplicate && !(await confirm(createDuplicateConfirmation(duplicate, state)))) return false;
+    if (duplicate && !(await confirmAction(createDuplicateConfirmation(duplicate, state)))) return false;
 
     const clientId = await session.sendSignal(draft);
     const title = formatRequestTitle(draft, state.directory);

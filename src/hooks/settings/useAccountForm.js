@@ -10,6 +10,6 @@ export const useAccountForm = () =>
   useEditForm({
     schema: accountSchema,
     savedValues: { displayName: useCurrentMember().displayName },
-    save: (httpClient, { changes }) => updateCurrentMember(httpClient, changes),
+    saveValues: (httpClient, { changes }) => updateCurrentMember(httpClient, changes),
     getSuccessMessage: () => "Saved your name",
   });

@@ -1,10 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 import { z } from "zod";
-import { updateMember } from "../../services/memberService";
 import { getTargetableMembers } from "../../utils/members";
-import { useServerAction } from "../useServerAction";
-import { useCurrentMember, useSession, useSessionState } from "../useSession";
+import { useSession, useSessionState } from "../useSession";
 
 const QUERY_KEY = ["setupProgress"];
 
@@ -51,21 +49,4 @@ export const useSetupProgress = () => {
   );
 
   return { ...progress, isOpen: isAdmin && Boolean(progress?.isOpen), updateProgress };
-};
-
-/** The answer to "Do you see patients?": true, false, or null while there is none. */
-export const useProviderAnswer = () => {
-  const { id, isProvider } = useCurrentMember();
-  const { hasProviderAnswer, updateProgress } = useSetupProgress();
-  const { runAction } = useServerAction();
-
-  const saveAnswer = (answer) =>
-    runAction({
-      callServer: async (httpClient) => {
-        await updateMember(httpClient, id, { isProvider: answer });
-      },
-      onSuccess: () => updateProgress({ hasProviderAnswer: true }),
-    });
-
-  return { answer: isProvider || hasProviderAnswer ? isProvider : null, saveAnswer };
 };

@@ -18,17 +18,17 @@ const RoomFormScreen = ({ route }) => {
         control={form.control}
         name="name"
         label="Room name"
-        hint="As your team says it, such as Room 2 or Hygiene 1"
+        hint="Such as Room 2 or Hygiene 1"
         autoCapitalize="words"
         autoFocus={!roomId}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <TextField
         control={form.control}
         name="locationHint"
         label="Location hint (optional)"
         hint="Shown beside the name, such as Back hall"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ItemActions form={form} typeLabel="room">
         <ListRow

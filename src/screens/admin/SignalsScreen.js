@@ -20,7 +20,7 @@ const renderBuiltInSignal = (signal) => (
     title={signal.label}
     subtitle={`Urgency ${signal.urgency}`}
     trailing={
-      <View accessible role="img" aria-label="Locked">
+      <View role="img" aria-label="Locked">
         <Icon name="lock-closed-outline" color="mutedText" />
       </View>
     }

@@ -43,7 +43,7 @@ const WaitTimesScreen = ({ navigation }) => {
         />
       );
     }
-    if (!error) return <LoadingSpinner label="Loading wait times" />;
+    if (!error) return <LoadingSpinner label="Loading wait times…" />;
     return (
       <EmptyState
         icon="alert-circle"

@@ -8,7 +8,8 @@ import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
 import TextField from "../../components/common/TextField";
 import ThemedText from "../../components/common/ThemedText";
-import { useIdentityForm, useInviteLookup } from "../../hooks/auth/useAuthForms";
+import { useIdentityForm } from "../../hooks/auth/useEmailCode";
+import { useInviteLookup } from "../../hooks/auth/useInviteLookup";
 import { useRuntime } from "../../hooks/useRuntime";
 import { getErrorMessage } from "../../utils/errorMessages";
 
@@ -16,7 +17,7 @@ const ActivationScreen = ({ navigation, route }) => {
   const { token } = route.params;
   const { openActivationInApp } = useRuntime().adapters.links;
   const invite = useInviteLookup(token);
-  const { form, submit } = useIdentityForm({
+  const { form, submitForm } = useIdentityForm({
     token,
     onCodeSent: (identity) => navigation.navigate("CodeEntry", { identity }),
   });
@@ -68,11 +69,12 @@ const ActivationScreen = ({ navigation, route }) => {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus("email")}
       />
-      <EmailField control={form.control} onSubmitEditing={submit} />
+      <EmailField control={form.control} onSubmitEditing={submitForm} />
       <Disclaimer />
-      <CodeRequestButton control={form.control} onPress={submit} />
+      <CodeRequestButton control={form.control} onPress={submitForm} />
     </AuthLayout>
   );
 };

@@ -1,10 +1,10 @@
 import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
 import TextField from "../../components/common/TextField";
-import { useLinkForm } from "../../hooks/auth/useAuthForms";
+import { useLinkForm } from "../../hooks/auth/useLinkForm";
 
 const PasteLinkScreen = ({ navigation }) => {
-  const { form, submit } = useLinkForm((token) => navigation.navigate("Activation", { token }));
+  const { form, submitForm } = useLinkForm((token) => navigation.navigate("Activation", { token }));
   return (
     <AuthLayout
       title="Paste your link"
@@ -18,9 +18,9 @@ const PasteLinkScreen = ({ navigation }) => {
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <ActionButton label="Continue" onPress={submit} />
+      <ActionButton label="Continue" onPress={submitForm} />
     </AuthLayout>
   );
 };

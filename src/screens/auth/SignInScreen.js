@@ -1,10 +1,10 @@
 import AuthLayout from "../../components/auth/AuthLayout";
 import CodeRequestButton from "../../components/auth/CodeRequestButton";
 import EmailField from "../../components/auth/EmailField";
-import { useIdentityForm } from "../../hooks/auth/useAuthForms";
+import { useIdentityForm } from "../../hooks/auth/useEmailCode";
 
 const SignInScreen = ({ navigation }) => {
-  const { form, submit } = useIdentityForm({
+  const { form, submitForm } = useIdentityForm({
     onCodeSent: (identity) => navigation.navigate("CodeEntry", { identity }),
   });
   return (
@@ -13,8 +13,8 @@ const SignInScreen = ({ navigation }) => {
       message="We’ll email you a code. There’s no password."
       onBack={navigation.goBack}
     >
-      <EmailField control={form.control} onSubmitEditing={submit} />
-      <CodeRequestButton control={form.control} onPress={submit} />
+      <EmailField control={form.control} onSubmitEditing={submitForm} />
+      <CodeRequestButton control={form.control} onPress={submitForm} />
     </AuthLayout>
   );
 };

@@ -18,6 +18,9 @@ const RequestDetail = ({ request, onBack }) => {
   const labels = useRequestLabels(request);
   const actions = useAllowedActions(request);
   const targetName = getTargetName(request, useDirectory());
+  const urgencyText = `Urgency ${request.urgency} of ${MAX_URGENCY}`;
+  // The assignee reads this beside the Done button.
+  const assigneeText = !actions.includes("done") && labels.assigneeText;
 
   return (
     <ScreenLayout
@@ -28,7 +31,7 @@ const RequestDetail = ({ request, onBack }) => {
       <RequestCard
         request={request}
         labels={labels}
-        summary={`Urgency ${request.urgency} of ${MAX_URGENCY}`}
+        summary={assigneeText ? `${urgencyText} · ${assigneeText}` : urgencyText}
       />
       <ListSection>
         <ListRow

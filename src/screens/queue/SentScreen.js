@@ -8,7 +8,7 @@ import SentRow from "../../components/queue/SentRow";
 import RecentSends from "../../components/send/RecentSends";
 import { useCancelRequest } from "../../hooks/queue/useCancelRequest";
 import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
-import { useSentRequests } from "../../hooks/queue/useRequests";
+import { useSentRequests } from "../../hooks/queue/useSentRequests";
 import { useRecentSends } from "../../hooks/send/useRecentSends";
 import { useSendSignal } from "../../hooks/send/useSendSignal";
 
@@ -22,7 +22,7 @@ const SentScreen = ({ navigation }) => {
   const cancelRequest = useCancelRequest();
   const sendSignal = useSendSignal();
 
-  const sendAgain = ({ draft, isTargetReachable }) =>
+  const repeatRecentSend = ({ draft, isTargetReachable }) =>
     isTargetReachable ? sendSignal(draft) : navigation.navigate("Send", { initialDraft: draft });
 
   const renderItem = useCallback(
@@ -41,7 +41,9 @@ const SentScreen = ({ navigation }) => {
         items={[...createSection("Open", openRequests), ...createSection("Done today", endedRequests)]}
         renderItem={renderItem}
         header={
-          recentSends.length > 0 ? <RecentSends recentSends={recentSends} onSelect={sendAgain} /> : null
+          recentSends.length > 0 ? (
+            <RecentSends recentSends={recentSends} onSelect={repeatRecentSend} />
+          ) : null
         }
         emptyState={
           <EmptyState

@@ -1,6 +1,8 @@
 import { usePreventRemove } from "@react-navigation/native";
+import { StyleSheet } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
+import DoubleTapGuard from "../../components/common/DoubleTapGuard";
 import ScreenLayout from "../../components/common/ScreenLayout";
 import NoRoomsNotice from "../../components/send/NoRoomsNotice";
 import RoomStep from "../../components/send/RoomStep";
@@ -34,7 +36,7 @@ const formatSubmitLabel = (target, directory) => {
 
 const SendScreen = ({ navigation, route }) => {
   const directory = useDirectory();
-  const confirm = useConfirm();
+  const confirmAction = useConfirm();
   const rooms = omitArchived(directory.rooms);
   const { form, step, signal, room, target, ...sendForm } = useSendForm({
     initialDraft: route.params?.initialDraft,
@@ -46,7 +48,7 @@ const SendScreen = ({ navigation, route }) => {
     const isBackAction = action.type === "GO_BACK";
     if (isBackAction && step > SIGNAL_STEP && rooms.length > 0) {
       sendForm.goToPreviousStep();
-    } else if (!isBackAction || !form.getValues("note") || (await confirm(DISCARD_CONFIRMATION))) {
+    } else if (!isBackAction || !form.getValues("note") || (await confirmAction(DISCARD_CONFIRMATION))) {
       navigation.dispatch(action);
     }
   });
@@ -66,13 +68,15 @@ const SendScreen = ({ navigation, route }) => {
   ];
 
   const footers = {
-    [ROOM_STEP]: room && <ActionButton label="Continue" onPress={() => sendForm.selectRoom(room.id)} />,
+    [ROOM_STEP]: room && (
+      <ActionButton label={`Continue with ${room.name}`} onPress={() => sendForm.selectRoom(room.id)} />
+    ),
     [TARGET_STEP]: (
       <ActionButton
         label={formatSubmitLabel(target, directory)}
         icon="paper-plane"
         isDisabled={!target}
-        onPress={sendForm.submit}
+        onPress={sendForm.submitForm}
       />
     ),
   };
@@ -82,22 +86,32 @@ const SendScreen = ({ navigation, route }) => {
       title="Send a signal"
       onBack={navigation.goBack}
       isCloseButton={step === SIGNAL_STEP}
-      header={<StepIndicator steps={steps} currentIndex={step} />}
-      footer={footers[step]}
-      scrollKey={step}
+      header={
+        <>
+          <StepIndicator steps={steps} currentIndex={step} />
+          {sendForm.wasChoiceRemoved && (
+            <Banner icon="alert-circle" message={REMOVED_CHOICE_MESSAGES[step]} />
+          )}
+        </>
+      }
+      footer={footers[step] && <DoubleTapGuard key={step}>{footers[step]}</DoubleTapGuard>}
+      isScrollable={false}
     >
-      {sendForm.wasChoiceRemoved && (
-        <Banner isInline icon="alert-circle" message={REMOVED_CHOICE_MESSAGES[step]} />
-      )}
-      {step === SIGNAL_STEP && (
-        <SignalStep onSelect={sendForm.selectSignal} onSelectRecentSend={sendForm.selectRecentSend} />
-      )}
-      {step === ROOM_STEP && (
-        <RoomStep control={form.control} rooms={rooms} selectedRoom={room} onSelect={sendForm.selectRoom} />
-      )}
-      {step === TARGET_STEP && <TargetStep selectedTarget={target} onSelect={sendForm.selectTarget} />}
+      <DoubleTapGuard key={step} style={styles.step}>
+        {step === SIGNAL_STEP && (
+          <SignalStep onSelect={sendForm.selectSignal} onSelectRecentSend={sendForm.selectRecentSend} />
+        )}
+        {step === ROOM_STEP && (
+          <RoomStep control={form.control} rooms={rooms} selectedRoom={room} onSelect={sendForm.selectRoom} />
+        )}
+        {step === TARGET_STEP && <TargetStep selectedTarget={target} onSelect={sendForm.selectTarget} />}
+      </DoubleTapGuard>
     </ScreenLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  step: { flex: 1 },
+});
 
 export default SendScreen;

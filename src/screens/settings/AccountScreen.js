@@ -23,7 +23,7 @@ const AccountScreen = () => {
           label="Name your team will see"
           autoCapitalize="words"
           autoComplete="name"
-          onSubmitEditing={form.submit}
+          onSubmitEditing={form.submitForm}
         />
       )}
       <PlanDetails />

@@ -9,7 +9,7 @@ import AlertPrefsForm from "../../components/settings/AlertPrefsForm";
 import TestAlertButton from "../../components/settings/TestAlertButton";
 import WatchSetupSteps from "../../components/settings/WatchSetupSteps";
 import { WATCH_STATUSES } from "../../constants/watchStatuses";
-import { useWatchStatus } from "../../hooks/settings/useWatch";
+import { useWatchStatus } from "../../hooks/settings/useWatchStatus";
 import { useSession, useSessionState } from "../../hooks/useSession";
 
 const WatchSettingsScreen = ({ navigation }) => {

@@ -25,6 +25,24 @@ test("a muted browser and its alert preferences", async ({ openApp }) => {
   await checkScreen(page, "device-alerts-off");
 });
 
+test("a browser that has denied notifications", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.admin, permissions: [] });
+  await page.getByRole("tab", { name: "Settings" }).click();
+
+  await expect(page.getByText("This browser blocks Roomcue’s notifications")).toBeVisible();
+  await checkScreen(page, "settings-denied");
+});
+
+test("Watch settings on the Basic plan", async ({ openApp }) => {
+  await office.update({ plan: "basic" });
+  const { page } = await openApp({ member: office.providerB });
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: /^Watch/ }).click();
+
+  await expect(page.getByRole("heading", { name: "Not included in your office plan" })).toBeVisible();
+  await checkScreen(page, "settings-watch-plan");
+});
+
 test("the reason for notifications after a sign-in", async ({ server, openApp }) => {
   const { page } = await openApp();
   await page.getByRole("button", { name: "Already joined? Sign in" }).click();

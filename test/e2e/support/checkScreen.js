@@ -1,11 +1,19 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { SMALL_PHONE_VIEWPORT } from "./viewports";
 
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 const PHONE_WIDTH = 360;
-const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 // React Native drives its transitions from JavaScript, so the browser cannot report their end.
 const TRANSITION_DURATION_MS = 450;
+
+const scanAccessibility = async (page, name) => {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const seriousViolations = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
+  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+};
 
 const saveScreenshots = async (page, name) => {
   const saveScreenshot = async (variant) => {
@@ -16,6 +24,7 @@ const saveScreenshots = async (page, name) => {
   await saveScreenshot(viewport.width);
   await page.emulateMedia({ colorScheme: "dark" });
   await saveScreenshot("dark");
+  await scanAccessibility(page, `${name} in dark mode`);
   await page.emulateMedia({ colorScheme: "light" });
   if (viewport.width !== PHONE_WIDTH) return;
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
@@ -23,15 +32,13 @@ const saveScreenshots = async (page, name) => {
   await page.setViewportSize(viewport);
 };
 
-/** Fails on a serious accessibility violation. Under `npm run screenshots` it also saves pictures as `name`. */
+/**
+ * Fails on a serious accessibility violation. Under `npm run screenshots` it also saves pictures as `name`,
+ * and scans dark mode too.
+ */
 export const checkScreen = async (page, name) => {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
-
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`));
-  expect.soft(seriousViolations, `accessibility of ${name}`).toEqual([]);
+  await scanAccessibility(page, name);
 };

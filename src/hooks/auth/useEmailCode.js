@@ -1,38 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import {
-  lookUpInvite,
-  requestActivationCode,
-  requestSignInCode,
-  verifyCode,
-} from "../../services/sessionService";
-import { parseActivationToken } from "../../utils/activationInput";
+import { requestActivationCode, requestSignInCode, verifyCode } from "../../services/sessionService";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { createNameSchema, emailSchema } from "../../utils/validation";
 import { useRuntime } from "../useRuntime";
 
 const signInSchema = z.object({ email: emailSchema });
 const activationSchema = signInSchema.extend({ displayName: createNameSchema("Enter your name") });
-const linkSchema = z.object({
-  link: z.string().refine(parseActivationToken, "Paste the whole link from your invitation email"),
-});
 
 /** An `identity` is `{ email }` for a sign-in, and `{ token, email, displayName }` for an activation. */
 const requestCode = (httpClient, identity) =>
   identity.token ? requestActivationCode(httpClient, identity) : requestSignInCode(httpClient, identity);
-
-export const useInviteLookup = (token) => {
-  const { httpClient } = useRuntime().client;
-  return useQuery({ queryKey: ["inviteLookup", token], queryFn: () => lookUpInvite(httpClient, token) });
-};
-
-export const useLinkForm = (onTokenEntered) => {
-  const form = useForm({ defaultValues: { link: "" }, resolver: zodResolver(linkSchema) });
-  const submit = form.handleSubmit(({ link }) => onTokenEntered(parseActivationToken(link)));
-  return { form, submit };
-};
 
 /** The activation form when `token` is given, and otherwise the sign-in form. */
 export const useIdentityForm = ({ token, onCodeSent }) => {
@@ -42,7 +22,7 @@ export const useIdentityForm = ({ token, onCodeSent }) => {
     resolver: zodResolver(token ? activationSchema : signInSchema),
   });
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     const identity = { ...values, token };
     try {
       await requestCode(httpClient, identity);
@@ -57,7 +37,7 @@ export const useIdentityForm = ({ token, onCodeSent }) => {
     onCodeSent(identity);
   });
 
-  return { form, submit };
+  return { form, submitForm };
 };
 
 export const useCodeVerification = (identity) => {

@@ -4,14 +4,7 @@ import { useIsForeground } from "../useIsForeground";
 import { useRuntime } from "../useRuntime";
 import { useSessionState } from "../useSession";
 
-export const useMarkAppOpened = () => {
-  const { watchRelay } = useRuntime();
-  useEffect(() => {
-    watchRelay.markAppOpened();
-  }, [watchRelay]);
-};
-
-/** @returns {keyof typeof import("../constants/watchStatuses").WATCH_STATUSES} */
+/** @returns {keyof typeof import("../../constants/watchStatuses").WATCH_STATUSES} */
 export const useWatchStatus = () => {
   const { watchRelay, adapters } = useRuntime();
   const { peerStatus, areNotificationsEnabled } = useStore(watchRelay.store);

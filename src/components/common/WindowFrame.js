@@ -1,0 +1,30 @@
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStylesHook } from "../../hooks/useTheme";
+
+/**
+ * Keeps a window's content clear of the keyboard and of the side insets. It wraps the navigator and not each
+ * screen, because a `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
+ */
+const WindowFrame = ({ children, ...viewProps }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.window, { paddingLeft: insets.left, paddingRight: insets.right }]} {...viewProps}>
+      {/* Every screen ends in the bottom inset, which the keyboard may cover. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.content}>
+        {/* A toast is positioned within this view, and so stays above the keyboard. */}
+        <View style={styles.content}>{children}</View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    window: { flex: 1, backgroundColor: colors.titleBar },
+    content: { flex: 1, backgroundColor: colors.background },
+  }),
+);
+
+export default WindowFrame;

@@ -1,0 +1,104 @@
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { openSettings, openSettingsPath } from "../support/openSettings";
+import { openApps } from "../support/renderApp";
+
+const server = setUpTestServer();
+let office;
+let adminClient;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+  adminClient = office.admin.httpClient;
+});
+
+const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+
+const getMember = async ({ id }) => (await adminClient.get("/members")).find((member) => member.id === id);
+
+test("search ignores letter case and accents", async () => {
+  await adminClient.patch(`/members/${office.staff.id}`, { displayName: "José Núñez" });
+  const app = await openAdminSettings("Members");
+
+  await app.enterText("Search members", "nunez JOSE ");
+
+  expect(app.getByText("José Núñez")).toBeOnTheScreen();
+  expect(app.queryByText("Provider B")).toBeNull();
+});
+
+test("staff have no admin entries in Settings", async () => {
+  const app = await openSettings(server, office.staff);
+
+  await app.findByText("Sign out");
+
+  expect(app.queryByText("Members")).toBeNull();
+});
+
+test("a promotion reaches the member’s device live", async () => {
+  const [admin, staff] = await openApps(server, [office.admin, office.staff]);
+  await staff.openTab("Settings");
+
+  await openSettingsPath(admin, "Members", /^Staff A/);
+  await admin.press(/^Admin/, "radio");
+  await admin.press("Save");
+
+  expect(await staff.findByRole("button", { name: "Members" })).toBeOnTheScreen();
+});
+
+test("a demotion closes the admin screens that are open", async () => {
+  await adminClient.patch(`/members/${office.staff.id}`, { role: "admin" });
+  const app = await openSettings(server, office.staff, "Rooms", "Add");
+  await app.enterText("Room name", "Lab");
+
+  await adminClient.patch(`/members/${office.staff.id}`, { role: "staff" });
+
+  expect(await app.findByText("Staff · Test Clinic")).toBeOnTheScreen();
+});
+
+test("the last admin cannot change their role", async () => {
+  const app = await openAdminSettings("Members", /^Avery Admin/);
+
+  await app.press(/^Staff/, "radio");
+  await app.press("Save");
+  await app.press("Change my role");
+
+  expect(await app.findByText(/^Your office needs at least one admin/)).toBeOnTheScreen();
+});
+
+test("the deactivation dialog says what happens to requests", async () => {
+  const app = await openAdminSettings("Members", /^Provider B/, "Deactivate member");
+
+  expect(await app.findByText(/Requests they’re on the way to go back to Waiting/)).toBeOnTheScreen();
+});
+
+test("deactivation signs the member out", async () => {
+  const [admin, provider] = await openApps(server, [office.admin, office.providerB]);
+
+  await openSettingsPath(admin, "Members", /^Provider B/, "Deactivate member", "Deactivate");
+
+  expect(await provider.findByText(/^Your office has deactivated your account/)).toBeOnTheScreen();
+});
+
+test("a deactivated member can be reactivated", async () => {
+  await adminClient.patch(`/members/${office.staff.id}`, { active: false });
+
+  const app = await openAdminSettings("Members", /^Staff A/, "Reactivate");
+  await app.findByText("Reactivated Staff A");
+
+  expect((await getMember(office.staff)).active).toBe(true);
+});
+
+test("an admin sets a member off duty", async () => {
+  const app = await openAdminSettings("Members", /^Provider B/, "Off duty until…", "Set off duty", "Back");
+
+  expect(await app.findByText("Provider · Off duty")).toBeOnTheScreen();
+});
+
+test("an admin puts a member back on duty", async () => {
+  await adminClient.patch(`/members/${office.providerB.id}`, { offDutyUntil: "2999-01-01" });
+
+  const app = await openAdminSettings("Members", /^Provider B/, "Put back on duty");
+  await app.findByText("Provider B is back on duty");
+
+  expect((await getMember(office.providerB)).offDutyUntil).toBeNull();
+});

@@ -1,0 +1,72 @@
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { openSettings } from "../support/openSettings";
+
+const server = setUpTestServer();
+let office;
+let adminClient;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+  adminClient = office.admin.httpClient;
+});
+
+const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+
+const createSignal = (label, fields) =>
+  adminClient.post("/signals", { label, colour: "#5E35B1", urgency: 2, ...fields });
+
+test("at the plan’s limit Add is disabled with a message", async () => {
+  await office.update({ plan: "basic" });
+  await Promise.all(["First", "Second", "Third"].map((label) => createSignal(label)));
+
+  const app = await openAdminSettings("Custom signals");
+
+  expect(await app.findByRole("button", { name: "Add" })).toBeDisabled();
+  expect(app.getByText("Your plan includes 3 custom signals. Remove one to add another.")).toBeOnTheScreen();
+});
+
+test("after a downgrade the message counts the unarchived signals to remove", async () => {
+  const signals = await Promise.all(["A", "B", "C", "D", "E"].map((label) => createSignal(label)));
+  await adminClient.patch(`/signals/${signals[0].id}`, { archived: true });
+  const app = await openAdminSettings("Custom signals");
+
+  await office.update({ plan: "basic" });
+
+  expect(
+    await app.findByText("Your plan includes 3 custom signals. Remove 2 to add another."),
+  ).toBeOnTheScreen();
+});
+
+test("a new signal has the chosen colour, urgency and default target", async () => {
+  const app = await openAdminSettings("Custom signals", "Add");
+
+  await app.enterText("Label", "X-rays ready");
+  await app.press("Green", "radio");
+  await app.press("3", "radio");
+  await app.press("Default target: No default");
+  await app.press("Doctors", "radio");
+  await app.press("Save");
+  await app.findByText("Added X-rays ready");
+
+  expect((await adminClient.get("/signals")).at(-1)).toMatchObject({
+    label: "X-rays ready",
+    colour: "#2E7D32",
+    urgency: 3,
+    defaultTargetKind: "group",
+    defaultTargetGroupId: office.group.id,
+  });
+});
+
+test("a default target can be removed while another admin renames the signal", async () => {
+  const signal = await createSignal("X-rays ready", { defaultTargetKind: "next" });
+  const app = await openAdminSettings("Custom signals", /^X-rays ready/, "Default target: Next available");
+  await app.press("No default", "radio");
+  await adminClient.patch(`/signals/${signal.id}`, { label: "Scans ready" });
+  await app.findByDisplayValue("Scans ready");
+
+  await app.press("Save");
+  await app.findByText("Saved Scans ready");
+
+  expect((await adminClient.get("/signals")).at(-1).defaultTargetKind).toBeNull();
+});

@@ -1,0 +1,58 @@
+import { createOffice } from "../support/office";
+import { clickButtons } from "./support/clickButtons";
+import { expect, test } from "./support/fixtures";
+
+const OFFICE_ITEM_LIMIT = 500;
+const MAX_RENDERED_COUNT = 100;
+
+let office;
+
+test.beforeAll(async ({ server }) => {
+  const members = Array.from({ length: OFFICE_ITEM_LIMIT }, (_, index) => ({
+    displayName: `Member ${index + 1}`,
+    role: index === 0 ? "admin" : "provider",
+  }));
+  office = await createOffice(server, { members });
+  // The office starts with two rooms.
+  for (let number = 3; number <= OFFICE_ITEM_LIMIT; number += 1) {
+    await office.admin.httpClient.post("/rooms", { name: `Exam ${number}` });
+  }
+});
+
+const openRoomList = async (page) => {
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await clickButtons(page, "Rooms");
+};
+
+const openRoomStep = (page) => clickButtons(page, "Send a signal", /^Urgent/);
+
+const openTargetStep = async (page) => {
+  await openRoomStep(page);
+  await page.getByRole("radio", { name: "Exam 3", exact: true }).click();
+};
+
+for (const { listName, openList, itemName } of [
+  { listName: "Rooms", openList: openRoomList, itemName: "Exam" },
+  { listName: "Send's room step", openList: openRoomStep, itemName: "Exam" },
+  { listName: "Send's target step", openList: openTargetStep, itemName: "Member" },
+]) {
+  const itemPattern = new RegExp(`^${itemName} \\d+$`);
+
+  test(`${listName} renders only a part of 500 items`, async ({ openApp }) => {
+    const { page } = await openApp({ member: office.admin });
+
+    await openList(page);
+
+    await expect(page.getByText(`${itemName} 20`, { exact: true })).toBeAttached();
+    expect(await page.getByText(itemPattern).count()).toBeLessThan(MAX_RENDERED_COUNT);
+  });
+
+  test(`${listName} finds the last of 500 items`, async ({ openApp }) => {
+    const { page } = await openApp({ member: office.admin });
+    await openList(page);
+
+    await page.getByRole("searchbox").pressSequentially("500");
+
+    await expect(page.getByText(itemPattern)).toHaveText([`${itemName} 500`]);
+  });
+}

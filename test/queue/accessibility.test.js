@@ -1,0 +1,67 @@
+import { AccessibilityInfo, Dimensions, StyleSheet } from "react-native";
+import { registerCleanup } from "../support/cleanup";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { findAncestor, openApps } from "../support/renderApp";
+import { openRoomStep } from "./sendSteps";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+const setFontScale = (fontScale) => {
+  const dimensions = { ...Dimensions.get("window"), fontScale };
+  Dimensions.set({ window: dimensions, screen: dimensions });
+};
+
+describe("TalkBack", () => {
+  beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
+
+  test("speaks a new screen's title and each step's question", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openRoomStep(sender);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+      "Send a signal",
+      "What’s ready?",
+      "Which room?",
+    ]);
+  });
+
+  test("gets a field's error as a live region", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    await openRoomStep(sender);
+
+    await sender.enterText("Add a note (optional)", "a".repeat(141));
+
+    expect(await sender.findByText("Use 140 characters or fewer")).toHaveProp(
+      "accessibilityLiveRegion",
+      "polite",
+    );
+  });
+});
+
+test.each([
+  { fontScale: 1, expectedDirection: "row" },
+  { fontScale: 2, expectedDirection: "column" },
+])(
+  "at font scale $fontScale the answer buttons form a $expectedDirection",
+  async ({ fontScale, expectedDirection }) => {
+    setFontScale(fontScale);
+    registerCleanup(() => setFontScale(1));
+    await office.createRequest();
+
+    const [provider] = await openApps(server, [office.providerB]);
+
+    const container = findAncestor(
+      provider.getByRole("button", { name: /^Done/ }).parent,
+      ({ type }) => type === "View",
+    );
+    const { flexDirection = "column" } = StyleSheet.flatten(container.props.style);
+    expect(flexDirection).toBe(expectedDirection);
+  },
+);

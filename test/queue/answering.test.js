@@ -1,0 +1,97 @@
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { openApps } from "../support/renderApp";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+test("On my way shows Acknowledged on every device, with the provider on the sender's row", async () => {
+  await office.createRequest();
+  const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
+  await sender.openTab("Sent");
+
+  await provider.pressRowButton(/^On my way/);
+
+  expect(await sender.findByText("Provider B is on the way")).toBeOnTheScreen();
+  expect(sender.getByText("Acknowledged")).toBeOnTheScreen();
+  expect(await provider.findByText("Acknowledged")).toBeOnTheScreen();
+});
+
+test("Done finishes a Waiting request in one tap", async () => {
+  const request = await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+
+  await provider.pressRowButton(/^Done/);
+  await provider.device.waitForEmptyOutbox();
+
+  expect(await office.staff.getRequest(request)).toMatchObject({
+    status: "done",
+    assigneeId: office.providerB.id,
+  });
+});
+
+test("a tap shows its result before the server answers", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  provider.device.proxy.setOnline(false);
+
+  await provider.pressRowButton(/^On my way/);
+
+  expect(provider.getByText("You’re on the way")).toBeOnTheScreen();
+});
+
+test("the loser of a simultaneous On my way reads the winner's name", async () => {
+  const request = await office.createRequest({ target: office.groupTarget });
+  const providers = await openApps(server, [office.providerB, office.providerC]);
+  for (const provider of providers) {
+    await provider.device.goOffline();
+    await provider.pressRowButton(/^On my way/);
+  }
+
+  await Promise.all(providers.map(({ device }) => device.goOnline()));
+  await Promise.all(providers.map(({ device }) => device.waitForEmptyOutbox()));
+
+  const { assigneeId } = await office.staff.getRequest(request);
+  const [loser, winnerName] =
+    assigneeId === office.providerB.id ? [providers[1], "Provider B"] : [providers[0], "Provider C"];
+  expect(await loser.findByText(`Already taken by ${winnerName}`)).toBeOnTheScreen();
+});
+
+test("a tap on a cancelled request names who cancelled it, the signal and the room", async () => {
+  const request = await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  await provider.device.goOffline();
+  await office.staff.postTransition(request, "cancel");
+
+  await provider.pressRowButton(/^Done/);
+  await provider.device.goOnline();
+
+  expect(await provider.findByText("Staff A cancelled this request")).toBeOnTheScreen();
+  expect(provider.getByText("Patient seated · Room 2")).toBeOnTheScreen();
+});
+
+test.each([
+  { delayMs: 100, expectedStatus: "waiting" },
+  { delayMs: 499, expectedStatus: "waiting" },
+  { delayMs: 500, expectedStatus: "done" },
+])(
+  "Done $delayMs ms after a row took the top position leaves it $expectedStatus",
+  async ({ delayMs, expectedStatus }) => {
+    const olderRequest = await office.createRequest();
+    const [provider] = await openApps(server, [office.providerB]);
+    provider.device.scheduler.pauseTime();
+    const urgentRequest = await office.createRequest({ signal: "Urgent" });
+    await provider.findByText("Urgent");
+    provider.device.scheduler.advanceTime(delayMs);
+
+    await provider.press(/^Done: Urgent/);
+    await provider.device.waitForEmptyOutbox();
+
+    expect((await office.staff.getRequest(urgentRequest)).status).toBe(expectedStatus);
+    expect((await office.staff.getRequest(olderRequest)).status).toBe("waiting");
+  },
+);

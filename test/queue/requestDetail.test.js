@@ -1,0 +1,60 @@
+import { getTexts } from "../support/getTexts";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { openApps } from "../support/renderApp";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+test("the history lists each new event", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  await provider.press(/From Staff A/);
+
+  await provider.pressRowButton(/^On my way/);
+  await provider.pressRowButton(/^Done/);
+
+  await provider.findByText("Done by you");
+  expect(getTexts(provider.getAllByText(/ by /))).toEqual([
+    "Sent by Staff A",
+    "Acknowledged by you",
+    "Done by you",
+  ]);
+});
+
+test("Return to queue lets the other recipient take the request", async () => {
+  await office.providerB.postTransition(await office.createRequest({ target: office.groupTarget }), "ack");
+  const [assignee, otherProvider] = await openApps(server, [office.providerB, office.providerC]);
+  await assignee.press(/From Staff A/);
+
+  await assignee.pressRowButton("Return to queue");
+
+  expect(await otherProvider.findByRole("button", { name: /^On my way/ })).toBeOnTheScreen();
+});
+
+test("an acknowledged request names who is on the way, also offline", async () => {
+  await office.providerB.postTransition(await office.createRequest({ target: office.groupTarget }), "ack");
+  const [otherProvider] = await openApps(server, [office.providerC]);
+  await otherProvider.device.goOffline();
+
+  await otherProvider.press(/From Staff A/);
+
+  expect(await otherProvider.findByText("Urgency 1 of 4 · Provider B is on the way")).toBeOnTheScreen();
+});
+
+test("a double tap on a row does not answer on the screen that it opens", async () => {
+  const request = await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  provider.device.scheduler.pauseTime();
+
+  await provider.press(/From Staff A/);
+  await provider.findByText("Urgency 1 of 4");
+  await provider.press(/^Done/);
+  await provider.device.waitForEmptyOutbox();
+
+  expect((await office.staff.getRequest(request)).status).toBe("waiting");
+});

@@ -1,0 +1,162 @@
+import { pressAndroidBackButton } from "../support/backButton";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { openSettings } from "../support/openSettings";
+import { openApps } from "../support/renderApp";
+import { openRoomStep, openTargetStep, pressStepControl } from "./sendSteps";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+describe("the note", () => {
+  const enterNoteAndChooseRoom = async (note) => {
+    const [sender] = await openApps(server, [office.staff]);
+    await openRoomStep(sender);
+    await sender.enterText("Add a note (optional)", note);
+    await pressStepControl(sender, /^Room 2/, "radio");
+    return sender;
+  };
+
+  test("may have 140 code points", async () => {
+    const sender = await enterNoteAndChooseRoom("🦷".repeat(140));
+
+    await pressStepControl(sender, /^Send to/);
+    await sender.findByText("Sent Patient seated · Room 2");
+    await sender.device.waitForEmptyOutbox();
+
+    expect(await office.staff.getRequests()).toMatchObject([{ note: "🦷".repeat(140) }]);
+  });
+
+  test("is kept and refused at 141 code points", async () => {
+    const sender = await enterNoteAndChooseRoom("a".repeat(141));
+
+    expect(await sender.findByText("Use 140 characters or fewer")).toBeOnTheScreen();
+    expect(sender.getByLabelText("Add a note (optional)")).toHaveDisplayValue("a".repeat(141));
+  });
+
+  test("is not discarded without a confirmation", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    await openRoomStep(sender);
+    await sender.enterText("Add a note (optional)", "Bring gauze");
+
+    await sender.press("Back");
+    await sender.press("Close");
+
+    expect(await sender.findByText("Discard this signal?")).toBeOnTheScreen();
+  });
+});
+
+describe("the target step", () => {
+  test("preselects the signal's default target", async () => {
+    await office.admin.httpClient.post("/signals", {
+      label: "X-rays ready",
+      colour: "#6A35B8",
+      urgency: 2,
+      defaultTargetKind: "group",
+      defaultTargetGroupId: office.group.id,
+    });
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openTargetStep(sender, /^X-rays ready/);
+
+    expect(await sender.findByRole("button", { name: "Send to Doctors" })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Provider B", /Room 2$/],
+    ["Provider C", /Available$/],
+    ["Avery Admin", /Busy$/],
+    ["Next available", /1 provider is free now/],
+  ])("shows %s with the status %s", async (name, expectedStatus) => {
+    await office.providerB.postTransition(await office.createRequest({ sender: office.admin }), "ack");
+    await office.admin.httpClient.patch("/members/me", { available: false });
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openTargetStep(sender);
+
+    expect(await sender.findByRole("radio", { name })).toHaveTextContent(expectedStatus);
+  });
+
+  test("goes back one step with Android's back button", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    await openTargetStep(sender);
+
+    pressAndroidBackButton();
+
+    expect(await sender.findByText("Which room?")).toBeOnTheScreen();
+  });
+
+  test("goes back to the room step when the chosen room is archived", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    await openTargetStep(sender);
+
+    await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { archived: true });
+
+    expect(await sender.findByText("The room you chose was just removed. Choose another.")).toBeOnTheScreen();
+  });
+});
+
+describe("the second half of a double tap", () => {
+  test("chooses no signal after Send", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    sender.device.scheduler.pauseTime();
+    await sender.press("Send a signal");
+
+    await sender.press(/^Urgent/);
+
+    expect(sender.getByText("What’s ready?")).toBeOnTheScreen();
+  });
+
+  test("chooses no room after the signal", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    sender.device.scheduler.pauseTime();
+    await openRoomStep(sender);
+
+    await sender.press(/^Room 2/, "radio");
+
+    expect(sender.getByRole("radio", { name: /^Room 2/ })).not.toBeChecked();
+  });
+
+  test("chooses no target after the room", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    sender.device.scheduler.pauseTime();
+    await openTargetStep(sender);
+
+    await sender.press(/^Doctors/, "radio");
+
+    expect(sender.getByRole("radio", { name: /^Next available/ })).toBeChecked();
+  });
+
+  test("does not send to the preselected target", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    sender.device.scheduler.pauseTime();
+    await openTargetStep(sender);
+
+    await sender.press("Send to next available");
+    await pressStepControl(sender, /^Doctors/, "radio");
+    await pressStepControl(sender, "Send to Doctors");
+    await sender.findByText("Sent Patient seated · Room 2");
+    await sender.device.waitForEmptyOutbox();
+
+    expect(await office.staff.getRequests()).toMatchObject([{ targetKind: "group" }]);
+  });
+});
+
+test("a room's computer starts with its room selected", async () => {
+  const app = await openSettings(
+    server,
+    office.admin,
+    "Rooms",
+    /^Room 4/,
+    /^Use as this room/,
+    "Use for this room",
+  );
+
+  await openRoomStep(app);
+
+  expect(await app.findByRole("button", { name: "Continue with Room 4" })).toBeOnTheScreen();
+});

@@ -1,0 +1,46 @@
+import { AccessibilityInfo, StyleSheet } from "react-native";
+import { registerCleanup } from "../support/cleanup";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { findAncestor, openApps } from "../support/renderApp";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+/** Resolves to the opacity and the horizontal distance from which the Sent tab enters. */
+const getSentTabEntry = async (app) => {
+  await app.openTab("Sent");
+  const scene = findAncestor(
+    app.getByText("Nothing sent today"),
+    ({ type, props }) => type === "View" && StyleSheet.flatten(props.style)?.transform,
+  );
+  const { opacity, transform } = StyleSheet.flatten(scene.props.style);
+  return { opacity, distance: transform[0].translateX };
+};
+
+test("a tab slides by default", async () => {
+  const [app] = await openApps(server, [office.staff]);
+
+  expect(await getSentTabEntry(app)).toEqual({ opacity: 1, distance: 360 });
+});
+
+test("a tab fades with Reduce motion on", async () => {
+  const [app] = await openApps(server, [office.staff]);
+  await app.openTab("Settings");
+  await app.press("Reduce motion", "switch");
+  await app.openTab("Received");
+
+  expect(await getSentTabEntry(app)).toEqual({ opacity: 0, distance: 0 });
+});
+
+test("a tab fades when the system reduces motion", async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+  registerCleanup(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false));
+  const [app] = await openApps(server, [office.staff]);
+
+  expect(await getSentTabEntry(app)).toEqual({ opacity: 0, distance: 0 });
+});

@@ -1,0 +1,3 @@
+import { DeviceEventEmitter } from "react-native";
+
+export const pressAndroidBackButton = () => DeviceEventEmitter.emit("hardwareBackPress");

@@ -1,0 +1,1 @@
+export const getTexts = (textElements) => textElements.map(({ props }) => props.children);

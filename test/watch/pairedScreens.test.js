@@ -1,0 +1,124 @@
+import { fireEvent } from "@testing-library/react-native";
+import { MINUTE_MS } from "../../src/constants/durations";
+import { createFakeScheduler } from "../fakes/fakeScheduler";
+import { startDevice } from "../support/device";
+import { setUpTestServer } from "../support/jestServer";
+import { createOffice } from "../support/office";
+import { startPhoneAndWatch } from "../support/watch";
+import { renderWatch } from "./renderWatch";
+
+const server = setUpTestServer();
+let office;
+
+beforeEach(async () => {
+  office = await createOffice(server);
+});
+
+const RECENT_SEND_NAME = /^Send again: Patient seated, Room 2/;
+
+/** Staff A's watch on its send list, after one request that has ended unless it `isWaiting`. */
+const openSendList = async ({ isWaiting } = {}) => {
+  const request = await office.createRequest();
+  if (!isWaiting) await office.providerB.postTransition(request, "done");
+  const { watch } = await startPhoneAndWatch(server, { member: office.staff });
+  const [screen] = renderWatch(watch);
+  await screen.pressReadyButton("Send again");
+  return screen;
+};
+
+const getStatuses = async () => (await office.staff.getRequests()).map(({ status }) => status).sort();
+
+test("On my way on the watch shows the provider on the sender's row", async () => {
+  const { watch } = await startPhoneAndWatch(server, { member: office.providerB });
+  const [screen, sender] = renderWatch(watch, [await startDevice(server, { member: office.staff })]);
+  await sender.openTab("Sent");
+  await office.createRequest();
+
+  await screen.pressReadyButton(/^On my way/);
+
+  expect(await sender.findByText("Provider B is on the way")).toBeOnTheScreen();
+});
+
+test("the timer follows the server's clock when the phone's and the watch's are wrong", async () => {
+  const { watch } = await startPhoneAndWatch(server, {
+    member: office.providerB,
+    scheduler: createFakeScheduler({ clockErrorMs: -7 * MINUTE_MS }),
+    watchOptions: { clockErrorMs: 3 * MINUTE_MS },
+  });
+  const request = await office.createRequest({ queuedSeconds: 20.3 });
+  watch.scheduler.pauseTime();
+  await watch.waitForRow(request);
+
+  const [screen] = renderWatch(watch);
+
+  expect(await screen.findByRole("timer")).toHaveTextContent("0:20");
+});
+
+test("a repeated signal takes one tap on the send list", async () => {
+  const screen = await openSendList();
+
+  await screen.pressReadyButton(RECENT_SEND_NAME);
+  await screen.findByText("Sent");
+
+  const [request] = await office.staff.getRequests();
+  expect(request).toMatchObject({ status: "waiting", senderId: office.staff.id, ...office.createDraft() });
+});
+
+test("a double tap sends once and shows no confirmation", async () => {
+  const screen = await openSendList();
+  const card = await screen.findReadyButton(RECENT_SEND_NAME);
+
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await screen.findByText("Sent");
+
+  expect(await getStatuses()).toEqual(["done", "waiting"]);
+});
+
+test("Undo cancels the send", async () => {
+  const screen = await openSendList();
+  await screen.pressReadyButton(RECENT_SEND_NAME);
+
+  await screen.pressReadyButton("Undo");
+  await screen.findByText("Cancelled");
+
+  expect(await getStatuses()).toEqual(["cancelled", "done"]);
+});
+
+test("a signal that is already waiting is not sent without a confirmation", async () => {
+  const screen = await openSendList({ isWaiting: true });
+
+  await screen.pressReadyButton(RECENT_SEND_NAME);
+  await screen.findByText("Already waiting");
+
+  expect(await getStatuses()).toEqual(["waiting"]);
+});
+
+test("Send anyway sends the duplicate", async () => {
+  const screen = await openSendList({ isWaiting: true });
+  await screen.pressReadyButton(RECENT_SEND_NAME);
+
+  await screen.pressReadyButton("Send anyway");
+  await screen.findByText("Sent");
+
+  expect(await getStatuses()).toEqual(["waiting", "waiting"]);
+});
+
+test("a signal whose last target is off duty is not sent", async () => {
+  const screen = await openSendList();
+  const offDutyUntil = new Date(Date.now() + 60 * MINUTE_MS).toISOString();
+  await office.providerB.httpClient.patch("/members/me", { offDutyUntil });
+
+  await screen.pressReadyButton(/Unavailable · Provider B$/);
+  await screen.findByText("Not sent. Choose who on your phone.");
+
+  expect(await getStatuses()).toEqual(["done"]);
+});
+
+test("opening the phone app ends the watch's setup message", async () => {
+  const { phone, watch } = await startPhoneAndWatch(server);
+
+  const [screen] = renderWatch(watch, [phone]);
+
+  expect(await screen.findByText("Sign in on your phone")).toBeOnTheScreen();
+});
