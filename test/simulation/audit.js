@@ -23,7 +23,7 @@ const listEffects = (requests) =>
       })),
   );
 
-const listVerdicts = (actors) =>
+const listResults = (actors) =>
   actors.flatMap((actor) =>
     [...actor.results.values()].map((result) => ({
       ...result,
@@ -45,6 +45,10 @@ const wasRejectionShown = ({ phone, watch, toastClientIds }, { clientId, source,
     .getState()
     .notices.some((notice) => notice.message.clientId === clientId && notice.text === reason);
 };
+
+/** The server accepts, without an event, an "ack" of a request that the member finished on another device. */
+const isRedundantAck = ({ action, memberId, requestAfterReply: request }) =>
+  action === "ack" && request.status === "done" && request.assigneeId === memberId && !request.isPending;
 
 /** True when a member answered while the request belonged to another. */
 const hasSecondWinner = ({ events }) => {
@@ -82,13 +86,11 @@ export const auditSimulation = async ({ office, actors, watchTapCount }) => {
   for (const request of await office.admin.getRequests())
     requests.push(await office.admin.getRequest(request));
 
-  const verdicts = listVerdicts(actors);
-  const acceptedCounts = countBy(
-    verdicts.filter(({ status }) => status === "accepted"),
-    getEffectKey,
-  );
+  const results = listResults(actors);
+  const acceptedResults = results.filter(({ status }) => status === "accepted");
+  const acceptedCounts = countBy(acceptedResults, getEffectKey);
   const effectCounts = countBy(listEffects(requests), getEffectKey);
-  const rejections = verdicts.filter(({ status }) => status === "rejected");
+  const rejections = results.filter(({ status }) => status === "rejected");
   const watchNoticeCount = actors.flatMap(({ watch }) => watch?.getState().notices ?? []).length;
 
   return {
@@ -99,7 +101,9 @@ export const auditSimulation = async ({ office, actors, watchTapCount }) => {
       tapClientIds.filter((id) => !results.has(id)),
     ),
     unansweredWatchTapCount: watchTapCount - watchNoticeCount,
-    lostActions: [...acceptedCounts.keys()].filter((key) => !effectCounts.has(key)),
+    lostActions: acceptedResults.filter(
+      (result) => !effectCounts.has(getEffectKey(result)) && !isRedundantAck(result),
+    ),
     // Repeating one's own action is accepted without an effect, so fewer effects than taps is right.
     surplusEffects: [...effectCounts].filter(([key, count]) => count > (acceptedCounts.get(key) ?? 0)),
     requestsWithTwoWinners: requests.filter(hasSecondWinner),

@@ -27,7 +27,7 @@ const startServers = async (environment) => {
   return [firstServer, secondServer];
 };
 
-/** One phone with or without a watch. It records every verdict, because the outbox keeps only the latest. */
+/** One phone with or without a watch. It records every result, because the outbox keeps only the latest. */
 const startActor = async (server, member, hasWatch) => {
   const { phone, watch } = hasWatch
     ? await startPhoneAndWatch(server, { member })
@@ -38,7 +38,9 @@ const startActor = async (server, member, hasWatch) => {
   const recordResults = () =>
     phone.getSession().store.subscribe(({ outboxResults }, previousState) => {
       if (outboxResults === previousState.outboxResults) return;
-      for (const result of outboxResults) results.set(result.clientId, result);
+      for (const result of outboxResults.filter(({ clientId }) => !results.has(clientId))) {
+        results.set(result.clientId, { ...result, requestAfterReply: phone.findRequest(result.request) });
+      }
     });
   recordResults();
 

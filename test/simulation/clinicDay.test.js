@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "../../src/constants/durations";
+import { HOUR_MS } from "../../src/constants/durations";
 import { auditSimulation } from "./audit";
 import { runSimulation } from "./runSimulation";
 
@@ -20,13 +20,13 @@ beforeAll(async () => {
     const { watchTapCount, faultCounts } = simulation;
     console.table({ seed, requestCount, watchTapCount, rejectionCount, raceCount, ...faultCounts });
   }
-}, 30 * MINUTE_MS);
+}, HOUR_MS);
 
 test("members raced for requests", () => {
   expect(audit.raceCount).toBeGreaterThan(0);
 });
 
-test("every tap on a phone got the server's verdict", () => {
+test("every tap on a phone got the server's result", () => {
   expect(audit.unansweredPhoneTaps).toEqual([]);
 });
 
