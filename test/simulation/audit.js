@@ -86,11 +86,11 @@ export const auditSimulation = async ({ office, actors, watchTapCount }) => {
   for (const request of await office.admin.getRequests())
     requests.push(await office.admin.getRequest(request));
 
-  const results = listResults(actors);
-  const acceptedResults = results.filter(({ status }) => status === "accepted");
+  const allResults = listResults(actors);
+  const acceptedResults = allResults.filter(({ status }) => status === "accepted");
   const acceptedCounts = countBy(acceptedResults, getEffectKey);
   const effectCounts = countBy(listEffects(requests), getEffectKey);
-  const rejections = results.filter(({ status }) => status === "rejected");
+  const rejections = allResults.filter(({ status }) => status === "rejected");
   const watchNoticeCount = actors.flatMap(({ watch }) => watch?.getState().notices ?? []).length;
 
   return {
