@@ -6,7 +6,7 @@ const MARKUP_PATTERN = /^ *(?:[-*•◦▪]|\d+[.)])[ \t]+|^```.*/gm;
 /** Removes the markup and invisible characters that come along with copied text, and unifies line ends. */
 export const cleanPastedText = (text) =>
   text
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, "")
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g, "")
     .replace(/\r\n?|[\v\u2028\u2029]/g, "\n")
     .replace(MARKUP_PATTERN, "");
 

@@ -26,6 +26,8 @@ describe("email addresses", () => {
       "Name\tEmail\tRole\r\nSam Lee\tsam@example.com\tStaff\r\nPark, Kim\tkim@example.com\t",
     ],
     ["comma-separated columns", 'Sam Lee,sam@example.com\n"Park, Kim","kim@example.com"'],
+    ["a repeat in direction isolates", "sam@example.com\n\u2068sam@example.com\u2069\nkim@example.com"],
+    ["a chat's code fence", "```text\nsam@example.com\nkim@example.com\n```"],
     ["bullets", "• sam@example.com\n2. kim@example.com"],
     ["invisible characters", "\ufeffsam@example.com\u00a0\n\u200bkim@example.com."],
   ])("are read from a list with %s", (_, text) => {
