@@ -82,6 +82,9 @@ export const size = {
   wideLayoutWidth: 900,
 };
 
+/** How far the system's font size enlarges text that cannot scroll or has a fixed width. */
+export const maxFontScale = { titleBar: 1.2, chart: 1.2, compact: 1.4 };
+
 export const typography = {
   display: { fontSize: 24, lineHeight: 30, fontWeight: "700" },
   title: { fontSize: 20, lineHeight: 26, fontWeight: "700" },

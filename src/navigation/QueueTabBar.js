@@ -4,12 +4,13 @@ import Icon from "../components/common/Icon";
 import Logo from "../components/common/Logo";
 import ThemedText from "../components/common/ThemedText";
 import Touchable from "../components/common/Touchable";
-import { radius } from "../constants/theme";
+import { maxFontScale, radius } from "../constants/theme";
 import { useWaitingCount } from "../hooks/queue/useRequests";
 import { useIsWideLayout } from "../hooks/useLayout";
 import { createStylesHook } from "../hooks/useTheme";
 
 const TAB_ICONS = { Received: "file-tray", Sent: "paper-plane", Settings: "settings" };
+const BADGE_SIZE = 18;
 
 const TabButton = ({ name, badgeCount, isSelected, onPress, style }) => {
   const styles = useStyles();
@@ -26,13 +27,13 @@ const TabButton = ({ name, badgeCount, isSelected, onPress, style }) => {
         <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badgeAnchor}>
-            <Badge size={18} allowFontScaling={false} style={styles.badge}>
+            <Badge size={BADGE_SIZE} allowFontScaling={false} style={styles.badge}>
               {badgeCount}
             </Badge>
           </View>
         )}
       </View>
-      <ThemedText variant="caption" color={color} maxFontSizeMultiplier={1.5}>
+      <ThemedText variant="caption" color={color} maxFontSizeMultiplier={maxFontScale.compact}>
         {name}
       </ThemedText>
     </Touchable>
@@ -77,14 +78,8 @@ const QueueTabBar = ({ state, navigation, insets }) => {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-    rail: {
-      width: 104,
-      borderRightWidth: 1,
-      borderRightColor: colors.divider,
-      // The top border lies behind the status bar, whose icons are white.
-      borderTopColor: colors.titleBar,
-      backgroundColor: colors.surface,
-    },
+    // The top border lies behind the status bar, whose icons are white.
+    rail: { width: 104, borderTopColor: colors.titleBar, backgroundColor: colors.surface },
     logo: { alignItems: "center", paddingVertical: 12 },
     barTabs: { flexDirection: "row" },
     tab: { minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2 },
@@ -94,6 +89,8 @@ const useStyles = createStylesHook((colors) =>
     badge: {
       alignSelf: "flex-start",
       fontSize: 11,
+      // Paper divides the line height by the font scale, even when the font does not scale.
+      lineHeight: BADGE_SIZE,
       fontWeight: "700",
       color: colors.onPrimary,
       backgroundColor: colors.destructive,

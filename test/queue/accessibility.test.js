@@ -1,5 +1,4 @@
 import { AccessibilityInfo, Dimensions, StyleSheet } from "react-native";
-import { registerCleanup } from "../support/cleanup";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { findAncestor, openApps } from "../support/renderApp";
@@ -16,6 +15,8 @@ const setFontScale = (fontScale) => {
   const dimensions = { ...Dimensions.get("window"), fontScale };
   Dimensions.set({ window: dimensions, screen: dimensions });
 };
+
+beforeEach(() => setFontScale(1));
 
 describe("TalkBack", () => {
   beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
@@ -45,6 +46,15 @@ describe("TalkBack", () => {
   });
 });
 
+test("at font scale 2 the tab's count keeps the height of its badge", async () => {
+  setFontScale(2);
+  await office.createRequest();
+
+  const [provider] = await openApps(server, [office.providerB]);
+
+  expect(provider.getByText("1")).toHaveStyle({ height: 18, lineHeight: 18 });
+});
+
 test.each([
   { fontScale: 1, expectedDirection: "row" },
   { fontScale: 2, expectedDirection: "column" },
@@ -52,7 +62,6 @@ test.each([
   "at font scale $fontScale the answer buttons form a $expectedDirection",
   async ({ fontScale, expectedDirection }) => {
     setFontScale(fontScale);
-    registerCleanup(() => setFontScale(1));
     await office.createRequest();
 
     const [provider] = await openApps(server, [office.providerB]);

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { maxFontScale } from "../../constants/theme";
 import { useColors } from "../../hooks/useTheme";
 import { fillMissingHours, formatHour, formatWaitSeconds, getClockHour } from "../../utils/waitTimes";
 import Panel from "../common/Panel";
@@ -11,7 +12,12 @@ const MAX_AXIS_LABEL_COUNT = 12;
 /** Centred on its column, which can be narrower than the text. */
 const ColumnLabel = (textProps) => (
   <View style={styles.label}>
-    <ThemedText variant="caption" color="mutedText" maxFontSizeMultiplier={1.2} {...textProps} />
+    <ThemedText
+      variant="caption"
+      color="mutedText"
+      maxFontSizeMultiplier={maxFontScale.chart}
+      {...textProps}
+    />
   </View>
 );
 

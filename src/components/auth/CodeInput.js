@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { CODE_LENGTH } from "../../constants/limits";
-import { radius, size } from "../../constants/theme";
+import { maxFontScale, radius, size } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/useTheme";
 import { parseCode } from "../../utils/activationInput";
 import ThemedText from "../common/ThemedText";
@@ -24,7 +24,7 @@ const CodeInput = ({ code, hasError, onCodeChange, onSubmit }) => {
               hasError && styles.invalidBox,
             ]}
           >
-            <ThemedText variant="display" maxFontSizeMultiplier={1.4}>
+            <ThemedText variant="display" maxFontSizeMultiplier={maxFontScale.compact}>
               {code[index]}
             </ThemedText>
           </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { radius, size } from "../../constants/theme";
+import { maxFontScale, radius, size } from "../../constants/theme";
 import { useColors } from "../../hooks/useTheme";
 import Icon from "./Icon";
 import ThemedText from "./ThemedText";
@@ -12,12 +12,16 @@ const Banner = ({ tone = "warning", icon, message, actionLabel, onActionPress, i
     style={[styles.banner, isInline && styles.inline, { backgroundColor: useColors()[`${tone}Fill`] }]}
   >
     <Icon name={icon} color={tone} />
-    <ThemedText color={tone} style={styles.message}>
+    <ThemedText
+      color={tone}
+      maxFontSizeMultiplier={isInline ? undefined : maxFontScale.compact}
+      style={styles.message}
+    >
       {message}
     </ThemedText>
     {actionLabel && (
       <Touchable onPress={onActionPress} style={styles.action}>
-        <ThemedText variant="label" color={tone}>
+        <ThemedText variant="label" color={tone} maxFontSizeMultiplier={maxFontScale.compact}>
           {actionLabel}
         </ThemedText>
       </Touchable>
@@ -31,7 +35,7 @@ const styles = StyleSheet.create({
   message: { flex: 1, paddingHorizontal: 10, paddingVertical: 12 },
   action: {
     minWidth: size.touchTarget,
-    maxWidth: "40%",
+    maxWidth: "45%",
     minHeight: size.touchTarget,
     alignItems: "center",
     justifyContent: "center",

@@ -1,12 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { size } from "../../constants/theme";
+import { maxFontScale, size } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { createStylesHook } from "../../hooks/useTheme";
 import IconButton from "./IconButton";
 import ThemedText from "./ThemedText";
-
-export const TITLE_BAR_MAX_FONT_SCALE = 1.2;
 
 const TitleBar = ({ title, onBack, isCloseButton, action }) => {
   const styles = useStyles();
@@ -31,7 +29,7 @@ const TitleBar = ({ title, onBack, isCloseButton, action }) => {
         variant="title"
         color="onPrimary"
         numberOfLines={1}
-        maxFontSizeMultiplier={TITLE_BAR_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScale.titleBar}
         style={styles.title}
       >
         {title}

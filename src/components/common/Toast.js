@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { SECOND_MS } from "../../constants/durations";
 import { radius, size } from "../../constants/theme";
+import { useIsWideLayout } from "../../hooks/useLayout";
 import ThemedText from "./ThemedText";
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
@@ -13,7 +14,7 @@ const Toast = ({ message, detail, action = { label: "OK" }, onDismiss }) => (
     duration={TOAST_DURATION_MS}
     action={{ ...action, contentStyle: styles.actionContent }}
     onDismiss={onDismiss}
-    wrapperStyle={styles.wrapper}
+    wrapperStyle={[styles.wrapper, useIsWideLayout() && styles.wideWrapper]}
     style={styles.toast}
   >
     <View>
@@ -28,6 +29,8 @@ const Toast = ({ message, detail, action = { label: "OK" }, onDismiss }) => (
 const styles = StyleSheet.create({
   // Clears the tab bar and the Send button.
   wrapper: { bottom: 140, maxWidth: size.maxContentWidth, alignSelf: "center" },
+  // Clears a footer's button.
+  wideWrapper: { bottom: 80, maxWidth: 440 },
   toast: { marginHorizontal: 16, borderRadius: radius.control },
   actionContent: { minHeight: size.touchTarget },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { size } from "../../constants/theme";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import ActionButton from "../common/ActionButton";
 import ThemedText from "../common/ThemedText";
@@ -21,9 +22,16 @@ const AnswerButtons = ({ request, labels, onAction }) => {
           style={itemStyle}
         />
       ) : (
-        <ThemedText variant="label" color="info" isLive style={[styles.assignee, itemStyle]}>
-          {labels.assigneeText}
-        </ThemedText>
+        <View style={[styles.assignee, itemStyle]}>
+          <ThemedText
+            variant={isStacked ? "heading" : "label"}
+            color="info"
+            isLive
+            style={styles.assigneeText}
+          >
+            {labels.assigneeText}
+          </ThemedText>
+        </View>
       )}
       <ActionButton
         label="Done"
@@ -41,7 +49,9 @@ const styles = StyleSheet.create({
   buttons: { gap: 10 },
   row: { flexDirection: "row", alignItems: "center" },
   half: { flex: 1 },
-  assignee: { paddingHorizontal: 6, textAlign: "center" },
+  // As high as the button that it replaces.
+  assignee: { minHeight: size.button, justifyContent: "center", paddingHorizontal: 6, paddingVertical: 8 },
+  assigneeText: { textAlign: "center" },
 });
 
 export default AnswerButtons;

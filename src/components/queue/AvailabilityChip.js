@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AVAILABILITY_STYLES } from "../../constants/availability";
-import { size } from "../../constants/theme";
+import { maxFontScale, size } from "../../constants/theme";
 import { useAvailability } from "../../hooks/settings/useAvailability";
 import { createStylesHook } from "../../hooks/useTheme";
 import DialogLayout from "../common/DialogLayout";
@@ -9,7 +9,6 @@ import OffDutyDialog from "../common/OffDutyDialog";
 import OptionRow from "../common/OptionRow";
 import StatusDot from "../common/StatusDot";
 import ThemedText from "../common/ThemedText";
-import { TITLE_BAR_MAX_FONT_SCALE } from "../common/TitleBar";
 import Touchable from "../common/Touchable";
 
 const AvailabilityChip = () => {
@@ -47,7 +46,7 @@ const AvailabilityChip = () => {
       >
         <View style={styles.chip}>
           <StatusDot tone={tone} />
-          <ThemedText variant="caption" maxFontSizeMultiplier={TITLE_BAR_MAX_FONT_SCALE} style={styles.label}>
+          <ThemedText variant="caption" maxFontSizeMultiplier={maxFontScale.titleBar} style={styles.label}>
             {label}
           </ThemedText>
         </View>

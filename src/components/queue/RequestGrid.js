@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
 import { SEND_BUTTON_CLEARANCE } from "./SendButton";
 
 const MIN_COLUMN_WIDTH = 360;
@@ -13,6 +13,7 @@ const countRows = (height) => Math.ceil(height / MIN_ROW_HEIGHT);
  * card that changes its row and drop the keyboard focus. Cards below the viewport are not rendered.
  */
 const RequestGrid = ({ items, renderItem, header, emptyState }) => {
+  const { fontScale } = useWindowDimensions();
   const [columnCount, setColumnCount] = useState(2);
   const [viewportRowCount, setViewportRowCount] = useState(6);
   const [scrolledRowCount, setScrolledRowCount] = useState(0);
@@ -21,7 +22,7 @@ const RequestGrid = ({ items, renderItem, header, emptyState }) => {
   const handleLayout = ({ nativeEvent: { layout } }) => {
     // A browser reports no size for a screen that another one covers.
     if (layout.width === 0) return;
-    setColumnCount(Math.max(1, Math.floor(layout.width / MIN_COLUMN_WIDTH)));
+    setColumnCount(Math.max(1, Math.floor(layout.width / fontScale / MIN_COLUMN_WIDTH)));
     setViewportRowCount(countRows(layout.height));
   };
 

@@ -1,4 +1,5 @@
 import { useRequestEvents } from "../../hooks/queue/useRequestEvents";
+import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 import { describeRequestEvent } from "../../utils/requestHistory";
 import { formatClockTime } from "../../utils/time";
@@ -12,6 +13,13 @@ const TimelineRow = ({ icon, tone, text, ...rowProps }) => (
   <ListRow leading={<Avatar icon={icon} tone={tone} diameter={32} />} title={text} {...rowProps} />
 );
 
+const EventRow = ({ time, ...rowProps }) =>
+  useIsStackedLayout() ? (
+    <TimelineRow subtitle={time} {...rowProps} />
+  ) : (
+    <TimelineRow trailing={<ThemedText color="mutedText">{time}</ThemedText>} {...rowProps} />
+  );
+
 const RequestTimeline = ({ request }) => {
   const directory = useDirectory();
   const member = useCurrentMember();
@@ -22,10 +30,10 @@ const RequestTimeline = ({ request }) => {
     <ListSection title="History">
       {isLoading && <LoadingSpinner label="Loading the history…" />}
       {events?.map((event) => (
-        <TimelineRow
+        <EventRow
           key={event.id}
           {...describeRequestEvent(event, directory, member.id)}
-          trailing={<ThemedText color="mutedText">{formatClockTime(event.at)}</ThemedText>}
+          time={formatClockTime(event.at)}
         />
       ))}
       {isUnavailable && (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
-import { typography } from "../../constants/theme";
+import { maxFontScale, typography } from "../../constants/theme";
 import { createStylesHook, useColors } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 
@@ -22,7 +22,7 @@ const SendButton = () => {
       accessibilityLabel="Send a signal"
       color={useColors().onPrimary}
       theme={LABEL_THEME}
-      labelMaxFontSizeMultiplier={1.5}
+      labelMaxFontSizeMultiplier={maxFontScale.compact}
       onPress={() => navigation.navigate("Send")}
       style={styles.button}
     />

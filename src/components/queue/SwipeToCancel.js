@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { radius } from "../../constants/theme";
+import { maxFontScale, radius } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
@@ -15,7 +15,7 @@ const CancelAction = () => {
   return (
     <View aria-hidden style={styles.action}>
       <Icon name="close-circle" size={24} color="onPrimary" />
-      <ThemedText variant="label" color="onPrimary" maxFontSizeMultiplier={1.5}>
+      <ThemedText variant="label" color="onPrimary" maxFontSizeMultiplier={maxFontScale.compact}>
         Cancel
       </ThemedText>
     </View>

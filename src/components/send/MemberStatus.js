@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { maxFontScale } from "../../constants/theme";
 import Icon from "../common/Icon";
 import StatusDot from "../common/StatusDot";
 import ThemedText from "../common/ThemedText";
@@ -6,7 +7,12 @@ import ThemedText from "../common/ThemedText";
 const MemberStatus = ({ label, spokenLabel, tone, icon }) => (
   <View role={spokenLabel && "img"} aria-label={spokenLabel} style={styles.status}>
     {icon ? <Icon name={icon} size={16} color={tone} /> : <StatusDot tone={tone} />}
-    <ThemedText color="mutedText" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.label}>
+    <ThemedText
+      color="mutedText"
+      numberOfLines={2}
+      maxFontSizeMultiplier={maxFontScale.compact}
+      style={styles.label}
+    >
       {label}
     </ThemedText>
   </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { size } from "../../constants/theme";
+import { maxFontScale, size } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
@@ -40,7 +40,7 @@ const StepIndicator = ({ steps, currentIndex }) => {
                 variant="caption"
                 color={isReached ? "info" : "mutedText"}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScale.compact}
                 style={styles.label}
               >
                 {label}

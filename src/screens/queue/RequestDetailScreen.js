@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
 import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
@@ -45,7 +46,10 @@ const RequestDetail = ({ request, onBack }) => {
           trailing={<ThemedText color="mutedText">To</ThemedText>}
         />
       </ListSection>
-      <RequestTimeline request={request} />
+      {/* The content has no control, so a keyboard can scroll it only through this focus target. */}
+      <View tabIndex={0}>
+        <RequestTimeline request={request} />
+      </View>
     </ScreenLayout>
   );
 };

@@ -38,7 +38,7 @@ test("a request's history loading and offline", async ({ openApp }) => {
   // A later receipt would change the request, and so fetch its history a second time.
   await office.providerB.httpClient.post(`/requests/${id}/receipt`);
   const { page, proxy } = await openApp({ member: office.providerB });
-  const historyReply = proxy.holdNextReply(/^GET \/requests\//);
+  const historyReply = proxy.holdNextReply(new RegExp(`^GET /requests/${id}`));
   await page.getByText("Room 2").click();
   await historyReply;
   await checkScreen(page, "request-detail-loading");
@@ -133,6 +133,11 @@ test("long names and a long note", async ({ openApp }) => {
   await expect(page.getByText(LONG_NOTE)).toBeVisible();
   await checkScreen(page, "received-long-text");
 
+  await page.getByText(LONG_NOTE).click();
+  await expect(page.getByText(/^Sent by/)).toBeVisible();
+  await checkScreen(page, "request-detail-long-text");
+
+  await clickButtons(page, "Back");
   await page.getByRole("button", { name: "Send a signal" }).click();
   await page.getByRole("button", { name: /^Ready for check/ }).click();
   await page.getByLabel("Add a note (optional)").fill(`${LONG_NOTE} More`);

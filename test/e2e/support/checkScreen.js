@@ -39,6 +39,6 @@ const saveScreenshots = async (page, name) => {
 export const checkScreen = async (page, name) => {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
   await scanAccessibility(page, name);
+  if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
 };
