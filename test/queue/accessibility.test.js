@@ -2,7 +2,7 @@ import { AccessibilityInfo, Dimensions, StyleSheet } from "react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { findAncestor, openApps } from "../support/renderApp";
-import { openRoomStep } from "./sendSteps";
+import { openRoomStep, openTargetStep } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -53,6 +53,15 @@ test("at font scale 2 the tab's count keeps the height of its badge", async () =
   const [provider] = await openApps(server, [office.providerB]);
 
   expect(provider.getByText("1")).toHaveStyle({ height: 18, lineHeight: 18 });
+});
+
+test("at font scale 2 a person's status in Send is below their name", async () => {
+  setFontScale(2);
+  const [sender] = await openApps(server, [office.staff]);
+
+  await openTargetStep(sender);
+
+  expect(sender.getByText("Admin · Available")).toBeOnTheScreen();
 });
 
 test.each([

@@ -15,7 +15,7 @@ import OptionRow from "../common/OptionRow";
 import OptionTile from "../common/OptionTile";
 import SearchableList from "../common/SearchableList";
 import TargetAvatar from "../common/TargetAvatar";
-import MemberStatus from "./MemberStatus";
+import PersonOption from "./PersonOption";
 import StepQuestion from "./StepQuestion";
 
 const formatFreeProviders = (count) =>
@@ -52,13 +52,13 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
   };
 
   const renderMember = (member) => (
-    <OptionRow
+    <PersonOption
       {...getOptionProps(
         createPersonTarget(member.id),
         member.id === state.member.id ? `${member.displayName} (you)` : member.displayName,
       )}
-      subtitle={formatRole(member)}
-      trailing={<MemberStatus {...getMemberStatus(member, state, now)} />}
+      roleLabel={formatRole(member)}
+      status={getMemberStatus(member, state, now)}
     />
   );
 
