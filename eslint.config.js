@@ -12,7 +12,7 @@ const LAYERS = [
   ["adapters"],
   ["alerts", "watchRelay"],
   ["sync"],
-  ["services"],
+  ["services", "pastedLists"],
   ["utils", "constants"],
 ];
 const WATCH_SAFE_DIRECTORIES = LAYERS.at(-1);

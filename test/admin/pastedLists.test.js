@@ -1,6 +1,6 @@
-import { parseEmailList } from "../../src/utils/emailList";
-import { formatEntryProblems } from "../../src/utils/pastedList";
-import { parseRoomList } from "../../src/utils/roomList";
+import { parseEmailList } from "../../src/pastedLists/emailList";
+import { formatEntryProblems } from "../../src/pastedLists/pastedList";
+import { parseRoomList } from "../../src/pastedLists/roomList";
 
 const getRooms = (text, hintChoice) =>
   parseRoomList(text, hintChoice).entries.map(({ label, detail }) => [label, detail]);

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { parseEmailList } from "../../pastedLists/emailList";
 import { createInvite } from "../../services/inviteService";
-import { parseEmailList } from "../../utils/emailList";
 import { isInviteExpired } from "../../utils/invites";
 import { useServerMinute } from "../useServerTime";
 import { useDirectory } from "../useSession";

@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { formatEntryProblems } from "../../pastedLists/pastedList";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { formatEntryProblems } from "../../utils/pastedList";
 import { useDiscardGuard } from "../useDiscardGuard";
 import { useSession } from "../useSession";
 

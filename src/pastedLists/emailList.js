@@ -1,5 +1,5 @@
+import { emailSchema, normalizeText } from "../utils/validation";
 import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
-import { emailSchema, normalizeText } from "./validation";
 
 const HEADER_CELL_PATTERN = /^"?(work )?e-?mails?( address(es)?)?:?"?$/i;
 const MAIL_FIELD_PATTERN = /^\s*(to|cc|bcc|from):/i;

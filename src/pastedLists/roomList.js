@@ -1,7 +1,7 @@
 import Papa from "papaparse";
+import { roomSchema } from "../utils/roomSchema";
+import { normalizeText } from "../utils/validation";
 import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
-import { roomSchema } from "./roomSchema";
-import { normalizeText } from "./validation";
 
 const NAME_HEADER_PATTERN = /^(rooms?|(room )?names?):?$/i;
 const HINT_HEADER_PATTERN = /^(location( hint)?|hint|area|floor|where):?$/i;
