@@ -53,7 +53,7 @@ test("a double tap on a row does not answer on the screen that it opens", async 
 
   await provider.press(/From Staff A/);
   await provider.findByText("Urgency 1 of 4");
-  await provider.press(/^Done/);
+  await provider.pressImmediately(/^Done/);
   await provider.device.waitForEmptyOutbox();
 
   expect((await office.staff.getRequest(request)).status).toBe("waiting");

@@ -3,7 +3,7 @@ import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openSettings } from "../support/openSettings";
 import { openApps } from "../support/renderApp";
-import { openRoomStep, openTargetStep, pressStepControl } from "./sendSteps";
+import { openRoomStep, openTargetStep } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -17,14 +17,14 @@ describe("the note", () => {
     const [sender] = await openApps(server, [office.staff]);
     await openRoomStep(sender);
     await sender.enterText("Add a note (optional)", note);
-    await pressStepControl(sender, /^Room 2/, "radio");
+    await sender.press(/^Room 2/, "radio");
     return sender;
   };
 
   test("may have 140 code points", async () => {
     const sender = await enterNoteAndChooseRoom("🦷".repeat(140));
 
-    await pressStepControl(sender, /^Send to/);
+    await sender.press(/^Send to/);
     await sender.findByText("Sent Patient seated · Room 2");
     await sender.device.waitForEmptyOutbox();
 
@@ -106,7 +106,7 @@ describe("the second half of a double tap", () => {
     sender.device.scheduler.pauseTime();
     await sender.press("Send a signal");
 
-    await sender.press(/^Urgent/);
+    await sender.pressImmediately(/^Urgent/);
 
     expect(sender.getByText("What’s ready?")).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe("the second half of a double tap", () => {
     sender.device.scheduler.pauseTime();
     await openRoomStep(sender);
 
-    await sender.press(/^Room 2/, "radio");
+    await sender.pressImmediately(/^Room 2/, "radio");
 
     expect(sender.getByRole("radio", { name: /^Room 2/ })).not.toBeChecked();
   });
@@ -126,7 +126,7 @@ describe("the second half of a double tap", () => {
     sender.device.scheduler.pauseTime();
     await openTargetStep(sender);
 
-    await sender.press(/^Doctors/, "radio");
+    await sender.pressImmediately(/^Doctors/, "radio");
 
     expect(sender.getByRole("radio", { name: /^Next available/ })).toBeChecked();
   });
@@ -136,9 +136,9 @@ describe("the second half of a double tap", () => {
     sender.device.scheduler.pauseTime();
     await openTargetStep(sender);
 
-    await sender.press("Send to next available");
-    await pressStepControl(sender, /^Doctors/, "radio");
-    await pressStepControl(sender, "Send to Doctors");
+    await sender.pressImmediately("Send to next available");
+    await sender.press(/^Doctors/, "radio");
+    await sender.press("Send to Doctors");
     await sender.findByText("Sent Patient seated · Room 2");
     await sender.device.waitForEmptyOutbox();
 

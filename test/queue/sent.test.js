@@ -175,6 +175,17 @@ describe("Send again", () => {
     expect(await getWaitingRequests(sender)).toEqual([]);
   });
 
+  test("does not confirm a duplicate with the second half of a double tap", async () => {
+    await office.createRequest({ sender: office.admin });
+    const sender = await openSentTab();
+    sender.device.scheduler.pauseTime();
+
+    await sender.press(/^Send again/);
+    await sender.pressImmediately("Send anyway");
+
+    expect(sender.getByText("Already waiting")).toBeOnTheScreen();
+  });
+
   test("asks before it sends a signal that is already waiting", async () => {
     await office.createRequest({ sender: office.admin });
     const sender = await openSentTab();

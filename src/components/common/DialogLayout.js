@@ -2,6 +2,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/useTheme";
 import ActionButton from "./ActionButton";
+import DoubleTapGuard from "./DoubleTapGuard";
 import ThemedText from "./ThemedText";
 
 /**
@@ -12,7 +13,7 @@ const DialogLayout = ({ title, message, actions, dismissLabel = "Cancel", onDism
   const styles = useStyles();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
-      <View style={styles.backdrop}>
+      <DoubleTapGuard style={styles.backdrop}>
         <View style={styles.dialog}>
           <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
             <View style={styles.heading}>
@@ -35,7 +36,7 @@ const DialogLayout = ({ title, message, actions, dismissLabel = "Cancel", onDism
           onPress={onDismiss}
           style={StyleSheet.absoluteFill}
         />
-      </View>
+      </DoubleTapGuard>
     </Modal>
   );
 };
