@@ -77,6 +77,7 @@ const SendScreen = ({ navigation, route }) => {
         icon="paper-plane"
         isDisabled={!target}
         onPress={sendForm.submitForm}
+        style={styles.submitButton}
       />
     ),
   };
@@ -112,6 +113,7 @@ const SendScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   step: { flex: 1 },
+  submitButton: { paddingHorizontal: 16 },
 });
 
 export default SendScreen;

@@ -63,6 +63,34 @@ test("a Pending answer that loses the race", async ({ openApp }) => {
   await checkScreen(page, "request-detail-conflict");
 });
 
+test("full device storage", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.providerB });
+  await expect(page.getByText("Nothing waiting")).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("The quota has been exceeded", "QuotaExceededError");
+    };
+  });
+
+  await office.createRequest();
+
+  await expect(page.getByText("This device’s storage is full")).toBeVisible();
+  await checkScreen(page, "received-storage-full");
+});
+
+test("a corrupt outbox", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.providerB });
+  await page.evaluate(
+    (key) => localStorage.setItem(key, "{"),
+    `roomcue.member.${office.providerB.id}.outbox`,
+  );
+
+  await page.reload();
+
+  await expect(page.getByText("Pending actions saved on this device couldn’t be read")).toBeVisible();
+  await checkScreen(page, "received-corrupt-outbox");
+});
+
 test("Sent", async ({ openApp }) => {
   await office.fillQueue();
   await office.providerB.postTransition(await office.createRequest({ queuedSeconds: 270 }), "done");
