@@ -36,17 +36,19 @@ const startActor = async (server, member, hasWatch) => {
   const toastClientIds = new Set();
 
   const recordResults = () =>
-    phone.getSession().store.subscribe(({ outboxResults }, previousState) => {
+    phone.getSession().store.subscribe(({ outboxResults, requests }, previousState) => {
       if (outboxResults === previousState.outboxResults) return;
       for (const result of outboxResults.filter(({ clientId }) => !results.has(clientId))) {
-        results.set(result.clientId, { ...result, requestAfterReply: phone.findRequest(result.request) });
+        const requestAfterReply = requests.find(({ clientId }) => clientId === result.request.clientId);
+        results.set(result.clientId, { ...result, requestAfterReply });
       }
     });
-  recordResults();
+  let unsubscribe = recordResults();
 
   const restart = async () => {
-    await phone.restart();
-    recordResults();
+    // A call in flight outlives the stopped session, but a killed process would never read its reply.
+    await phone.restart(unsubscribe);
+    unsubscribe = recordResults();
   };
 
   /** What the app's toast does while it is on the screen. */
