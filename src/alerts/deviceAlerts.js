@@ -15,7 +15,7 @@ import { createStatusReporter } from "./statusReporter";
  */
 
 /**
- * Alerts whoever is signed in on this device. Its store holds what the screens have yet to do:
+ * Alerts the signed-in member on this device. Its store holds what the screens have yet to do:
  * `isSetupDue` after a sign-in, and the `openedRequestClientId` of a tapped notification.
  */
 export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {

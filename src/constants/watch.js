@@ -9,7 +9,7 @@ export const MAX_WATCH_MESSAGE_BYTES = 90000;
 export const WATCH_REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 export const WATCH_REQUEST_ATTEMPT_COUNT = 3;
 
-/** The phone refuses an older tap. It is shorter than all attempts together, after which the watch gives up. */
+/** The phone refuses an older tap. It is shorter than all attempts together, after which the watch times out. */
 export const MAX_WATCH_ACTION_AGE_MS = 10 * SECOND_MS;
 
 /** How many of the watch's latest actions both apps keep track of. */

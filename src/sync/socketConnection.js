@@ -7,8 +7,8 @@ const HEARTBEAT_TIMEOUT_MS = 25 * SECOND_MS + NETWORK_TIMEOUT_MS;
 const EVENT_WAKE_LOCK_MS = 2 * SECOND_MS;
 
 /**
- * Keeps one socket open. It reconnects and detects a dead connection itself: Socket.IO gives up once
- * the server closes or refuses it, and its timers stop on a locked phone.
+ * Keeps one socket open. It reconnects and detects a dead connection itself: Socket.IO stops retrying
+ * once the server closes or refuses it, and its timers stop on a locked phone.
  */
 export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onOpen, onClose, onEvent }) => {
   let socket = null;
