@@ -1,2 +1,2 @@
-/** The buttons of a request's notification, by transition action. */
+/** The labels of a request's answer buttons, by transition action. */
 export const ANSWER_LABELS = { ack: "On my way", done: "Done" };

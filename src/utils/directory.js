@@ -29,5 +29,7 @@ export const indexDirectory = ({ office, members, rooms, groups, signals }) => (
 
 export const omitArchived = (items) => items.filter(({ archived }) => !archived);
 
+export const getRoomSearchText = ({ name, locationHint }) => [name, locationHint].join(" ");
+
 export const getSignalIcon = (signal) =>
   signal.builtIn ? BUILT_IN_SIGNAL_ICONS[signal.label] : CUSTOM_SIGNAL_ICON;

@@ -1,3 +1,5 @@
+import { formatOfficeDay } from "./time";
+
 export const isOffDuty = ({ offDutyUntil }, now) => offDutyUntil !== null && now < Date.parse(offDutyUntil);
 
 /** @returns {"available" | "busy" | "offDuty"} */
@@ -5,6 +7,11 @@ export const getAvailability = (member, now) => {
   if (isOffDuty(member, now)) return "offDuty";
   return member.available ? "available" : "busy";
 };
+
+export const formatOffDutyTitle = (member, timeZone, now) =>
+  isOffDuty(member, now)
+    ? `Off duty until ${formatOfficeDay(member.offDutyUntil, timeZone)}`
+    : "Off duty until…";
 
 export const formatRole = ({ role, isProvider, roomId }) => {
   if (roomId) return "Room computer";

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useServerTime } from "../../hooks/useServerTime";
 import { useDirectory } from "../../hooks/useSession";
-import { isOffDuty } from "../../utils/members";
-import { formatOfficeDay } from "../../utils/time";
+import { formatOffDutyTitle, isOffDuty } from "../../utils/members";
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 import OffDutyDialog from "../common/OffDutyDialog";
@@ -11,21 +10,14 @@ import OffDutyDialog from "../common/OffDutyDialog";
 const MemberActions = ({ member, actions }) => {
   const { timeZone } = useDirectory().office;
   const isMemberOffDuty = useServerTime((now) => isOffDuty(member, now));
+  const offDutyTitle = useServerTime((now) => formatOffDutyTitle(member, timeZone, now));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
     <>
       <ListSection>
         {!member.roomId && (
-          <ListRow
-            icon="moon-outline"
-            title={
-              isMemberOffDuty
-                ? `Off duty until ${formatOfficeDay(member.offDutyUntil, timeZone)}`
-                : "Off duty until…"
-            }
-            onPress={() => setIsDialogOpen(true)}
-          />
+          <ListRow icon="moon-outline" title={offDutyTitle} onPress={() => setIsDialogOpen(true)} />
         )}
         {isMemberOffDuty && (
           <ListRow

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ANSWER_LABELS } from "../../constants/answers";
 import { size } from "../../constants/theme";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import ActionButton from "../common/ActionButton";
@@ -15,8 +16,8 @@ const AnswerButtons = ({ request, labels, onAction }) => {
     <View style={[styles.buttons, !isStacked && styles.row]}>
       {isWaiting ? (
         <ActionButton
-          label="On my way"
-          aria-label={`On my way: ${subject}`}
+          label={ANSWER_LABELS.ack}
+          aria-label={`${ANSWER_LABELS.ack}: ${subject}`}
           icon="walk"
           onPress={() => onAction(request, "ack")}
           style={itemStyle}
@@ -34,8 +35,8 @@ const AnswerButtons = ({ request, labels, onAction }) => {
         </View>
       )}
       <ActionButton
-        label="Done"
-        aria-label={`Done: ${subject}`}
+        label={ANSWER_LABELS.done}
+        aria-label={`${ANSWER_LABELS.done}: ${subject}`}
         icon="checkmark"
         variant={isWaiting ? "successTonal" : "success"}
         onPress={() => onAction(request, "done")}

@@ -13,7 +13,7 @@ import Touchable from "../common/Touchable";
 
 const AvailabilityChip = () => {
   const styles = useStyles();
-  const { availability, offDutyDay, setAvailability, setOffDutyUntil } = useAvailability();
+  const { availability, offDutyTitle, setAvailability, setOffDutyUntil } = useAvailability();
   const [openDialog, setOpenDialog] = useState(null);
   const { label, tone } = AVAILABILITY_STYLES[availability];
   const closeDialog = () => setOpenDialog(null);
@@ -21,11 +21,7 @@ const AvailabilityChip = () => {
   const options = [
     { value: "available", title: "Available", subtitle: "Ready for any signal" },
     { value: "busy", title: "Busy", subtitle: "Skipped for Next available" },
-    {
-      value: "offDuty",
-      title: `Off duty until${offDutyDay ? ` ${offDutyDay}` : "…"}`,
-      subtitle: "No alerts",
-    },
+    { value: "offDuty", title: offDutyTitle, subtitle: "No alerts" },
   ];
 
   const selectOption = (value) => {

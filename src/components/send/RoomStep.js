@@ -2,6 +2,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { MAX_NOTE_LENGTH } from "../../constants/limits";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useSearch } from "../../hooks/useSearch";
+import { getRoomSearchText } from "../../utils/directory";
 import NoMatches from "../common/NoMatches";
 import OptionTile from "../common/OptionTile";
 import { VIRTUALIZED_FORM_PROPS } from "../common/PanelList";
@@ -49,7 +50,7 @@ const RoomStep = ({ control, rooms, selectedRoom, onSelect }) => {
       key={columnCount}
       {...VIRTUALIZED_FORM_PROPS}
       numColumns={columnCount}
-      data={rooms.filter(({ name, locationHint }) => matchesQuery([name, locationHint].join(" ")))}
+      data={rooms.filter((room) => matchesQuery(getRoomSearchText(room)))}
       renderItem={renderRoom}
       ListHeaderComponent={header}
       ListEmptyComponent={NoMatches}

@@ -19,7 +19,7 @@ const ProfilePanel = () => {
   const navigation = useNavigation();
   const member = useCurrentMember();
   const { office } = useDirectory();
-  const { availability, offDutyDay, setAvailability, setOffDutyUntil } = useAvailability();
+  const { availability, offDutyTitle, setAvailability, setOffDutyUntil } = useAvailability();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
@@ -40,8 +40,8 @@ const ProfilePanel = () => {
       />
       <ListRow
         icon="moon-outline"
-        title={offDutyDay ? `Off duty until ${offDutyDay}` : "Off duty until…"}
-        subtitle={offDutyDay && "Choose Available to come back sooner"}
+        title={offDutyTitle}
+        subtitle={availability === "offDuty" && "Choose Available to come back sooner"}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={() => setIsDialogOpen(false)} />}

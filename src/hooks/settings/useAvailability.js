@@ -1,5 +1,4 @@
-import { getAvailability } from "../../utils/members";
-import { formatOfficeDay } from "../../utils/time";
+import { formatOffDutyTitle, getAvailability } from "../../utils/members";
 import { useServerTime } from "../useServerTime";
 import { useCurrentMember, useDirectory, useSession } from "../useSession";
 
@@ -8,10 +7,11 @@ export const useAvailability = () => {
   const member = useCurrentMember();
   const { timeZone } = useDirectory().office;
   const availability = useServerTime((now) => getAvailability(member, now));
+  const offDutyTitle = useServerTime((now) => formatOffDutyTitle(member, timeZone, now));
 
   return {
     availability,
-    offDutyDay: availability === "offDuty" ? formatOfficeDay(member.offDutyUntil, timeZone) : null,
+    offDutyTitle,
     /** Takes "available" or "busy", and ends any time off duty. */
     setAvailability: (value) =>
       session.updateAvailability({ available: value === "available", offDutyUntil: null }),

@@ -8,6 +8,7 @@ import ScreenLayout from "../../components/common/ScreenLayout";
 import SearchableList from "../../components/common/SearchableList";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useDirectory } from "../../hooks/useSession";
+import { getRoomSearchText } from "../../utils/directory";
 
 const RoomsScreen = ({ navigation }) => {
   const { rooms } = useDirectory();
@@ -48,10 +49,7 @@ const RoomsScreen = ({ navigation }) => {
     >
       <SearchableList
         searchLabel="Search rooms"
-        sections={createCatalogSections(rooms, {
-          renderRow,
-          getSearchText: ({ name, locationHint }) => [name, locationHint].join(" "),
-        })}
+        sections={createCatalogSections(rooms, { renderRow, getSearchText: getRoomSearchText })}
         emptyState={
           <EmptyState
             icon="location"

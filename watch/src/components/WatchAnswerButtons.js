@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { ANSWER_LABELS } from "../../../src/constants/answers";
 import { useIsSending } from "../hooks/useWatchClient";
 import ButtonPair from "./ButtonPair";
 import PillButton from "./PillButton";
@@ -11,7 +12,11 @@ const WatchAnswerButtons = ({ row, onAction }) => {
   const subject = `${row.signalLabel}, ${row.roomName}`;
 
   const acknowledgeButton = (
-    <PillButton label="On my way" aria-label={`On my way: ${subject}`} onPress={() => onAction(row, "ack")} />
+    <PillButton
+      label={ANSWER_LABELS.ack}
+      aria-label={`${ANSWER_LABELS.ack}: ${subject}`}
+      onPress={() => onAction(row, "ack")}
+    />
   );
   const answer = (
     <WatchText variant="label" color={isPending ? "warning" : "info"} isCentered style={styles.answer}>
@@ -25,8 +30,8 @@ const WatchAnswerButtons = ({ row, onAction }) => {
       first={row.actions.includes("ack") && !isSending ? acknowledgeButton : answer}
       second={
         <PillButton
-          label="Done"
-          aria-label={`Done: ${subject}`}
+          label={ANSWER_LABELS.done}
+          aria-label={`${ANSWER_LABELS.done}: ${subject}`}
           variant={isSending ? "neutral" : doneVariant}
           disabled={isSending}
           onPress={() => onAction(row, "done")}
