@@ -63,6 +63,19 @@ test("a Pending answer that loses the race", async ({ openApp }) => {
   await checkScreen(page, "request-detail-conflict");
 });
 
+test("a notification's request that the device no longer has", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.providerB });
+  await expect(page.getByText("Nothing waiting")).toBeVisible();
+
+  await page.evaluate(
+    (data) => navigator.serviceWorker.dispatchEvent(new MessageEvent("message", { data })),
+    { action: "open", memberId: office.providerB.id, requestClientId: "unknown" },
+  );
+
+  await expect(page.getByText("No longer in the queue")).toBeVisible();
+  await checkScreen(page, "request-detail-ended");
+});
+
 test("full device storage", async ({ openApp }) => {
   const { page } = await openApp({ member: office.providerB });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
