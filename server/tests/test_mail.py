@@ -44,6 +44,22 @@ async def test_invite_is_delivered_as_text_and_html(harness, smtp_server):
     assert f'href="{invite["activationUrl"]}"' in get_body_text(message, "html")
 
 
+@pytest.mark.parametrize(
+    "name",
+    [
+        "歯科 Стоматология 歯科 🦷",
+        "O\u2019Brien 歯科 医院 医院 歯科 歯科",
+        "Стоматологическая клиника Здоровье на Невском проспекте",
+        "Phòng khám Đa khoa Quốc tế Thành phố Hồ Chí Minh",
+        "Paediatric Dentistry and Orthodontics of Greater Springfield",
+    ],
+)
+async def test_folded_subject_keeps_office_name(harness, smtp_server, name):
+    _, message = await receive_invite(harness, smtp_server, name)
+
+    assert message["Subject"] == f"Join {name} on Roomcue"
+
+
 async def test_office_name_is_escaped_in_html_only(harness, smtp_server):
     _, message = await receive_invite(harness, smtp_server, "<i>Smith</i> & Sons")
 

@@ -1,5 +1,7 @@
 import asyncio
 import re
+from email import message_from_string, policy
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 
@@ -7,6 +9,9 @@ import aiosmtplib
 
 from roomcue.mail.mailer import MailError, MailMessage
 from roomcue.settings import Settings
+
+# RFC 2047, section 2.
+_MAX_ENCODED_LINE_LENGTH = 76
 
 
 class SmtpMailer:
@@ -38,14 +43,21 @@ class SmtpMailer:
 
     def _build_mime_message(self, message: MailMessage) -> EmailMessage:
         sender_domain = parseaddr(self._settings.smtp_from)[1].rpartition("@")[2]
-        mime_message = EmailMessage()
+        mime_message = _create_message_with_subject(message.subject)
         mime_message["From"] = self._settings.smtp_from
         mime_message["To"] = message.to
-        # The email package would decode an RFC 2047 word in an office's name, line breaks included.
-        mime_message["Subject"] = message.subject.replace("=?", "= ?")
         mime_message["Date"] = formatdate(usegmt=True)
         mime_message["Message-ID"] = make_msgid(domain=sender_domain)
         mime_message["Auto-Submitted"] = "auto-generated"
         mime_message.set_content(message.text)
         mime_message.add_alternative(message.html, subtype="html")
         return mime_message
+
+
+def _create_message_with_subject(subject: str) -> EmailMessage:
+    # A mail client would decode an RFC 2047 word in an office's name, line breaks included.
+    header = Header(subject.replace("=?", "= ?"), header_name="Subject")
+    # A parsed header is sent unchanged. Python 3.11 refolds an assigned one, which drops the
+    # space between two encoded words.
+    encoded_subject = header.encode(maxlinelen=_MAX_ENCODED_LINE_LENGTH)
+    return message_from_string(f"Subject: {encoded_subject}\n", policy=policy.default)
