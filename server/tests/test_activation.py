@@ -12,7 +12,7 @@ async def test_activation_link_keeps_token_in_fragment(invite):
     assert invite["activationUrl"].startswith("https://clinic.example.com/app/activate#token=")
 
 
-async def test_invite_email_holds_activation_link(harness, invite):
+async def test_invite_email_contains_activation_link(harness, invite):
     [message] = await harness.list_mail()
 
     assert message.to == "sam@example.com"
@@ -20,7 +20,7 @@ async def test_invite_email_holds_activation_link(harness, invite):
     assert invite["activationUrl"] in message.html
 
 
-async def test_lookup_names_office_without_using_invite(harness, invite):
+async def test_lookup_names_office_without_consuming_invite(harness, invite):
     await harness.post("/invites/lookup", token=get_invite_token(invite))
 
     response = await harness.post("/invites/lookup", token=get_invite_token(invite))
@@ -147,11 +147,21 @@ async def test_new_invite_replaces_expired_one(harness, office, admin, invite):
     )
 
 
-async def test_token_and_code_are_stored_hashed(harness, invite):
-    await harness.post_activation(invite)
-    [code] = await harness.read_codes()
-
+async def list_stored_values(harness):
+    """Return every column value of the only invite and the only code."""
     invite_row = (await harness.execute_statement(select(Invite))).one()
     code_row = (await harness.execute_statement(select(OneTimeCode))).one()
+    return [*invite_row, *code_row]
 
-    assert {get_invite_token(invite), code}.isdisjoint([*invite_row, *code_row])
+
+async def test_token_is_not_stored_in_plain_text(harness, invite):
+    await harness.post_activation(invite)
+
+    assert get_invite_token(invite) not in await list_stored_values(harness)
+
+
+async def test_code_is_not_stored_in_plain_text(harness, invite):
+    await harness.post_activation(invite)
+
+    [code] = await harness.read_codes()
+    assert code not in await list_stored_values(harness)

@@ -50,7 +50,8 @@ async def test_list_sorts_naturally(catalog):
 
     names = [item[catalog.name_field] for item in await catalog.list_items()]
 
-    assert [name for name in names if "ay " in name] == ["Bay 1", "bay 2", "Bay 10"]
+    created_names = [name for name in names if name.lower().startswith("bay")]
+    assert created_names == ["Bay 1", "bay 2", "Bay 10"]
 
 
 async def test_name_is_unique_whatever_its_case_spacing_or_unicode_form(catalog):

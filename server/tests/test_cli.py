@@ -72,7 +72,8 @@ async def test_create_office_emails_link(run_command, smtp_server):
 async def test_create_office_prints_link_when_mail_is_down(run_command):
     result = await run_command(*build_create_arguments(), SMTP_PORT=str(find_free_port()))
 
-    assert (result.exit_code, "#token=" in result.stdout) == (0, True)
+    assert result.exit_code == 0
+    assert "#token=" in result.stdout
     assert "The email was not sent" in result.stderr
 
 
@@ -148,13 +149,14 @@ async def test_invite_admin_promotes_existing_member(run_command, office, staff)
         ("WEB_DIRECTORY", "missing-directory"),
     ],
 )
-async def test_bad_setting_stops_command_with_one_line(run_command, name, value):
+async def test_invalid_setting_stops_command_with_one_line(run_command, name, value):
     value = value and value.format(free_port=find_free_port())
 
     result = await run_command("list-offices", **{name: value})
 
     [line] = result.stderr.splitlines()
-    assert (result.exit_code, name in line) == (1, True)
+    assert result.exit_code == 1
+    assert name in line
 
 
 async def test_command_refuses_unmigrated_database(run_command, empty_database_url):

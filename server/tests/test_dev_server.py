@@ -84,7 +84,8 @@ def test_port_in_use_is_reported_in_one_line():
         result = CliRunner().invoke(main, [f"--host={LOOPBACK_HOST}", f"--port={port}"])
 
     [line] = result.output.splitlines()
-    assert (result.exit_code, line.startswith(f"Port {port} is in use")) == (1, True)
+    assert result.exit_code == 1
+    assert line.startswith(f"Port {port} is in use")
 
 
 def test_unreachable_database_is_reported_in_one_line():
@@ -94,4 +95,5 @@ def test_unreachable_database_is_reported_in_one_line():
     result = CliRunner().invoke(main, arguments, env=environment)
 
     [line] = result.output.splitlines()
-    assert (result.exit_code, line.startswith("Cannot use PostgreSQL")) == (1, True)
+    assert result.exit_code == 1
+    assert line.startswith("Cannot use PostgreSQL")

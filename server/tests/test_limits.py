@@ -10,6 +10,15 @@ from roomcue.rooms.models import Room
 from tests.support.clients import get_error
 from tests.support.harness import wait_until
 
+NAME_FIELDS = [
+    ("POST", "/rooms", "name"),
+    ("POST", "/rooms", "locationHint"),
+    ("POST", "/groups", "name"),
+    ("POST", "/signals", "label"),
+    ("PATCH", "/members/me", "displayName"),
+]
+REQUIRED_FIELDS = {"name": "Bay", "memberIds": [], "colour": "#5E35B1", "urgency": 1}
+
 
 def assert_count_limit(response, resource):
     assert get_error(response) == (409, "count_limit")
@@ -38,24 +47,18 @@ async def test_longer_note_is_refused_with_its_limit(office):
     assert response.json()["message"] == "note: String should have at most 140 characters"
 
 
-@pytest.mark.parametrize(
-    ("method", "path", "field"),
-    [
-        ("POST", "/rooms", "name"),
-        ("POST", "/rooms", "locationHint"),
-        ("POST", "/groups", "name"),
-        ("POST", "/signals", "label"),
-        ("PATCH", "/members/me", "displayName"),
-    ],
-)
-async def test_name_allows_60_characters(admin, method, path, field):
-    body = {"name": "Bay", "memberIds": [], "colour": "#5E35B1", "urgency": 1}
+@pytest.mark.parametrize(("method", "path", "field"), NAME_FIELDS)
+async def test_name_allows_60_characters_after_trimming(admin, method, path, field):
+    response = await admin.request(method, path, REQUIRED_FIELDS | {field: f" {'é' * 60} "})
 
-    refused = await admin.request(method, path, body | {field: "é" * 61})
-    accepted = await admin.request(method, path, body | {field: f" {'é' * 60} "})
+    assert response.json()[field] == "é" * 60
 
-    assert refused.json()["message"] == f"{field}: String should have at most 60 characters"
-    assert accepted.json()[field] == "é" * 60
+
+@pytest.mark.parametrize(("method", "path", "field"), NAME_FIELDS)
+async def test_longer_name_is_refused_with_its_limit(admin, method, path, field):
+    response = await admin.request(method, path, REQUIRED_FIELDS | {field: "é" * 61})
+
+    assert response.json()["message"] == f"{field}: String should have at most 60 characters"
 
 
 @pytest.mark.parametrize(("resource", "model"), [("rooms", Room), ("groups", Group)])

@@ -4,7 +4,7 @@ from tests.support.clients import expect_success
 from tests.support.operations import ACCESS_BY_OPERATION, build_valid_call
 
 
-async def count_queries_by_operation(harness, row_count):
+async def create_populated_office(harness, row_count):
     office = await harness.create_office()
     await harness.insert_members(office, row_count)
     for index in range(row_count):
@@ -16,7 +16,11 @@ async def count_queries_by_operation(harness, row_count):
         await office.admin.put(f"/prefs/{index}", deviceKind="phone")
         await office.send_request("group", sender=office.admin, signalTypeId=signal["id"])
         await office.send_request("group", roomId=room["id"], targetGroupId=group["id"])
+    return office
 
+
+async def count_queries_by_operation(harness, row_count):
+    office = await create_populated_office(harness, row_count)
     statements = []
 
     def record_statement(connection, cursor, statement, *arguments):
@@ -26,11 +30,13 @@ async def count_queries_by_operation(harness, row_count):
     engine = harness.context.autocommit_engine.sync_engine
     event.listen(engine, "before_cursor_execute", record_statement)
     for operation in ACCESS_BY_OPERATION:
+        # Some operations revoke the calling session.
         office.admin = await harness.add_device(office.admin)
         call = await build_valid_call(harness, office, operation)
         statements.clear()
         expect_success(await office.admin.request(*call))
         query_counts[operation] = len(statements)
+        # Later operations need the room and the group that these two archive.
         if operation in ("DELETE /rooms/{id}", "DELETE /groups/{id}"):
             await office.admin.patch(call.path, archived=False)
     event.remove(engine, "before_cursor_execute", record_statement)

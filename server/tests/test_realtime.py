@@ -159,6 +159,7 @@ async def test_client_that_answers_no_ping_is_removed(office, live_server):
 
     async with open_client(live_server.url) as client:
         stalled_socket = await client.connect_socket(office.admin.token)
+        assert count_sockets() == 1
 
         assert await wait_until(lambda: count_sockets() == 0)
         await stalled_socket.close()

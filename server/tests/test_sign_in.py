@@ -27,12 +27,19 @@ async def test_member_signs_in_with_email_in_any_case(harness, staff):
     assert response.json()["member"]["id"] == staff.id
 
 
-@pytest.mark.parametrize("typed_code", ["004217", "004 217", " 004-217\n", "004\u00a0217"])
-async def test_code_keeps_leading_zeros_and_ignores_separators(
-    harness, staff, monkeypatch, typed_code
-):
+@pytest.fixture
+def fixed_code(monkeypatch):
+    """Make the server generate the number 4217 for every code."""
     monkeypatch.setattr(secrets.SystemRandom, "sample", lambda *arguments: [4217])
+
+
+async def test_emailed_code_keeps_leading_zeros(harness, staff, fixed_code):
     assert await harness.request_code(staff.email) == "004217"
+
+
+@pytest.mark.parametrize("typed_code", ["004217", "004 217", " 004-217\n", "004\u00a0217"])
+async def test_verify_ignores_separators_in_code(harness, staff, fixed_code, typed_code):
+    await harness.request_code(staff.email)
 
     response = await harness.post("/verify", email=staff.email, code=typed_code)
 
