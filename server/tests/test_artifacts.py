@@ -38,7 +38,7 @@ def test_downgrade_removes_every_table(empty_database_url):
     assert inspector.get_table_names() == ["alembic_version"]
 
 
-def test_wheel_holds_whole_package_and_nothing_else(tmp_path, monkeypatch):
+def test_wheel_contains_whole_package_and_nothing_else(tmp_path, monkeypatch):
     monkeypatch.chdir(SERVER_DIRECTORY)
 
     with ZipFile(tmp_path / build_wheel(str(tmp_path))) as wheel:

@@ -17,7 +17,7 @@ from tests.support.harness import open_harness, wait_until
 from tests.support.live_server import run_live_server
 
 
-def connect_member(harness, member):
+def create_member_client(harness, member):
     return MemberClient(
         harness.http_client, {"sessionToken": member.token, "member": member.member}
     )
@@ -51,7 +51,7 @@ def copy_database(database_url):
 
 
 async def test_calls_report_unreachable_database(office, proxy, proxied_server):
-    staff = connect_member(proxied_server.harness, office.staff)
+    staff = create_member_client(proxied_server.harness, office.staff)
     await staff.fetch_json("/health")
     proxy.stop_forwarding()
 
@@ -73,7 +73,7 @@ async def test_handshake_reports_unreachable_database(staff, proxy, proxied_serv
 
 
 async def test_server_recovers_when_database_returns(office, proxy, proxied_server):
-    staff = connect_member(proxied_server.harness, office.staff)
+    staff = create_member_client(proxied_server.harness, office.staff)
     old_socket = await proxied_server.connect_socket(staff)
     proxy.stop_forwarding()
     await proxy.start_forwarding()
@@ -155,7 +155,7 @@ async def test_cursor_from_before_restore_gets_snapshot_after_counter_passes_it(
                 await office.send_request()
                 cursor = (await office.fetch_queue())["cursor"]
                 async with open_harness(backup_url) as restored_harness:
-                    staff = connect_member(restored_harness, office.staff)
+                    staff = create_member_client(restored_harness, office.staff)
                     for _ in range(3):
                         await office.send_request(sender=staff)
 

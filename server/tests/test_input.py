@@ -34,7 +34,7 @@ async def test_formatting_characters_are_removed_from_email(office, email):
 
 
 @pytest.mark.parametrize("name", ["a\x00b", "a\ud800", "\x1b[2J", None, 7])
-async def test_unusable_name_is_named(admin, name):
+async def test_invalid_name_is_refused(admin, name):
     response = await admin.request(
         "PATCH", "/members/me", content=json.dumps({"displayName": name})
     )
@@ -54,7 +54,7 @@ async def test_unusable_name_is_named(admin, name):
         ("queuedSeconds", float("nan")),
     ],
 )
-async def test_unusable_send_field_is_named(office, staff, field, value):
+async def test_invalid_send_field_is_named(office, staff, field, value):
     content = json.dumps(office.build_request_body(**{field: value}))
 
     response = await staff.request("POST", "/requests", content=content)
@@ -63,7 +63,7 @@ async def test_unusable_send_field_is_named(office, staff, field, value):
 
 
 @pytest.mark.parametrize("note", ["'); DROP TABLE requests; --", '<b>"%s"</b> \\u0000', "one\ntwo"])
-async def test_note_stays_text(office, note):
+async def test_note_is_stored_verbatim(office, note):
     request = await office.send_request(note=note)
 
     assert (await office.fetch_request(request))["note"] == note
@@ -83,7 +83,7 @@ async def test_blank_note_becomes_null(office):
         "=?utf-8?q?b?=@example.com",
     ],
 )
-async def test_unusable_email_is_named(admin, email):
+async def test_invalid_email_is_named(admin, email):
     response = await admin.post("/invites", email=email, role="staff")
 
     assert get_field_error(response) == (422, "invalid_field", "email")

@@ -22,6 +22,7 @@ async def test_note_is_erased_thirty_days_after_request_ends(harness, office, se
     request = await office.send_request(note="Bring the chart", queuedSeconds=3600)
     await office.first_provider.apply_transition(request, "done")
     await harness.advance_time(days=15)
+    # Renews the admin's session, which would otherwise expire after 30 days.
     await office.admin.get("/office")
 
     await harness.advance_time(days=15, seconds=seconds)

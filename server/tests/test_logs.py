@@ -37,7 +37,7 @@ async def test_failed_insert_is_logged_without_note(live_harness, failing_insert
     assert NOTE not in caplog.text
 
 
-async def test_logs_hold_no_note_token_or_code(live_server, live_harness, caplog):
+async def test_logs_contain_no_note_token_or_code(live_server, live_harness, caplog):
     live_harness.context.push_gateway.mode = "fail"
     office = await live_harness.create_office()
     invite = await office.create_invite()

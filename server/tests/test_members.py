@@ -36,7 +36,7 @@ async def test_off_duty_until_takes_office_date_or_time(admin, staff, value, exp
 
 
 @pytest.mark.parametrize("value", ["tomorrow", "2026-01-13T09:00:00", "9999-12-31", 5])
-async def test_unusable_off_duty_until_is_named(staff, value):
+async def test_invalid_off_duty_until_is_named(staff, value):
     response = await staff.patch("/members/me", offDutyUntil=value)
 
     assert get_field_error(response) == (422, "invalid_field", "offDutyUntil")

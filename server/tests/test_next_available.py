@@ -55,6 +55,7 @@ async def test_unavailable_provider_is_skipped(office, first_provider, method, p
 
 
 async def test_provider_with_acknowledged_request_is_skipped(harness, office, acknowledged_request):
+    # Gives the second provider the newer `lastActiveAt`, which puts the assignee first in order.
     await harness.advance_time(seconds=1)
     await office.second_provider.apply_transition(await office.send_request("group"), "done")
 

@@ -65,7 +65,7 @@ async def test_cursor_too_far_behind_or_ahead_gets_snapshot(harness, office, lag
 
 
 @pytest.mark.parametrize("cursor", ["undefined", "3", "a.b", "%00", "a." + "9" * 5000], ids=len)
-async def test_damaged_cursor_gets_snapshot(office, cursor):
+async def test_malformed_cursor_gets_snapshot(office, cursor):
     assert (await office.fetch_queue(cursor))["isSnapshot"] is True
 
 

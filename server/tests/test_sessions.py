@@ -29,15 +29,15 @@ async def test_session_expires_after_thirty_idle_days(harness, staff, seconds, s
     assert (await staff.get("/office")).status_code == status
 
 
-@pytest.mark.parametrize("use", ["read", "write", "send"])
-async def test_use_renews_session(harness, office, staff, use):
+@pytest.mark.parametrize("call_kind", ["read", "write", "send"])
+async def test_call_renews_session(harness, office, staff, call_kind):
     calls = {
         "read": lambda: staff.get("/office"),
         "write": lambda: staff.patch("/members/me", available=False),
         "send": office.send_request,
     }
     await harness.advance_time(days=29)
-    await calls[use]()
+    await calls[call_kind]()
 
     await harness.advance_time(days=29)
 

@@ -39,13 +39,15 @@ async def test_concurrent_acknowledgements_have_one_winner(office, group_request
     providers = [office.first_provider, office.second_provider] * 10
 
     responses = await asyncio.gather(
-        *(item.post_transition(group_request, "ack") for item in providers)
+        *(provider.post_transition(group_request, "ack") for provider in providers)
     )
 
-    winners = {
-        item.id for item, response in zip(providers, responses, strict=True) if response.is_success
+    winner_ids = {
+        provider.id
+        for provider, response in zip(providers, responses, strict=True)
+        if response.is_success
     }
-    assert len(winners) == 1
+    assert len(winner_ids) == 1
     assert await office.fetch_history(group_request) == ["created", "ack"]
 
 
@@ -60,10 +62,12 @@ async def test_concurrent_acknowledgements_have_one_winner(office, group_request
         ("admin", "cancel", (200, None)),
     ],
 )
-async def test_who_may_act_on_waiting_request(office, group_request, actor, action, expected):
-    assert (
-        get_error(await getattr(office, actor).post_transition(group_request, action)) == expected
-    )
+async def test_action_on_waiting_request_depends_on_actor(
+    office, group_request, actor, action, expected
+):
+    response = await getattr(office, actor).post_transition(group_request, action)
+
+    assert get_error(response) == expected
 
 
 @pytest.mark.parametrize(
