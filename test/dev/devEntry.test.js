@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
-import { system } from "../fakes/fakeExpoNotifications";
+import { androidSystem } from "../fakes/fakeExpoNotifications";
 import { registerCleanup } from "../support/cleanup";
 import { renderScreens } from "../support/renderApp";
 import {
@@ -30,7 +30,7 @@ const startDevServer = async () => {
 };
 
 test("on Android a test login reaches the seeded queue on the host that Expo names", async () => {
-  system.reset();
+  androidSystem.reset();
   Constants.expoConfig.hostUri = "127.0.0.1:8081";
   process.env.EXPO_PUBLIC_DEV_SERVER_PORT = String(await startDevServer());
   jest.requireActual("../../dev/index");

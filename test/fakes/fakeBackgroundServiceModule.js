@@ -8,9 +8,24 @@ export const createFakeBackgroundServiceModule = () => {
   const emitter = new EventEmitter();
   const presses = new Map();
   let timeout = null;
-  let sleptMs = 0;
+  let timerDueTime = null;
+  let offsetMs = 0;
 
-  const cancelTimer = () => clearTimeout(timeout);
+  const cancelTimer = () => {
+    clearTimeout(timeout);
+    timerDueTime = null;
+  };
+
+  const fireTimer = () => {
+    cancelTimer();
+    emitter.emit("onTimer");
+  };
+
+  const setTimer = (delayMs) => {
+    cancelTimer();
+    timerDueTime = performance.now() + delayMs;
+    timeout = setTimeout(fireTimer, delayMs).unref();
+  };
 
   return {
     addListener: (eventName, listener) => {
@@ -18,17 +33,19 @@ export const createFakeBackgroundServiceModule = () => {
       return { remove: () => emitter.off(eventName, listener) };
     },
     acquireWakeLock: () => {},
-    getElapsedTime: () => performance.now() + sleptMs,
-    setTimer: jest.fn((delayMs) => {
-      cancelTimer();
-      timeout = setTimeout(() => emitter.emit("onTimer"), delayMs).unref();
-    }),
+    getElapsedTime: () => performance.now() + offsetMs,
+    setTimer: jest.fn(setTimer),
     cancelTimer,
     listButtonPresses: () => [...presses.values()],
     removeButtonPress: (clientId) => presses.delete(clientId),
 
-    /** Time passes, and the timer stands still. */
-    suspendCpu: (durationMs) => (sleptMs += durationMs),
+    /** Advances both the elapsed time and the pending timer by `durationMs`. */
+    advanceTime: (durationMs) => {
+      offsetMs += durationMs;
+      if (timerDueTime !== null) setTimer(Math.max(0, timerDueTime - durationMs - performance.now()));
+    },
+    /** Advances the elapsed time by `durationMs`, but not the pending timer. */
+    suspendCpu: (durationMs) => (offsetMs += durationMs),
     /** As `ButtonPressReceiver` does. */
     storeButtonPress: ({ content }, action) => {
       const clientId = randomUUID();

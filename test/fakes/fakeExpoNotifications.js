@@ -1,26 +1,25 @@
 import { createEmitter } from "../../src/utils/emitter";
 
-// A stand-in for expo-notifications that follows its Android source. `system` is the phone's side of it.
+// A stand-in for expo-notifications that follows its Android source. `androidSystem` is Android's state.
 
 export const DEFAULT_ACTION_IDENTIFIER = "expo.modules.notifications.actions.DEFAULT";
 export const AndroidImportance = { NONE: 2, MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
 const responses = createEmitter();
 
-export const system = {
+export const androidSystem = {
   reset: () =>
-    Object.assign(system, {
+    Object.assign(androidSystem, {
       channels: new Map(),
       categories: new Map(),
       visibleNotifications: new Map(),
-      posts: [],
       lastResponse: null,
       permission: { status: "granted", granted: true, canAskAgain: true },
       interruptionFilter: 1,
     }),
   sendResponse: ({ content }, actionIdentifier) => {
-    system.lastResponse = { actionIdentifier, notification: { request: { content } } };
-    responses.emit(system.lastResponse);
+    androidSystem.lastResponse = { actionIdentifier, notification: { request: { content } } };
+    responses.emit(androidSystem.lastResponse);
   },
 };
 
@@ -28,36 +27,36 @@ export const setNotificationHandler = () => {};
 
 /** Android ignores the settings of a channel that already exists. */
 export const setNotificationChannelAsync = async (id, channel) => {
-  if (!system.channels.has(id)) system.channels.set(id, channel);
+  if (!androidSystem.channels.has(id)) androidSystem.channels.set(id, channel);
 };
 
-export const getNotificationChannelAsync = async (id) => system.channels.get(id) ?? null;
+export const getNotificationChannelAsync = async (id) => androidSystem.channels.get(id) ?? null;
 
-export const setNotificationCategoryAsync = async (id, actions) => system.categories.set(id, actions);
+export const setNotificationCategoryAsync = async (id, actions) => androidSystem.categories.set(id, actions);
 
 export const scheduleNotificationAsync = async ({ identifier, content, trigger }) => {
   const notification = {
     content,
-    channel: system.channels.get(trigger.channelId),
-    buttons: system.categories.get(content.categoryIdentifier) ?? [],
+    channel: androidSystem.channels.get(trigger.channelId),
+    buttons: androidSystem.categories.get(content.categoryIdentifier) ?? [],
   };
-  system.posts.push(notification);
-  system.visibleNotifications.set(identifier, notification);
+  androidSystem.visibleNotifications.set(identifier, notification);
 };
 
-export const dismissNotificationAsync = async (identifier) => system.visibleNotifications.delete(identifier);
+export const dismissNotificationAsync = async (identifier) =>
+  androidSystem.visibleNotifications.delete(identifier);
 
-export const dismissAllNotificationsAsync = async () => system.visibleNotifications.clear();
+export const dismissAllNotificationsAsync = async () => androidSystem.visibleNotifications.clear();
 
 export const addNotificationResponseReceivedListener = (listener) => ({
   remove: responses.subscribe(listener),
 });
 
-export const getLastNotificationResponse = () => system.lastResponse;
+export const getLastNotificationResponse = () => androidSystem.lastResponse;
 
-export const clearLastNotificationResponse = () => (system.lastResponse = null);
+export const clearLastNotificationResponse = () => (androidSystem.lastResponse = null);
 
 export const getPermissionsAsync = async () => ({
-  ...system.permission,
-  android: { interruptionFilter: system.interruptionFilter },
+  ...androidSystem.permission,
+  android: { interruptionFilter: androidSystem.interruptionFilter },
 });
