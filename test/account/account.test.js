@@ -20,11 +20,12 @@ test("a member changes their own name", async () => {
   expect((await office.staff.httpClient.get("/members/me")).displayName).toBe("Sam");
 });
 
-test("signing out other devices keeps this one signed in", async () => {
+test("signing out other devices revokes only their sessions", async () => {
   const app = await openSettings(server, office.staff, /^Staff A/, /^Sign out my other/, "Sign them out");
+  await app.findByText("Your other devices are signed out");
 
-  expect(await app.findByText("Your other devices are signed out")).toBeOnTheScreen();
-  await expect(office.staff.getRequests()).rejects.toMatchObject({ status: 401 });
+  await expect(office.staff.httpClient.get("/members/me")).rejects.toMatchObject({ status: 401 });
+  expect(await app.device.getSession().httpClient.get("/members/me")).toMatchObject({ id: office.staff.id });
 });
 
 test("signing out warns of a Pending action", async () => {

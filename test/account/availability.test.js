@@ -20,8 +20,7 @@ test("Busy chosen offline reaches the server after reconnecting", async () => {
   await app.openTab("Settings");
   await app.press("Busy", "radio");
 
-  await app.device.goOnline();
-  await app.device.waitForEmptyOutbox();
+  await app.device.replayOutbox();
 
   expect(await getServerMember()).toMatchObject({ available: false });
 });

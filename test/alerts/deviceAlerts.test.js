@@ -64,7 +64,7 @@ describe("delivery", () => {
     expect(phone.notifier.posts).toHaveLength(1);
   });
 
-  test("a push alone is enough", async () => {
+  test("a push without a queue event alerts", async () => {
     const { onAny } = Socket.prototype;
     jest.spyOn(Socket.prototype, "onAny").mockImplementationOnce(function subscribeToPushesOnly(listener) {
       return onAny.call(this, (name, payload) => name === "push" && listener(name, payload));
@@ -259,7 +259,7 @@ describe("timed alerts", () => {
     return request;
   };
 
-  test("a reminder comes by itself after 5 minutes", async () => {
+  test("a timer posts the reminder after 5 minutes", async () => {
     await createRequestNearReminder();
 
     phone.scheduler.advanceTime(SECOND_MS);
@@ -287,8 +287,7 @@ describe("timed alerts", () => {
 
     phone.scheduler.advanceTime(30 * SECOND_MS);
     await waitUntil(() => findNotification("pending"));
-    await phone.goOnline();
-    await phone.waitForEmptyOutbox();
+    await phone.replayOutbox();
     await waitForAlerts();
 
     expect(phone.notifier.listVisible()).toEqual([]);
@@ -359,7 +358,7 @@ describe("receipts", () => {
   test.each([
     [59999, 1],
     [60000, 0],
-  ])("a computer that was last used %i ms ago sends %i", async (idleMs, expectedCount) => {
+  ])("a computer that was last used %i ms ago has a receipt count of %i", async (idleMs, expectedCount) => {
     const computer = await startDevice(server, { member: office.providerC, deviceKind: "desktop" });
     computer.scheduler.pauseTime();
     computer.runtime.deviceAlerts.recordUse();

@@ -11,21 +11,22 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-/** Resolves to the opacity and the horizontal distance from which the Sent tab enters. */
-const getSentTabEntry = async (app) => {
-  await app.openTab("Sent");
+/** Returns the opacity and the horizontal offset at which the Sent tab's transition starts. */
+const getTransitionStart = (app) => {
   const scene = findAncestor(
     app.getByText("Nothing sent today"),
     ({ type, props }) => type === "View" && StyleSheet.flatten(props.style)?.transform,
   );
   const { opacity, transform } = StyleSheet.flatten(scene.props.style);
-  return { opacity, distance: transform[0].translateX };
+  return { opacity, translateX: transform[0].translateX };
 };
 
 test("a tab slides by default", async () => {
   const [app] = await openApps(server, [office.staff]);
 
-  expect(await getSentTabEntry(app)).toEqual({ opacity: 1, distance: 360 });
+  await app.openTab("Sent");
+
+  expect(getTransitionStart(app)).toEqual({ opacity: 1, translateX: 360 });
 });
 
 test("a tab fades with Reduce motion on", async () => {
@@ -34,7 +35,9 @@ test("a tab fades with Reduce motion on", async () => {
   await app.press("Reduce motion", "switch");
   await app.openTab("Received");
 
-  expect(await getSentTabEntry(app)).toEqual({ opacity: 0, distance: 0 });
+  await app.openTab("Sent");
+
+  expect(getTransitionStart(app)).toEqual({ opacity: 0, translateX: 0 });
 });
 
 test("a tab fades when the system reduces motion", async () => {
@@ -42,5 +45,7 @@ test("a tab fades when the system reduces motion", async () => {
   registerCleanup(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false));
   const [app] = await openApps(server, [office.staff]);
 
-  expect(await getSentTabEntry(app)).toEqual({ opacity: 0, distance: 0 });
+  await app.openTab("Sent");
+
+  expect(getTransitionStart(app)).toEqual({ opacity: 0, translateX: 0 });
 });

@@ -53,6 +53,10 @@ export const startDevice = async (server, { member, ...adapterOverrides } = {}) 
       adapters.network.emit();
       return device.waitForStatus("online");
     },
+    replayOutbox: async () => {
+      await device.goOnline();
+      await device.waitForEmptyOutbox();
+    },
     /** Ends the process and starts a new one; only storage survives. `whileStopped` runs in between. */
     restart: async (whileStopped) => {
       await device.runtime.stop();

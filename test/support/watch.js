@@ -34,14 +34,14 @@ export const startPhoneAndWatch = async (server, { watchOptions, ...deviceOption
 };
 
 /** Provider B's devices, with one Waiting request on the watch. */
-export const startWithRequest = async (server, office, requestFields, options) => {
+export const startDevicesWithRequest = async (server, office, requestFields, options) => {
   const request = await office.createRequest(requestFields);
   const devices = await startPhoneAndWatch(server, { member: office.providerB, ...options });
   return { ...devices, request, row: await devices.watch.waitForRow(request) };
 };
 
 /** Moves the time in steps, so that each retry can start its own timeout. */
-export const advanceInSteps = async (advanceTime, durationMs) => {
+export const advanceTimeInSteps = async (advanceTime, durationMs) => {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
     await flushPromises();
     advanceTime(SECOND_MS);

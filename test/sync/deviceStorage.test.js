@@ -21,13 +21,10 @@ const getRecordKey = (name) => `roomcue.member.${office.staff.id}.${name}`;
 
 const getMemberKeys = () => [...device.storage.values.keys()].filter((key) => key.includes(office.staff.id));
 
-const getDeliveredNotes = async () => {
-  await device.goOnline();
-  await device.waitForEmptyOutbox();
-  return (await office.admin.getRequests()).map(({ note }) => note);
-};
+const getDeliveredNotes = async () => (await office.admin.getRequests()).map(({ note }) => note);
 
-const waitForSignOutReason = () => {
+/** Resolves to the sign-out reason. */
+const reconnectRevokedSession = () => {
   device.proxy.setOnline(true);
   device.network.emit();
   return waitUntil(() => device.runtime.client.store.getState().signOutReason);
@@ -35,16 +32,26 @@ const waitForSignOutReason = () => {
 
 const expireSession = async () => {
   await office.staff.httpClient.post("/sign-out-others");
-  await waitForSignOutReason();
+  await reconnectRevokedSession();
 };
 
 describe("corrupt storage", () => {
-  test.each(['{"formatVersion":1,"data":{"que', '{"formatVersion":1,"data":{"queue":null}}', ""])(
-    "the cache %j is refetched, with the outbox intact",
-    async (text) => {
-      await device.restart(() => device.storage.values.set(getRecordKey("cache"), text));
+  describe.each(['{"formatVersion":1,"data":{"que', '{"formatVersion":1,"data":{"queue":null}}', ""])(
+    "the cache %j",
+    (text) => {
+      beforeEach(() => device.restart(() => device.storage.values.set(getRecordKey("cache"), text)));
 
-      expect(await getDeliveredNotes()).toEqual(["pending"]);
+      test("is refetched", async () => {
+        await device.goOnline();
+
+        expect(device.getState().directory.rooms).toMatchObject([{ name: "Room 2" }, { name: "Room 4" }]);
+      });
+
+      test("leaves the outbox intact", async () => {
+        await device.replayOutbox();
+
+        expect(await getDeliveredNotes()).toEqual(["pending"]);
+      });
     },
   );
 
@@ -55,7 +62,7 @@ describe("corrupt storage", () => {
   });
 
   test("a cache that is ahead of the server, as after a restored backup, is replaced", async () => {
-    await getDeliveredNotes();
+    await device.replayOutbox();
     const markRequestDone = () => {
       const record = JSON.parse(device.storage.values.get(getRecordKey("cache")));
       Object.assign(record.data.queue.requests[0], { status: "done", version: 9000 });
@@ -80,10 +87,12 @@ describe("full storage", () => {
   });
 
   test("does not stop the delivery", async () => {
+    await device.replayOutbox();
+
     expect(await getDeliveredNotes()).toEqual(["unsaved", "pending"]);
   });
 
-  test("is written to again by itself once there is space", async () => {
+  test("is written to again automatically once there is space", async () => {
     device.storage.isFull = false;
     device.scheduler.advanceTime(10 * SECOND_MS);
     await waitUntil(() => !device.getState().hasUnsavedData);
@@ -133,11 +142,15 @@ describe("an expired session", () => {
   test("keeps the outbox for the same member's next sign-in", async () => {
     await device.signIn(office.staff);
 
+    await device.replayOutbox();
+
     expect(await getDeliveredNotes()).toEqual(["pending"]);
   });
 
   test("does not replay the outbox for another member", async () => {
     await device.signIn(office.providerC);
+
+    await device.replayOutbox();
 
     expect(await getDeliveredNotes()).toEqual([]);
   });
@@ -159,6 +172,6 @@ test("a send that outlasts its session does not expire on a device whose clock i
 test("deactivation removes the member's records", async () => {
   await office.admin.httpClient.patch(`/members/${office.staff.id}`, { active: false });
 
-  expect(await waitForSignOutReason()).toBe("member_deactivated");
+  expect(await reconnectRevokedSession()).toBe("member_deactivated");
   expect(getMemberKeys()).toEqual([]);
 });

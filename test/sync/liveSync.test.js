@@ -44,13 +44,13 @@ test.each([
 ])("a late $kind that says Waiting does not undo the event that says Done", async ({ startFetch }) => {
   const request = await office.createRequest();
   const staleReply = device.proxy.holdNextReply(FETCH_PATTERN);
-  const fetch = startFetch();
+  const pendingFetch = startFetch();
   await staleReply;
   await office.providerB.postTransition(request, "done");
   await waitUntil(() => device.findRequest(request)?.status === "done");
 
   (await staleReply).deliver();
-  await fetch;
+  await pendingFetch;
 
   expect(device.findRequest(request).status).toBe("done");
 });

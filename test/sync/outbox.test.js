@@ -18,11 +18,6 @@ beforeEach(async () => {
 
 const sendSignal = (fields) => device.getSession().sendSignal(office.createDraft(fields));
 
-const replayOutbox = async () => {
-  await device.goOnline();
-  await device.waitForEmptyOutbox();
-};
-
 const getUnreportedReasons = () =>
   device
     .getState()
@@ -45,7 +40,7 @@ describe("when the server commits a send and the reply is lost", () => {
   });
 
   test("a restart leaves one request, one row and one push", async () => {
-    await replayOutbox();
+    await device.replayOutbox();
 
     const requests = await office.staff.getRequests();
     const pushes = await server.getPushes();
@@ -57,7 +52,7 @@ describe("when the server commits a send and the reply is lost", () => {
   test("cancelling the Pending row offline cancels the request", async () => {
     await device.getSession().transitionRequest(clientId, "cancel");
 
-    await replayOutbox();
+    await device.replayOutbox();
 
     expect(await office.staff.getRequests()).toMatchObject([{ status: "cancelled" }]);
   });
@@ -69,7 +64,7 @@ describe("offline", () => {
   test("entries are delivered in the order of the taps", async () => {
     for (const note of ["first", "second", "third"]) await sendSignal({ note });
 
-    await replayOutbox();
+    await device.replayOutbox();
 
     const requests = (await office.staff.getRequests()).sort((left, right) => left.version - right.version);
     expect(requests.map(({ note }) => note)).toEqual(["first", "second", "third"]);
@@ -81,7 +76,7 @@ describe("offline", () => {
     device.scheduler.advanceTime(30 * MINUTE_MS);
     await server.advanceClock(30 * MINUTE_MS);
 
-    await replayOutbox();
+    await device.replayOutbox();
 
     const [{ createdAt }] = await office.staff.getRequests();
     expect(Math.abs(Date.parse(createdAt) - tapTime)).toBeLessThan(MINUTE_MS);
@@ -92,7 +87,7 @@ describe("offline", () => {
     device.scheduler.advanceTime(24 * HOUR_MS);
     await server.advanceClock(24 * HOUR_MS);
 
-    await replayOutbox();
+    await device.replayOutbox();
 
     expect(getUnreportedReasons()).toEqual(["It waited too long for a connection and has expired"]);
   });
@@ -105,10 +100,10 @@ describe("offline", () => {
       await office.admin.httpClient.patch(`/rooms/${office.otherRoom.id}`, { archived: true });
     });
 
-    test("the entries behind it go on", async () => {
+    test("the later entries are delivered", async () => {
       await sendSignal();
 
-      await replayOutbox();
+      await device.replayOutbox();
 
       expect(await office.staff.getRequests()).toMatchObject([{ roomId: office.room.id }]);
     });
@@ -116,13 +111,13 @@ describe("offline", () => {
     test("a cancel queued behind it adds no second report", async () => {
       await device.getSession().transitionRequest(clientId, "cancel");
 
-      await replayOutbox();
+      await device.replayOutbox();
 
       expect(getUnreportedReasons()).toEqual(["That room is no longer in use"]);
     });
 
     test("the unreported rejection survives a restart", async () => {
-      await replayOutbox();
+      await device.replayOutbox();
 
       await device.restart();
 

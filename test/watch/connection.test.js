@@ -3,7 +3,7 @@ import { SECOND_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
-import { advanceInSteps, startPhoneAndWatch, startWithRequest } from "../support/watch";
+import { advanceTimeInSteps, startPhoneAndWatch, startDevicesWithRequest } from "../support/watch";
 
 const server = setUpTestServer();
 let office;
@@ -42,7 +42,7 @@ describe("connection", () => {
   test.each(["disconnected", "missingApp"])(
     "the queue is dropped when the phone is %s",
     async (peerStatus) => {
-      const { watch } = await startWithRequest(server, office);
+      const { watch } = await startDevicesWithRequest(server, office);
 
       watch.setPeerStatus(peerStatus);
       await flushPromises();
@@ -52,10 +52,10 @@ describe("connection", () => {
   );
 
   test("the queue is dropped within 15 seconds when the phone stops answering", async () => {
-    const { phone, watch } = await startWithRequest(server, office);
+    const { phone, watch } = await startDevicesWithRequest(server, office);
     await phone.runtime.stop();
 
-    await advanceInSteps(watch.scheduler.advanceTime, 15 * SECOND_MS);
+    await advanceTimeInSteps(watch.scheduler.advanceTime, 15 * SECOND_MS);
 
     expect(watch.getState()).toMatchObject({ status: "connecting", queue: null });
   });
@@ -66,7 +66,7 @@ describe("connection", () => {
     await office.createRequest();
     const { deliver } = await heldSnapshot;
     await phone.runtime.stop();
-    await advanceInSteps(watch.scheduler.advanceTime, 25 * SECOND_MS);
+    await advanceTimeInSteps(watch.scheduler.advanceTime, 25 * SECOND_MS);
 
     deliver();
 
@@ -74,7 +74,7 @@ describe("connection", () => {
   });
 
   test("the queue is dropped when the watch app leaves the screen", async () => {
-    const { watch } = await startWithRequest(server, office);
+    const { watch } = await startDevicesWithRequest(server, office);
 
     watch.client.stop();
 
@@ -93,7 +93,7 @@ describe("connection", () => {
   });
 
   test("an offline phone's queue is marked with the time of its last sync", async () => {
-    const { phone, watch } = await startWithRequest(server, office);
+    const { phone, watch } = await startDevicesWithRequest(server, office);
 
     await phone.goOffline();
     await flushPromises();
@@ -105,7 +105,7 @@ describe("connection", () => {
   });
 
   test("a downgrade of the plan removes the queue", async () => {
-    const { watch } = await startWithRequest(server, office);
+    const { watch } = await startDevicesWithRequest(server, office);
 
     await office.update({ plan: "basic" });
     await watch.waitForStatus("planExcluded");
@@ -114,7 +114,7 @@ describe("connection", () => {
   });
 
   test("a downgrade of the plan removes the notifications", async () => {
-    const { watch } = await startWithRequest(server, office);
+    const { watch } = await startDevicesWithRequest(server, office);
     await watch.waitForNotification("Patient seated · Room 2");
 
     await office.update({ plan: "basic" });

@@ -73,6 +73,7 @@ test("a double tap sends once and shows no confirmation", async () => {
   await screen.findByText("Sent");
 
   expect(await getStatuses()).toEqual(["done", "waiting"]);
+  expect(screen.queryByText("Already waiting")).toBeNull();
 });
 
 test("Undo cancels the send", async () => {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { advanceInSteps, startPhoneAndWatch, startWithRequest } from "../support/watch";
+import { advanceTimeInSteps, startPhoneAndWatch, startDevicesWithRequest } from "../support/watch";
 
 const server = setUpTestServer();
 let office;
@@ -17,7 +17,7 @@ describe("snapshots", () => {
     await office.createRequest();
     await lostSnapshot;
 
-    await advanceInSteps(advanceTime, 10 * SECOND_MS);
+    await advanceTimeInSteps(advanceTime, 10 * SECOND_MS);
 
     expect(watch.getRows()).toHaveLength(1);
   });
@@ -41,7 +41,7 @@ describe("snapshots", () => {
   });
 
   test("a malformed snapshot leaves the queue as it is", async () => {
-    const { watch } = await startWithRequest(server, office);
+    const { watch } = await startDevicesWithRequest(server, office);
     const snapshot = watch.messages.findLast(({ type }) => type === "snapshot");
 
     await watch.watchBridge.sendMessage(JSON.stringify({ ...snapshot, version: 999, queue: { rows: [{}] } }));
@@ -51,11 +51,13 @@ describe("snapshots", () => {
 
   test("of 500 open requests the watch gets the first in queue order and a count of the rest", async () => {
     for (let count = 0; count < 499; count += 1) await office.createRequest();
-    const { watch } = await startWithRequest(server, office, { signal: "Urgent" });
+    const { watch } = await startDevicesWithRequest(server, office, { signal: "Urgent" });
 
-    const { rows, omittedCount, waitingCount } = watch.getState().queue;
+    const { queue } = watch.getState();
 
-    expect([rows[0].signalLabel, rows.length, omittedCount, waitingCount]).toEqual(["Urgent", 50, 450, 500]);
+    expect(queue.rows).toHaveLength(50);
+    expect(queue.rows[0].signalLabel).toBe("Urgent");
+    expect(queue).toMatchObject({ omittedCount: 450, waitingCount: 500 });
   });
 
   test("the size limit counts UTF-8 bytes", async () => {

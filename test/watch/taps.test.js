@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
 import { createFakeScheduler } from "../fakes/fakeScheduler";
-import { registerCleanup } from "../support/cleanup";
+import { freezeGlobalTimers } from "../support/globalTimers";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
-import { advanceInSteps, startWithRequest } from "../support/watch";
+import { advanceTimeInSteps, startDevicesWithRequest } from "../support/watch";
 
 const server = setUpTestServer();
 let office;
@@ -20,7 +20,7 @@ const getEventKinds = async (request) =>
 
 describe("taps", () => {
   test("a tap is accepted although both clocks are wrong", async () => {
-    const { watch, row, request } = await startWithRequest(
+    const { watch, row, request } = await startDevicesWithRequest(
       server,
       office,
       {},
@@ -36,7 +36,9 @@ describe("taps", () => {
   });
 
   test("the loser of a race reads who took the request", async () => {
-    const { watch, row, request } = await startWithRequest(server, office, { target: office.groupTarget });
+    const { watch, row, request } = await startDevicesWithRequest(server, office, {
+      target: office.groupTarget,
+    });
     await office.providerC.postTransition(request, "ack");
 
     await watch.client.transitionRequest(row, "ack");
@@ -48,7 +50,7 @@ describe("taps", () => {
     ["message", ["transition"]],
     ["reply", ["result", "snapshot"]],
   ])("a tap whose %s is lost takes effect once", async (_, droppedTypes) => {
-    const { watch, row, request, advanceTime } = await startWithRequest(server, office);
+    const { watch, row, request, advanceTime } = await startDevicesWithRequest(server, office);
     watch.setDroppedTypes(droppedTypes);
     const tap = watch.client.transitionRequest(row, "ack");
     await waitUntil(() => watch.messages.some(({ type }) => type === droppedTypes[0]));
@@ -62,7 +64,7 @@ describe("taps", () => {
   });
 
   test("a repeated message does not take a returned request again", async () => {
-    const { phone, watch, row, request } = await startWithRequest(server, office);
+    const { phone, watch, row, request } = await startDevicesWithRequest(server, office);
     await watch.client.transitionRequest(row, "ack");
     await office.providerB.postTransition(request, "release");
     const message = watch.messages.find(({ type }) => type === "transition");
@@ -74,7 +76,7 @@ describe("taps", () => {
   });
 
   test("a tap made out of range fails at once", async () => {
-    const { watch, row } = await startWithRequest(server, office);
+    const { watch, row } = await startDevicesWithRequest(server, office);
     watch.setPeerStatus("disconnected");
 
     await watch.client.transitionRequest(row, "ack");
@@ -83,12 +85,12 @@ describe("taps", () => {
   });
 
   test("a tap that fails after the watch app left the screen raises a notification", async () => {
-    const { watch, row, advanceTime } = await startWithRequest(server, office);
+    const { watch, row, advanceTime } = await startDevicesWithRequest(server, office);
     watch.setDroppedTypes(["transition"]);
     watch.client.transitionRequest(row, "ack");
     watch.client.stop();
 
-    await advanceInSteps(advanceTime, 15 * SECOND_MS);
+    await advanceTimeInSteps(advanceTime, 15 * SECOND_MS);
 
     expect(watch.getAlerts().at(-1)).toMatchObject({
       title: "No answer from your phone",
@@ -97,11 +99,11 @@ describe("taps", () => {
   });
 
   test("an unconfirmed tap that did take effect is corrected by the next snapshot", async () => {
-    const { watch, row, advanceTime } = await startWithRequest(server, office);
+    const { watch, row, advanceTime } = await startDevicesWithRequest(server, office);
     watch.setDroppedTypes(["result", "snapshot"]);
     watch.client.transitionRequest(row, "ack");
     await waitUntil(() => watch.messages.some(({ type }) => type === "result"));
-    await advanceInSteps(advanceTime, 15 * SECOND_MS);
+    await advanceTimeInSteps(advanceTime, 15 * SECOND_MS);
 
     watch.setDroppedTypes([]);
     await watch.client.reconnect();
@@ -110,7 +112,7 @@ describe("taps", () => {
   });
 
   test("a tap that starts a dead phone process takes effect", async () => {
-    const { phone, watch, row, request } = await startWithRequest(server, office);
+    const { phone, watch, row, request } = await startDevicesWithRequest(server, office);
     let tap;
 
     await phone.restart(async () => {
@@ -122,12 +124,12 @@ describe("taps", () => {
     expect(await getEventKinds(request)).toEqual(["created", "ack"]);
   });
 
-  test("a tap that was shown to have failed is not carried out from the phone's stored messages", async () => {
-    const { phone, watch, row, request, advanceTime } = await startWithRequest(server, office);
+  test("a tap that was shown to have failed is not applied from the phone's stored messages", async () => {
+    const { phone, watch, row, request, advanceTime } = await startDevicesWithRequest(server, office);
 
     await phone.restart(async () => {
       watch.client.transitionRequest(row, "ack");
-      await advanceInSteps(advanceTime, 15 * SECOND_MS);
+      await advanceTimeInSteps(advanceTime, 15 * SECOND_MS);
     });
     await phone.waitForStatus("online");
     await phone.waitForEmptyOutbox();
@@ -137,7 +139,7 @@ describe("taps", () => {
   });
 
   test("a tap is Pending while the phone is offline", async () => {
-    const { phone, watch, row } = await startWithRequest(server, office);
+    const { phone, watch, row } = await startDevicesWithRequest(server, office);
     await phone.goOffline();
 
     await watch.client.transitionRequest(row, "ack");
@@ -147,27 +149,26 @@ describe("taps", () => {
   });
 
   test("a Pending tap is confirmed when the phone is back online", async () => {
-    const { phone, watch, row } = await startWithRequest(server, office);
+    const { phone, watch, row } = await startDevicesWithRequest(server, office);
     await phone.goOffline();
     await watch.client.transitionRequest(row, "done");
 
-    await phone.goOnline();
-    await phone.waitForEmptyOutbox();
+    await phone.replayOutbox();
     await flushPromises();
 
     expect(watch.getNoticeTexts()).toEqual(["Done"]);
   });
 
   test("a tap on a request that the phone no longer has is refused", async () => {
-    const { watch, row } = await startWithRequest(server, office);
+    const { watch, row } = await startDevicesWithRequest(server, office);
 
     await watch.client.transitionRequest({ ...row, clientId: randomUUID() }, "ack");
 
     expect(watch.getNoticeTexts()).toEqual(["No longer in the queue"]);
   });
 
-  test("a tap that crosses a downgrade of the plan is refused", async () => {
-    const { watch, row } = await startWithRequest(server, office);
+  test("a tap that arrives after a downgrade of the plan is refused", async () => {
+    const { watch, row } = await startDevicesWithRequest(server, office);
     await office.update({ plan: "basic" });
     await watch.waitForStatus("planExcluded");
 
@@ -178,8 +179,8 @@ describe("taps", () => {
 });
 
 describe("a shared phone", () => {
-  test("a delayed tap is not carried out as the next member", async () => {
-    const { phone, watch, row, request } = await startWithRequest(server, office, {
+  test("a delayed tap is not applied as the next member", async () => {
+    const { phone, watch, row, request } = await startDevicesWithRequest(server, office, {
       target: office.groupTarget,
     });
     const heldTap = watch.holdNextMessage("transition");
@@ -193,7 +194,7 @@ describe("a shared phone", () => {
   });
 
   test("nothing of the previous member stays on a watch that was out of range", async () => {
-    const { phone, watch, row } = await startWithRequest(server, office);
+    const { phone, watch, row } = await startDevicesWithRequest(server, office);
     await watch.waitForNotification("Patient seated · Room 2");
     watch.setPeerStatus("disconnected");
     await watch.client.transitionRequest(row, "ack");
@@ -215,14 +216,10 @@ describe("a shared phone", () => {
 });
 
 describe("with the global timers frozen", () => {
-  beforeEach(() => {
-    // Node's own sockets need `nextTick`, which React Native does not have.
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
-    registerCleanup(() => jest.useRealTimers());
-  });
+  beforeEach(freezeGlobalTimers);
 
   test("a tap reaches the server", async () => {
-    const { watch, row, request } = await startWithRequest(server, office);
+    const { watch, row, request } = await startDevicesWithRequest(server, office);
 
     await watch.client.transitionRequest(row, "ack");
 
@@ -230,7 +227,7 @@ describe("with the global timers frozen", () => {
   });
 
   test("a tap made while the server is down reaches it after its restart", async () => {
-    const { phone, watch, row, request, advanceTime } = await startWithRequest(server, office);
+    const { phone, watch, row, request, advanceTime } = await startDevicesWithRequest(server, office);
     await server.kill();
     await watch.client.transitionRequest(row, "ack");
 
