@@ -1,23 +1,16 @@
+import { waitFor } from "@testing-library/react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createNewOfficeAdmin } from "../support/newOffice";
 import { createOffice } from "../support/office";
 import { openSettings } from "../support/openSettings";
 import { renderApps } from "../support/renderApp";
-import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
-let office;
 
-beforeEach(async () => {
-  office = await createOffice(server);
-});
-
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
-
-const openNewOffice = async () => openSettings(server, await createNewOfficeAdmin(server));
+const openNewOfficeSettings = async () => openSettings(server, await createNewOfficeAdmin(server));
 
 test("answering Yes makes the admin a provider", async () => {
-  const app = await openNewOffice();
+  const app = await openNewOfficeSettings();
 
   await app.press("Yes", "radio");
 
@@ -25,7 +18,7 @@ test("answering Yes makes the admin a provider", async () => {
 });
 
 test("progress survives a restart", async () => {
-  const { device, ...app } = await openNewOffice();
+  const { device, ...app } = await openNewOfficeSettings();
   await app.press("No", "radio");
   await app.press(/^Send a test alert/);
   await app.findByText("2 of 4 done");
@@ -38,15 +31,16 @@ test("progress survives a restart", async () => {
 });
 
 test("the checklist can be hidden", async () => {
-  const app = await openNewOffice();
+  const app = await openNewOfficeSettings();
 
   await app.press("Hide the checklist");
 
-  await expect(waitUntil(() => app.queryByText("Set up your office") === null)).resolves.toBe(true);
+  await waitFor(() => expect(app.queryByText("Set up your office")).not.toBeOnTheScreen());
 });
 
 test("an office with rooms and a team has no checklist", async () => {
-  const app = await openAdminSettings("Rooms", "Back");
+  const { admin } = await createOffice(server);
+  const app = await openSettings(server, admin, "Rooms", "Back");
 
   await app.findByText("Wait times");
 

@@ -8,7 +8,7 @@ const server = setUpTestServer();
 let office;
 
 beforeEach(async () => {
-  office = await createOffice(server);
+  office = await createOffice(server, { timeZone: "UTC" });
 });
 
 const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
@@ -23,7 +23,6 @@ describe("with waits of one and three hours", () => {
   let app;
 
   beforeEach(async () => {
-    office = await createOffice(server, { timeZone: "UTC" });
     await server.setClock(`${dayjs().add(2, "day").format("YYYY-MM-DD")}T14:30:00Z`);
     await createAnsweredRequest(60);
     await createAnsweredRequest(180, { signal: "Urgent", roomId: office.otherRoom.id });
