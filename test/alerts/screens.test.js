@@ -18,6 +18,7 @@ const openPhoneSettings = () => openSettings(server, office.providerB, /^This ph
 describe("after a sign-in", () => {
   const signInWithRestrictions = async () => {
     const device = await startDevice(server);
+    jest.spyOn(device.alertRestrictions, "resolve");
     device.alertRestrictions.setNames(["permissionNeeded", "batteryOptimization"]);
     await device.signIn(office.providerB);
     return renderApps([device])[0];
