@@ -36,7 +36,7 @@ test("a server error is shown at its field", async () => {
   expect(app.getByLabelText("Room name")).toHaveProp("aria-invalid", true);
 });
 
-test("offline, a form says so and can be saved after reconnecting", async () => {
+test("a form that went offline can be saved after reconnecting", async () => {
   const app = await openAdminSettings("Rooms", "Add");
   await app.enterText("Room name", "Lab");
 

@@ -77,9 +77,9 @@ const createPlanner = (initialFields) => {
 
 /** A planner that has already planned at the start time. */
 const startPlanner = (initialFields) => {
-  const planAt = createPlanner(initialFields);
-  planAt(0);
-  return planAt;
+  const planAlertsAt = createPlanner(initialFields);
+  planAlertsAt(0);
+  return planAlertsAt;
 };
 
 describe("a request", () => {
@@ -103,9 +103,9 @@ describe("a request", () => {
   });
 
   test("alerts a Busy member", () => {
-    const planAt = createPlanner({ requests: [createRequest()], member: { available: false } });
+    const planAlertsAt = createPlanner({ requests: [createRequest()], member: { available: false } });
 
-    expect(planAt(0).audibleIds).toEqual(["request.first"]);
+    expect(planAlertsAt(0).audibleIds).toEqual(["request.first"]);
   });
 
   test.each([
@@ -117,33 +117,35 @@ describe("a request", () => {
   });
 
   test("alerts an off-duty member only when the time off ends", () => {
-    const planAt = createPlanner({
+    const planAlertsAt = createPlanner({
       requests: [createRequest()],
       member: { offDutyUntil: formatTime(HOUR_MS) },
     });
 
-    expect(planAt(HOUR_MS - 1)).toMatchObject({ posts: [], nextPlanTime: START_TIME + HOUR_MS });
-    expect(planAt(HOUR_MS).audibleIds).toEqual(["request.first"]);
+    expect(planAlertsAt(HOUR_MS - 1)).toMatchObject({ posts: [], nextPlanTime: START_TIME + HOUR_MS });
+    expect(planAlertsAt(HOUR_MS).audibleIds).toEqual(["request.first"]);
   });
 
   test("alerts a recipient again who becomes the candidate", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
-    expect(planAt(1, { requests: [createRequest({ candidateId: "me" })] }).audibleIds).toEqual([
+    expect(planAlertsAt(1, { requests: [createRequest({ candidateId: "me" })] }).audibleIds).toEqual([
       "request.first",
     ]);
   });
 
   test("does not alert an earlier candidate when the offer moves on", () => {
-    const planAt = startPlanner({ requests: [createRequest({ candidateId: "me" })] });
+    const planAlertsAt = startPlanner({ requests: [createRequest({ candidateId: "me" })] });
 
-    expect(planAt(1, { requests: [createRequest({ candidateId: "other" })] }).posts).toEqual([]);
+    expect(planAlertsAt(1, { requests: [createRequest({ candidateId: "other" })] }).posts).toEqual([]);
   });
 
   test("leaves its assignee a silent notification with Done", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
-    const { posts } = planAt(1, { requests: [createRequest({ status: "acknowledged", assigneeId: "me" })] });
+    const { posts } = planAlertsAt(1, {
+      requests: [createRequest({ status: "acknowledged", assigneeId: "me" })],
+    });
 
     expect(posts).toMatchObject([
       { body: "From Staff A · You’re on the way", actions: ["done"], isAudible: false },
@@ -154,26 +156,26 @@ describe("a request", () => {
     ["other", ["request.first"]],
     ["me", []],
   ])("that %s returned to the queue sounds %j", (releasedById, expectedIds) => {
-    const planAt = startPlanner({ requests: [createRequest()] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
-    const plan = planAt(1, { requests: [createRequest({ releasedAt: formatTime(1), releasedById })] });
+    const plan = planAlertsAt(1, { requests: [createRequest({ releasedAt: formatTime(1), releasedById })] });
 
     expect(plan.audibleIds).toEqual(expectedIds);
   });
 
   test("returns without sound when a Pending answer is rejected", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
-    planAt(1, { requests: [createRequest({ status: "done", assigneeId: "me", isPending: true })] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
+    planAlertsAt(1, { requests: [createRequest({ status: "done", assigneeId: "me", isPending: true })] });
 
-    const { posts } = planAt(2, { requests: [createRequest()] });
+    const { posts } = planAlertsAt(2, { requests: [createRequest()] });
 
     expect(posts).toMatchObject([{ id: "request.first", isAudible: false }]);
   });
 
   test("is dismissed when notifications are turned off", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
-    expect(planAt(1, { isEnabled: false }).dismissedIds).toEqual(["request.first"]);
+    expect(planAlertsAt(1, { isEnabled: false }).dismissedIds).toEqual(["request.first"]);
   });
 });
 
@@ -187,9 +189,9 @@ describe("500 waiting requests", () => {
   });
 
   test("do not silence a new request that ranks below them", () => {
-    const planAt = startPlanner({ requests: createRequests(500) });
+    const planAlertsAt = startPlanner({ requests: createRequests(500) });
 
-    const { posts } = planAt(1, {
+    const { posts } = planAlertsAt(1, {
       requests: [...createRequests(500), createRequest({ createdAt: formatTime(1) })],
     });
 
@@ -199,18 +201,18 @@ describe("500 waiting requests", () => {
 
 describe("the reminder", () => {
   test("sounds every 5 minutes and not before", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
     const times = [5 * MINUTE_MS - 1, 5 * MINUTE_MS, 10 * MINUTE_MS - 1, 10 * MINUTE_MS];
 
-    expect(times.map((time) => planAt(time).audibleIds)).toEqual([[], ["reminder"], [], ["reminder"]]);
+    expect(times.map((time) => planAlertsAt(time).audibleIds)).toEqual([[], ["reminder"], [], ["reminder"]]);
   });
 
   test("combines the count and the longest wait", () => {
     const oldRequest = createRequest({ createdAt: formatTime(-20 * MINUTE_MS) });
-    const planAt = startPlanner({ requests: [oldRequest, ...createRequests(2)] });
+    const planAlertsAt = startPlanner({ requests: [oldRequest, ...createRequests(2)] });
 
-    expect(planAt(5 * MINUTE_MS).posts).toMatchObject([
+    expect(planAlertsAt(5 * MINUTE_MS).posts).toMatchObject([
       { title: "3 waiting, longest 25 min", body: "Next: Patient seated · Room 2" },
     ]);
   });
@@ -223,27 +225,27 @@ describe("the reminder", () => {
   });
 
   test("sounds once after a restart that missed twelve", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
-    expect(planAt(HOUR_MS, { isRestart: true })).toMatchObject({
+    expect(planAlertsAt(HOUR_MS, { isRestart: true })).toMatchObject({
       audibleIds: ["reminder"],
       nextPlanTime: START_TIME + 65 * MINUTE_MS,
     });
   });
 
   test("is dismissed with the last waiting request", () => {
-    const planAt = startPlanner({ requests: [createRequest()] });
-    planAt(5 * MINUTE_MS);
+    const planAlertsAt = startPlanner({ requests: [createRequest()] });
+    planAlertsAt(5 * MINUTE_MS);
 
-    expect(planAt(6 * MINUTE_MS, { requests: [] }).dismissedIds).toEqual(["request.first", "reminder"]);
+    expect(planAlertsAt(6 * MINUTE_MS, { requests: [] }).dismissedIds).toEqual(["request.first", "reminder"]);
   });
 
-  test("is not held back by an alert made while the clock was a day ahead", () => {
-    const planAt = createPlanner({ requests: [createRequest()] });
-    planAt(24 * HOUR_MS);
-    planAt(0);
+  test("is not delayed by an alert made while the clock was a day ahead", () => {
+    const planAlertsAt = createPlanner({ requests: [createRequest()] });
+    planAlertsAt(24 * HOUR_MS);
+    planAlertsAt(0);
 
-    expect(planAt(5 * MINUTE_MS).audibleIds).toEqual(["reminder"]);
+    expect(planAlertsAt(5 * MINUTE_MS).audibleIds).toEqual(["reminder"]);
   });
 });
 
@@ -252,28 +254,28 @@ describe("urgency 4, for a Busy member,", () => {
     startPlanner({ requests: [createRequest({ urgency: 4 })], member: { available: false } });
 
   test("repeats after a minute and not before", () => {
-    const planAt = startUrgentPlanner();
+    const planAlertsAt = startUrgentPlanner();
 
-    expect(planAt(MINUTE_MS - 1).audibleIds).toEqual([]);
-    expect(planAt(MINUTE_MS).audibleIds).toEqual(["request.first"]);
+    expect(planAlertsAt(MINUTE_MS - 1).audibleIds).toEqual([]);
+    expect(planAlertsAt(MINUTE_MS).audibleIds).toEqual(["request.first"]);
   });
 
   test("repeats ten times", () => {
-    const planAt = startUrgentPlanner();
+    const planAlertsAt = startUrgentPlanner();
 
     const soundCounts = Array.from(
       { length: 12 },
-      (_, index) => planAt((index + 1) * MINUTE_MS).audibleIds.length,
+      (_, index) => planAlertsAt((index + 1) * MINUTE_MS).audibleIds.length,
     );
 
     expect(soundCounts).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 1, 1, 0, 0]);
   });
 
   test("repeats once after seven minutes offline", () => {
-    const planAt = startUrgentPlanner();
-    planAt(3 * MINUTE_MS, { connectionStatus: "offline" });
+    const planAlertsAt = startUrgentPlanner();
+    planAlertsAt(3 * MINUTE_MS, { connectionStatus: "offline" });
 
-    expect(planAt(7 * MINUTE_MS, { connectionStatus: "online" })).toMatchObject({
+    expect(planAlertsAt(7 * MINUTE_MS, { connectionStatus: "online" })).toMatchObject({
       audibleIds: ["request.first"],
       nextPlanTime: START_TIME + 8 * MINUTE_MS,
     });
@@ -284,19 +286,22 @@ describe("the unanswered notice", () => {
   const sentRequest = createRequest({ senderId: "me", recipientIds: ["other"] });
 
   test("reaches the sender after 5 minutes and not before", () => {
-    const planAt = startPlanner({ requests: [sentRequest] });
+    const planAlertsAt = startPlanner({ requests: [sentRequest] });
 
-    expect(planAt(5 * MINUTE_MS - 1)).toMatchObject({ posts: [], nextPlanTime: START_TIME + 5 * MINUTE_MS });
-    expect(planAt(5 * MINUTE_MS).posts).toMatchObject([
+    expect(planAlertsAt(5 * MINUTE_MS - 1)).toMatchObject({
+      posts: [],
+      nextPlanTime: START_TIME + 5 * MINUTE_MS,
+    });
+    expect(planAlertsAt(5 * MINUTE_MS).posts).toMatchObject([
       { title: "Nobody has answered yet", body: "Patient seated · Room 2", isAudible: true },
     ]);
   });
 
   test("sounds once, also across a restart", () => {
-    const planAt = startPlanner({ requests: [sentRequest] });
-    planAt(5 * MINUTE_MS);
+    const planAlertsAt = startPlanner({ requests: [sentRequest] });
+    planAlertsAt(5 * MINUTE_MS);
 
-    expect(planAt(HOUR_MS, { isRestart: true }).audibleIds).toEqual([]);
+    expect(planAlertsAt(HOUR_MS, { isRestart: true }).audibleIds).toEqual([]);
   });
 
   test.each([
@@ -312,18 +317,21 @@ describe("the Pending notice", () => {
     startPlanner({ outboxEntries, connectionStatus: "offline" });
 
   test("sounds after 30 seconds and not before", () => {
-    const planAt = startOfflinePlanner(createEntry());
+    const planAlertsAt = startOfflinePlanner(createEntry());
 
-    expect(planAt(30 * SECOND_MS - 1).posts).toEqual([]);
-    expect(planAt(30 * SECOND_MS).posts).toMatchObject([
+    expect(planAlertsAt(30 * SECOND_MS - 1).posts).toEqual([]);
+    expect(planAlertsAt(30 * SECOND_MS).posts).toMatchObject([
       { title: "Not sent yet: Patient seated · Room 2", isAudible: true },
     ]);
   });
 
   test("counts several actions", () => {
-    const planAt = startOfflinePlanner(createEntry(), createEntry({ clientId: "second", kind: "member" }));
+    const planAlertsAt = startOfflinePlanner(
+      createEntry(),
+      createEntry({ clientId: "second", kind: "member" }),
+    );
 
-    expect(planAt(30 * SECOND_MS).posts).toMatchObject([{ title: "Not sent yet: 2 actions" }]);
+    expect(planAlertsAt(30 * SECOND_MS).posts).toMatchObject([{ title: "Not sent yet: 2 actions" }]);
   });
 
   test("leaves an action from the watch to the watch", () => {

@@ -39,7 +39,7 @@ export const createWatchRecentSend = ({ roomName = "Room 2", ...fields } = {}) =
 });
 
 /**
- * Takes the relay's end of a `WatchBridge`: feeds queue snapshots to the watch, and records its `actions`.
+ * Replaces the relay on `watchBridge`: sends queue snapshots to the watch, and records its `actions`.
  * Each action is answered with `result`. `getReply` may be replaced.
  */
 export const createFakePhone = (watchBridge) => {

@@ -42,7 +42,7 @@ export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) 
     getAlerts: () => watch.tray.store.getState().alerts,
     /** Resolves to `{ message, deliver }` for the next message of `type`, which is lost unless delivered. */
     holdNextMessage: (type) => new Promise((resolve) => holdRules.push({ type, resolve })),
-    /** Loses every message of `types`, in place of those given before. */
+    /** Drops every message whose type is in `types`, which replaces the previous list. */
     setDroppedTypes: (types) => (droppedTypes = types),
   };
 };

@@ -55,7 +55,7 @@ describe("cancelling", () => {
     ]);
   });
 
-  test("the detail screen has a button for it", async () => {
+  test("the detail screen's button cancels the request", async () => {
     const request = await office.createRequest();
     const sender = await openSentTab();
     await sender.press(/Waiting/);
@@ -68,10 +68,11 @@ describe("cancelling", () => {
 });
 
 describe("Done today", () => {
-  const finishRequest = async () => office.providerB.postTransition(await office.createRequest(), "done");
+  const createFinishedRequest = async () =>
+    office.providerB.postTransition(await office.createRequest(), "done");
 
   test("keeps a request after midnight in UTC", async () => {
-    await finishRequest();
+    await createFinishedRequest();
     await server.advanceClock(20 * MINUTE_MS);
 
     const sender = await openSentTab();
@@ -80,7 +81,7 @@ describe("Done today", () => {
   });
 
   test("drops a request after the office's midnight, even offline", async () => {
-    await finishRequest();
+    await createFinishedRequest();
     const sender = await openSentTab();
     await sender.device.goOffline();
 

@@ -67,7 +67,7 @@ const serializeQueue = (requests) => JSON.stringify(sortInQueueOrder(requests));
 /** Makes no device fetch: each must have reached the server's queue by itself. */
 const findDivergedMembers = async (office, actors) => {
   let divergedActors;
-  // Receipts and offers go on after the last tap, so one comparison can catch an event in flight.
+  // Receipts and offers continue after the last tap, so one comparison can catch an event in flight.
   const haveAllConverged = async () => {
     const queueText = serializeQueue((await office.admin.getRequests()).filter(isOpen));
     divergedActors = actors.filter(
@@ -75,6 +75,7 @@ const findDivergedMembers = async (office, actors) => {
     );
     return divergedActors.length === 0;
   };
+  // A timeout is reported through `divergedActors`.
   await waitUntil(haveAllConverged).catch(() => {});
   return divergedActors.map(({ member }) => member.displayName);
 };

@@ -4,7 +4,7 @@ import { createOffice } from "../support/office";
 import { createTestServer } from "../support/testServer";
 import { startPhoneAndWatch } from "../support/watch";
 
-const WATCH_INTERVAL = 3;
+const PHONES_PER_WATCH = 3;
 
 const createMemberFields = (_, index) => ({
   displayName: `Member ${index}`,
@@ -35,7 +35,7 @@ const startActor = async (server, member, hasWatch) => {
   const results = new Map();
   const toastClientIds = new Set();
 
-  const recordResults = () =>
+  const subscribeToResults = () =>
     phone.getSession().store.subscribe(({ outboxResults, requests }, previousState) => {
       if (outboxResults === previousState.outboxResults) return;
       for (const result of outboxResults.filter(({ clientId }) => !results.has(clientId))) {
@@ -43,15 +43,15 @@ const startActor = async (server, member, hasWatch) => {
         results.set(result.clientId, { ...result, requestAfterReply });
       }
     });
-  let unsubscribe = recordResults();
+  let unsubscribe = subscribeToResults();
 
   const restart = async () => {
     // A call in flight outlives the stopped session, but a killed process would never read its reply.
     await phone.restart(unsubscribe);
-    unsubscribe = recordResults();
+    unsubscribe = subscribeToResults();
   };
 
-  /** What the app's toast does while it is on the screen. */
+  /** Marks the results of taps in the app as reported, as the app's toast does. */
   const readToasts = async () => {
     for (const { clientId, source, isReported } of phone.getState().outboxResults) {
       if (isReported || source !== "app") continue;
@@ -71,7 +71,7 @@ export const startClinic = async ({ deviceCount, environment }) => {
   const actors = [];
   for (let index = 0; index < deviceCount; index += 1) {
     const member = office.members[index % members.length];
-    actors.push(await startActor(servers[index % 2], member, index % WATCH_INTERVAL === 2));
+    actors.push(await startActor(servers[index % 2], member, index % PHONES_PER_WATCH === 2));
   }
   return { servers, office, actors };
 };

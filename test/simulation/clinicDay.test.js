@@ -3,8 +3,8 @@ import { auditSimulation } from "./audit";
 import { runSimulation } from "./runSimulation";
 
 const SIZES = {
-  short: { deviceCount: 10, actionCount: 400, serverKillCount: 1, crashesDatabase: false },
-  full: { deviceCount: 30, actionCount: 10000, serverKillCount: 10, crashesDatabase: true },
+  short: { deviceCount: 10, actionCount: 400, serverKillCount: 1, shouldCrashDatabase: false },
+  full: { deviceCount: 30, actionCount: 10000, serverKillCount: 10, shouldCrashDatabase: true },
 };
 
 const sizeName = process.env.SIMULATION_SIZE ?? "short";

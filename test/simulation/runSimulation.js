@@ -9,7 +9,7 @@ import { performTap, pickItem } from "./taps";
 
 const STEP_INTERVAL_MS = 5;
 const MAX_FAULT_STEP_COUNT = 60;
-// Taps wait while the outboxes are this full, so that a slow machine does not just pile them up.
+// Backpressure: above this many outbox entries for each device, a step waits `BACKLOG_DELAY_MS`.
 const MAX_BACKLOG_PER_DEVICE = 2;
 const BACKLOG_DELAY_MS = 50;
 const SETTLE_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -73,8 +73,14 @@ const runSteps = async (clinic, steps, serverFaults) => {
  * Runs a clinic's day and lets it settle. The seed fixes the taps and the faults; how they interleave
  * with the real servers differs from run to run.
  */
-export const runSimulation = async ({ seed, deviceCount, actionCount, serverKillCount, crashesDatabase }) => {
-  const cluster = crashesDatabase ? await startPostgresCluster() : null;
+export const runSimulation = async ({
+  seed,
+  deviceCount,
+  actionCount,
+  serverKillCount,
+  shouldCrashDatabase,
+}) => {
+  const cluster = shouldCrashDatabase ? await startPostgresCluster() : null;
   const clinic = await startClinic({ deviceCount, environment: cluster && { DATABASE_URL: cluster.url } });
   const { servers, office, actors } = clinic;
   const providerIds = office.members.filter(({ isProvider }) => isProvider).map(({ id }) => id);

@@ -53,7 +53,7 @@ const tapOnWatch = (watch, step) => {
   return row ? watch.client.transitionRequest(row, step.action) : null;
 };
 
-/** Makes one tap. A watch's tap goes on in the background, as a promise in `watchTaps`. */
+/** Makes one tap. A watch's tap is not awaited: its promise is appended to `watchTaps`. */
 export const performTap = async ({ office, actor, step, watchTaps }) => {
   const watchTap = actor.watch && step.source === "watch" && tapOnWatch(actor.watch, step);
   if (watchTap) watchTaps.push(watchTap);

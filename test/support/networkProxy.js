@@ -6,7 +6,7 @@ import { pipeline } from "node:stream";
 const ignoreError = () => {};
 
 /**
- * A device's network: a loopback proxy to `targetPort` that a test can break.
+ * A device's network: a loopback proxy to `initialTargetPort`, with fault injection.
  * A `pattern` is a regular expression for a call's method and path, such as /^POST \/requests$/.
  */
 export const startNetworkProxy = async (initialTargetPort) => {

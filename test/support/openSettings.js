@@ -1,4 +1,4 @@
-import { openApps } from "../support/renderApp";
+import { openApps } from "./renderApp";
 
 /** Opens Settings on `app` and presses the buttons `names` in turn. */
 export const openSettingsPath = async (app, ...names) => {
