@@ -13,7 +13,7 @@ const ChoiceField = ({ control, name, label, hint, renderControl }) => {
       <ErrorNotice message={fieldState.error?.message} />
       {renderControl({ label, value: field.value, onValueChange: field.onChange })}
       {hint && (
-        <ThemedText variant="caption" color="mutedText" style={styles.hint}>
+        <ThemedText variant="caption" color="mutedText">
           {hint}
         </ThemedText>
       )}
@@ -23,7 +23,6 @@ const ChoiceField = ({ control, name, label, hint, renderControl }) => {
 
 const styles = StyleSheet.create({
   field: { gap: 8 },
-  hint: { paddingHorizontal: 12 },
 });
 
 export default ChoiceField;

@@ -10,13 +10,13 @@ const ListField = ({ form, ...fieldProps }) => (
     autoFocus
     autoCorrect={false}
     editable={!form.isSaving}
-    contentStyle={styles.content}
+    style={styles.input}
     {...fieldProps}
   />
 );
 
 const styles = StyleSheet.create({
-  content: { minHeight: 112, maxHeight: 200 },
+  input: { minHeight: 132, maxHeight: 200, verticalAlign: "top" },
 });
 
 export default ListField;

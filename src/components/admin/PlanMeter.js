@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { ProgressBar } from "react-native-paper";
 import { useColors } from "../../hooks/useTheme";
 import Panel from "../common/Panel";
 import ThemedText from "../common/ThemedText";
@@ -13,12 +12,12 @@ const PlanMeter = ({ usage: { planName, usageText, signalCount, signalLimit, isA
         <ThemedText variant="heading">{planName}</ThemedText>
         <ThemedText color="mutedText">{usageText}</ThemedText>
       </View>
-      {/* In a browser the bar takes its parent's whole height. */}
-      <View aria-hidden>
-        <ProgressBar
-          animatedValue={isAtLimit ? 1 : signalCount / signalLimit}
-          color={isAtLimit ? colors.warning : colors.info}
-          style={styles.bar}
+      <View style={[styles.track, { backgroundColor: colors.track }]}>
+        <View
+          style={{
+            width: isAtLimit ? "100%" : `${(100 * signalCount) / signalLimit}%`,
+            backgroundColor: isAtLimit ? colors.warning : colors.info,
+          }}
         />
       </View>
     </Panel>
@@ -33,7 +32,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 12,
   },
-  bar: { height: 6, borderRadius: 3 },
+  track: { height: 6, flexDirection: "row", overflow: "hidden", borderRadius: 3 },
 });
 
 export default PlanMeter;

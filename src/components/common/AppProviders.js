@@ -10,23 +10,7 @@ import { RuntimeContext } from "../../hooks/useRuntime";
 
 const createPaperTheme = (baseTheme, colors) => ({
   ...baseTheme,
-  colors: {
-    ...baseTheme.colors,
-    ...colors,
-    onSurface: colors.text,
-    onSurfaceVariant: colors.mutedText,
-    onBackground: colors.text,
-    surfaceVariant: colors.track,
-    outlineVariant: colors.divider,
-    primaryContainer: colors.infoFill,
-    onPrimaryContainer: colors.info,
-    secondaryContainer: colors.infoFill,
-    onSecondaryContainer: colors.info,
-    elevation: {
-      level0: "transparent",
-      ...Object.fromEntries([1, 2, 3, 4, 5].map((level) => [`level${level}`, colors.surface])),
-    },
-  },
+  colors: { ...baseTheme.colors, ...colors, onSurface: colors.text, outlineVariant: colors.divider },
 });
 
 const LIGHT_THEME = createPaperTheme(MD3LightTheme, lightColors);

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { maxFontScale, radius, size } from "../../constants/theme";
+import { maxFontScale, radius } from "../../constants/theme";
 import { useColors } from "../../hooks/useTheme";
 import Icon from "./Icon";
+import InlineButton from "./InlineButton";
 import ThemedText from "./ThemedText";
-import Touchable from "./Touchable";
 
 /** A message across the screen, or with `isInline` a rounded one within the content. */
 const Banner = ({ tone = "warning", icon, message, actionLabel, onActionPress, isInline }) => (
@@ -19,13 +19,7 @@ const Banner = ({ tone = "warning", icon, message, actionLabel, onActionPress, i
     >
       {message}
     </ThemedText>
-    {actionLabel && (
-      <Touchable onPress={onActionPress} style={styles.action}>
-        <ThemedText variant="label" color={tone} maxFontSizeMultiplier={maxFontScale.compact}>
-          {actionLabel}
-        </ThemedText>
-      </Touchable>
-    )}
+    {actionLabel && <InlineButton label={actionLabel} color={tone} onPress={onActionPress} />}
   </View>
 );
 
@@ -33,15 +27,6 @@ const styles = StyleSheet.create({
   banner: { flexDirection: "row", alignItems: "center", paddingLeft: 16, paddingRight: 6 },
   inline: { borderRadius: radius.control },
   message: { flex: 1, paddingHorizontal: 10, paddingVertical: 12 },
-  action: {
-    minWidth: size.touchTarget,
-    maxWidth: "45%",
-    minHeight: size.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: 10,
-    borderRadius: radius.control,
-  },
 });
 
 export default Banner;

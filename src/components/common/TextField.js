@@ -1,48 +1,58 @@
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { TextInput } from "react-native-paper";
 import { radius } from "../../constants/theme";
-import { createStylesHook, useColors } from "../../hooks/useTheme";
+import { createStylesHook } from "../../hooks/useTheme";
 import { countCodePoints } from "../../utils/text";
 import { normalizeText } from "../../utils/validation";
 import ThemedText from "./ThemedText";
+import ThemedTextInput from "./ThemedTextInput";
 
 /**
- * A react-hook-form field with its label, and its error or `hint` below. `countLimit` shows a counter;
+ * A react-hook-form field with its label above, and its error or `hint` below. `countLimit` shows a counter;
  * text past it is flagged by the form's schema and never cut off.
  */
-const TextField = ({ control, name, label, hint, countLimit, ...inputProps }) => {
-  const colors = useColors();
+const TextField = ({ control, name, label, hint, countLimit, style, ...inputProps }) => {
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const helperText = fieldState.error?.message ?? hint;
-  const helperColor = fieldState.invalid ? "error" : "mutedText";
+  const textColor = fieldState.invalid ? "error" : "mutedText";
+
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur();
+  };
 
   return (
-    <View>
-      <TextInput
+    <View style={styles.field}>
+      <ThemedText aria-hidden variant="label" color={textColor}>
+        {label}
+      </ThemedText>
+      <ThemedTextInput
         ref={ref}
-        mode="outlined"
-        label={label}
         aria-label={label}
         aria-invalid={fieldState.invalid}
         value={value}
         onChangeText={onChange}
-        onBlur={onBlur}
-        error={fieldState.invalid}
-        activeOutlineColor={colors.info}
-        outlineStyle={styles.outline}
-        style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          isFocused && styles.focusedInput,
+          fieldState.invalid && styles.invalidInput,
+          style,
+        ]}
         {...inputProps}
       />
       {Boolean(helperText || countLimit) && (
         <View style={styles.helperRow}>
-          <ThemedText variant="caption" color={helperColor} isLive style={styles.helperText}>
+          <ThemedText variant="caption" color={textColor} isLive style={styles.helperText}>
             {helperText}
           </ThemedText>
           {countLimit && (
-            <ThemedText variant="caption" color={helperColor}>
+            <ThemedText variant="caption" color={textColor}>
               {countCodePoints(normalizeText(value))}/{countLimit}
             </ThemedText>
           )}
@@ -54,9 +64,18 @@ const TextField = ({ control, name, label, hint, countLimit, ...inputProps }) =>
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    input: { backgroundColor: colors.surface },
-    outline: { borderRadius: radius.control },
-    helperRow: { flexDirection: "row", gap: 12, paddingHorizontal: 12, paddingTop: 6 },
+    field: { gap: 6 },
+    input: {
+      padding: 12,
+      borderWidth: 1,
+      borderRadius: radius.control,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+    // The padding shrinks as the border grows, so that the text does not move.
+    focusedInput: { padding: 11, borderWidth: 2, borderColor: colors.info },
+    invalidInput: { borderColor: colors.error },
+    helperRow: { flexDirection: "row", gap: 12 },
     helperText: { flex: 1 },
   }),
 );

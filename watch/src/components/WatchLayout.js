@@ -1,6 +1,7 @@
 import dayjs from "dayjs";
 import { createContext, useEffect, useRef, useState } from "react";
 import { Animated, StyleSheet, View } from "react-native";
+import { HAS_NATIVE_DRIVER } from "../../../src/constants/animation";
 import { watchColors } from "../../../src/constants/watchTheme";
 import { useClock } from "../hooks/useClock";
 import { useFace, useWatchClient } from "../hooks/useWatchClient";
@@ -53,7 +54,7 @@ const WatchLayout = ({ title, isList, children }) => {
         ref={scrollViewRef}
         scrollEventThrottle={16}
         onScroll={Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
-          useNativeDriver: true,
+          useNativeDriver: HAS_NATIVE_DRIVER,
         })}
         onContentSizeChange={(_, height) => (contentHeightRef.current = height)}
         contentContainerStyle={styles.scrollContent}

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { Animated, StyleSheet } from "react-native";
+import { HAS_NATIVE_DRIVER } from "../../../src/constants/animation";
 import { useIsMotionReduced } from "../hooks/useWatchClient";
 
 const DURATION_MS = 160;
@@ -15,7 +16,11 @@ const ScreenTransition = ({ children }) => {
   });
 
   useEffect(() => {
-    const animation = Animated.timing(progress, { toValue: 1, duration: DURATION_MS, useNativeDriver: true });
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: DURATION_MS,
+      useNativeDriver: HAS_NATIVE_DRIVER,
+    });
     animation.start();
     return () => animation.stop();
   }, [progress]);
