@@ -2,7 +2,7 @@ import { uncontendedLock } from "../../src/adapters/uncontendedLock";
 import { createEmitter } from "../../src/utils/emitter";
 
 /** `posts` lists every post, also the replaced and the dismissed ones. */
-const createFakeNotifier = () => {
+export const createFakeNotifier = () => {
   const visibleNotifications = new Map();
   const posts = [];
   return {
@@ -18,14 +18,14 @@ const createFakeNotifier = () => {
   };
 };
 
-const createFakeRestrictions = () => {
+export const createFakeRestrictions = () => {
   const { subscribe, emit } = createEmitter();
   const restrictions = {
     names: [],
     list: async () => restrictions.names,
-    resolve: jest.fn(async (resolvedName) => {
+    resolve: async (resolvedName) => {
       restrictions.names = restrictions.names.filter((name) => name !== resolvedName);
-    }),
+    },
     subscribe,
     setNames: (names) => {
       restrictions.names = names;

@@ -1,8 +1,8 @@
 import { devices } from "@playwright/test";
-import { waitUntil } from "../../support/waitUntil";
 import { checkScreen } from "../support/checkScreen";
 import { expect, test } from "../support/fixtures";
 import { createSampleOffice } from "../support/sampleOffice";
+import { signIn } from "../support/signIn";
 
 let office;
 
@@ -45,11 +45,8 @@ test("Watch settings on the Basic plan", async ({ openApp }) => {
 
 test("the reason for notifications after a sign-in", async ({ server, openApp }) => {
   const { page } = await openApp();
-  await page.getByRole("button", { name: "Already joined? Sign in" }).click();
-  await page.getByLabel("Work email").fill(office.staff.email);
-  await page.keyboard.press("Enter");
-  const { text } = await waitUntil(async () => (await server.getMail(office.staff.email))[0]);
-  await page.getByLabel("6-digit code").fill(text.match(/\d{6}/)[0]);
+
+  await signIn(page, server, office.staff);
 
   await expect(page.getByRole("heading", { name: "Know when a room is ready" })).toBeVisible();
   await checkScreen(page, "notification-reason");

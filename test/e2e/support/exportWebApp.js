@@ -1,4 +1,6 @@
 import { execFileSync } from "node:child_process";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
 import path from "node:path";
 import { PROJECT_DIRECTORY } from "../../support/serverProcess";
 
@@ -13,12 +15,28 @@ export const EXPO_TEST_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: "1",
 };
 
-/** Playwright's global setup: the browser tests run the production export. */
-const exportWebApp = () => {
-  execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", WEB_DIRECTORY], {
-    cwd: PROJECT_DIRECTORY,
+const EXPORT_TIMEOUT_MS = 240000;
+
+const exportProject = (projectDirectory, outputDirectory) =>
+  execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", outputDirectory], {
+    cwd: projectDirectory,
     env: { ...process.env, ...EXPO_TEST_ENVIRONMENT },
   });
+
+/** A worker fixture whose value is the directory with the web export of `test/e2e/<projectName>`. */
+export const createExportFixture = (projectName) => [
+  async ({}, provide) => {
+    const outputDirectory = mkdtempSync(path.join(tmpdir(), `roomcue-${projectName}-`));
+    exportProject(path.join(PROJECT_DIRECTORY, "test/e2e", projectName), outputDirectory);
+    await provide(outputDirectory);
+    rmSync(outputDirectory, { recursive: true });
+  },
+  { scope: "worker", timeout: EXPORT_TIMEOUT_MS },
+];
+
+/** Playwright's global setup: the browser tests run the production export. */
+const exportWebApp = () => {
+  exportProject(PROJECT_DIRECTORY, WEB_DIRECTORY);
 };
 
 export default exportWebApp;

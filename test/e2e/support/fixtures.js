@@ -3,14 +3,15 @@ import { startNetworkProxy } from "../../support/networkProxy";
 import { createTestServer } from "../../support/testServer";
 import { WEB_DIRECTORY } from "./exportWebApp";
 
-// Chromium logs every failed call and socket, also the ones that the app handles, and Paper's components
-// ask for the native animation driver, which a browser lacks.
-const EXPECTED_LOG_PATTERN = /Failed to load resource|WebSocket connection to|`useNativeDriver`/;
+// Chromium logs every failed call and socket, also the ones that the app handles.
+const EXPECTED_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
 
 export const test = baseTest.extend({
+  webDirectory: [WEB_DIRECTORY, { scope: "worker" }],
+
   server: [
-    async ({}, provide) => {
-      const server = createTestServer({ environment: { WEB_DIRECTORY } });
+    async ({ webDirectory }, provide) => {
+      const server = createTestServer({ environment: { WEB_DIRECTORY: webDirectory } });
       await server.start();
       await provide(server);
       await server.stop();

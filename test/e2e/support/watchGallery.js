@@ -1,26 +1,12 @@
-import { execFileSync } from "node:child_process";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
 import path from "node:path";
-import { EXPO_TEST_ENVIRONMENT } from "./exportWebApp";
+import { createExportFixture } from "./exportWebApp";
 import { test as baseTest } from "./fixtures";
 
 // Playwright answers every request from the export; nothing listens at this address.
 const GALLERY_URL = "http://localhost/index.html";
 
 export const test = baseTest.extend({
-  galleryDirectory: [
-    async ({}, provide) => {
-      const outputDirectory = mkdtempSync(path.join(tmpdir(), "roomcue-watch-gallery-"));
-      execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", outputDirectory], {
-        cwd: path.resolve(__dirname, "../watchGallery"),
-        env: { ...process.env, ...EXPO_TEST_ENVIRONMENT },
-      });
-      await provide(outputDirectory);
-      rmSync(outputDirectory, { recursive: true });
-    },
-    { scope: "worker", timeout: 180000 },
-  ],
+  galleryDirectory: createExportFixture("watchGallery"),
 
   /** The watch app on four faces. `face` is the large round one. */
   gallery: async ({ galleryDirectory, createPage }, provide) => {

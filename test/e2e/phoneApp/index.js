@@ -1,0 +1,26 @@
+// The app with stand-ins for a phone's adapters, so that a browser shows the Android-only screens.
+// A browser test drives the stand-ins through `window.phone`.
+import { registerRootComponent } from "expo";
+import App from "../../../App";
+import { createMemoryWatch } from "../../../dev/watch/memoryWatch";
+import { createPlatformAdapters } from "../../../src/adapters/platformAdapters";
+import { createRuntime } from "../../../src/runtime";
+import { createFakeNotifier, createFakeRestrictions } from "../../fakes/fakeAlertAdapters";
+
+const adapters = createPlatformAdapters();
+const alertRestrictions = createFakeRestrictions();
+const watch = createMemoryWatch({ ...adapters, areNotificationsEnabled: false });
+window.phone = { alertRestrictions, watch };
+
+const runtime = createRuntime({
+  ...adapters,
+  deviceKind: "phone",
+  notifier: createFakeNotifier(),
+  alertRestrictions,
+  watchBridge: watch.watchBridge,
+});
+runtime.start();
+
+const Root = () => <App runtime={runtime} />;
+
+registerRootComponent(Root);

@@ -1,0 +1,80 @@
+import { checkScreen } from "../support/checkScreen";
+import { clickButtons } from "../support/clickButtons";
+import { createExportFixture } from "../support/exportWebApp";
+import { test as baseTest, expect } from "../support/fixtures";
+import { createSampleOffice } from "../support/sampleOffice";
+import { signIn } from "../support/signIn";
+
+const RESTRICTION_CASES = [
+  { name: "permissionDenied", screenName: "phone-denied", expectedText: "Notifications are off for Roomcue" },
+  { name: "channelSilenced", screenName: "phone-silenced", expectedText: "Signals are silenced" },
+  { name: "doNotDisturb", screenName: "phone-do-not-disturb", expectedText: "Do Not Disturb is silencing" },
+  { name: "batteryOptimization", screenName: "phone-battery", expectedText: "Battery saving can delay" },
+];
+
+const test = baseTest.extend({ webDirectory: createExportFixture("phoneApp") });
+
+let office;
+
+test.beforeEach(async ({ server }) => {
+  office = await createSampleOffice(server);
+});
+
+const openSettings = async (openApp) => {
+  const { page } = await openApp({ member: office.providerB });
+  await page.getByRole("tab", { name: "Settings" }).click();
+  return page;
+};
+
+const setRestrictions = (page, names) =>
+  page.evaluate((value) => window.phone.alertRestrictions.setNames(value), names);
+
+test("a phone's alert preferences include the vibration", async ({ openApp }) => {
+  const page = await openSettings(openApp);
+  await checkScreen(page, "phone-settings");
+
+  await clickButtons(page, /^This phone/);
+
+  await expect(page.getByRole("radiogroup", { name: "Vibration" })).toBeVisible();
+  await checkScreen(page, "phone-alerts");
+});
+
+for (const { name, screenName, expectedText } of RESTRICTION_CASES) {
+  test(`Settings reports the restriction ${name}`, async ({ openApp }) => {
+    const page = await openSettings(openApp);
+
+    await setRestrictions(page, [name]);
+
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await checkScreen(page, screenName);
+  });
+}
+
+test("the reason for running in the background after a sign-in", async ({ server, openApp }) => {
+  const { page } = await openApp();
+  await setRestrictions(page, ["batteryOptimization"]);
+
+  await signIn(page, server, office.staff);
+
+  await expect(page.getByRole("heading", { name: "Get signals while locked" })).toBeVisible();
+  await checkScreen(page, "phone-background-reason");
+});
+
+test("Watch settings when the watch may not post notifications", async ({ openApp }) => {
+  const page = await openSettings(openApp);
+
+  await clickButtons(page, /^Watch/);
+
+  await expect(page.getByText("it can’t use the choices below yet")).toBeVisible();
+  await checkScreen(page, "phone-watch-alerts-off");
+});
+
+test("Watch settings when the watch lacks the app", async ({ openApp }) => {
+  const page = await openSettings(openApp);
+  await page.evaluate(() => window.phone.watch.setPeerStatus("missingApp"));
+
+  await clickButtons(page, /^Watch/);
+
+  await expect(page.getByText("it needs its own Roomcue app")).toBeVisible();
+  await checkScreen(page, "phone-watch-missing-app");
+});
