@@ -16,12 +16,12 @@ def use_smtp_mailer(harness, port, **overrides):
     harness.context.mailer = SmtpMailer(harness.context.settings.model_copy(update=values))
 
 
-@pytest.fixture(params=["down", "slow"])
-def broken_mail(request, harness):
+@pytest.fixture(params=["refused", "timeout"])
+def unavailable_smtp_server(request, harness):
     """Point the mailer at a port that refuses connections, or accepts them and never answers."""
     with socket.socket() as server_socket:
         server_socket.bind((LOOPBACK_HOST, 0))
-        if request.param == "slow":
+        if request.param == "timeout":
             server_socket.listen()
         use_smtp_mailer(harness, server_socket.getsockname()[1], smtp_timeout_seconds=0.05)
         yield
@@ -95,22 +95,24 @@ async def test_rejection_that_quotes_link_is_logged_without_token(
     assert get_invite_token(invite) not in caplog.text
 
 
-async def test_invite_link_works_without_mail(harness, office, broken_mail):
+async def test_invite_link_works_without_mail(harness, office, unavailable_smtp_server):
     invite = await office.create_invite()
 
     assert invite["emailSent"] is False
     assert (await harness.post("/invites/lookup", token=get_invite_token(invite))).is_success
 
 
-async def test_activation_without_mail_reports_cause(harness, invite, broken_mail):
+async def test_activation_without_mail_reports_cause(harness, invite, unavailable_smtp_server):
     assert get_error(await harness.post_activation(invite)) == (503, "mail_unavailable")
 
 
-async def test_sign_in_without_mail_reveals_nothing(harness, staff, broken_mail):
+async def test_sign_in_without_mail_reveals_nothing(harness, staff, unavailable_smtp_server):
     assert (await harness.post("/sign-in", email=staff.email)).status_code == 202
 
 
-async def test_undelivered_codes_do_not_count_against_limit(harness, staff, broken_mail):
+async def test_undelivered_codes_do_not_count_against_limit(
+    harness, staff, unavailable_smtp_server
+):
     for _ in range(5):
         await harness.post("/sign-in", email=staff.email)
     await harness.wait_for_background_tasks()

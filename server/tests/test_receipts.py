@@ -45,3 +45,29 @@ async def test_receipt_of_sender_counts_if_nobody_else_is_recipient(office, firs
     await post_receipt(first_provider, request)
 
     assert await fetch_delivery_time(office, request) == "2026-01-12T16:00:00Z"
+
+
+async def test_delivery_time_is_cleared_when_recipient_leaves_group(office, group_request):
+    await post_receipt(office.first_provider, group_request)
+
+    await office.set_group_members(office.second_provider)
+
+    assert await fetch_delivery_time(office, group_request) is None
+
+
+async def test_delivery_time_is_cleared_when_assignee_is_deactivated(
+    office, admin, acknowledged_request
+):
+    await post_receipt(office.first_provider, acknowledged_request)
+
+    await admin.update_member(office.first_provider, active=False)
+
+    assert await fetch_delivery_time(office, acknowledged_request) is None
+
+
+async def test_delivery_time_is_kept_when_recipient_joins_group(office, admin, group_request):
+    await post_receipt(office.first_provider, group_request)
+
+    await office.set_group_members(office.first_provider, office.second_provider, admin)
+
+    assert await fetch_delivery_time(office, group_request) == "2026-01-12T16:00:00Z"

@@ -84,6 +84,16 @@ async def test_fallback_ends_when_group_has_member_again(office, admin, group_re
     assert await office.fetch_recipient_ids(group_request) == {admin.id}
 
 
+async def test_fallback_outlasts_reactivation_of_signed_out_target(office, admin, first_provider):
+    request = await office.send_request()
+    await admin.update_member(first_provider, active=False)
+
+    await admin.update_member(first_provider, active=True)
+
+    expected_ids = {first_provider.id, office.second_provider.id}
+    assert await office.fetch_recipient_ids(request) == expected_ids
+
+
 async def test_request_for_deactivated_person_alerts_providers(harness, office, admin):
     request = await office.send_request()
     await harness.take_alerted_ids()

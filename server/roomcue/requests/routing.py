@@ -24,6 +24,9 @@ def route_request(change: RequestChange, roster: Roster) -> None:
         recipient_ids |= roster.get_provider_ids() or roster.get_admin_ids()
     if request.assignee_id is None:
         alert_members(change, roster, recipient_ids.difference(request.recipient_ids))
+        if not recipient_ids.issuperset(request.recipient_ids):
+            # The receipt may have come from a removed recipient, so the others confirm again.
+            request.delivered_at = None
     else:
         recipient_ids.add(request.assignee_id)
     if recipient_ids != set(request.recipient_ids):
@@ -64,9 +67,11 @@ def _get_target_ids(request: SignalRequest, roster: Roster) -> set[UUID]:
 
 def _update_fallback(change: RequestChange, roster: Roster) -> None:
     request = change.request
-    if _get_target_ids(request, roster):
+    target_ids = _get_target_ids(request, roster)
+    # A reactivated member has no session, and so cannot answer in place of the providers.
+    if any(roster.members[member_id].is_signed_in for member_id in target_ids):
         request.is_fallback = False
-    elif request.assignee_id is None and not request.is_fallback:
+    elif not target_ids and request.assignee_id is None and not request.is_fallback:
         request.is_fallback = True
         change.events.append(EventDraft("reassign", reason="fallback"))
 
