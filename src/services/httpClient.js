@@ -36,7 +36,10 @@ export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized }) =>
   });
 
   httpClient.interceptors.response.use(
-    (response) => response.data,
+    ({ status, data }) => {
+      if (status === 200 && !data) throw new ApiError({ message: "The reply with status 200 has no body" });
+      return data;
+    },
     (axiosError) => {
       const error = new ApiError(axiosError);
       if (error.status === 401) onUnauthorized?.(error.code);

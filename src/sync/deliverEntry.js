@@ -1,7 +1,14 @@
 import { SECOND_MS } from "../constants/durations";
+import { ApiError } from "../services/httpClient";
 import { updateCurrentMember } from "../services/memberService";
 import { savePrefs } from "../services/prefsService";
 import { createRequest, postTransition } from "../services/requestService";
+
+/** Returns `reply`. One that lacks `fieldName` is a proxy's own, so the entry has to be tried again. */
+const checkReply = (reply, fieldName) => {
+  if (!reply?.[fieldName]) throw new ApiError({ message: `The reply has no ${fieldName}` });
+  return reply;
+};
 
 /**
  * Makes an outbox entry's HTTP call and stores the reply, before the entry leaves the outbox: the
@@ -16,15 +23,21 @@ export const deliverEntry = async (entry, { httpClient, cacheUpdater }) => {
         clientId: entry.clientId,
         queuedSeconds,
       });
-      await cacheUpdater.applyRequest(request);
+      await cacheUpdater.applyRequest(checkReply(request, "clientId"));
       return request;
     }
-    case "transition":
-      return cacheUpdater.applyRequest(await postTransition(httpClient, entry.request.id, entry));
-    case "member":
-      return cacheUpdater.applyMember(await updateCurrentMember(httpClient, entry.changes));
-    case "prefs":
-      return cacheUpdater.applyPrefs(await savePrefs(httpClient, entry.deviceId, entry.changes));
+    case "transition": {
+      const request = await postTransition(httpClient, entry.request.id, entry);
+      return cacheUpdater.applyRequest(checkReply(request, "clientId"));
+    }
+    case "member": {
+      const member = await updateCurrentMember(httpClient, entry.changes);
+      return cacheUpdater.applyMember(checkReply(member, "displayName"));
+    }
+    case "prefs": {
+      const prefs = await savePrefs(httpClient, entry.deviceId, entry.changes);
+      return cacheUpdater.applyPrefs(checkReply(prefs, "deviceId"));
+    }
     default:
       throw new Error(`Unknown outbox entry kind: ${entry.kind}`);
   }

@@ -21,6 +21,14 @@ test("a proxy's HTML error page counts as a network error", () => {
   expect(error.code).toBe("network_error");
 });
 
+test("an empty reply with status 200 counts as a network error", async () => {
+  const httpClient = createHttpClient({ serverUrl: "http://127.0.0.1" });
+
+  const call = httpClient.get("/requests", { adapter: async () => ({ status: 200, data: "" }) });
+
+  await expect(call).rejects.toMatchObject({ code: "network_error" });
+});
+
 test("calls time out after 10 seconds", () => {
   expect(createHttpClient({ serverUrl: "http://127.0.0.1" }).defaults.timeout).toBe(10000);
 });

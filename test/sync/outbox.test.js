@@ -135,25 +135,27 @@ test("a call whose reply is lost is retried without a change of network", async 
   expect(device.proxy.calls.filter((call) => call === "POST /requests")).toHaveLength(2);
 });
 
-test.each([200, 401, 404])(
-  "a send that a reverse proxy answers with its own %i page is retried",
-  async (status) => {
-    const reverseProxy = createServer((_, response) =>
-      response.writeHead(status).end("<h1>Maintenance</h1>"),
-    );
-    await once(reverseProxy.listen(0, "127.0.0.1"), "listening");
-    registerCleanup(() => reverseProxy.close());
-    device.proxy.setTargetPort(reverseProxy.address().port);
-    const reply = device.proxy.holdNextReply(/^POST \/requests$/);
-    await sendSignal();
+test.each([
+  [200, "<h1>Maintenance</h1>"],
+  [401, "<h1>Maintenance</h1>"],
+  [404, "<h1>Maintenance</h1>"],
+  [200, ""],
+  [200, '{"status":"maintenance"}'],
+  [204, ""],
+])("a send that a reverse proxy answers with status %i and body %j is retried", async (status, body) => {
+  const reverseProxy = createServer((_, response) => response.writeHead(status).end(body));
+  await once(reverseProxy.listen(0, "127.0.0.1"), "listening");
+  registerCleanup(() => reverseProxy.close());
+  device.proxy.setTargetPort(reverseProxy.address().port);
+  const reply = device.proxy.holdNextReply(/^POST \/requests$/);
+  await sendSignal();
 
-    (await reply).deliver();
-    device.proxy.setTargetPort(server.port);
-    await device.waitForEmptyOutbox();
+  (await reply).deliver();
+  device.proxy.setTargetPort(server.port);
+  await device.waitForEmptyOutbox();
 
-    expect(await office.staff.getRequests()).toHaveLength(1);
-  },
-);
+  expect(await office.staff.getRequests()).toHaveLength(1);
+});
 
 test("an entry whose clientId was already settled is ignored", async () => {
   const clientId = await sendSignal();
