@@ -12,6 +12,7 @@ import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-notifications", () => jest.requireActual("../fakes/fakeExpoNotifications"));
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-intent-launcher", () => ({}));

@@ -3,6 +3,7 @@ import { createAndroidRestrictions } from "../../src/adapters/android/androidRes
 import { DEFAULT_DEVICE_PREFS } from "../../src/constants/prefs";
 import { AndroidImportance, androidSystem } from "../fakes/fakeExpoNotifications";
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-notifications", () => jest.requireActual("../fakes/fakeExpoNotifications"));
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-battery", () => ({ isBatteryOptimizationEnabledAsync: jest.fn() }));

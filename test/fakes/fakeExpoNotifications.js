@@ -10,6 +10,7 @@ const responses = createEmitter();
 export const androidSystem = {
   reset: () =>
     Object.assign(androidSystem, {
+      isExpoGo: false,
       channels: new Map(),
       categories: new Map(),
       visibleNotifications: new Map(),
@@ -25,12 +26,20 @@ export const androidSystem = {
 
 export const setNotificationHandler = () => {};
 
+const checkChannelProvider = () => {
+  if (androidSystem.isExpoGo) throw new Error("null cannot be cast to NotificationsChannelsProvider");
+};
+
 /** Android ignores the settings of a channel that already exists. */
 export const setNotificationChannelAsync = async (id, channel) => {
+  checkChannelProvider();
   if (!androidSystem.channels.has(id)) androidSystem.channels.set(id, channel);
 };
 
-export const getNotificationChannelAsync = async (id) => androidSystem.channels.get(id) ?? null;
+export const getNotificationChannelAsync = async (id) => {
+  checkChannelProvider();
+  return androidSystem.channels.get(id) ?? null;
+};
 
 export const setNotificationCategoryAsync = async (id, actions) => androidSystem.categories.set(id, actions);
 

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { ANSWER_LABELS } from "../../constants/answers";
-import { getAlertChannel } from "../../utils/alertPrefs";
+import { registerChannel } from "./androidChannels";
 
 // Android drops updates beyond five a second. The pause also keeps a dismissal from overtaking a post,
 // which expo-notifications finishes after its promise has resolved.
@@ -12,19 +12,6 @@ const FOREGROUND_BEHAVIOR = {
   shouldShowList: true,
   shouldPlaySound: true,
   shouldSetBadge: false,
-};
-
-/** Creates the channel for `prefs` if it is new, and resolves to its id. */
-export const registerChannel = async (prefs) => {
-  const { id, name, tone, vibrationPattern } = getAlertChannel(prefs);
-  await Notifications.setNotificationChannelAsync(id, {
-    name,
-    importance: Notifications.AndroidImportance.HIGH,
-    sound: tone && `${tone}.wav`,
-    enableVibrate: vibrationPattern !== null,
-    vibrationPattern,
-  });
-  return id;
 };
 
 const registerCategory = async (actions) => {

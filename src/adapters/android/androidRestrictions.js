@@ -5,7 +5,7 @@ import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 import application from "../../constants/application.json";
 import { getAlertChannel } from "../../utils/alertPrefs";
-import { registerChannel } from "./androidNotifier";
+import { loadChannel, registerChannel } from "./androidChannels";
 
 // Android's `NotificationManager.INTERRUPTION_FILTER_PRIORITY`. Higher values allow no exceptions.
 const INTERRUPTION_FILTER_PRIORITY = 2;
@@ -35,7 +35,7 @@ export const createAndroidRestrictions = ({ hasBackgroundService }) => ({
   list: async (prefs) => {
     const [permission, channel, isBatteryOptimized] = await Promise.all([
       Notifications.getPermissionsAsync(),
-      Notifications.getNotificationChannelAsync(getAlertChannel(prefs).id),
+      loadChannel(prefs),
       hasBackgroundService && isBatteryOptimizationEnabledAsync(),
     ]);
     const { interruptionFilter } = permission.android;
