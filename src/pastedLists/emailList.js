@@ -57,9 +57,12 @@ const createEntry = (address) => {
  */
 export const parseEmailList = (text) => {
   const rows = cleanPastedText(text).split("\n").map(splitCells);
-  const isTable = text.includes("\t") || rows.some(isHeaderRow) || hasAddressColumn(rows);
+  const hasHeader = rows.some(isHeaderRow);
+  const hasColumns = text.includes("\t") || hasAddressColumn(rows);
+  // Without a header, a row with several addresses is a list, whose other cells have to be reported.
+  const isTableRow = (row) => hasHeader || (hasColumns && row.filter(hasAddress).length <= 1);
   const cells = rows
     .filter((row) => !isHeaderRow(row))
-    .flatMap((row) => (isTable ? selectAddressCells(row) : row));
+    .flatMap((row) => (isTableRow(row) ? selectAddressCells(row) : row));
   return removeRepeatedEntries(cells.filter(Boolean).flatMap(extractAddresses).map(createEntry));
 };

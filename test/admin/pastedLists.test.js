@@ -25,6 +25,7 @@ describe("email addresses", () => {
       "a spreadsheet’s columns",
       "Name\tEmail\tRole\r\nSam Lee\tsam@example.com\tStaff\r\nPark, Kim\tkim@example.com\t",
     ],
+    ["two address columns", "Name\tEmail\tOther\nSam\tsam@example.com\tkim@example.com"],
     ["comma-separated columns", 'Sam Lee,sam@example.com\n"Park, Kim","kim@example.com"'],
     ["a repeat in direction isolates", "sam@example.com\n\u2068sam@example.com\u2069\nkim@example.com"],
     ["a chat's code fence", "```text\nsam@example.com\nkim@example.com\n```"],
@@ -46,6 +47,7 @@ describe("email addresses", () => {
   test.each([
     ["sam@example.com, kim.example.com", "kim.example.com"],
     ["sam@example.com\tkim.example.com", "kim.example.com"],
+    ["sam@example.com\tkimexamplecom\tlee@example.com", "kimexamplecom"],
     ["kim, sam@example.com", "kim"],
     ["kim, Sam <sam@example.com>", "kim"],
     ["sam@example.com\nkim@example", "kim@example"],
