@@ -1,13 +1,17 @@
 import { createStore } from "zustand/vanilla";
 import { CHANNEL_IMPORTANCE } from "../../src/utils/watchNotifications";
 
+const hasAlertChannel = ({ channel }) => channel.importance === CHANNEL_IMPORTANCE.high;
+
 /**
  * Stands in for the watch's notification tray, `WatchNotifications.kt` and `NotificationButtonReceiver.kt`.
- * In its store, `alerts` lists every notification that vibrated or sounded, oldest first.
+ * In its store, `alerts` lists every notification that vibrated or sounded, oldest first, and
+ * `isSilenced` stands for Do Not Disturb.
  */
 export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }) => {
   const store = createStore(() => ({
     areEnabled,
+    isSilenced: false,
     isMirroring: true,
     notifications: [],
     alerts: [],
@@ -19,11 +23,11 @@ export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }
     store.setState(({ notifications }) => ({ notifications: notifications.filter(isKept) }));
 
   const postNotification = (notification) => {
-    const { notifications, alerts } = store.getState();
+    const { notifications, alerts, isSilenced } = store.getState();
     if (!store.getState().areEnabled) return;
     const otherNotifications = notifications.filter(({ tag }) => tag !== notification.tag);
     const isNew = otherNotifications.length === notifications.length;
-    const isAlert = isNew && notification.channel.importance === CHANNEL_IMPORTANCE.high;
+    const isAlert = isNew && hasAlertChannel(notification) && !isSilenced;
     store.setState({
       notifications: [notification, ...otherNotifications],
       alerts: isAlert ? [...alerts, notification] : alerts,
@@ -46,14 +50,23 @@ export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }
       update.notifications.forEach((notification) => postNotification({ ...notification, clockOffsetMs }));
     }
     updateMirroring();
-    return JSON.stringify({ areNotificationsEnabled: store.getState().areEnabled });
+    const state = store.getState();
+    const reply = { areNotificationsEnabled: state.areEnabled };
+    if (update.notifications.some(hasAlertChannel))
+      reply.wasAlertAudible = state.areEnabled && !state.isSilenced;
+    return JSON.stringify(reply);
+  };
+
+  const showReply = ({ status, text, detail = "" }, failure) => {
+    if (status === "accepted" || status === "pending") store.setState({ toastText: text });
+    else postLocalNotification({ ...failure, title: text, body: detail });
   };
 
   const pressButton = async ({ buttons, clockOffsetMs }, buttonLabel) => {
     const { message, timeoutMs, failure } = buttons.find(({ label }) => label === buttonLabel);
     const text = JSON.stringify({ ...message, tappedAt: scheduler.getTime() + clockOffsetMs });
     try {
-      store.setState({ toastText: JSON.parse(await sendRequest(text, timeoutMs)).text });
+      showReply(JSON.parse(await sendRequest(text, timeoutMs)), failure);
     } catch {
       postLocalNotification(failure);
     }

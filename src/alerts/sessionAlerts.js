@@ -1,4 +1,5 @@
-import { MINUTE_MS, ROW_MOVE_GUARD_MS } from "../constants/durations";
+import { MINUTE_MS } from "../constants/durations";
+import { isDoubleTap } from "../utils/moveGuard";
 import { startAlertRunner } from "./alertRunner";
 import { ENDED_REQUEST_NOTIFICATION } from "./notifications";
 
@@ -55,12 +56,8 @@ export const startSessionAlerts = ({ session, watchRelay, adapters, restrictionM
 
   /** Resolves once the answer is stored in the outbox. */
   const handleButtonPress = async (press) => {
-    const { requestClientId, action, clientId, pressedAt } = press;
-    // After "On my way", Done takes its position, so the second tap of a double tap would finish the request.
-    const isDoubleTap =
-      lastPress?.requestClientId === requestClientId &&
-      Math.abs(pressedAt - lastPress.pressedAt) < ROW_MOVE_GUARD_MS;
-    if (isDoubleTap) return;
+    const { requestClientId, action, clientId } = press;
+    if (isDoubleTap(lastPress, press)) return;
     lastPress = press;
     const enqueueAnswer = () =>
       session.transitionRequest(requestClientId, action, { clientId, source: "notification" });

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "./durations";
 
-/** Both apps refuse a message of another version, so raise it with any change to a message's shape. */
+/** Both apps refuse a message of another version, so raise it with any incompatible change to a message. */
 export const WATCH_PROTOCOL_VERSION = 1;
 
 /** In UTF-8 bytes, with a margin below the data layer's 100 KB. */

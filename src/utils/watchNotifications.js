@@ -9,7 +9,8 @@ import { VIBRATION_PATTERNS } from "../constants/prefs";
  * @property {{ id: string, name: string, importance: number, tone: string | null,
  *   vibrationPattern: number[] }} channel
  * @property {{ label: string, message: object, timeoutMs: number, failure: WatchNotification }[]} buttons
- *   A tap sends `message` with `tappedAt`, and posts `failure` if no reply comes.
+ *   A tap sends `message` with `tappedAt`, and posts `failure` if no reply comes. After a refusal it
+ *   posts `failure` with the reply's texts.
  */
 
 /** Android's `NotificationManager.IMPORTANCE_*` values. */

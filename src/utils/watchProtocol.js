@@ -26,6 +26,7 @@ const watchMessageSchema = z.discriminatedUnion("type", [
     ...actionShape,
     requestClientId: z.string(),
     action: transitionActionSchema,
+    isFromNotification: z.boolean().default(false),
   }),
   createMessageSchema("send", { ...actionShape, draft: draftSchema, isDuplicateConfirmed: z.boolean() }),
 ]);

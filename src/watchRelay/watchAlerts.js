@@ -55,7 +55,7 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
       selectPrefs: (state) => state.watchPrefs,
       isPaused: () => !getWatchState().isReachable,
       shouldReportRejection: (result) => isLateResult(result) && canNotify(),
-      canConfirmDelivery: (wasAlerted) => wasAlerted && canNotify(),
+      canConfirmDelivery: (wasAlerted) => wasAlerted && canNotify() && relayStore.getState().wasAlertAudible,
     });
 
   const update = serializeTask(async () => {

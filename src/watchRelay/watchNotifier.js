@@ -22,7 +22,11 @@ const SILENT_CHANNEL = {
   vibrationPattern: [],
 };
 
-const replySchema = z.object({ areNotificationsEnabled: z.boolean() });
+// Only the reply to an update with an alert has `wasAlertAudible`.
+const replySchema = z.object({
+  areNotificationsEnabled: z.boolean(),
+  wasAlertAudible: z.boolean().optional(),
+});
 
 const createAudibleChannel = (prefs) => {
   const channel = getAlertChannel(prefs);
@@ -59,6 +63,7 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
       memberId: session.memberId,
       requestClientId,
       action,
+      isFromNotification: true,
     },
     timeoutMs: WATCH_REQUEST_ATTEMPT_COUNT * WATCH_REQUEST_TIMEOUT_MS,
     failure: createFailureNotification(getUnconfirmedLabels(title), session.memberId),

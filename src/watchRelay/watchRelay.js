@@ -16,12 +16,16 @@ const REFUSAL = { type: "refusal", text: "Update Roomcue on your phone and watch
 
 /**
  * The phone's side of the watch: answers its requests, and sends it snapshots and notifications. It does
- * nothing when `adapters.watchBridge` is null. Its store holds the watch's `peerStatus` and whether the
- * watch app may post notifications.
+ * nothing when `adapters.watchBridge` is null. Its store holds the watch's `peerStatus`, whether the watch
+ * app may post notifications, and whether its system let the latest alert sound or vibrate.
  */
 export const createWatchRelay = ({ client, adapters }) => {
   const { watchBridge: bridge, storage, scheduler, createId } = adapters;
-  const store = createStore(() => ({ peerStatus: "disconnected", areNotificationsEnabled: true }));
+  const store = createStore(() => ({
+    peerStatus: "disconnected",
+    areNotificationsEnabled: true,
+    wasAlertAudible: false,
+  }));
   const { handleAction, isLateResult } = createActionHandler(scheduler);
   // Versions are ordered within one `relayId`, so neither a restart nor a wrong clock can disorder them.
   const relayId = createId();

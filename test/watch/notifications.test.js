@@ -16,15 +16,15 @@ beforeEach(async () => {
 });
 
 /** Provider B's phone is locked, and the watch app is closed. */
-const startInBackground = async (options) => {
+const startDevicesInBackground = async (options) => {
   const devices = await startPhoneAndWatch(server, { member: office.providerB, ...options });
   devices.phone.appVisibility.setForeground(false);
   devices.watch.client.stop();
   return devices;
 };
 
-const startWithNotification = async (requestFields, options) => {
-  const devices = await startInBackground(options);
+const startDevicesWithNotification = async (requestFields, options) => {
+  const devices = await startDevicesInBackground(options);
   const request = await office.createRequest(requestFields);
   return { ...devices, request, notification: await devices.watch.waitForNotification(TITLE) };
 };
@@ -39,14 +39,14 @@ const countWatchAlerts = ({ phone, watch }) =>
 
 describe("alerts", () => {
   test("an alert names the signal, the room, the sender and the target, and has both buttons", async () => {
-    const { notification } = await startWithNotification();
+    const { notification } = await startDevicesWithNotification();
 
     expect(notification.body).toBe("From Staff A · To you");
     expect(getButtonLabels(notification)).toEqual(["On my way", "Done"]);
   });
 
   test("no notification update contains the note", async () => {
-    const { watch } = await startWithNotification({ note: "Night guard question" });
+    const { watch } = await startDevicesWithNotification({ note: "Night guard question" });
 
     const updates = watch.messages.filter(({ type }) => type === "notifications");
 
@@ -54,7 +54,7 @@ describe("alerts", () => {
   });
 
   test("the next alert uses the watch's changed vibration and tone", async () => {
-    const { phone, watch } = await startInBackground();
+    const { phone, watch } = await startDevicesInBackground();
     await phone.getSession().updateWatchPrefs({ vibration: "long", sound: true, tone: "bell" });
 
     await office.createRequest();
@@ -64,7 +64,7 @@ describe("alerts", () => {
   });
 
   test("turning the watch's notifications off removes them", async () => {
-    const { phone, watch } = await startWithNotification();
+    const { phone, watch } = await startDevicesWithNotification();
 
     await phone.getSession().updateWatchPrefs({ notify: false });
     await flushPromises();
@@ -73,7 +73,7 @@ describe("alerts", () => {
   });
 
   test("a test alert for the watch reaches only the watch", async () => {
-    const { phone, watch } = await startInBackground();
+    const { phone, watch } = await startDevicesInBackground();
     const { httpClient, device } = phone.getSession();
 
     await sendTestAlert(httpClient, device.watchId);
@@ -85,7 +85,7 @@ describe("alerts", () => {
   test.each([true, false])(
     "a signal alerts the watch once when areNotificationsEnabled is %s",
     async (areNotificationsEnabled) => {
-      const devices = await startInBackground({ watchOptions: { areNotificationsEnabled } });
+      const devices = await startDevicesInBackground({ watchOptions: { areNotificationsEnabled } });
 
       await office.createRequest();
       await waitUntil(() => devices.phone.notifier.countSounds() === 1);
@@ -96,7 +96,7 @@ describe("alerts", () => {
   );
 
   test("granting the permission on the watch ends the mirroring of the phone's notifications", async () => {
-    const { watch } = await startInBackground({ watchOptions: { areNotificationsEnabled: false } });
+    const { watch } = await startDevicesInBackground({ watchOptions: { areNotificationsEnabled: false } });
 
     await watch.client.enableNotifications();
 
@@ -104,7 +104,7 @@ describe("alerts", () => {
   });
 
   test("an alert on the watch alone confirms the delivery", async () => {
-    const { phone } = await startInBackground();
+    const { phone } = await startDevicesInBackground();
     await phone.getSession().updateDevicePrefs({ notify: false });
 
     const request = await office.createRequest();
@@ -112,8 +112,20 @@ describe("alerts", () => {
     expect(await waitUntil(() => phone.findRequest(request)?.deliveredAt)).toEqual(expect.any(String));
   });
 
+  test("an alert that the watch's system silenced does not confirm the delivery", async () => {
+    const { phone, watch } = await startDevicesInBackground();
+    await phone.getSession().updateDevicePrefs({ notify: false });
+    watch.tray.store.setState({ isSilenced: true });
+
+    await office.createRequest();
+    await watch.waitForNotification(TITLE);
+    await phone.getSession().refresh();
+
+    expect(phone.proxy.calls.filter((call) => call.endsWith("/receipt"))).toEqual([]);
+  });
+
   test("a reminder comes after five minutes", async () => {
-    const { watch, advanceTime } = await startWithNotification();
+    const { watch, advanceTime } = await startDevicesWithNotification();
 
     advanceTime(5 * MINUTE_MS);
     await flushPromises();
@@ -122,7 +134,7 @@ describe("alerts", () => {
   });
 
   test("a teammate's answer one second before the reminder removes the notification and the reminder", async () => {
-    const { phone, watch, advanceTime } = await startInBackground();
+    const { phone, watch, advanceTime } = await startDevicesInBackground();
     phone.scheduler.pauseTime();
     const request = await office.createRequest({ target: office.groupTarget });
     await watch.waitForNotification(TITLE);
@@ -141,7 +153,7 @@ describe("alerts", () => {
   });
 
   test("signing out removes the notifications", async () => {
-    const { phone, watch } = await startWithNotification();
+    const { phone, watch } = await startDevicesWithNotification();
 
     await phone.runtime.client.signOut();
     await flushPromises();
@@ -152,7 +164,7 @@ describe("alerts", () => {
 
 describe("an unreliable link", () => {
   test("a watch that returns into range is alerted only for what it missed and is still waiting", async () => {
-    const { phone, watch } = await startWithNotification();
+    const { phone, watch } = await startDevicesWithNotification();
     watch.setPeerStatus("disconnected");
     await office.staff.postTransition(await office.createRequest({ signal: "Urgent" }), "cancel");
     const missedRequest = await office.createRequest({ roomId: office.otherRoom.id });
@@ -165,7 +177,7 @@ describe("an unreliable link", () => {
   });
 
   test("a request that ended while the watch was out of range loses its notification on return", async () => {
-    const { phone, watch, request } = await startWithNotification();
+    const { phone, watch, request } = await startDevicesWithNotification();
     watch.setPeerStatus("disconnected");
     await office.staff.postTransition(request, "cancel");
     await waitUntil(() => phone.findRequest(request).status === "cancelled");
@@ -180,7 +192,7 @@ describe("an unreliable link", () => {
     ["update", "notifications"],
     ["reply", "updateReply"],
   ])("an alert whose %s is lost vibrates once", async (_, lostType) => {
-    const { watch, advanceTime } = await startInBackground();
+    const { watch, advanceTime } = await startDevicesInBackground();
     await flushPromises();
     const lostMessage = watch.holdNextMessage(lostType);
     await office.createRequest();
@@ -196,8 +208,8 @@ describe("an unreliable link", () => {
   });
 
   /** The watch alerts, and leaves range before its reply reaches the phone. */
-  const startWithUnconfirmedAlert = async () => {
-    const devices = await startInBackground();
+  const startDevicesWithUnconfirmedAlert = async () => {
+    const devices = await startDevicesInBackground();
     await flushPromises();
     const lostReply = devices.watch.holdNextMessage("updateReply");
     const request = await office.createRequest();
@@ -209,7 +221,7 @@ describe("an unreliable link", () => {
   };
 
   test("an unconfirmed alert is not repeated when the watch returns into range", async () => {
-    const { watch } = await startWithUnconfirmedAlert();
+    const { watch } = await startDevicesWithUnconfirmedAlert();
 
     watch.setPeerStatus("reachable");
     await flushPromises();
@@ -218,7 +230,7 @@ describe("an unreliable link", () => {
   });
 
   test("a signal that follows an alert whose reply was lost vibrates too", async () => {
-    const { phone, watch, advanceTime } = await startInBackground();
+    const { phone, watch, advanceTime } = await startDevicesInBackground();
     await flushPromises();
     const lostReply = watch.holdNextMessage("updateReply");
     await office.createRequest();
@@ -233,7 +245,7 @@ describe("an unreliable link", () => {
   });
 
   test("an unconfirmed notification is removed when its request ended while the watch was away", async () => {
-    const { phone, watch, request } = await startWithUnconfirmedAlert();
+    const { phone, watch, request } = await startDevicesWithUnconfirmedAlert();
     await office.staff.postTransition(request, "cancel");
     await waitUntil(() => phone.findRequest(request).status === "cancelled");
 
@@ -244,7 +256,7 @@ describe("an unreliable link", () => {
   });
 
   test("a delayed update does not bring back the notification of an ended request", async () => {
-    const { phone, watch, advanceTime } = await startInBackground();
+    const { phone, watch, advanceTime } = await startDevicesInBackground();
     await flushPromises();
     const heldUpdate = watch.holdNextMessage("notifications");
     const request = await office.createRequest();
@@ -260,7 +272,7 @@ describe("an unreliable link", () => {
   });
 
   test("a phone restart restores the notification without alerting again", async () => {
-    const { phone, watch } = await startWithNotification();
+    const { phone, watch } = await startDevicesWithNotification();
 
     await phone.restart();
     await phone.waitForStatus("online");
@@ -273,7 +285,7 @@ describe("an unreliable link", () => {
 
 describe("buttons", () => {
   test("On my way reaches the server minutes after the alert, on a watch with a wrong clock", async () => {
-    const { watch, request, notification, advanceTime } = await startWithNotification(
+    const { watch, request, notification, advanceTime } = await startDevicesWithNotification(
       {},
       { watchOptions: { clockErrorMs: -9 * MINUTE_MS } },
     );
@@ -286,7 +298,7 @@ describe("buttons", () => {
   });
 
   test("after On my way a silent notification with Done stays", async () => {
-    const { watch, notification } = await startWithNotification();
+    const { watch, notification } = await startDevicesWithNotification();
 
     await watch.tray.pressButton(notification, "On my way");
 
@@ -294,8 +306,8 @@ describe("buttons", () => {
     expect(getAlertTitles(watch)).toEqual([TITLE]);
   });
 
-  test("the loser of a race is told once, by the reply", async () => {
-    const { phone, watch, request, notification } = await startWithNotification({
+  test("the loser of a race is alerted once, on the watch", async () => {
+    const { phone, watch, request, notification } = await startDevicesWithNotification({
       target: office.groupTarget,
     });
     await office.providerC.postTransition(request, "ack");
@@ -303,12 +315,28 @@ describe("buttons", () => {
     await watch.tray.pressButton(notification, "On my way");
     await flushPromises();
 
-    expect(watch.tray.store.getState().toastText).toBe("Already taken by Provider C");
-    expect([watch.getAlerts().length, phone.notifier.countSounds()]).toEqual([1, 1]);
+    expect(watch.getAlerts().slice(1)).toMatchObject([{ title: "Already taken by Provider C", body: TITLE }]);
+    expect(phone.notifier.countSounds()).toBe(1);
+  });
+
+  test.each([
+    [300, "acknowledged"],
+    [800, "done"],
+  ])("Done %i ms after On my way leaves the request %s", async (delayMs, expectedStatus) => {
+    const { phone, watch, advanceTime } = await startDevicesInBackground();
+    phone.scheduler.pauseTime();
+    watch.scheduler.pauseTime();
+    const request = await office.createRequest();
+    await watch.tray.pressButton(await watch.waitForNotification(TITLE), "On my way");
+    advanceTime(delayMs);
+
+    await watch.tray.pressButton(await watch.waitForNotification(TITLE), "Done");
+
+    expect((await office.staff.getRequest(request)).status).toBe(expectedStatus);
   });
 
   test("a button pressed out of range shows the prepared failure", async () => {
-    const { watch, notification } = await startWithNotification();
+    const { watch, notification } = await startDevicesWithNotification();
     watch.setPeerStatus("disconnected");
 
     await watch.tray.pressButton(notification, "Done");
@@ -317,7 +345,7 @@ describe("buttons", () => {
   });
 
   test("a tap that is Pending for 30 seconds raises a notification on the watch", async () => {
-    const { phone, watch, notification, advanceTime } = await startWithNotification();
+    const { phone, watch, notification, advanceTime } = await startDevicesWithNotification();
     await phone.goOffline();
     await watch.tray.pressButton(notification, "On my way");
 
@@ -328,7 +356,7 @@ describe("buttons", () => {
   });
 
   test("a Pending tap that the server later refuses raises a notification on the watch", async () => {
-    const { phone, watch, request, notification } = await startWithNotification({
+    const { phone, watch, request, notification } = await startDevicesWithNotification({
       target: office.groupTarget,
     });
     await phone.goOffline();
@@ -353,7 +381,7 @@ describe.each([
   const listPhoneAlerts = () => devices.phone.notifier.posts.filter(({ isAudible }) => isAudible);
 
   beforeEach(async () => {
-    devices = await startWithNotification({ target: office.groupTarget });
+    devices = await startDevicesWithNotification({ target: office.groupTarget });
     await devices.phone.goOffline();
     await devices.watch.tray.pressButton(devices.notification, "On my way");
     await disableWatchAlerts(devices);
