@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { serializeTask } from "../sync/serializeTask";
+import { omitPrefsEntries } from "../utils/pendingActions";
+import { SIGNED_OUT_NOTIFICATION_ID, createSignedOutNotification } from "./notifications";
 import { createRestrictionMonitor } from "./restrictionMonitor";
 import { startSessionAlerts } from "./sessionAlerts";
 import { createStatusReporter } from "./statusReporter";
@@ -40,6 +42,21 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
     if (state.devicePrefs !== previousState.devicePrefs) restrictionMonitor.refresh();
   };
 
+  /** An expired session keeps its outbox, and the removal of "Not sent yet" would look like delivery. */
+  const reportKeptEntries = async ({ store: sessionStore, memberId }) => {
+    const state = sessionStore.getState();
+    const entries = omitPrefsEntries(state.outboxEntries);
+    if (entries.length === 0) return;
+    await notifier.post({ ...createSignedOutNotification(entries, state), memberId }, state.devicePrefs);
+  };
+
+  const resetNotifications = async (previousSession) => {
+    if (previousSession || !session) await notifier.dismissAll();
+    else await notifier.dismiss(SIGNED_OUT_NOTIFICATION_ID);
+    const hasExpired = client.store.getState().signOutReason === "session_expired";
+    if (previousSession && hasExpired) await reportKeptEntries(previousSession);
+  };
+
   const switchSession = serializeTask(async () => {
     const previousSession = session;
     session = isRunning ? client.store.getState().session : null;
@@ -54,7 +71,7 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
     unsubscribeFromSession = session?.store.subscribe(handleStateChange);
     statusReporter.reportState(getSessionState());
     // A failure must not leave the next member without alerts.
-    if (previousSession || !session) await notifier.dismissAll().catch(() => {});
+    await resetNotifications(previousSession).catch(() => {});
     await restrictionMonitor.refresh();
     if (session) sessionAlerts = startSessionAlerts({ session, watchRelay, adapters, restrictionMonitor });
   });

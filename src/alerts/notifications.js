@@ -78,6 +78,14 @@ export const createPendingNotification = (entries, { directory }) =>
     body: "Check your connection. Roomcue keeps trying.",
   });
 
+export const SIGNED_OUT_NOTIFICATION_ID = "signedOut";
+
+export const createSignedOutNotification = (entries, state) => ({
+  ...createPendingNotification(entries, state),
+  id: SIGNED_OUT_NOTIFICATION_ID,
+  body: "You were signed out. Sign in to send.",
+});
+
 export const createRejectionNotification = (id, result, { directory }) => {
   const { title, reason } = getRejectionLabels(result, directory);
   return createNotification({

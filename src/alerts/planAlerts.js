@@ -1,18 +1,16 @@
 import { isOffDuty } from "../utils/members";
+import { omitPrefsEntries } from "../utils/pendingActions";
 import { getWaitingRequests } from "../utils/requestRules";
 import { EMPTY_ALERT_HISTORY, clampTimes } from "./alertHistory";
 import { planPendingNotice, planRejectionNotice, planUnansweredNotice } from "./notices";
+import { getOwnActionIds } from "./ownActions";
 import { planReminder } from "./reminder";
 import { planRequestAlerts } from "./requestAlerts";
 
 /** Selects what the rules look at. */
 const createContext = ({ state, history, now, sources, pendingSources, isForeground }) => {
-  const { member, outboxEntries, outboxResults, connectionStatus } = state;
-  const isOwnAction = ({ source }) => sources.includes(source);
-  // A send has the same `clientId` as its request.
-  const ownActionIds = new Set(
-    [...outboxEntries, ...outboxResults].filter(isOwnAction).map(({ clientId }) => clientId),
-  );
+  const { member, outboxEntries, connectionStatus } = state;
+  const ownActionIds = getOwnActionIds(state, sources);
   const requests = isOffDuty(member, now) ? [] : state.openRequests;
 
   return {
@@ -29,9 +27,7 @@ const createContext = ({ state, history, now, sources, pendingSources, isForegro
     sentRequests: requests.filter(
       ({ senderId, status, isPending }) => senderId === member.id && status === "waiting" && !isPending,
     ),
-    pendingEntries: outboxEntries.filter(
-      ({ source, kind }) => pendingSources.includes(source) && kind !== "prefs",
-    ),
+    pendingEntries: omitPrefsEntries(outboxEntries).filter(({ source }) => pendingSources.includes(source)),
   };
 };
 

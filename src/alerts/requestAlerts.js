@@ -20,10 +20,10 @@ const planWaitingRequest = (request, { state: { member }, history, now, isQueueC
   const isCandidate = request.candidateId === member.id;
   const newRecord = { releasedAt, isCandidate, alertedAt: now, soundedAt: now, repeatCount: 0 };
 
+  if (isCandidate && !previousRecord?.isCandidate) return { record: newRecord, isAudible: true };
   if (!previousRecord || previousRecord.releasedAt !== releasedAt) {
     return { record: newRecord, isAudible: request.releasedById !== member.id };
   }
-  if (isCandidate && !previousRecord.isCandidate) return { record: newRecord, isAudible: true };
 
   const record = { ...previousRecord, isCandidate };
   if (!isQueueCurrent || now < getRepeatTime(request, record)) return { record, isAudible: false };

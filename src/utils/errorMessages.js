@@ -27,7 +27,8 @@ const MESSAGE_FORMATTERS = {
   member_deactivated: () => "Your office has deactivated your account. Ask an admin if this is a mistake",
   office_inactive: () => "Your office’s Roomcue account isn’t active. Ask your office manager",
   invalid_code: () => "That code is wrong or has expired. Check it, or ask for a new one",
-  code_limit: () => "Too many codes were sent to this address. Use the last one, or try again later",
+  code_limit: ({ limit }) =>
+    `This address has reached its limit of ${limit} codes. Use the last one, or try again later`,
   invite_invalid: () => "Ask your office for a new link",
   email_not_invited: () => "Use the email address that this link was sent to",
   forbidden: () => "You’re not allowed to do that",

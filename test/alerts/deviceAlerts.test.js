@@ -1,6 +1,7 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { Socket } from "socket.io-client";
 import { MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
+import { revokeOtherSessions } from "../../src/services/sessionService";
 import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
@@ -307,6 +308,33 @@ describe("receipts", () => {
     expect(countReceipts(phone)).toBe(1);
   });
 
+  test("a phone confirms again when the request has lost another recipient", async () => {
+    const request = await createAlertedRequest({ target: office.groupTarget });
+    await waitForDelivery(request);
+
+    await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
+
+    await waitForDelivery(request);
+    expect(countReceipts(phone)).toBe(2);
+  });
+
+  test.each([
+    ["Next available", 0, () => office.nextTarget],
+    ["themselves", 1, () => office.providerB.target],
+  ])(
+    "the phone on which a sole provider sends to %s has a receipt count of %i",
+    async (_, expectedCount, getTarget) => {
+      await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
+      phone.runtime.deviceAlerts.recordUse();
+
+      await phone.getSession().sendSignal(office.createDraft({ target: getTarget() }));
+      await phone.waitForEmptyOutbox();
+      await waitForAlerts();
+
+      expect(countReceipts(phone)).toBe(expectedCount);
+    },
+  );
+
   test("a receipt that could not be sent goes out on reconnection", async () => {
     const { post } = phone.notifier;
     jest.spyOn(phone.notifier, "post").mockImplementationOnce((...postArguments) => {
@@ -393,6 +421,32 @@ describe("the end of a session", () => {
 
     test("stops the service", () => {
       expect(phone.backgroundService.statusText).toBeNull();
+    });
+  });
+
+  describe("by expiry, with a Pending send,", () => {
+    beforeEach(async () => {
+      const otherPhone = await startDevice(server, { member: office.providerB });
+      await phone.goOffline();
+      await phone.getSession().sendSignal(office.createDraft({ target: office.providerC.target }));
+      await revokeOtherSessions(otherPhone.getSession().httpClient);
+      phone.proxy.setOnline(true);
+      phone.network.emit();
+      await waitUntil(() => phone.getSession() === null);
+      await flushPromises();
+    });
+
+    test("reports that the send needs a sign-in", () => {
+      expect(phone.notifier.listVisible()).toMatchObject([
+        { title: "Not sent yet: Patient seated · Room 2", body: "You were signed out. Sign in to send." },
+      ]);
+    });
+
+    test("removes that report at the next sign-in", async () => {
+      await phone.signIn(office.providerB);
+      await waitForAlerts();
+
+      expect(phone.notifier.listVisible()).toEqual([]);
     });
   });
 

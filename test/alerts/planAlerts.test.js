@@ -102,6 +102,20 @@ describe("a request", () => {
     expect(startPlanner({ requests: [createRequest()] })(1).posts).toEqual([]);
   });
 
+  test("alerts an admin who returned it and became its candidate", () => {
+    const request = createRequest({ releasedAt: formatTime(0), releasedById: "me", candidateId: "me" });
+
+    expect(createPlanner({ requests: [request] })(0).audibleIds).toEqual(["request.first"]);
+  });
+
+  test("does not sound for its candidate who took and returned it offline", () => {
+    const request = createRequest({ candidateId: "me" });
+    const planAlertsAt = startPlanner({ requests: [request] });
+    const returnedRequest = { ...request, releasedAt: formatTime(1), releasedById: "me", isPending: true };
+
+    expect(planAlertsAt(1, { requests: [returnedRequest] }).audibleIds).toEqual([]);
+  });
+
   test("alerts a Busy member", () => {
     const planAlertsAt = createPlanner({ requests: [createRequest()], member: { available: false } });
 

@@ -44,6 +44,16 @@ test("a tap shows its result before the server answers", async () => {
   expect(provider.getByText("You’re on the way")).toBeOnTheScreen();
 });
 
+test("an offline Done, whose row leaves, is counted as Pending in the banner", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  await provider.device.goOffline();
+
+  await provider.pressRowButton(/^Done/);
+
+  expect(provider.getByText(/1 action is still Pending$/)).toBeOnTheScreen();
+});
+
 test("the loser of a simultaneous On my way reads the winner's name", async () => {
   const request = await office.createRequest({ target: office.groupTarget });
   const providers = await openApps(server, [office.providerB, office.providerC]);

@@ -51,6 +51,15 @@ describe("the note", () => {
 });
 
 describe("the target step", () => {
+  test("does not preselect Next available for the only provider", async () => {
+    await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
+    const [sender] = await openApps(server, [office.providerB]);
+
+    await openTargetStep(sender);
+
+    expect(await sender.findByRole("radio", { name: /You’re the only provider/ })).not.toBeChecked();
+  });
+
   test("preselects the signal's default target", async () => {
     await office.admin.httpClient.post("/signals", {
       label: "X-rays ready",

@@ -2,6 +2,7 @@ import { useAlertRestrictions } from "../../hooks/alerts/useAlertRestrictions";
 import { useIsOffline, useReconnect } from "../../hooks/useConnection";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useSession, useSessionState } from "../../hooks/useSession";
+import { formatPendingCount, omitPrefsEntries } from "../../utils/pendingActions";
 import { formatRecentTime } from "../../utils/time";
 import Banner from "./Banner";
 import RestrictionBanner from "./RestrictionBanner";
@@ -10,11 +11,14 @@ const OfflineBanner = () => {
   const lastSyncedAt = useSessionState((state) => state.lastSyncedAt);
   const now = useServerMinute();
   const { reconnect, isReconnecting } = useReconnect();
+  // A request that was finished or cancelled offline has no row left to carry the Pending badge.
+  const pendingCount = useSessionState((state) => omitPrefsEntries(state.outboxEntries).length);
+  const syncText = `Offline. Last synced at ${formatRecentTime(lastSyncedAt, now)}`;
 
   return (
     <Banner
       icon="cloud-offline"
-      message={`Offline. Last synced at ${formatRecentTime(lastSyncedAt, now)}`}
+      message={pendingCount > 0 ? `${syncText}\n${formatPendingCount(pendingCount)}` : syncText}
       actionLabel={isReconnecting ? "Trying…" : "Retry"}
       onActionPress={reconnect}
     />

@@ -18,10 +18,14 @@ import TargetAvatar from "../common/TargetAvatar";
 import PersonOption from "./PersonOption";
 import StepQuestion from "./StepQuestion";
 
-const formatFreeProviders = (count) =>
-  count === 0
+const formatProviderStatus = (providers, state, now) => {
+  if (providers.length === 0) return "Your office has no providers yet";
+  if (providers.every(({ id }) => id === state.member.id)) return "You’re the only provider";
+  const freeCount = countFreeProviders(state, now);
+  return freeCount === 0
     ? "Nobody is free, so all providers will see it"
-    : `${formatCount(count, "provider is", "providers are")} free now`;
+    : `${formatCount(freeCount, "provider is", "providers are")} free now`;
+};
 
 const TargetStep = ({ selectedTarget, onSelect }) => {
   const state = useSessionState(({ openRequests, directory, member }) => ({
@@ -31,7 +35,7 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
   }));
   const now = useServerMinute();
   const { directory } = state;
-  const hasProviders = getTargetMembers(NEXT_AVAILABLE_TARGET, directory).length > 0;
+  const providers = getTargetMembers(NEXT_AVAILABLE_TARGET, directory);
 
   const getOptionProps = (target, title) => ({
     title,
@@ -70,12 +74,8 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
           <StepQuestion>Who is it for?</StepQuestion>
           <OptionTile
             {...getOptionProps(NEXT_AVAILABLE_TARGET, "Next available")}
-            subtitle={
-              hasProviders
-                ? formatFreeProviders(countFreeProviders(state, now))
-                : "Your office has no providers yet"
-            }
-            disabled={!hasProviders}
+            subtitle={formatProviderStatus(providers, state, now)}
+            disabled={providers.length === 0}
           />
         </>
       }

@@ -1,5 +1,5 @@
 import { createRoomSession } from "../../services/roomService";
-import { appendPendingWarning } from "../../utils/pendingWarning";
+import { appendPendingWarning } from "../../utils/pendingActions";
 import { useRuntime } from "../useRuntime";
 import { useServerAction } from "../useServerAction";
 import { useSessionState } from "../useSession";
