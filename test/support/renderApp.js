@@ -82,5 +82,5 @@ export const renderApps = (devices) =>
 export const openApps = async (server, members) =>
   renderApps(await Promise.all(members.map((member) => startDevice(server, { member }))));
 
-export const findAncestor = (element, matches) =>
-  matches(element) ? element : findAncestor(element.parent, matches);
+export const findAncestor = (element, predicate) =>
+  predicate(element) ? element : findAncestor(element.parent, predicate);

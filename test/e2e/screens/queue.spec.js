@@ -2,6 +2,7 @@ import { createNewOfficeAdmin } from "../../support/newOffice";
 import { checkScreen } from "../support/checkScreen";
 import { clickButtons } from "../support/clickButtons";
 import { expect, test } from "../support/fixtures";
+import { goOnline } from "../support/goOnline";
 import { LONG_NAME, LONG_NOTE, LONG_ROOM_NAME, createSampleOffice } from "../support/sampleOffice";
 
 let office;
@@ -58,7 +59,7 @@ test("a Pending answer that loses the race", async ({ openApp }) => {
   await checkScreen(page, "request-detail-pending");
 
   await office.providerC.postTransition(request, "ack");
-  proxy.setOnline(true);
+  await goOnline(page, proxy);
   await expect(page.getByText("Already taken by Dr. Lindqvist")).toBeVisible();
   await checkScreen(page, "request-detail-conflict");
 });

@@ -95,7 +95,7 @@ export const test = baseTest.extend({
         await expect(page.getByRole("tab", { name: /^Received/ })).toBeVisible();
       };
 
-      await provide({ url: environment.PUBLIC_URL, runCommand, createOffice, activateMember });
+      await provide({ url: environment.PUBLIC_URL, createOffice, activateMember });
       await killServer();
       await mailServer.close();
       await dropDatabase(databaseName);

@@ -42,5 +42,5 @@ export const createSampleOffice = async (server, officeFields) => {
     await office.admin.postTransition(await office.createRequest({ target, queuedSeconds: 125 }), "ack");
   };
 
-  return { ...office, hygieneRoom, fillQueue };
+  return { ...office, fillQueue };
 };
