@@ -94,6 +94,17 @@ async def test_fallback_outlasts_reactivation_of_signed_out_target(office, admin
     assert await office.fetch_recipient_ids(request) == expected_ids
 
 
+async def test_fallback_ends_when_target_signs_in(harness, office, admin, first_provider):
+    request = await office.send_request()
+    await admin.update_member(first_provider, active=False)
+    await admin.update_member(first_provider, active=True)
+    code = await harness.request_code(first_provider.email)
+
+    await harness.post("/verify", email=first_provider.email, code=code)
+
+    assert await office.fetch_recipient_ids(request) == {first_provider.id}
+
+
 async def test_request_for_deactivated_person_alerts_providers(harness, office, admin):
     request = await office.send_request()
     await harness.take_alerted_ids()

@@ -17,6 +17,7 @@ from roomcue.members.models import Member
 from roomcue.members.service import find_member_by_email
 from roomcue.offices.models import Office
 from roomcue.offices.transaction import begin_office_transaction
+from roomcue.requests.models import SignalRequest
 from roomcue.requests.service import reroute_open_requests
 
 logger = logging.getLogger(__name__)
@@ -66,9 +67,8 @@ async def verify_code(context: AppContext, body: Verification) -> SessionRespons
         member = await find_member_by_email(transaction, code.email)
         assert member is not None, "members are never deleted"
         session = await create_session(transaction, member, context.token_key)
-        if code.invite_token_hash is not None:
-            # A new provider or admin may be a recipient of the requests that have fallen back.
-            await reroute_open_requests(transaction)
+        # A request that has fallen back may gain a new provider or admin, or return to its target.
+        await reroute_open_requests(transaction, SignalRequest.is_fallback.is_(True))
         return session
 
 
