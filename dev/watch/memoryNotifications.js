@@ -18,6 +18,7 @@ export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }
     toastText: null,
   }));
   let lastUpdate = null;
+  let lastTap = null;
 
   const keepNotifications = (isKept) =>
     store.setState(({ notifications }) => ({ notifications: notifications.filter(isKept) }));
@@ -62,8 +63,17 @@ export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }
     else postLocalNotification({ ...failure, title: text, body: detail });
   };
 
+  const acceptTap = ({ message: { requestClientId }, doubleTapMs }) => {
+    const now = scheduler.getTime();
+    if (requestClientId === lastTap?.requestClientId && now - lastTap.time < doubleTapMs) return false;
+    lastTap = { requestClientId, time: now };
+    return true;
+  };
+
   const pressButton = async ({ buttons, clockOffsetMs }, buttonLabel) => {
-    const { message, timeoutMs, failure } = buttons.find(({ label }) => label === buttonLabel);
+    const button = buttons.find(({ label }) => label === buttonLabel);
+    if (!acceptTap(button)) return;
+    const { message, timeoutMs, failure } = button;
     const text = JSON.stringify({ ...message, tappedAt: scheduler.getTime() + clockOffsetMs });
     try {
       showReply(JSON.parse(await sendRequest(text, timeoutMs)), failure);

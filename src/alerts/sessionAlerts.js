@@ -1,5 +1,4 @@
-import { MINUTE_MS } from "../constants/durations";
-import { isDoubleTap } from "../utils/moveGuard";
+import { MINUTE_MS, ROW_MOVE_GUARD_MS } from "../constants/durations";
 import { startAlertRunner } from "./alertRunner";
 import { ENDED_REQUEST_NOTIFICATION } from "./notifications";
 
@@ -56,8 +55,12 @@ export const startSessionAlerts = ({ session, watchRelay, adapters, restrictionM
 
   /** Resolves once the answer is stored in the outbox. */
   const handleButtonPress = async (press) => {
-    const { requestClientId, action, clientId } = press;
-    if (isDoubleTap(lastPress, press)) return;
+    const { requestClientId, action, clientId, pressedAt } = press;
+    // After "On my way", Done takes its position, so the second tap of a double tap would finish the request.
+    const isDoubleTap =
+      lastPress?.requestClientId === requestClientId &&
+      Math.abs(pressedAt - lastPress.pressedAt) < ROW_MOVE_GUARD_MS;
+    if (isDoubleTap) return;
     lastPress = press;
     const enqueueAnswer = () =>
       session.transitionRequest(requestClientId, action, { clientId, source: "notification" });

@@ -31,11 +31,3 @@ export const createMoveGuard = () => {
 
   return { setRows, canPress };
 };
-
-/**
- * On a notification, Done takes the position of "On my way", so the second tap of a double tap would finish
- * the request. A press is `{ requestClientId, pressedAt }`; `previousPress` may be null.
- */
-export const isDoubleTap = (previousPress, press) =>
-  previousPress?.requestClientId === press.requestClientId &&
-  Math.abs(press.pressedAt - previousPress.pressedAt) < ROW_MOVE_GUARD_MS;

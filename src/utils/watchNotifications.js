@@ -8,9 +8,17 @@ import { VIBRATION_PATTERNS } from "../constants/prefs";
  * @property {string} body
  * @property {{ id: string, name: string, importance: number, tone: string | null,
  *   vibrationPattern: number[] }} channel
- * @property {{ label: string, message: object, timeoutMs: number, failure: WatchNotification }[]} buttons
- *   A tap sends `message` with `tappedAt`, and posts `failure` if no reply comes. After a refusal it
- *   posts `failure` with the reply's texts.
+ * @property {WatchNotificationButton[]} buttons
+ */
+
+/**
+ * @typedef {object} WatchNotificationButton
+ * @property {string} label
+ * @property {object} message A tap sends it, with `tappedAt` added.
+ * @property {number} doubleTapMs A tap this soon after another on the same request is ignored, because Done
+ *   takes the position of "On my way".
+ * @property {number} timeoutMs
+ * @property {WatchNotification} failure Posted if no reply comes, and with the reply's texts after a refusal.
  */
 
 /** Android's `NotificationManager.IMPORTANCE_*` values. */

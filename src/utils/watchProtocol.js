@@ -26,7 +26,6 @@ const watchMessageSchema = z.discriminatedUnion("type", [
     ...actionShape,
     requestClientId: z.string(),
     action: transitionActionSchema,
-    isFromNotification: z.boolean().default(false),
   }),
   createMessageSchema("send", { ...actionShape, draft: draftSchema, isDuplicateConfirmed: z.boolean() }),
 ]);

@@ -1,6 +1,5 @@
 import { SECOND_MS } from "../constants/durations";
 import { MAX_WATCH_ACTION_AGE_MS } from "../constants/watch";
-import { isDoubleTap } from "../utils/moveGuard";
 import { findDuplicateRequest } from "../utils/recentSends";
 import { formatRequestTitle } from "../utils/requestLabels";
 import { getTargetName, isTargetReachable } from "../utils/targets";
@@ -65,15 +64,6 @@ const findResult = (session, message) => {
 /** Puts the watch's taps into the phone's outbox. A repeated message gets the result of the first. */
 export const createActionHandler = (scheduler) => {
   const unansweredMessages = new Set();
-  let lastPress = null;
-
-  /** Returns the first tap's message for the second tap of a double tap on a notification. */
-  const mergeDoubleTap = (message) => {
-    if (!message.isFromNotification) return message;
-    const press = { requestClientId: message.requestClientId, pressedAt: message.tappedAt, message };
-    if (!isDoubleTap(lastPress, press)) lastPress = press;
-    return lastPress.message;
-  };
 
   const waitForResult = (session, message) =>
     new Promise((resolve) => {
@@ -91,8 +81,7 @@ export const createActionHandler = (scheduler) => {
     });
 
   /** Resolves to the `status`, `text` and `detail` of the reply. */
-  const handleAction = async (session, receivedMessage) => {
-    const message = mergeDoubleTap(receivedMessage);
+  const handleAction = async (session, message) => {
     const sessionRefusal = checkSession(session, message);
     if (sessionRefusal) return sessionRefusal;
     const isNew = findResult(session, message) === null;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ANSWER_LABELS } from "../constants/answers";
+import { ROW_MOVE_GUARD_MS } from "../constants/durations";
 import {
   WATCH_PROTOCOL_VERSION,
   WATCH_REQUEST_ATTEMPT_COUNT,
@@ -63,8 +64,8 @@ export const createWatchNotifier = ({ session, createId, sendUpdate, onReply }) 
       memberId: session.memberId,
       requestClientId,
       action,
-      isFromNotification: true,
     },
+    doubleTapMs: ROW_MOVE_GUARD_MS,
     timeoutMs: WATCH_REQUEST_ATTEMPT_COUNT * WATCH_REQUEST_TIMEOUT_MS,
     failure: createFailureNotification(getUnconfirmedLabels(title), session.memberId),
   });

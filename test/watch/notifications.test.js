@@ -320,8 +320,8 @@ describe("buttons", () => {
   });
 
   test.each([
-    [300, "acknowledged"],
-    [800, "done"],
+    [499, "acknowledged"],
+    [500, "done"],
   ])("Done %i ms after On my way leaves the request %s", async (delayMs, expectedStatus) => {
     const { phone, watch, advanceTime } = await startDevicesInBackground();
     phone.scheduler.pauseTime();
