@@ -33,6 +33,15 @@ describe("TalkBack", () => {
     ]);
   });
 
+  test("gets a field's name from its visible label", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openRoomStep(sender);
+
+    const { nativeID } = sender.getByText("Add a note (optional)").props;
+    expect(sender.getByDisplayValue("")).toHaveProp("aria-labelledby", nativeID);
+  });
+
   test("gets a field's error as a live region", async () => {
     const [sender] = await openApps(server, [office.staff]);
     await openRoomStep(sender);

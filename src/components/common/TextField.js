@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useId, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
@@ -14,6 +14,7 @@ import ThemedTextInput from "./ThemedTextInput";
  */
 const TextField = ({ control, name, label, hint, countLimit, style, ...inputProps }) => {
   const styles = useStyles();
+  const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
@@ -27,12 +28,13 @@ const TextField = ({ control, name, label, hint, countLimit, style, ...inputProp
 
   return (
     <View style={styles.field}>
-      <ThemedText aria-hidden variant="label" color={textColor}>
+      <ThemedText nativeID={labelId} variant="label" color={textColor}>
         {label}
       </ThemedText>
       <ThemedTextInput
         ref={ref}
-        aria-label={label}
+        // TalkBack reads an `aria-label` only while the field is empty.
+        aria-labelledby={labelId}
         aria-invalid={fieldState.invalid}
         value={value}
         onChangeText={onChange}
