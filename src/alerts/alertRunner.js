@@ -57,7 +57,6 @@ export const startAlertRunner = ({
   const receiptSender = createReceiptSender({
     session,
     scheduler,
-    sources,
     canConfirm: ({ clientId }) =>
       canConfirmDelivery(clientId in history.requests && !isSilent(selectPrefs(session.store.getState()))),
   });

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { serializeTask } from "../sync/serializeTask";
 import { omitPrefsEntries } from "../utils/pendingActions";
-import { SIGNED_OUT_NOTIFICATION_ID, createSignedOutNotification } from "./notifications";
+import { createSignedOutNotification } from "./notifications";
 import { createRestrictionMonitor } from "./restrictionMonitor";
 import { startSessionAlerts } from "./sessionAlerts";
 import { createStatusReporter } from "./statusReporter";
@@ -29,6 +29,7 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
   let unsubscribeFromSession = null;
   let unsubscribeFunctions = [];
   let isRunning = false;
+  let isStarting = false;
 
   const getSessionState = () => client.store.getState().session?.store.getState() ?? null;
 
@@ -46,13 +47,14 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
   const reportKeptEntries = async ({ store: sessionStore, memberId }) => {
     const state = sessionStore.getState();
     const entries = omitPrefsEntries(state.outboxEntries);
-    if (entries.length === 0) return;
+    if (entries.length === 0 || !state.devicePrefs.notify) return;
     await notifier.post({ ...createSignedOutNotification(entries, state), memberId }, state.devicePrefs);
   };
 
   const resetNotifications = async (previousSession) => {
-    if (previousSession || !session) await notifier.dismissAll();
-    else await notifier.dismiss(SIGNED_OUT_NOTIFICATION_ID);
+    // A start keeps the resumed session's notifications, and in the background the report of kept entries.
+    if (isStarting && (session || !appVisibility.isForeground())) return;
+    await notifier.dismissAll();
     const hasExpired = client.store.getState().signOutReason === "session_expired";
     if (previousSession && hasExpired) await reportKeptEntries(previousSession);
   };
@@ -105,7 +107,9 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
       appVisibility.subscribe(handleVisibilityChange),
       alertRestrictions.subscribe(restrictionMonitor.refresh),
     ];
+    isStarting = true;
     await switchSession();
+    isStarting = false;
     unsubscribeFunctions.push(notificationResponses.subscribe(handleResponse));
   };
 

@@ -78,11 +78,9 @@ export const createPendingNotification = (entries, { directory }) =>
     body: "Check your connection. Roomcue keeps trying.",
   });
 
-export const SIGNED_OUT_NOTIFICATION_ID = "signedOut";
-
 export const createSignedOutNotification = (entries, state) => ({
   ...createPendingNotification(entries, state),
-  id: SIGNED_OUT_NOTIFICATION_ID,
+  id: "signedOut",
   body: "You were signed out. Sign in to send.",
 });
 

@@ -3,14 +3,17 @@ import { omitPrefsEntries } from "../utils/pendingActions";
 import { getWaitingRequests } from "../utils/requestRules";
 import { EMPTY_ALERT_HISTORY, clampTimes } from "./alertHistory";
 import { planPendingNotice, planRejectionNotice, planUnansweredNotice } from "./notices";
-import { getOwnActionIds } from "./ownActions";
 import { planReminder } from "./reminder";
 import { planRequestAlerts } from "./requestAlerts";
 
 /** Selects what the rules look at. */
 const createContext = ({ state, history, now, sources, pendingSources, isForeground }) => {
-  const { member, outboxEntries, connectionStatus } = state;
-  const ownActionIds = getOwnActionIds(state, sources);
+  const { member, outboxEntries, outboxResults, connectionStatus } = state;
+  const isOwnAction = ({ source }) => sources.includes(source);
+  // A send has the same `clientId` as its request.
+  const ownActionIds = new Set(
+    [...outboxEntries, ...outboxResults].filter(isOwnAction).map(({ clientId }) => clientId),
+  );
   const requests = isOffDuty(member, now) ? [] : state.openRequests;
 
   return {

@@ -322,13 +322,11 @@ describe("receipts", () => {
     ["Next available", 0, () => office.nextTarget],
     ["themselves", 1, () => office.providerB.target],
   ])(
-    "the phone on which a sole provider sends to %s has a receipt count of %i",
+    "the phone of a sole provider who sends to %s has a receipt count of %i",
     async (_, expectedCount, getTarget) => {
       await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
-      phone.runtime.deviceAlerts.recordUse();
 
-      await phone.getSession().sendSignal(office.createDraft({ target: getTarget() }));
-      await phone.waitForEmptyOutbox();
+      await createAlertedRequest({ sender: office.providerB, target: getTarget() });
       await waitForAlerts();
 
       expect(countReceipts(phone)).toBe(expectedCount);
@@ -425,7 +423,7 @@ describe("the end of a session", () => {
   });
 
   describe("by expiry, with a Pending send,", () => {
-    beforeEach(async () => {
+    const expireSession = async () => {
       const otherPhone = await startDevice(server, { member: office.providerB });
       await phone.goOffline();
       await phone.getSession().sendSignal(office.createDraft({ target: office.providerC.target }));
@@ -434,15 +432,35 @@ describe("the end of a session", () => {
       phone.network.emit();
       await waitUntil(() => phone.getSession() === null);
       await flushPromises();
+    };
+
+    test("posts nothing on a phone with notifications off", async () => {
+      await phone.getSession().updateDevicePrefs({ notify: false });
+
+      await expireSession();
+
+      expect(phone.notifier.posts).toEqual([]);
     });
 
-    test("reports that the send needs a sign-in", () => {
+    test("reports that the send needs a sign-in", async () => {
+      await expireSession();
+
       expect(phone.notifier.listVisible()).toMatchObject([
         { title: "Not sent yet: Patient seated · Room 2", body: "You were signed out. Sign in to send." },
       ]);
     });
 
+    test("keeps that report through a start in the background", async () => {
+      await expireSession();
+
+      await phone.restart();
+
+      expect(phone.notifier.listVisible()).toMatchObject([{ id: "signedOut" }]);
+    });
+
     test("removes that report at the next sign-in", async () => {
+      await expireSession();
+
       await phone.signIn(office.providerB);
       await waitForAlerts();
 
