@@ -130,7 +130,7 @@ test("Use here moves the app, with its Pending answer, to the second tab", async
   await secondPage.getByRole("button", { name: "Use here" }).click();
 
   await expect(page.getByText("Already open in another tab")).toBeVisible();
-  await expect(secondPage.getByText("Pending")).toBeVisible();
+  await expect(secondPage.getByText("Pending", { exact: true })).toBeVisible();
   await goOnline(secondPage, proxy);
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });

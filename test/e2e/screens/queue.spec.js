@@ -162,7 +162,7 @@ test("the three steps of Send, ending in a Pending row", async ({ openApp }) => 
   proxy.setOnline(false);
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
   await page.getByRole("button", { name: "Send to next available" }).click();
-  await expect(page.getByText("Pending")).toBeVisible();
+  await expect(page.getByText("Pending", { exact: true })).toBeVisible();
   await checkScreen(page, "sent-pending");
 });
 
