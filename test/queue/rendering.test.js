@@ -1,12 +1,16 @@
 import RequestCard from "../../src/components/queue/RequestCard";
+import SendButton from "../../src/components/queue/SendButton";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 
-// The real component, wrapped so that its renders can be counted.
+// The real components, wrapped so that their renders can be counted.
 jest.mock("../../src/components/queue/RequestCard", () =>
   jest.fn(jest.requireActual("../../src/components/queue/RequestCard").default),
+);
+jest.mock("../../src/components/queue/SendButton", () =>
+  jest.fn(jest.requireActual("../../src/components/queue/SendButton").default),
 );
 
 const server = setUpTestServer();
@@ -21,6 +25,7 @@ beforeEach(async () => {
   [provider] = await openApps(server, [office.providerB]);
   await provider.findAllByText("Room 2");
   RequestCard.mockClear();
+  SendButton.mockClear();
 });
 
 const getRenderedRequestIds = () => [...new Set(RequestCard.mock.calls.map(([{ request }]) => request.id))];
@@ -39,6 +44,14 @@ test("an update renders only its own row", async () => {
   await provider.findByText("Acknowledged");
 
   expect(getRenderedRequestIds()).toEqual([requests[1].id]);
+});
+
+test("an update does not render the screen around the list", async () => {
+  await office.providerB.postTransition(requests[1], "ack");
+
+  await provider.findByText("Acknowledged");
+
+  expect(SendButton).not.toHaveBeenCalled();
 });
 
 test("a new request at the top renders only its own row", async () => {

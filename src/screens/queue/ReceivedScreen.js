@@ -1,18 +1,11 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import EmptyState from "../../components/common/EmptyState";
 import ScreenLayout from "../../components/common/ScreenLayout";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import AvailabilityChip from "../../components/queue/AvailabilityChip";
-import ReceivedRow from "../../components/queue/ReceivedRow";
-import RequestGrid from "../../components/queue/RequestGrid";
-import RequestList from "../../components/queue/RequestList";
+import ReceivedQueue from "../../components/queue/ReceivedQueue";
 import SendButton from "../../components/queue/SendButton";
 import SetupPrompt from "../../components/settings/SetupPrompt";
-import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
-import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
-import { useIsWideLayout } from "../../hooks/useLayout";
-import { useSessionState } from "../../hooks/useSession";
-import { getReceivedRequests } from "../../utils/requestRules";
 
 const FILTER_OPTIONS = [
   { value: "member", label: "For me" },
@@ -27,17 +20,6 @@ const EMPTY_MESSAGES = {
 const ReceivedScreen = () => {
   const [filter, setFilter] = useState("member");
   const [bannerHeight, setBannerHeight] = useState(0);
-  const requests = useSessionState(({ openRequests, member }) =>
-    filter === "member" ? getReceivedRequests(openRequests, member.id) : openRequests,
-  );
-  const openRequest = useOpenRequest();
-  const transitionRequest = useGuardedTransition(requests, bannerHeight);
-  const RequestCollection = useIsWideLayout() ? RequestGrid : RequestList;
-
-  const renderItem = useCallback(
-    ({ item }) => <ReceivedRow request={item} onOpen={openRequest} onAction={transitionRequest} />,
-    [openRequest, transitionRequest],
-  );
 
   return (
     <ScreenLayout
@@ -46,9 +28,9 @@ const ReceivedScreen = () => {
       isScrollable={false}
       onBannersLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
     >
-      <RequestCollection
-        items={requests}
-        renderItem={renderItem}
+      <ReceivedQueue
+        filter={filter}
+        bannerHeight={bannerHeight}
         header={
           <SegmentedControl label="Show" options={FILTER_OPTIONS} value={filter} onValueChange={setFilter} />
         }
