@@ -39,10 +39,9 @@ export const test = baseTest.extend({
 
   /** Opens the app, signed in as `member` if one is given. Resolves to `{ page, proxy }`. */
   openApp: async ({ server, createPage }, provide) => {
-    const proxies = [];
+    const apps = [];
     await provide(async ({ member, path = "/app/", ...contextOptions } = {}) => {
       const proxy = await startNetworkProxy(server.port);
-      proxies.push(proxy);
       const localStorage = [];
       if (member) {
         const { sessionToken } = await member.createSession();
@@ -53,10 +52,15 @@ export const test = baseTest.extend({
       }
       const storageState = { cookies: [], origins: [{ origin: proxy.url, localStorage }] };
       const page = await createPage({ storageState, ...contextOptions });
+      apps.push({ page, proxy });
       await page.goto(proxy.url + path);
       return { page, proxy };
     });
-    await Promise.all(proxies.map((proxy) => proxy.close()));
+    for (const { page, proxy } of apps) {
+      // A page that outlived its proxy would log an error for a font that is still loading.
+      await page.context().close();
+      await proxy.close();
+    }
   },
 });
 
