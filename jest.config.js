@@ -16,4 +16,6 @@ module.exports = {
   // A file's first render also loads and transforms React Native.
   testTimeout: 120000,
   maxWorkers: "75%",
+  // A worker's exit time grows with its heap, and Jest warns of a leak when it exceeds 500 ms.
+  workerIdleMemoryLimit: "500MB",
 };
