@@ -59,10 +59,11 @@ export const getTargetMembers = ({ targetKind, targetMemberId, targetGroupId }, 
   return directory.members.filter(({ active, isProvider }) => active && isProvider);
 };
 
-/** False when the target is gone or everyone in it is off duty, so that nobody would be alerted. */
-export const isTargetReachable = (target, directory, now) =>
-  getTargetMembers(target, directory).some((member) => !isOffDuty(member, now));
-
-/** Like `isTargetReachable`, but the member `senderId` does not count. */
-export const canReachTeammate = (target, directory, now, senderId) =>
-  getTargetMembers(target, directory).some((member) => member.id !== senderId && !isOffDuty(member, now));
+/**
+ * False when the target is gone or everyone in it is off duty, so that nobody would be alerted.
+ * The member `excludedMemberId` does not count.
+ */
+export const isTargetReachable = (target, directory, now, { excludedMemberId } = {}) =>
+  getTargetMembers(target, directory).some(
+    (member) => member.id !== excludedMemberId && !isOffDuty(member, now),
+  );

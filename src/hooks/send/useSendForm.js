@@ -4,9 +4,9 @@ import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import {
   NEXT_AVAILABLE_TARGET,
-  canReachTeammate,
   getDefaultTarget,
   getTargetMembers,
+  isTargetReachable,
 } from "../../utils/targets";
 import { noteSchema } from "../../utils/validation";
 import { useServerMinute } from "../useServerTime";
@@ -58,7 +58,9 @@ export const useSendForm = ({ initialDraft, onSent }) => {
   const getSelectedTarget = () => {
     if (chosenTarget) return getTargetMembers(chosenTarget, directory).length > 0 ? chosenTarget : null;
     const defaultTarget = (signal && getDefaultTarget(signal)) ?? NEXT_AVAILABLE_TARGET;
-    return canReachTeammate(defaultTarget, directory, now, member.id) ? defaultTarget : null;
+    return isTargetReachable(defaultTarget, directory, now, { excludedMemberId: member.id })
+      ? defaultTarget
+      : null;
   };
   const target = getSelectedTarget();
 
