@@ -1,5 +1,5 @@
 import { execFile, spawn } from "node:child_process";
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:net";
 import path from "node:path";
@@ -10,13 +10,21 @@ import { waitUntil } from "./waitUntil";
 export const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
 const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, "server");
 const START_TIMEOUT_MS = 90000;
+// Below the ephemeral range, from which another worker's proxy could get a port before its server binds it.
+const MIN_SERVER_PORT = 10100;
+const MAX_SERVER_PORT = 32000;
 
 const getServerProgramPath = (name) => path.join(SERVER_DIRECTORY, ".venv/bin", name);
 
 export const findFreePort = async () => {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address();
+  const port = randomInt(MIN_SERVER_PORT, MAX_SERVER_PORT);
+  const server = createServer().listen(port, "127.0.0.1");
+  try {
+    await once(server, "listening");
+  } catch (error) {
+    if (error.code === "EADDRINUSE") return findFreePort();
+    throw error;
+  }
   await once(server.close(), "close");
   return port;
 };
