@@ -1,4 +1,4 @@
-import AppProviders from "./src/components/common/AppProviders";
+import AppProviders from "./src/components/providers/AppProviders";
 import RootNavigator from "./src/navigation/RootNavigator";
 
 const App = ({ runtime }) => (

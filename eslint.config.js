@@ -13,9 +13,11 @@ const LAYERS = [
   ["alerts", "watchRelay"],
   ["sync"],
   ["services", "pastedLists"],
+  ["watchProtocol"],
+  ["domain"],
   ["utils", "constants"],
 ];
-const WATCH_SAFE_DIRECTORIES = LAYERS.at(-1);
+const WATCH_SAFE_DIRECTORIES = ["watchProtocol", "domain", "utils", "constants"];
 const LOCKED_PHONE_DIRECTORIES = ["alerts", "watchRelay", "sync", "services"];
 
 const toSourcePaths = (directories) => directories.map((directory) => `src/${directory}`);

@@ -3,8 +3,8 @@ import Avatar from "../src/components/common/Avatar";
 import ErrorNotice from "../src/components/common/ErrorNotice";
 import ListSection from "../src/components/common/ListSection";
 import OptionRow from "../src/components/common/OptionRow";
+import { formatRole } from "../src/domain/members";
 import { useClientState, useRuntime } from "../src/hooks/useRuntime";
-import { formatRole } from "../src/utils/members";
 
 const TestLogins = ({ onSignedIn }) => {
   const { client, adapters } = useRuntime();

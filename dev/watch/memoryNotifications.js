@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { CHANNEL_IMPORTANCE } from "../../src/utils/watchNotifications";
+import { CHANNEL_IMPORTANCE } from "../../src/watchProtocol/notifications";
 
 const hasAlertChannel = ({ channel }) => channel.importance === CHANNEL_IMPORTANCE.high;
 

@@ -1,16 +1,16 @@
 import { SECOND_MS } from "../constants/durations";
+import { isSilent } from "../domain/alertPrefs";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer, createTimer } from "../sync/timers";
-import { isSilent } from "../utils/alertPrefs";
-import { EMPTY_ALERT_HISTORY, alertHistorySchema, invalidateContents } from "./alertHistory";
-import { TEST_NOTIFICATION, createRejectionNotification } from "./notifications";
-import { planAlerts } from "./planAlerts";
+import { EMPTY_ALERT_HISTORY, alertHistorySchema, invalidateContents } from "./planning/alertHistory";
+import { TEST_NOTIFICATION, createRejectionNotification } from "./planning/notifications";
+import { planAlerts } from "./planning/planAlerts";
 import { createReceiptSender } from "./receiptSender";
 
 /**
  * Either function may reject; the runner then plans again after a backoff.
  * @typedef {object} Notifier
- * @property {(notification: import("./notifications").AlertNotification, prefs: object) => Promise<void>} post
+ * @property {(notification: import("./planning/notifications").AlertNotification, prefs: object) => Promise<void>} post
  * @property {(id: string) => Promise<void>} dismiss
  */
 

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
+import { omitPrefsEntries } from "../domain/pendingActions";
 import { serializeTask } from "../sync/serializeTask";
-import { omitPrefsEntries } from "../utils/pendingActions";
-import { createSignedOutNotification } from "./notifications";
+import { createSignedOutNotification } from "./planning/notifications";
 import { createRestrictionMonitor } from "./restrictionMonitor";
 import { startSessionAlerts } from "./sessionAlerts";
 import { createStatusReporter } from "./statusReporter";

@@ -1,8 +1,8 @@
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
+import { getWaitingRequests } from "../domain/requestRules";
 import { postReceipt } from "../services/requestService";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer } from "../sync/timers";
-import { getWaitingRequests } from "../utils/requestRules";
 
 /**
  * Confirms delivery of the Waiting requests that `canConfirm` accepts. Receipts stay out of the outbox:

@@ -1,6 +1,6 @@
 import { MINUTE_MS, ROW_MOVE_GUARD_MS } from "../constants/durations";
 import { startAlertRunner } from "./alertRunner";
-import { ENDED_REQUEST_NOTIFICATION } from "./notifications";
+import { ENDED_REQUEST_NOTIFICATION } from "./planning/notifications";
 
 const RECENT_USE_MS = MINUTE_MS;
 const DEVICE_SOURCES = ["app", "notification"];

@@ -1,4 +1,4 @@
-import { getWaitingRequests } from "../utils/requestRules";
+import { getWaitingRequests } from "../domain/requestRules";
 
 const CONNECTION_TEXTS = {
   connecting: "Connecting…",

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { shallow } from "zustand/shallow";
-import { getErrorMessage } from "../utils/errorMessages";
+import { getErrorMessage } from "../domain/errorMessages";
 import { useDiscardGuard } from "./useDiscardGuard";
 import { useServerMutation } from "./useServerMutation";
 import { useToast } from "./useToast";

@@ -1,4 +1,4 @@
-import { getErrorMessage } from "../utils/errorMessages";
+import { getErrorMessage } from "../domain/errorMessages";
 import { useConfirm } from "./useConfirm";
 import { useServerMutation } from "./useServerMutation";
 import { useToast } from "./useToast";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import SessionProviders from "../components/common/SessionProviders";
-import WindowFrame from "../components/common/WindowFrame";
+import WindowFrame from "../components/layouts/WindowFrame";
+import SessionProviders from "../components/providers/SessionProviders";
 import { useActivationLink } from "../hooks/auth/useActivationLink";
 import { useMarkAppOpened } from "../hooks/useMarkAppOpened";
 import { useClientState, useRuntime } from "../hooks/useRuntime";

@@ -1,4 +1,4 @@
-import { emailSchema, normalizeText } from "../utils/validation";
+import { emailSchema, normalizeText } from "../domain/validation";
 import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
 
 const HEADER_CELL_PATTERN = /^"?(work )?e-?mails?( address(es)?)?:?"?$/i;

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
-import { roomSchema } from "../utils/roomSchema";
-import { normalizeText } from "../utils/validation";
+import { roomSchema } from "../domain/roomSchema";
+import { normalizeText } from "../domain/validation";
 import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
 
 const NAME_HEADER_PATTERN = /^(rooms?|(room )?names?):?$/i;

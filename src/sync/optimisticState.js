@@ -1,4 +1,4 @@
-import { getAllowedActions } from "../utils/requestRules";
+import { getAllowedActions } from "../domain/requestRules";
 
 // What the member sees is the cache with the outbox applied on top. A rejected entry simply leaves the
 // outbox, so nothing is ever rolled back.

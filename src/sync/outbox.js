@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
+import { getErrorMessage } from "../domain/errorMessages";
+import { isExpired } from "../domain/requestRules";
 import { ApiError } from "../services/httpClient";
-import { getErrorMessage } from "../utils/errorMessages";
-import { isExpired } from "../utils/requestRules";
 import { EMPTY_OUTBOX, acceptEntry, addEntry, markReported, rejectEntry } from "./outboxState";
 import { outboxSchema } from "./recordSchemas";
 import { serializeTask } from "./serializeTask";

@@ -7,7 +7,7 @@
  * @property {{ id: string | null, clientId: string, signalTypeId: string, roomId: string }} [request]
  *   For a send or a transition. `id` is null until the server has accepted the send.
  * @property {object} [draft] For a send: the signal, the room, the note and the target.
- * @property {import("../utils/requestRules").TransitionAction} [action] For a transition.
+ * @property {import("../domain/requestRules").TransitionAction} [action] For a transition.
  * @property {object} [changes] For the kinds "member" and "prefs".
  * @property {string} [deviceId] For the kind "prefs".
  */

@@ -1,5 +1,5 @@
+import { isOpen } from "../domain/requestRules";
 import { createEmitter } from "../utils/emitter";
-import { isOpen } from "../utils/requestRules";
 import { createQueryClient } from "./queryClient";
 import { cacheSchema } from "./recordSchemas";
 

@@ -2,8 +2,8 @@ import memoizeOne from "memoize-one";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import { DEFAULT_DEVICE_PREFS, DEFAULT_WATCH_PREFS } from "../constants/prefs";
-import { indexDirectory } from "../utils/directory";
-import { isOpen, sortInQueueOrder } from "../utils/requestRules";
+import { indexDirectory } from "../domain/directory";
+import { isOpen, sortInQueueOrder } from "../domain/requestRules";
 import { applyOutboxToMember, applyOutboxToPrefs, applyOutboxToRequests } from "./optimisticState";
 import { OUTBOX_RECORD_NAME } from "./outbox";
 

@@ -1,9 +1,6 @@
 import dayjs from "dayjs";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../constants/durations";
 
-const WARNING_WAIT_MS = 5 * MINUTE_MS;
-const CRITICAL_WAIT_MS = 10 * MINUTE_MS;
-
 const formatBase60 = (count) => `${Math.floor(count / 60)}:${String(count % 60).padStart(2, "0")}`;
 
 /** Returns "m:ss" below one hour, and "h:mm hr" from then on. */
@@ -11,18 +8,6 @@ export const formatWaitTime = (waitMs) =>
   waitMs < HOUR_MS
     ? formatBase60(Math.floor(waitMs / SECOND_MS))
     : `${formatBase60(Math.floor(waitMs / MINUTE_MS))} hr`;
-
-/** The wait ends when the request does. `now` is the server's time in epoch milliseconds. */
-export const getWaitMs = ({ createdAt, doneAt, cancelledAt }, now) => {
-  const endedAt = doneAt ?? cancelledAt;
-  return Math.max(0, (endedAt ? Date.parse(endedAt) : now) - Date.parse(createdAt));
-};
-
-/** @returns {"normal" | "warning" | "critical"} */
-export const getWaitSeverity = (status, waitMs) => {
-  if (status !== "waiting" || waitMs < WARNING_WAIT_MS) return "normal";
-  return waitMs < CRITICAL_WAIT_MS ? "warning" : "critical";
-};
 
 export const formatClockTime = (time) => dayjs(time).format("h:mm A");
 

@@ -1,8 +1,8 @@
 import { SECOND_MS } from "../constants/durations";
-import { MAX_WATCH_ACTION_AGE_MS } from "../constants/watch";
-import { findDuplicateRequest } from "../utils/recentSends";
-import { formatRequestTitle } from "../utils/requestLabels";
-import { getTargetName, isTargetReachable } from "../utils/targets";
+import { findDuplicateRequest } from "../domain/recentSends";
+import { formatRequestTitle } from "../domain/requestLabels";
+import { getTargetName, isTargetReachable } from "../domain/targets";
+import { MAX_WATCH_ACTION_AGE_MS } from "../watchProtocol/constants";
 import { formatOutboxEntry, formatOutboxResult } from "./actionResults";
 import { getSessionStatus } from "./snapshot";
 

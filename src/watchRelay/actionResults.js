@@ -1,5 +1,5 @@
-import { getRejectionLabels } from "../utils/rejectionLabels";
-import { formatRequestTitle } from "../utils/requestLabels";
+import { getRejectionLabels } from "../domain/rejectionLabels";
+import { formatRequestTitle } from "../domain/requestLabels";
 
 const CONFIRMATION_TEXTS = {
   send: "Sent",

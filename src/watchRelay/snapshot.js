@@ -1,8 +1,8 @@
-import { MAX_WATCH_MESSAGE_BYTES, MAX_WATCH_RESULT_COUNT } from "../constants/watch";
-import { findDuplicateRequest, getRecentSends } from "../utils/recentSends";
-import { getRequestLabels } from "../utils/requestLabels";
-import { getAllowedActions, getReceivedRequests, getWaitingRequests } from "../utils/requestRules";
+import { findDuplicateRequest, getRecentSends } from "../domain/recentSends";
+import { getRequestLabels } from "../domain/requestLabels";
+import { getAllowedActions, getReceivedRequests, getWaitingRequests } from "../domain/requestRules";
 import { formatRecentTime } from "../utils/time";
+import { MAX_WATCH_MESSAGE_BYTES, MAX_WATCH_RESULT_COUNT } from "../watchProtocol/constants";
 import { formatOutboxResult } from "./actionResults";
 
 // The watch draws every row that it gets.

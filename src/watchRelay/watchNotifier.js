@@ -1,19 +1,19 @@
 import { z } from "zod";
 import { ANSWER_LABELS } from "../constants/answers";
 import { ROW_MOVE_GUARD_MS } from "../constants/durations";
+import { getAlertChannel } from "../domain/alertPrefs";
+import { serializeTask } from "../sync/serializeTask";
 import {
   WATCH_PROTOCOL_VERSION,
   WATCH_REQUEST_ATTEMPT_COUNT,
   WATCH_REQUEST_TIMEOUT_MS,
-} from "../constants/watch";
-import { serializeTask } from "../sync/serializeTask";
-import { getAlertChannel } from "../utils/alertPrefs";
+} from "../watchProtocol/constants";
 import {
   CHANNEL_IMPORTANCE,
   createFailureNotification,
   getFailureTag,
   getUnconfirmedLabels,
-} from "../utils/watchNotifications";
+} from "../watchProtocol/notifications";
 
 const SILENT_CHANNEL = {
   id: "silent",

@@ -1,9 +1,9 @@
 import { createStore } from "zustand/vanilla";
 import { MINUTE_MS } from "../constants/durations";
-import { WATCH_REQUEST_TIMEOUT_MS } from "../constants/watch";
 import { serializeTask } from "../sync/serializeTask";
 import { createTimer } from "../sync/timers";
-import { encodeMessage, parseWatchMessage } from "../utils/watchProtocol";
+import { WATCH_REQUEST_TIMEOUT_MS } from "../watchProtocol/constants";
+import { encodeMessage, parseWatchMessage } from "../watchProtocol/messages";
 import { createActionHandler } from "./actionHandler";
 import { createSnapshotContent } from "./snapshot";
 import { createWatchAlerts } from "./watchAlerts";

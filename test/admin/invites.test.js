@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { parseActivationToken } from "../../src/utils/activationInput";
+import { parseActivationToken } from "../../src/domain/activationInput";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openSettings } from "../support/openSettings";

@@ -1,6 +1,6 @@
 import { createAndroidNotifier } from "../../src/adapters/android/androidNotifier";
 import { createAndroidRestrictions } from "../../src/adapters/android/androidRestrictions";
-import { TEST_NOTIFICATION } from "../../src/alerts/notifications";
+import { TEST_NOTIFICATION } from "../../src/alerts/planning/notifications";
 import { DEFAULT_DEVICE_PREFS } from "../../src/constants/prefs";
 import { androidSystem } from "../fakes/fakeExpoNotifications";
 import { createFakeScheduler } from "../fakes/fakeScheduler";

@@ -1,8 +1,8 @@
-import { EMPTY_ALERT_HISTORY, invalidateContents } from "../../src/alerts/alertHistory";
-import { planAlerts } from "../../src/alerts/planAlerts";
+import { EMPTY_ALERT_HISTORY, invalidateContents } from "../../src/alerts/planning/alertHistory";
+import { planAlerts } from "../../src/alerts/planning/planAlerts";
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
-import { indexDirectory } from "../../src/utils/directory";
-import { isOpen, sortInQueueOrder } from "../../src/utils/requestRules";
+import { indexDirectory } from "../../src/domain/directory";
+import { isOpen, sortInQueueOrder } from "../../src/domain/requestRules";
 
 const START_TIME = Date.parse("2027-01-11T10:00:00Z");
 const MEMBER = { id: "me", displayName: "Provider B", available: true, offDutyUntil: null };

@@ -1,4 +1,4 @@
-import { encodeMessage } from "../../src/utils/watchProtocol";
+import { encodeMessage } from "../../src/watchProtocol/messages";
 
 const SAMPLE_ID = "00000000-0000-4000-8000-000000000000";
 

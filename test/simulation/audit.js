@@ -1,4 +1,4 @@
-import { isOpen, sortInQueueOrder } from "../../src/utils/requestRules";
+import { isOpen, sortInQueueOrder } from "../../src/domain/requestRules";
 import { waitUntil } from "../support/waitUntil";
 
 const countBy = (items, getKey) => {

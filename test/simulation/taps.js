@@ -1,4 +1,4 @@
-import { getAllowedActions } from "../../src/utils/requestRules";
+import { getAllowedActions } from "../../src/domain/requestRules";
 
 const SIGNAL_LABELS = ["Patient seated", "Ready for check", "Step out first", "Urgent"];
 // Members mostly act on the top of the queue, which is what makes them race.

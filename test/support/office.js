@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { NEXT_AVAILABLE_TARGET, createGroupTarget, createPersonTarget } from "../../src/domain/targets";
 import { createHttpClient } from "../../src/services/httpClient";
-import { NEXT_AVAILABLE_TARGET, createGroupTarget, createPersonTarget } from "../../src/utils/targets";
 
 const MEMBERS = [
   { displayName: "Avery Admin", role: "admin" },

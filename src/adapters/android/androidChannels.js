@@ -1,6 +1,6 @@
 import { isRunningInExpoGo } from "expo";
 import * as Notifications from "expo-notifications";
-import { getAlertChannel } from "../../utils/alertPrefs";
+import { getAlertChannel } from "../../domain/alertPrefs";
 
 // Expo Go lacks the module behind the channel calls, which reject there. A notification whose channel does
 // not exist is posted on a default one.

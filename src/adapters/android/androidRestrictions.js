@@ -4,7 +4,7 @@ import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 import application from "../../constants/application.json";
-import { getAlertChannel } from "../../utils/alertPrefs";
+import { getAlertChannel } from "../../domain/alertPrefs";
 import { loadChannel, registerChannel } from "./androidChannels";
 
 // Android's `NotificationManager.INTERRUPTION_FILTER_PRIORITY`. Higher values allow no exceptions.

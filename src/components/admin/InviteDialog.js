@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { useResendInvite } from "../../hooks/admin/useInvites";
-import { getErrorMessage } from "../../utils/errorMessages";
 import ActionButton from "../common/ActionButton";
-import DialogLayout from "../common/DialogLayout";
 import ErrorNotice from "../common/ErrorNotice";
+import DialogLayout from "../layouts/DialogLayout";
 import InviteLinkDialog from "./InviteLinkDialog";
 
 /** Offers to resend or revoke a pending invite, and shows the new link after a resend. */

@@ -1,6 +1,6 @@
+import { formatInviteExpiry, isInviteExpired } from "../../domain/invites";
+import { formatRole } from "../../domain/members";
 import { useServerMinute } from "../../hooks/useServerTime";
-import { formatInviteExpiry, isInviteExpired } from "../../utils/invites";
-import { formatRole } from "../../utils/members";
 import Avatar from "../common/Avatar";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";

@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { formatOffDutyTitle, isOffDuty } from "../../domain/members";
 import { useServerTime } from "../../hooks/useServerTime";
 import { useDirectory } from "../../hooks/useSession";
-import { formatOffDutyTitle, isOffDuty } from "../../utils/members";
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
-import OffDutyDialog from "../common/OffDutyDialog";
+import OffDutyDialog from "../members/OffDutyDialog";
 
 /** Time off duty and deactivation for an active member. `actions` comes from `useMemberActions`. */
 const MemberActions = ({ member, actions }) => {

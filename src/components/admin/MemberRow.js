@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
+import { formatRole, isOffDuty } from "../../domain/members";
 import { useServerTime } from "../../hooks/useServerTime";
 import { useSession } from "../../hooks/useSession";
-import { formatRole, isOffDuty } from "../../utils/members";
 import ListRow from "../common/ListRow";
-import MemberAvatar from "../common/MemberAvatar";
+import MemberAvatar from "../members/MemberAvatar";
 
 const formatSubtitle = (member, now) => {
   const role = formatRole(member);

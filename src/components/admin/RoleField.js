@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { formatRole } from "../../utils/members";
+import { formatRole } from "../../domain/members";
 import ListSection from "../common/ListSection";
 import OptionRow from "../common/OptionRow";
 import ChoiceField from "./ChoiceField";

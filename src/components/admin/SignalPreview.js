@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { CUSTOM_SIGNAL_ICON } from "../../constants/signals";
+import { omitArchived } from "../../domain/directory";
+import { NEXT_AVAILABLE_TARGET } from "../../domain/targets";
+import { normalizeText } from "../../domain/validation";
 import { useRequestLabels } from "../../hooks/queue/useRequests";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useDirectory, useSession } from "../../hooks/useSession";
-import { omitArchived } from "../../utils/directory";
-import { NEXT_AVAILABLE_TARGET } from "../../utils/targets";
-import { normalizeText } from "../../utils/validation";
 import SectionHeading from "../common/SectionHeading";
 import RequestCard from "../queue/RequestCard";
 

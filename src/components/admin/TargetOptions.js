@@ -1,13 +1,13 @@
-import { useDirectory } from "../../hooks/useSession";
-import { omitArchived } from "../../utils/directory";
-import { getTargetableMembers } from "../../utils/members";
+import { omitArchived } from "../../domain/directory";
+import { getTargetableMembers } from "../../domain/members";
 import {
   NEXT_AVAILABLE_TARGET,
   createGroupTarget,
   createPersonTarget,
   getTargetName,
-} from "../../utils/targets";
-import SearchableList from "../common/SearchableList";
+} from "../../domain/targets";
+import { useDirectory } from "../../hooks/useSession";
+import SearchableList from "../layouts/SearchableList";
 
 const GENERAL_OPTIONS = [
   { id: "none", target: null },

@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { Modal } from "react-native";
+import { getTargetMembers, getTargetName, isSameTarget } from "../../domain/targets";
 import { useDirectory } from "../../hooks/useSession";
-import { getTargetMembers, getTargetName, isSameTarget } from "../../utils/targets";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
 import OptionRow from "../common/OptionRow";
 import Panel from "../common/Panel";
-import ScreenLayout from "../common/ScreenLayout";
-import TargetAvatar from "../common/TargetAvatar";
-import WindowFrame from "../common/WindowFrame";
+import ScreenLayout from "../layouts/ScreenLayout";
+import WindowFrame from "../layouts/WindowFrame";
+import TargetAvatar from "../members/TargetAvatar";
 import TargetOptions from "./TargetOptions";
 
 const getRowProps = (target, directory) => {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { maxFontScale } from "../../constants/theme";
+import { fillMissingHours, formatHour, formatWaitSeconds, getClockHour } from "../../domain/waitTimes";
 import { useColors } from "../../hooks/useTheme";
-import { fillMissingHours, formatHour, formatWaitSeconds, getClockHour } from "../../utils/waitTimes";
 import Panel from "../common/Panel";
 import ThemedText from "../common/ThemedText";
 

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
+import { formatWaitSeconds } from "../../domain/waitTimes";
 import { useDirectory } from "../../hooks/useSession";
 import { formatCount } from "../../utils/text";
-import { formatWaitSeconds } from "../../utils/waitTimes";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
-import PanelList from "../common/PanelList";
-import SignalAvatar from "../common/SignalAvatar";
 import ThemedText from "../common/ThemedText";
+import PanelList from "../layouts/PanelList";
+import SignalAvatar from "../signals/SignalAvatar";
 import WaitChart from "./WaitChart";
 import WaitSummary from "./WaitSummary";
 

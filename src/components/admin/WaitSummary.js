@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
+import { formatWaitSeconds } from "../../domain/waitTimes";
 import { useIsStackedLayout } from "../../hooks/useLayout";
-import { formatWaitSeconds } from "../../utils/waitTimes";
 import Panel from "../common/Panel";
 import ThemedText from "../common/ThemedText";
 

@@ -1,4 +1,4 @@
-import { omitArchived } from "../../utils/directory";
+import { omitArchived } from "../../domain/directory";
 
 /** Splits rooms, groups or signals into the list section `title` and the section "Archived". */
 export const createCatalogSections = (items, { title, ...sectionFields }) => [

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { CODE_LENGTH } from "../../constants/limits";
 import { maxFontScale, radius, size } from "../../constants/theme";
+import { parseCode } from "../../domain/activationInput";
 import { createStylesHook } from "../../hooks/useTheme";
-import { parseCode } from "../../utils/activationInput";
 import ThemedText from "../common/ThemedText";
 
 /** Six boxes under one invisible input, so that pasting, autofill and screen readers see a single field. */

@@ -2,9 +2,9 @@ import { useId, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
+import { normalizeText } from "../../domain/validation";
 import { createStylesHook } from "../../hooks/useTheme";
 import { countCodePoints } from "../../utils/text";
-import { normalizeText } from "../../utils/validation";
 import ThemedText from "./ThemedText";
 import ThemedTextInput from "./ThemedTextInput";
 

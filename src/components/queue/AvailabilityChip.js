@@ -4,12 +4,12 @@ import { AVAILABILITY_STYLES } from "../../constants/availability";
 import { maxFontScale, size } from "../../constants/theme";
 import { useAvailability } from "../../hooks/settings/useAvailability";
 import { createStylesHook } from "../../hooks/useTheme";
-import DialogLayout from "../common/DialogLayout";
-import OffDutyDialog from "../common/OffDutyDialog";
 import OptionRow from "../common/OptionRow";
 import StatusDot from "../common/StatusDot";
 import ThemedText from "../common/ThemedText";
 import Touchable from "../common/Touchable";
+import DialogLayout from "../layouts/DialogLayout";
+import OffDutyDialog from "../members/OffDutyDialog";
 
 const AvailabilityChip = () => {
   const styles = useStyles();

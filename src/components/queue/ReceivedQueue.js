@@ -1,9 +1,9 @@
 import { useCallback } from "react";
+import { getReceivedRequests } from "../../domain/requestRules";
 import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
 import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useSessionState } from "../../hooks/useSession";
-import { getReceivedRequests } from "../../utils/requestRules";
 import ReceivedRow from "./ReceivedRow";
 import RequestGrid from "./RequestGrid";
 import RequestList from "./RequestList";

@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet, View } from "react-native";
-import { contentStyle } from "../common/ScreenLayout";
+import { contentStyle } from "../layouts/ScreenLayout";
 import { SEND_BUTTON_CLEARANCE } from "./SendButton";
 
 const getKey = ({ clientId, key }) => clientId ?? key;

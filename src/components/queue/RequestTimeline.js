@@ -1,7 +1,7 @@
+import { describeRequestEvent } from "../../domain/requestHistory";
 import { useRequestEvents } from "../../hooks/queue/useRequestEvents";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
-import { describeRequestEvent } from "../../utils/requestHistory";
 import { formatClockTime } from "../../utils/time";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";

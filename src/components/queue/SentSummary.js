@@ -1,7 +1,7 @@
+import { getMemberName } from "../../domain/requestLabels";
+import { getDeliveryStatus } from "../../domain/requestRules";
 import { useServerTime } from "../../hooks/useServerTime";
 import { useSessionState } from "../../hooks/useSession";
-import { getMemberName } from "../../utils/requestLabels";
-import { getDeliveryStatus } from "../../utils/requestRules";
 import { formatClockTime } from "../../utils/time";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
+import { isExpired } from "../../domain/requestRules";
 import { useColors } from "../../hooks/useTheme";
-import { isExpired } from "../../utils/requestRules";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 

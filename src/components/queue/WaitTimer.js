@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
+import { getWaitMs, getWaitSeverity } from "../../domain/lateness";
 import { useServerTime } from "../../hooks/useServerTime";
-import { formatWaitTime, getWaitMs, getWaitSeverity } from "../../utils/time";
+import { formatWaitTime } from "../../utils/time";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 

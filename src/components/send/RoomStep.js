@@ -1,14 +1,14 @@
 import { FlatList, StyleSheet, View } from "react-native";
 import { MAX_NOTE_LENGTH } from "../../constants/limits";
+import { getRoomSearchText } from "../../domain/directory";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useSearch } from "../../hooks/useSearch";
-import { getRoomSearchText } from "../../utils/directory";
 import NoMatches from "../common/NoMatches";
 import OptionTile from "../common/OptionTile";
-import { VIRTUALIZED_FORM_PROPS } from "../common/PanelList";
-import { contentStyle } from "../common/ScreenLayout";
 import SearchField from "../common/SearchField";
 import TextField from "../common/TextField";
+import { VIRTUALIZED_FORM_PROPS } from "../layouts/PanelList";
+import { contentStyle } from "../layouts/ScreenLayout";
 import StepQuestion from "./StepQuestion";
 
 const CELL_PADDING = 5;

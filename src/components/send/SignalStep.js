@@ -1,12 +1,12 @@
 import { ScrollView, StyleSheet } from "react-native";
+import { omitArchived } from "../../domain/directory";
 import { useRecentSends } from "../../hooks/send/useRecentSends";
 import { useDirectory } from "../../hooks/useSession";
-import { omitArchived } from "../../utils/directory";
 import ListRow from "../common/ListRow";
 import Panel from "../common/Panel";
-import { contentStyle } from "../common/ScreenLayout";
 import SectionHeading from "../common/SectionHeading";
-import SignalAvatar from "../common/SignalAvatar";
+import { contentStyle } from "../layouts/ScreenLayout";
+import SignalAvatar from "../signals/SignalAvatar";
 import RecentSends from "./RecentSends";
 import StepQuestion from "./StepQuestion";
 

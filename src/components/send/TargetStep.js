@@ -1,21 +1,21 @@
-import { useServerMinute } from "../../hooks/useServerTime";
-import { useSessionState } from "../../hooks/useSession";
-import { omitArchived } from "../../utils/directory";
-import { formatRole, getActiveGroupMembers, getTargetableMembers } from "../../utils/members";
-import { countFreeProviders, getMemberStatus } from "../../utils/memberStatus";
+import { omitArchived } from "../../domain/directory";
+import { formatRole, getActiveGroupMembers, getTargetableMembers } from "../../domain/members";
+import { countFreeProviders, getMemberStatus } from "../../domain/memberStatus";
 import {
   NEXT_AVAILABLE_TARGET,
   createGroupTarget,
   createPersonTarget,
   getTargetMembers,
   isSameTarget,
-} from "../../utils/targets";
+} from "../../domain/targets";
+import { useServerMinute } from "../../hooks/useServerTime";
+import { useSessionState } from "../../hooks/useSession";
 import { formatCount } from "../../utils/text";
 import OptionRow from "../common/OptionRow";
 import OptionTile from "../common/OptionTile";
-import SearchableList from "../common/SearchableList";
-import TargetAvatar from "../common/TargetAvatar";
-import PersonOption from "./PersonOption";
+import SearchableList from "../layouts/SearchableList";
+import PersonOption from "../members/PersonOption";
+import TargetAvatar from "../members/TargetAvatar";
 import StepQuestion from "./StepQuestion";
 
 const formatProviderStatus = (providers, state, now) => {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { DEVICE_STYLES } from "../../constants/prefs";
+import { formatAlertStyle, formatSound } from "../../domain/alertPrefs";
 import { useSession, useSessionState } from "../../hooks/useSession";
-import { formatAlertStyle, formatSound } from "../../utils/alertPrefs";
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 import ReducedMotionRow from "./ReducedMotionRow";

@@ -1,6 +1,6 @@
 import { WATCH_STATUSES } from "../../constants/watchStatuses";
+import { getPlanUsage } from "../../domain/plan";
 import { useDirectory } from "../../hooks/useSession";
-import { getPlanUsage } from "../../utils/plan";
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 

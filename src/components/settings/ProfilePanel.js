@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { formatRole } from "../../domain/members";
 import { useAvailability } from "../../hooks/settings/useAvailability";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
-import { formatRole } from "../../utils/members";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
-import OffDutyDialog from "../common/OffDutyDialog";
 import Panel from "../common/Panel";
 import SegmentedControl from "../common/SegmentedControl";
+import OffDutyDialog from "../members/OffDutyDialog";
 
 const AVAILABILITY_OPTIONS = [
   { value: "available", label: "Available" },

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { omitArchived } from "../../domain/directory";
+import { getTargetableMembers } from "../../domain/members";
 import { useInvites } from "../../hooks/admin/useInvites";
 import { useTestAlert } from "../../hooks/alerts/useTestAlert";
 import { useProviderAnswer } from "../../hooks/settings/useProviderAnswer";
 import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 import { useDirectory, useSession } from "../../hooks/useSession";
-import { omitArchived } from "../../utils/directory";
-import { getTargetableMembers } from "../../utils/members";
 import IconButton from "../common/IconButton";
 import Panel from "../common/Panel";
 import SegmentedControl from "../common/SegmentedControl";

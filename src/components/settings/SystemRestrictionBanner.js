@@ -1,5 +1,5 @@
 import { useAlertRestrictions } from "../../hooks/alerts/useAlertRestrictions";
-import RestrictionBanner from "../common/RestrictionBanner";
+import RestrictionBanner from "../banners/RestrictionBanner";
 
 /** Shows the most serious restriction; the next one follows once it is lifted. */
 const SystemRestrictionBanner = () => {

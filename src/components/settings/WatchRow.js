@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { WATCH_STATUSES } from "../../constants/watchStatuses";
+import { formatVibration } from "../../domain/alertPrefs";
 import { useWatchStatus } from "../../hooks/settings/useWatchStatus";
 import { useSessionState } from "../../hooks/useSession";
-import { formatVibration } from "../../utils/alertPrefs";
 import ListRow from "../common/ListRow";
 
 const WatchRow = () => {

@@ -1,7 +1,7 @@
 import { useController } from "react-hook-form";
 import { z } from "zod";
+import { createNameSchema } from "../../domain/validation";
 import { createGroup, deleteGroup, updateGroup } from "../../services/groupService";
-import { createNameSchema } from "../../utils/validation";
 import { useDirectory } from "../useSession";
 import { useCatalogForm } from "./useCatalogForm";
 

@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { isInviteExpired } from "../../domain/invites";
 import { parseEmailList } from "../../pastedLists/emailList";
 import { createInvite } from "../../services/inviteService";
-import { isInviteExpired } from "../../utils/invites";
 import { useServerMinute } from "../useServerTime";
 import { useDirectory } from "../useSession";
 import { useInvites } from "./useInvites";

@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { formatEntryProblems } from "../../pastedLists/pastedList";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { useDiscardGuard } from "../useDiscardGuard";
 import { useSession } from "../useSession";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { createNameSchema } from "../../domain/validation";
 import { updateMember } from "../../services/memberService";
-import { createNameSchema } from "../../utils/validation";
 import { useConfirm } from "../useConfirm";
 import { useEditForm } from "../useEditForm";
 import { useSession } from "../useSession";

@@ -1,5 +1,5 @@
+import { appendPendingWarning } from "../../domain/pendingActions";
 import { createRoomSession } from "../../services/roomService";
-import { appendPendingWarning } from "../../utils/pendingActions";
 import { useRuntime } from "../useRuntime";
 import { useServerAction } from "../useServerAction";
 import { useSessionState } from "../useSession";

@@ -1,5 +1,5 @@
+import { roomSchema } from "../../domain/roomSchema";
 import { createRoom, deleteRoom, updateRoom } from "../../services/roomService";
-import { roomSchema } from "../../utils/roomSchema";
 import { useDirectory } from "../useSession";
 import { useCatalogForm } from "./useCatalogForm";
 

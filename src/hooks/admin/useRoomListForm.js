@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import { omitArchived } from "../../domain/directory";
 import { getRoomKey, parseRoomList } from "../../pastedLists/roomList";
 import { createRoom } from "../../services/roomService";
-import { omitArchived } from "../../utils/directory";
 import { formatCount } from "../../utils/text";
 import { useDirectory } from "../useSession";
 import { useToast } from "../useToast";

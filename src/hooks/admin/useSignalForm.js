@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { z } from "zod";
 import { SIGNAL_PALETTE } from "../../constants/signalPalette";
+import { omitArchived } from "../../domain/directory";
+import { getDefaultTarget } from "../../domain/targets";
+import { createNameSchema } from "../../domain/validation";
 import { createSignal, deleteSignal, updateSignal } from "../../services/signalService";
-import { omitArchived } from "../../utils/directory";
-import { getDefaultTarget } from "../../utils/targets";
-import { createNameSchema } from "../../utils/validation";
 import { useDirectory } from "../useSession";
 import { useCatalogForm } from "./useCatalogForm";
 

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { sendTestAlert } from "../../services/prefsService";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
+import { parseActivationToken } from "../../domain/activationInput";
 import { lookUpInvite } from "../../services/sessionService";
-import { parseActivationToken } from "../../utils/activationInput";
 import { useRuntime } from "../useRuntime";
 import { useSignOut } from "./useSignOut";
 

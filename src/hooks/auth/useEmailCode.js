@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
+import { getErrorMessage } from "../../domain/errorMessages";
+import { createNameSchema, emailSchema } from "../../domain/validation";
 import { requestActivationCode, requestSignInCode, verifyCode } from "../../services/sessionService";
-import { getErrorMessage } from "../../utils/errorMessages";
-import { createNameSchema, emailSchema } from "../../utils/validation";
 import { useRuntime } from "../useRuntime";
 
 const signInSchema = z.object({ email: emailSchema });

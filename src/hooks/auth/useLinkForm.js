@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
-import { parseActivationToken } from "../../utils/activationInput";
+import { parseActivationToken } from "../../domain/activationInput";
 
 const linkSchema = z.object({
   link: z.string().refine(parseActivationToken, "Paste the whole link from your invitation email"),

@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { appendPendingWarning } from "../../utils/pendingActions";
+import { appendPendingWarning } from "../../domain/pendingActions";
 import { useConfirm } from "../useConfirm";
 import { useRuntime } from "../useRuntime";
 import { useSession } from "../useSession";

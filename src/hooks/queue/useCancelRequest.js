@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { formatRequestTitle } from "../../utils/requestLabels";
+import { formatRequestTitle } from "../../domain/requestLabels";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
 

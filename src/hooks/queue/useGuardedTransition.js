@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
+import { getAllowedActions } from "../../domain/requestRules";
 import { createMoveGuard } from "../../utils/moveGuard";
-import { getAllowedActions } from "../../utils/requestRules";
 import { useCurrentMember, useSession } from "../useSession";
 
 /**

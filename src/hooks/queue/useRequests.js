@@ -1,5 +1,5 @@
-import { getRequestLabels } from "../../utils/requestLabels";
-import { getAllowedActions, getWaitingRequests } from "../../utils/requestRules";
+import { getRequestLabels } from "../../domain/requestLabels";
+import { getAllowedActions, getWaitingRequests } from "../../domain/requestRules";
 import { useSessionState } from "../useSession";
 
 export const useRequestLabels = (request) =>

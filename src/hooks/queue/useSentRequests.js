@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { isExpired, isOpen, sortInQueueOrder } from "../../utils/requestRules";
+import { isExpired, isOpen, sortInQueueOrder } from "../../domain/requestRules";
 import { getOfficeDate } from "../../utils/time";
 import { useServerMinute } from "../useServerTime";
 import { useSessionState } from "../useSession";

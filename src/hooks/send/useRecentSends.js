@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { getRecentSends } from "../../utils/recentSends";
+import { getRecentSends } from "../../domain/recentSends";
 import { useOwnRequests } from "../queue/useRequests";
 import { useServerMinute } from "../useServerTime";
 import { useSessionState } from "../useSession";

@@ -7,8 +7,8 @@ import {
   getDefaultTarget,
   getTargetMembers,
   isTargetReachable,
-} from "../../utils/targets";
-import { noteSchema } from "../../utils/validation";
+} from "../../domain/targets";
+import { noteSchema } from "../../domain/validation";
 import { useServerMinute } from "../useServerTime";
 import { useCurrentMember, useDirectory } from "../useSession";
 import { useSendSignal } from "./useSendSignal";

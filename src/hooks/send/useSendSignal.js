@@ -1,6 +1,6 @@
 import { useRef } from "react";
-import { findDuplicateRequest } from "../../utils/recentSends";
-import { formatRequestTitle, getMemberName } from "../../utils/requestLabels";
+import { findDuplicateRequest } from "../../domain/recentSends";
+import { formatRequestTitle, getMemberName } from "../../domain/requestLabels";
 import { useCancelRequest } from "../queue/useCancelRequest";
 import { useConfirm } from "../useConfirm";
 import { useSession } from "../useSession";

@@ -1,6 +1,6 @@
 import { z } from "zod";
+import { createNameSchema } from "../../domain/validation";
 import { updateCurrentMember } from "../../services/memberService";
-import { createNameSchema } from "../../utils/validation";
 import { useEditForm } from "../useEditForm";
 import { useCurrentMember } from "../useSession";
 

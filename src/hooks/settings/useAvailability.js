@@ -1,4 +1,4 @@
-import { formatOffDutyTitle, getAvailability } from "../../utils/members";
+import { formatOffDutyTitle, getAvailability } from "../../domain/members";
 import { useServerTime } from "../useServerTime";
 import { useCurrentMember, useDirectory, useSession } from "../useSession";
 

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useCallback, useMemo } from "react";
 import { z } from "zod";
-import { getTargetableMembers } from "../../utils/members";
+import { getTargetableMembers } from "../../domain/members";
 import { useSession, useSessionState } from "../useSession";
 
 const QUERY_KEY = ["setupProgress"];

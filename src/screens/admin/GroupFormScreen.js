@@ -1,13 +1,13 @@
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
-import FormLayout from "../../components/common/FormLayout";
-import MemberAvatar from "../../components/common/MemberAvatar";
 import OptionRow from "../../components/common/OptionRow";
-import SearchableList from "../../components/common/SearchableList";
 import TextField from "../../components/common/TextField";
+import FormLayout from "../../components/layouts/FormLayout";
+import SearchableList from "../../components/layouts/SearchableList";
+import MemberAvatar from "../../components/members/MemberAvatar";
+import { formatRole, getTargetableMembers } from "../../domain/members";
 import { useGroupForm } from "../../hooks/admin/useGroupForm";
 import { useDirectory } from "../../hooks/useSession";
-import { formatRole, getTargetableMembers } from "../../utils/members";
 
 const getSearchText = (member) => `${member.displayName} ${formatRole(member)}`;
 

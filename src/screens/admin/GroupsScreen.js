@@ -3,10 +3,10 @@ import ActionButton from "../../components/common/ActionButton";
 import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
-import ScreenLayout from "../../components/common/ScreenLayout";
-import SearchableList from "../../components/common/SearchableList";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
+import SearchableList from "../../components/layouts/SearchableList";
+import { getActiveGroupMembers } from "../../domain/members";
 import { useDirectory } from "../../hooks/useSession";
-import { getActiveGroupMembers } from "../../utils/members";
 import { formatCount } from "../../utils/text";
 
 const GroupsScreen = ({ navigation }) => {

@@ -3,7 +3,7 @@ import InviteResult from "../../components/admin/InviteResult";
 import IssuedInvites from "../../components/admin/IssuedInvites";
 import ListField from "../../components/admin/ListField";
 import RoleField from "../../components/admin/RoleField";
-import FormLayout from "../../components/common/FormLayout";
+import FormLayout from "../../components/layouts/FormLayout";
 import { useInviteForm } from "../../hooks/admin/useInviteForm";
 
 const formatSubmitLabel = ({ isSaving, progressText, newEntryCount }) => {

@@ -4,11 +4,11 @@ import InviteRow from "../../components/admin/InviteRow";
 import MemberRow from "../../components/admin/MemberRow";
 import ActionButton from "../../components/common/ActionButton";
 import ErrorNotice from "../../components/common/ErrorNotice";
-import ScreenLayout from "../../components/common/ScreenLayout";
-import SearchableList from "../../components/common/SearchableList";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
+import SearchableList from "../../components/layouts/SearchableList";
+import { formatRole } from "../../domain/members";
 import { useInvites, useRevokeInvite } from "../../hooks/admin/useInvites";
 import { useDirectory } from "../../hooks/useSession";
-import { formatRole } from "../../utils/members";
 
 /** `person` is a member or an invite. */
 const getSearchText = (person) => [person.displayName, person.email, formatRole(person)].join(" ");

@@ -1,8 +1,8 @@
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
-import FormLayout from "../../components/common/FormLayout";
 import ListRow from "../../components/common/ListRow";
 import TextField from "../../components/common/TextField";
+import FormLayout from "../../components/layouts/FormLayout";
 import { useRoomComputer } from "../../hooks/admin/useRoomComputer";
 import { useRoomForm } from "../../hooks/admin/useRoomForm";
 

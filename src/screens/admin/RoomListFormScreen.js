@@ -1,8 +1,8 @@
 import EntryPreview from "../../components/admin/EntryPreview";
 import ListField from "../../components/admin/ListField";
-import FormLayout from "../../components/common/FormLayout";
 import Panel from "../../components/common/Panel";
 import SwitchRow from "../../components/common/SwitchRow";
+import FormLayout from "../../components/layouts/FormLayout";
 import { useRoomListForm } from "../../hooks/admin/useRoomListForm";
 import { formatCount } from "../../utils/text";
 

@@ -4,11 +4,11 @@ import ActionButton from "../../components/common/ActionButton";
 import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
-import ScreenLayout from "../../components/common/ScreenLayout";
-import SearchableList from "../../components/common/SearchableList";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
+import SearchableList from "../../components/layouts/SearchableList";
+import { getRoomSearchText } from "../../domain/directory";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useDirectory } from "../../hooks/useSession";
-import { getRoomSearchText } from "../../utils/directory";
 
 const RoomsScreen = ({ navigation }) => {
   const { rooms } = useDirectory();

@@ -4,9 +4,9 @@ import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
 import SignalPreview from "../../components/admin/SignalPreview";
 import TargetPicker from "../../components/admin/TargetPicker";
-import FormLayout from "../../components/common/FormLayout";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import TextField from "../../components/common/TextField";
+import FormLayout from "../../components/layouts/FormLayout";
 import { useSignalForm } from "../../hooks/admin/useSignalForm";
 
 const URGENCY_OPTIONS = [

@@ -6,13 +6,13 @@ import Banner from "../../components/common/Banner";
 import FooterNote from "../../components/common/FooterNote";
 import Icon from "../../components/common/Icon";
 import ListRow from "../../components/common/ListRow";
-import PanelList from "../../components/common/PanelList";
-import ScreenLayout from "../../components/common/ScreenLayout";
-import SignalAvatar from "../../components/common/SignalAvatar";
+import PanelList from "../../components/layouts/PanelList";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
+import SignalAvatar from "../../components/signals/SignalAvatar";
+import { formatPlanLimit } from "../../domain/errorMessages";
+import { getPlanUsage } from "../../domain/plan";
+import { getDefaultTarget, getTargetName } from "../../domain/targets";
 import { useDirectory } from "../../hooks/useSession";
-import { formatPlanLimit } from "../../utils/errorMessages";
-import { getPlanUsage } from "../../utils/plan";
-import { getDefaultTarget, getTargetName } from "../../utils/targets";
 
 const renderBuiltInSignal = (signal) => (
   <ListRow

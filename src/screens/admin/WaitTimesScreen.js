@@ -4,11 +4,11 @@ import WaitReport from "../../components/admin/WaitReport";
 import ActionButton from "../../components/common/ActionButton";
 import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
-import ScreenLayout, { contentStyle } from "../../components/common/ScreenLayout";
 import SegmentedControl from "../../components/common/SegmentedControl";
+import ScreenLayout, { contentStyle } from "../../components/layouts/ScreenLayout";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { useWaitTimes } from "../../hooks/admin/useWaitTimes";
 import { useIsOffline } from "../../hooks/useConnection";
-import { getErrorMessage } from "../../utils/errorMessages";
 
 const PERIOD_OPTIONS = [
   { value: 1, label: "Today" },

@@ -2,16 +2,16 @@ import AuthLayout from "../../components/auth/AuthLayout";
 import CodeRequestButton from "../../components/auth/CodeRequestButton";
 import EmailField from "../../components/auth/EmailField";
 import InvalidLinkNotice from "../../components/auth/InvalidLinkNotice";
+import Disclaimer from "../../components/banners/Disclaimer";
 import ActionButton from "../../components/common/ActionButton";
-import Disclaimer from "../../components/common/Disclaimer";
 import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
 import TextField from "../../components/common/TextField";
 import ThemedText from "../../components/common/ThemedText";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { useIdentityForm } from "../../hooks/auth/useEmailCode";
 import { useInviteLookup } from "../../hooks/auth/useInviteLookup";
 import { useRuntime } from "../../hooks/useRuntime";
-import { getErrorMessage } from "../../utils/errorMessages";
 
 const ActivationScreen = ({ navigation, route }) => {
   const { token } = route.params;

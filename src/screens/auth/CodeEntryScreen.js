@@ -8,9 +8,9 @@ import ErrorNotice from "../../components/common/ErrorNotice";
 import ThemedText from "../../components/common/ThemedText";
 import { SECOND_MS } from "../../constants/durations";
 import { CODE_LENGTH } from "../../constants/limits";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { useCountdown } from "../../hooks/auth/useCountdown";
 import { useCodeVerification } from "../../hooks/auth/useEmailCode";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { formatWaitTime } from "../../utils/time";
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;

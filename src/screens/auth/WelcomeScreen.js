@@ -1,8 +1,8 @@
 import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
+import { getErrorMessage } from "../../domain/errorMessages";
 import { useClientState } from "../../hooks/useRuntime";
-import { getErrorMessage } from "../../utils/errorMessages";
 
 const WelcomeScreen = ({ navigation }) => {
   const signOutReason = useClientState((state) => state.signOutReason);

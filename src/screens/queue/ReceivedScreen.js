@@ -1,7 +1,7 @@
 import { useState } from "react";
 import EmptyState from "../../components/common/EmptyState";
-import ScreenLayout from "../../components/common/ScreenLayout";
 import SegmentedControl from "../../components/common/SegmentedControl";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
 import AvailabilityChip from "../../components/queue/AvailabilityChip";
 import ReceivedQueue from "../../components/queue/ReceivedQueue";
 import SendButton from "../../components/queue/SendButton";

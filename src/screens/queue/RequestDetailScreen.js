@@ -4,16 +4,16 @@ import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
-import ScreenLayout from "../../components/common/ScreenLayout";
-import TargetAvatar from "../../components/common/TargetAvatar";
 import ThemedText from "../../components/common/ThemedText";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
+import TargetAvatar from "../../components/members/TargetAvatar";
 import RequestActions from "../../components/queue/RequestActions";
 import RequestCard from "../../components/queue/RequestCard";
 import RequestTimeline from "../../components/queue/RequestTimeline";
 import { MAX_URGENCY } from "../../constants/signals";
+import { getTargetName } from "../../domain/targets";
 import { useAllowedActions, useRequestLabels } from "../../hooks/queue/useRequests";
 import { useDirectory, useSessionState } from "../../hooks/useSession";
-import { getTargetName } from "../../utils/targets";
 
 const RequestDetail = ({ request, onBack }) => {
   const labels = useRequestLabels(request);

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 import EmptyState from "../../components/common/EmptyState";
-import ScreenLayout from "../../components/common/ScreenLayout";
 import SectionHeading from "../../components/common/SectionHeading";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
 import RequestList from "../../components/queue/RequestList";
 import SendButton from "../../components/queue/SendButton";
 import SentRow from "../../components/queue/SentRow";

@@ -3,17 +3,17 @@ import { StyleSheet } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
 import DoubleTapGuard from "../../components/common/DoubleTapGuard";
-import ScreenLayout from "../../components/common/ScreenLayout";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
 import NoRoomsNotice from "../../components/send/NoRoomsNotice";
 import RoomStep from "../../components/send/RoomStep";
 import SignalStep from "../../components/send/SignalStep";
 import StepIndicator from "../../components/send/StepIndicator";
 import TargetStep from "../../components/send/TargetStep";
+import { omitArchived } from "../../domain/directory";
+import { getTargetName } from "../../domain/targets";
 import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/send/useSendForm";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useDirectory } from "../../hooks/useSession";
-import { omitArchived } from "../../utils/directory";
-import { getTargetName } from "../../utils/targets";
 
 const REMOVED_CHOICE_MESSAGES = {
   [SIGNAL_STEP]: "The signal you chose was just removed. Choose another.",

@@ -1,8 +1,8 @@
-import FormLayout from "../../components/common/FormLayout";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
-import MemberSummary from "../../components/common/MemberSummary";
 import TextField from "../../components/common/TextField";
+import FormLayout from "../../components/layouts/FormLayout";
+import MemberSummary from "../../components/members/MemberSummary";
 import PlanDetails from "../../components/settings/PlanDetails";
 import { useAccountForm } from "../../hooks/settings/useAccountForm";
 import { useSignOutOtherDevices } from "../../hooks/settings/useSignOutOtherDevices";

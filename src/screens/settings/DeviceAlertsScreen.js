@@ -1,4 +1,4 @@
-import ScreenLayout from "../../components/common/ScreenLayout";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
 import AlertPrefsForm from "../../components/settings/AlertPrefsForm";
 import SystemRestrictionBanner from "../../components/settings/SystemRestrictionBanner";
 import TestAlertButton from "../../components/settings/TestAlertButton";

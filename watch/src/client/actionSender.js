@@ -3,9 +3,9 @@ import {
   MAX_WATCH_RESULT_COUNT,
   WATCH_REQUEST_ATTEMPT_COUNT,
   WATCH_REQUEST_TIMEOUT_MS,
-} from "../../../src/constants/watch";
-import { getUnconfirmedLabels } from "../../../src/utils/watchNotifications";
-import { encodeMessage, parsePhoneMessage } from "../../../src/utils/watchProtocol";
+} from "../../../src/watchProtocol/constants";
+import { encodeMessage, parsePhoneMessage } from "../../../src/watchProtocol/messages";
+import { getUnconfirmedLabels } from "../../../src/watchProtocol/notifications";
 
 const formatTitle = ({ signalLabel, roomName }) => `${signalLabel} · ${roomName}`;
 

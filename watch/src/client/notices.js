@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { createFailureNotification } from "../../../src/utils/watchNotifications";
+import { createFailureNotification } from "../../../src/watchProtocol/notifications";
 
 /**
  * The outcome of one tap.

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { SECOND_MS } from "../../../src/constants/durations";
-import { WATCH_REQUEST_ATTEMPT_COUNT, WATCH_REQUEST_TIMEOUT_MS } from "../../../src/constants/watch";
-import { encodeMessage, parsePhoneMessage } from "../../../src/utils/watchProtocol";
+import { WATCH_REQUEST_ATTEMPT_COUNT, WATCH_REQUEST_TIMEOUT_MS } from "../../../src/watchProtocol/constants";
+import { encodeMessage, parsePhoneMessage } from "../../../src/watchProtocol/messages";
 
 const SYNC_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_CLOCK_ERROR_MS = 2 * SECOND_MS;

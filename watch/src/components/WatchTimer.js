@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
-import { formatWaitTime, getWaitMs, getWaitSeverity } from "../../../src/utils/time";
+import { getWaitMs, getWaitSeverity } from "../../../src/domain/lateness";
+import { formatWaitTime } from "../../../src/utils/time";
 import { useClock } from "../hooks/useClock";
 import WatchText from "./WatchText";
 

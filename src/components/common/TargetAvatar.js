@@ -1,8 +1,0 @@
-import Avatar from "./Avatar";
-
-const TARGET_ICONS = { next: "flash", group: "people" };
-
-/** A person has their initial in place of an icon. */
-const TargetAvatar = ({ targetKind, name }) => <Avatar icon={TARGET_ICONS[targetKind]} name={name} />;
-
-export default TargetAvatar;

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { maxFontScale, size } from "../../constants/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { createStylesHook } from "../../hooks/useTheme";
+import IconButton from "../common/IconButton";
+import ThemedText from "../common/ThemedText";
+
+const TitleBar = ({ title, onBack, isCloseButton, action }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // A tab's button already speaks its title.
+  useAnnouncement(onBack && title);
+
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top }]}>
+      <View style={styles.side}>
+        {onBack && (
+          <IconButton
+            icon={isCloseButton ? "close" : "chevron-back"}
+            label={isCloseButton ? "Close" : "Back"}
+            color="onPrimary"
+            onPress={onBack}
+          />
+        )}
+      </View>
+      <ThemedText
+        role="heading"
+        variant="title"
+        color="onPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.titleBar}
+        style={styles.title}
+      >
+        {title}
+      </ThemedText>
+      <View style={[styles.side, action && styles.actionSide]}>{action}</View>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: "row",
+      alignItems: "center",
+      paddingHorizontal: 4,
+      backgroundColor: colors.titleBar,
+    },
+    side: { flex: 1, minWidth: size.touchTarget, height: size.titleBar, justifyContent: "center" },
+    actionSide: { minWidth: 124, alignItems: "flex-end" },
+    title: { flexShrink: 1 },
+  }),
+);
+
+export default TitleBar;

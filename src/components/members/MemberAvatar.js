@@ -1,0 +1,12 @@
+import Avatar from "../common/Avatar";
+
+const MemberAvatar = ({ member, diameter }) => (
+  <Avatar
+    name={member.displayName}
+    icon={member.roomId && "desktop-outline"}
+    tone={member.active ? "info" : "neutral"}
+    diameter={diameter}
+  />
+);
+
+export default MemberAvatar;
