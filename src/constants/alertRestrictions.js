@@ -25,7 +25,7 @@ export const ALERT_RESTRICTIONS = {
     actionLabel: "Fix this",
   },
   autoplay: {
-    tone: "info",
+    intent: "info",
     icon: "volume-mute",
     message: "This browser is muted until you click.",
     actionLabel: "Turn on sound",

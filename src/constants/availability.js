@@ -1,6 +1,6 @@
-/** `tone` names a colour of the theme. */
+/** `intent` names a colour of the theme. */
 export const AVAILABILITY_STYLES = {
-  available: { label: "Available", tone: "success" },
-  busy: { label: "Busy", tone: "warning" },
-  offDuty: { label: "Off duty", tone: "neutral" },
+  available: { label: "Available", intent: "success" },
+  busy: { label: "Busy", intent: "warning" },
+  offDuty: { label: "Off duty", intent: "neutral" },
 };

@@ -26,7 +26,7 @@ export const lightColors = {
   shadow: "rgba(16, 24, 40, 0.14)",
   floatingShadow: "rgba(16, 24, 40, 0.3)",
   backdrop: "rgba(16, 24, 40, 0.5)",
-  // Each tone is a text colour and the fill that it is readable on.
+  // Each intent is a text colour and the fill that it is readable on.
   info: "#1565C0",
   infoFill: "#E3F2FD",
   warning: "#9A4D00",

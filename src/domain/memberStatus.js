@@ -4,14 +4,14 @@ import { getAvailability } from "./members";
 const findAcknowledgedRequest = (member, openRequests) =>
   openRequests.find(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id);
 
-/** Returns the `label` and the `tone` that Send shows beside a person. */
+/** Returns the `label` and the `intent` that Send shows beside a person. */
 export const getMemberStatus = (member, { openRequests, directory }, now) => {
   const availability = getAvailability(member, now);
   if (availability === "offDuty") return AVAILABILITY_STYLES.offDuty;
-  if (!member.isSignedIn) return { label: "Signed out", tone: "neutral" };
+  if (!member.isSignedIn) return { label: "Signed out", intent: "neutral" };
   const room = directory.roomsById[findAcknowledgedRequest(member, openRequests)?.roomId];
   if (room)
-    return { label: room.name, tone: "info", icon: "walk", spokenLabel: `On the way to ${room.name}` };
+    return { label: room.name, intent: "info", icon: "walk", spokenLabel: `On the way to ${room.name}` };
   return AVAILABILITY_STYLES[availability];
 };
 

@@ -3,7 +3,7 @@ import { darkColors, lightColors } from "../../src/constants/theme";
 import { getReadableColor } from "../../src/utils/color";
 
 const TEXT_PAIRS = [
-  ...["info", "warning", "success", "error", "neutral"].map((tone) => [tone, `${tone}Fill`]),
+  ...["info", "warning", "success", "error", "neutral"].map((intent) => [intent, `${intent}Fill`]),
   ...["surface", "background", "surfaceSelected", "surfaceUrgent"].map((fill) => ["mutedText", fill]),
   ...["primary", "titleBar", "confirm", "destructive"].map((fill) => ["onPrimary", fill]),
   ["neutral", "track"],

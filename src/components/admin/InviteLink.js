@@ -15,7 +15,7 @@ const InviteLink = ({ invite: { email, emailSent, activationUrl }, style }) => {
   return (
     <View style={[styles.container, style]}>
       {emailSent ? (
-        <Banner isInline tone="success" icon="mail" message={`We emailed the link to ${email}.`} />
+        <Banner isInline intent="success" icon="mail" message={`We emailed the link to ${email}.`} />
       ) : (
         <Banner
           isInline

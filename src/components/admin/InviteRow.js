@@ -11,7 +11,7 @@ const InviteRow = ({ invite, onPress }) => {
     <ListRow
       leading={
         isInviteExpired(invite, now) ? (
-          <Avatar icon="time-outline" tone="warning" />
+          <Avatar icon="time-outline" intent="warning" />
         ) : (
           <Avatar icon="mail-outline" />
         )

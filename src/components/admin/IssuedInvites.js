@@ -16,9 +16,9 @@ const IssuedInvites = ({ invites }) => {
             key={invite.id}
             leading={
               invite.emailSent ? (
-                <Avatar icon="mail" tone="success" />
+                <Avatar icon="mail" intent="success" />
               ) : (
-                <Avatar icon="warning" tone="warning" />
+                <Avatar icon="warning" intent="warning" />
               )
             }
             title={invite.email}

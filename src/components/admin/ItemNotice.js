@@ -15,7 +15,7 @@ const ItemNotice = ({ form, typeLabel }) => {
   return (
     <Banner
       isInline
-      tone="neutral"
+      intent="neutral"
       icon="archive"
       message={`This ${typeLabel} is archived, so nobody can choose it.`}
       actionLabel="Restore"

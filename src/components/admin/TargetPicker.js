@@ -12,7 +12,7 @@ import TargetAvatar from "../members/TargetAvatar";
 import TargetOptions from "./TargetOptions";
 
 const getRowProps = (target, directory) => {
-  if (!target) return { title: "No default", leading: <Avatar icon="remove" tone="neutral" /> };
+  if (!target) return { title: "No default", leading: <Avatar icon="remove" intent="neutral" /> };
   const title = getTargetName(target, directory);
   return {
     title,

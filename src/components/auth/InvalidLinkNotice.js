@@ -9,7 +9,7 @@ const InvalidLinkNotice = () => {
     <AuthLayout onBack={navigation.popToTop}>
       <EmptyState
         icon="link"
-        tone="warning"
+        intent="warning"
         title="Ask your office for a new link"
         message="This one has expired or was already used."
       />

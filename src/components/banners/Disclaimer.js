@@ -3,7 +3,7 @@ import Banner from "../common/Banner";
 const Disclaimer = () => (
   <Banner
     isInline
-    tone="info"
+    intent="info"
     icon="information-circle"
     message="Not for emergencies or patient care decisions"
   />

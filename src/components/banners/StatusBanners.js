@@ -40,14 +40,14 @@ const StatusBanners = () => {
       {isNotifying && isMuted && <RestrictionBanner restriction="autoplay" />}
       {hasUnsavedData && (
         <Banner
-          tone="error"
+          intent="error"
           icon="warning"
           message="This device’s storage is full. Free up some space, and keep Roomcue open while anything is Pending."
         />
       )}
       {hasCorruptOutbox && (
         <Banner
-          tone="error"
+          intent="error"
           icon="warning"
           message="Pending actions saved on this device couldn’t be read. Check Sent and Received, and repeat what’s missing."
           actionLabel="OK"

@@ -5,10 +5,10 @@ import { getInitial } from "../../utils/text";
 import Icon from "./Icon";
 import ThemedText from "./ThemedText";
 
-/** A circle with an `icon` or the initial of `name`, in a `tone` of the theme or in a signal's `color`. */
-const Avatar = ({ icon, name, tone = "info", color, diameter = 40 }) => {
+/** A circle with an `icon` or the initial of `name`, in a `intent` of the theme or in a signal's `color`. */
+const Avatar = ({ icon, name, intent = "info", color, diameter = 40 }) => {
   const colors = useColors();
-  const backgroundColor = color ? getTintColor(color) : colors[`${tone}Fill`];
+  const backgroundColor = color ? getTintColor(color) : colors[`${intent}Fill`];
   return (
     <View
       aria-hidden
@@ -18,9 +18,9 @@ const Avatar = ({ icon, name, tone = "info", color, diameter = 40 }) => {
       ]}
     >
       {icon ? (
-        <Icon name={icon} size={diameter / 2} color={color ?? tone} />
+        <Icon name={icon} size={diameter / 2} color={color ?? intent} />
       ) : (
-        <ThemedText variant="heading" color={tone} allowFontScaling={false}>
+        <ThemedText variant="heading" color={intent} allowFontScaling={false}>
           {getInitial(name)}
         </ThemedText>
       )}

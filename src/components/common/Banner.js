@@ -6,20 +6,20 @@ import InlineButton from "./InlineButton";
 import ThemedText from "./ThemedText";
 
 /** A message across the screen, or with `isInline` a rounded one within the content. */
-const Banner = ({ tone = "warning", icon, message, actionLabel, onActionPress, isInline }) => (
+const Banner = ({ intent = "warning", icon, message, actionLabel, onActionPress, isInline }) => (
   <View
     aria-live="polite"
-    style={[styles.banner, isInline && styles.inline, { backgroundColor: useColors()[`${tone}Fill`] }]}
+    style={[styles.banner, isInline && styles.inline, { backgroundColor: useColors()[`${intent}Fill`] }]}
   >
-    <Icon name={icon} color={tone} />
+    <Icon name={icon} color={intent} />
     <ThemedText
-      color={tone}
+      color={intent}
       maxFontSizeMultiplier={isInline ? undefined : maxFontScale.compact}
       style={styles.message}
     >
       {message}
     </ThemedText>
-    {actionLabel && <InlineButton label={actionLabel} color={tone} onPress={onActionPress} />}
+    {actionLabel && <InlineButton label={actionLabel} color={intent} onPress={onActionPress} />}
   </View>
 );
 

@@ -3,9 +3,9 @@ import Avatar from "./Avatar";
 import ThemedText from "./ThemedText";
 
 /** `children` are the buttons that say what to do next. */
-const EmptyState = ({ icon, tone, title, message, children }) => (
+const EmptyState = ({ icon, intent, title, message, children }) => (
   <View style={styles.container}>
-    <Avatar icon={icon} tone={tone} diameter={80} />
+    <Avatar icon={icon} intent={intent} diameter={80} />
     <ThemedText role="heading" variant="title" style={styles.title}>
       {title}
     </ThemedText>

@@ -4,7 +4,7 @@ const MemberAvatar = ({ member, diameter }) => (
   <Avatar
     name={member.displayName}
     icon={member.roomId && "desktop-outline"}
-    tone={member.active ? "info" : "neutral"}
+    intent={member.active ? "info" : "neutral"}
     diameter={diameter}
   />
 );

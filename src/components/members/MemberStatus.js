@@ -4,9 +4,9 @@ import Icon from "../common/Icon";
 import StatusDot from "../common/StatusDot";
 import ThemedText from "../common/ThemedText";
 
-const MemberStatus = ({ label, spokenLabel, tone, icon }) => (
+const MemberStatus = ({ label, spokenLabel, intent, icon }) => (
   <View role={spokenLabel && "img"} aria-label={spokenLabel} style={styles.status}>
-    {icon ? <Icon name={icon} size={16} color={tone} /> : <StatusDot tone={tone} />}
+    {icon ? <Icon name={icon} size={16} color={intent} /> : <StatusDot intent={intent} />}
     <ThemedText
       color="mutedText"
       numberOfLines={2}

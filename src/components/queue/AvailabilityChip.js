@@ -15,7 +15,7 @@ const AvailabilityChip = () => {
   const styles = useStyles();
   const { availability, offDutyTitle, setAvailability, setOffDutyUntil } = useAvailability();
   const [openDialog, setOpenDialog] = useState(null);
-  const { label, tone } = AVAILABILITY_STYLES[availability];
+  const { label, intent } = AVAILABILITY_STYLES[availability];
   const closeDialog = () => setOpenDialog(null);
 
   const options = [
@@ -41,7 +41,7 @@ const AvailabilityChip = () => {
         style={styles.target}
       >
         <View style={styles.chip}>
-          <StatusDot tone={tone} />
+          <StatusDot intent={intent} />
           <ThemedText variant="caption" maxFontSizeMultiplier={maxFontScale.titleBar} style={styles.label}>
             {label}
           </ThemedText>
@@ -54,7 +54,7 @@ const AvailabilityChip = () => {
               <OptionRow
                 key={value}
                 {...texts}
-                leading={<StatusDot tone={AVAILABILITY_STYLES[value].tone} />}
+                leading={<StatusDot intent={AVAILABILITY_STYLES[value].intent} />}
                 isSelected={value === availability}
                 onPress={() => selectOption(value)}
                 style={styles.option}

@@ -9,8 +9,8 @@ import ListSection from "../common/ListSection";
 import LoadingSpinner from "../common/LoadingSpinner";
 import ThemedText from "../common/ThemedText";
 
-const TimelineRow = ({ icon, tone, text, ...rowProps }) => (
-  <ListRow leading={<Avatar icon={icon} tone={tone} diameter={32} />} title={text} {...rowProps} />
+const TimelineRow = ({ icon, intent, text, ...rowProps }) => (
+  <ListRow leading={<Avatar icon={icon} intent={intent} diameter={32} />} title={text} {...rowProps} />
 );
 
 const EventRow = ({ time, ...rowProps }) =>
@@ -39,7 +39,7 @@ const RequestTimeline = ({ request }) => {
       {isUnavailable && (
         <TimelineRow
           icon="refresh"
-          tone="warning"
+          intent="warning"
           text="The history needs a connection"
           subtitle="Tap to try again"
           trailing={null}
@@ -49,7 +49,7 @@ const RequestTimeline = ({ request }) => {
       {request.isPending && (
         <TimelineRow
           icon="cloud-offline-outline"
-          tone="neutral"
+          intent="neutral"
           text={request.id === null ? "Not sent yet" : "Your last tap isn’t sent yet"}
           subtitle="It goes out as soon as you’re online"
         />

@@ -6,12 +6,12 @@ import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 
 const BADGES = {
-  pending: { label: "Pending", icon: "cloud-offline-outline", tone: "neutral" },
-  waiting: { label: "Waiting", icon: "hourglass-outline", tone: "warning" },
-  acknowledged: { label: "Acknowledged", icon: "walk", tone: "info" },
-  done: { label: "Done", icon: "checkmark-circle", tone: "success" },
-  cancelled: { label: "Cancelled", icon: "close-circle", tone: "error" },
-  expired: { label: "Expired", icon: "time", tone: "neutral" },
+  pending: { label: "Pending", icon: "cloud-offline-outline", intent: "neutral" },
+  waiting: { label: "Waiting", icon: "hourglass-outline", intent: "warning" },
+  acknowledged: { label: "Acknowledged", icon: "walk", intent: "info" },
+  done: { label: "Done", icon: "checkmark-circle", intent: "success" },
+  cancelled: { label: "Cancelled", icon: "close-circle", intent: "error" },
+  expired: { label: "Expired", icon: "time", intent: "neutral" },
 };
 
 const getBadge = (request) => {
@@ -20,11 +20,11 @@ const getBadge = (request) => {
 };
 
 const StatusBadge = ({ request }) => {
-  const { label, icon, tone } = getBadge(request);
+  const { label, icon, intent } = getBadge(request);
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[`${tone}Fill`] }]}>
-      <Icon name={icon} size={14} color={tone} />
-      <ThemedText variant="caption" color={tone}>
+    <View style={[styles.badge, { backgroundColor: useColors()[`${intent}Fill`] }]}>
+      <Icon name={icon} size={14} color={intent} />
+      <ThemedText variant="caption" color={intent}>
         {label}
       </ThemedText>
     </View>

@@ -14,7 +14,7 @@ const GroupsScreen = ({ navigation }) => {
 
   const renderRow = (group) => (
     <ListRow
-      leading={<Avatar icon="people" tone={group.archived ? "neutral" : "info"} />}
+      leading={<Avatar icon="people" intent={group.archived ? "neutral" : "info"} />}
       title={group.name}
       subtitle={formatCount(getActiveGroupMembers(group, directory).length, "person", "people")}
       onPress={() => navigation.navigate("GroupForm", { groupId: group.id })}

@@ -37,7 +37,7 @@ const MemberFormScreen = ({ route }) => {
       {!member.active && (
         <Banner
           isInline
-          tone="neutral"
+          intent="neutral"
           icon="person-remove"
           message="Deactivated, and can’t sign in."
           actionLabel="Reactivate"

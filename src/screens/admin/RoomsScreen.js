@@ -17,7 +17,7 @@ const RoomsScreen = ({ navigation }) => {
 
   const renderRow = (room) => (
     <ListRow
-      leading={<Avatar icon="location" tone={room.archived ? "neutral" : "info"} />}
+      leading={<Avatar icon="location" intent={room.archived ? "neutral" : "info"} />}
       title={room.name}
       subtitle={room.locationHint}
       onPress={() => navigation.navigate("RoomForm", { roomId: room.id })}

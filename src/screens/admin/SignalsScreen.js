@@ -71,7 +71,7 @@ const SignalsScreen = ({ navigation }) => {
             {customSignals.length === 0 && (
               <Banner
                 isInline
-                tone="info"
+                intent="info"
                 icon="bulb"
                 message="Add signals in your team’s own words, such as X-rays ready or Room turnover."
               />

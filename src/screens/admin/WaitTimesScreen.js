@@ -37,7 +37,7 @@ const WaitTimesScreen = ({ navigation }) => {
       return (
         <EmptyState
           icon="cloud-offline"
-          tone="neutral"
+          intent="neutral"
           title="Wait times need a connection"
           message="They’ll load when you’re back online."
         />
@@ -47,7 +47,7 @@ const WaitTimesScreen = ({ navigation }) => {
     return (
       <EmptyState
         icon="alert-circle"
-        tone="error"
+        intent="error"
         title="Couldn’t load wait times"
         message={getErrorMessage(error)}
       >

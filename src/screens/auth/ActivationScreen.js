@@ -38,7 +38,7 @@ const ActivationScreen = ({ navigation, route }) => {
       <AuthLayout onBack={navigation.goBack}>
         <EmptyState
           icon="cloud-offline"
-          tone="warning"
+          intent="warning"
           title="Couldn’t check your link"
           message={getErrorMessage(invite.error)}
         />

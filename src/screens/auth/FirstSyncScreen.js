@@ -17,7 +17,7 @@ const FirstSyncScreen = () => {
         <>
           <EmptyState
             icon="cloud-offline"
-            tone="warning"
+            intent="warning"
             title="Can’t reach your office"
             message="Check your connection. Roomcue keeps trying."
           />

@@ -20,7 +20,7 @@ const InactiveTabScreen = ({ lockStatus }) => {
       ) : (
         <EmptyState
           icon="lock-open"
-          tone="warning"
+          intent="warning"
           title="Roomcue can’t run here"
           message="Use an address that starts with https://, and let this site store data. Your office manager has the address."
         />

@@ -16,12 +16,12 @@ const WatchSettingsScreen = ({ navigation }) => {
   const session = useSession();
   const status = useWatchStatus();
   const prefs = useSessionState((state) => state.watchPrefs);
-  const { label, help, icon, tone, setupStepIndex } = WATCH_STATUSES[status];
+  const { label, help, icon, intent, setupStepIndex } = WATCH_STATUSES[status];
 
   if (status === "planExcluded" || status === "unsupported") {
     return (
       <ScreenLayout title="Watch" onBack={navigation.goBack}>
-        <EmptyState icon={icon} tone={tone} title={label} message={help} />
+        <EmptyState icon={icon} intent={intent} title={label} message={help} />
       </ScreenLayout>
     );
   }
@@ -30,7 +30,7 @@ const WatchSettingsScreen = ({ navigation }) => {
     <ScreenLayout title="Watch" onBack={navigation.goBack}>
       <ListSection>
         <ListRow
-          leading={<Avatar icon={icon} tone={tone} diameter={48} />}
+          leading={<Avatar icon={icon} intent={intent} diameter={48} />}
           title={label}
           subtitle={help}
           style={styles.status}
