@@ -22,6 +22,77 @@ async def test_every_office_has_built_in_signals(staff):
     ]
 
 
+async def test_built_in_signals_have_keys_and_icons(staff):
+    signals = await staff.fetch_json("/signals")
+
+    assert [(item["builtInKey"], item["icon"]) for item in signals] == [
+        ("ready_for_check", "search"),
+        ("patient_seated", "person"),
+        ("step_out_first", "exit"),
+        ("urgent", "alert-circle"),
+    ]
+
+
+async def test_custom_signal_has_default_icon_and_timers(office):
+    signal = await office.create_signal()
+
+    assert signal["builtInKey"] is None
+    assert signal["icon"] == "notifications"
+    assert (signal["lateAfterMinutes"], signal["alertDelayMinutes"]) == (10, 0)
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("icon", "eye"),
+        ("lateAfterMinutes", 1),
+        ("lateAfterMinutes", 240),
+        ("alertDelayMinutes", 120),
+    ],
+)
+async def test_custom_signal_stores_field(office, field, value):
+    await office.create_signal(**{field: value})
+
+    assert (await office.staff.fetch_json("/signals"))[-1][field] == value
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_message"),
+    [
+        ("lateAfterMinutes", 0, "lateAfterMinutes: expected an integer from 1 to 240"),
+        ("lateAfterMinutes", 241, "lateAfterMinutes: expected an integer from 1 to 240"),
+        ("alertDelayMinutes", -1, "alertDelayMinutes: expected an integer from 0 to 120"),
+        ("alertDelayMinutes", 121, "alertDelayMinutes: expected an integer from 0 to 120"),
+        ("urgency", 5, "urgency: expected an integer from 1 to 4"),
+    ],
+)
+async def test_error_names_range(office, field, value, expected_message):
+    response = await office.post_signal(**{field: value})
+
+    assert (response.status_code, response.json()["message"]) == (422, expected_message)
+
+
+async def test_unknown_icon_is_rejected(office):
+    response = await office.post_signal(icon="rocket")
+
+    assert get_field_error(response) == (422, "invalid_field", "icon")
+
+
+async def test_built_in_signal_accepts_late_after_minutes(office, admin):
+    response = await admin.patch(f"/signals/{office.signal_ids['Urgent']}", lateAfterMinutes=2)
+
+    assert response.json()["lateAfterMinutes"] == 2
+
+
+@pytest.mark.parametrize("changes", [{"alertDelayMinutes": 5}, {"icon": "eye"}])
+async def test_built_in_signal_rejects_other_field_beside_late_after(office, admin, changes):
+    path = f"/signals/{office.signal_ids['Urgent']}"
+
+    response = await admin.patch(path, lateAfterMinutes=2, **changes)
+
+    assert get_error(response) == (403, "built_in_signal")
+
+
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_built_in_signal_is_locked(office, admin, method):
     path = f"/signals/{office.signal_ids['Urgent']}"
@@ -56,7 +127,7 @@ async def test_archived_signal_does_not_count_against_plan(office, admin, signal
     assert (await office.post_signal()).status_code == 201
 
 
-async def test_restore_past_plan_limit_is_refused(office, admin, signals_at_limit):
+async def test_restore_past_plan_limit_is_rejected(office, admin, signals_at_limit):
     path = f"/signals/{signals_at_limit[0]['id']}"
     await admin.patch(path, archived=True)
     await office.create_signal()

@@ -1,11 +1,27 @@
 export const MAX_URGENCY = 4;
 
-/** Ionicons names by label, in the order that Send lists the built-in signals. */
-export const BUILT_IN_SIGNAL_ICONS = {
-  "Ready for check": "clipboard",
-  "Patient seated": "person",
-  "Step out first": "exit",
-  Urgent: "alert-circle",
-};
+export const DEFAULT_SIGNAL_ICON = "notifications";
 
-export const CUSTOM_SIGNAL_ICON = "notifications";
+/** The icons that the server accepts. `value` is an Ionicons name, and a screen reader reads `label`. */
+export const SIGNAL_ICONS = [
+  { value: DEFAULT_SIGNAL_ICON, label: "Bell" },
+  { value: "search", label: "Magnifier" },
+  { value: "person", label: "Person" },
+  { value: "exit", label: "Door" },
+  { value: "alert-circle", label: "Exclamation mark" },
+  { value: "chatbubbles", label: "Conversation" },
+  { value: "pulse", label: "Pulse" },
+  { value: "thermometer", label: "Thermometer" },
+  { value: "water", label: "Drop" },
+  { value: "flask", label: "Flask" },
+  { value: "bandage", label: "Bandage" },
+  { value: "medkit", label: "Medical kit" },
+  { value: "eye", label: "Eye" },
+  { value: "scan", label: "Scan" },
+  { value: "camera", label: "Camera" },
+  { value: "paw", label: "Paw" },
+  { value: "sparkles", label: "Sparkles" },
+  { value: "card", label: "Payment card" },
+];
+
+export const DEFAULT_LATE_AFTER_MINUTES = 10;

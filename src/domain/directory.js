@@ -1,16 +1,12 @@
-import { BUILT_IN_SIGNAL_ICONS, CUSTOM_SIGNAL_ICON } from "../constants/signals";
+import { DEFAULT_SIGNAL_ICON, SIGNAL_ICONS } from "../constants/signals";
 import { sortNaturally } from "../utils/text";
-
-const BUILT_IN_LABELS = Object.keys(BUILT_IN_SIGNAL_ICONS);
 
 const indexById = (items) => Object.fromEntries(items.map((item) => [item.id, item]));
 
+/** The built-in signals come first, in the order that the server lists them. */
 const sortSignals = (signals) => {
   const builtInSignals = signals.filter(({ builtIn }) => builtIn);
   const customSignals = signals.filter(({ builtIn }) => !builtIn);
-  builtInSignals.sort(
-    (left, right) => BUILT_IN_LABELS.indexOf(left.label) - BUILT_IN_LABELS.indexOf(right.label),
-  );
   return [...builtInSignals, ...sortNaturally(customSignals, "label")];
 };
 
@@ -31,5 +27,6 @@ export const omitArchived = (items) => items.filter(({ archived }) => !archived)
 
 export const getRoomSearchText = ({ name, locationHint }) => [name, locationHint].join(" ");
 
-export const getSignalIcon = (signal) =>
-  signal.builtIn ? BUILT_IN_SIGNAL_ICONS[signal.label] : CUSTOM_SIGNAL_ICON;
+/** Returns an Ionicons name. An `icon` that this version does not know is shown as the default icon. */
+export const getSignalIcon = ({ icon }) =>
+  SIGNAL_ICONS.some(({ value }) => value === icon) ? icon : DEFAULT_SIGNAL_ICON;

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "../constants/durations";
+import { DEFAULT_LATE_AFTER_MINUTES } from "../constants/signals";
 
 const WARNING_WAIT_MS = 5 * MINUTE_MS;
 const CRITICAL_WAIT_MS = 10 * MINUTE_MS;
@@ -13,4 +14,17 @@ export const getWaitMs = ({ createdAt, doneAt, cancelledAt }, now) => {
 export const getWaitSeverity = (status, waitMs) => {
   if (status !== "waiting" || waitMs < WARNING_WAIT_MS) return "normal";
   return waitMs < CRITICAL_WAIT_MS ? "warning" : "critical";
+};
+
+/** Returns the time, in epoch milliseconds, from which a Waiting request is late. */
+export const getLateTime = ({ createdAt, lateAt }) =>
+  lateAt ? Date.parse(lateAt) : Date.parse(createdAt) + DEFAULT_LATE_AFTER_MINUTES * MINUTE_MS;
+
+/** Returns the time, in epoch milliseconds, halfway between `createdAt` and `lateAt`. */
+export const getWarningTime = (request) => (Date.parse(request.createdAt) + getLateTime(request)) / 2;
+
+/** @returns {"normal" | "warning" | "critical"} Only a Waiting request can be late. */
+export const getLateness = (request, now) => {
+  if (request.status !== "waiting" || now < getWarningTime(request)) return "normal";
+  return now < getLateTime(request) ? "warning" : "critical";
 };

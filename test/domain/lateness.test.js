@@ -1,4 +1,4 @@
-import { getWaitMs, getWaitSeverity } from "../../src/domain/lateness";
+import { getLateness, getWaitMs, getWarningTime } from "../../src/domain/lateness";
 import { formatWaitTime } from "../../src/utils/time";
 
 test("the wait stops when the request is done", () => {
@@ -11,12 +11,21 @@ test("the wait is never negative", () => {
   expect(getWaitMs({ createdAt: "2027-01-08T10:00:01Z" }, Date.parse("2027-01-08T10:00:00Z"))).toBe(0);
 });
 
+const REQUEST_TIMES = { createdAt: "2027-01-08T10:00:00Z", lateAt: "2027-01-08T10:30:00Z" };
+
+test("the warning starts halfway to lateAt", () => {
+  expect(getWarningTime(REQUEST_TIMES)).toBe(Date.parse("2027-01-08T10:15:00Z"));
+});
+
 test.each([
-  ["waiting", 299999, "normal"],
-  ["waiting", 300000, "warning"],
-  ["waiting", 599999, "warning"],
-  ["waiting", 600000, "critical"],
-  ["acknowledged", 600000, "normal"],
-])("a request that is %s after %d ms has severity %s", (status, waitMs, expectedSeverity) => {
-  expect(getWaitSeverity(status, waitMs)).toBe(expectedSeverity);
+  ["waiting", "09:50:00.000", "normal"],
+  ["waiting", "10:14:59.999", "normal"],
+  ["waiting", "10:15:00.000", "warning"],
+  ["waiting", "10:29:59.999", "warning"],
+  ["waiting", "10:30:00.000", "critical"],
+  ["acknowledged", "10:30:00.000", "normal"],
+])("a request that is %s at %s has lateness %s", (status, time, expectedLateness) => {
+  const now = Date.parse(`2027-01-08T${time}Z`);
+
+  expect(getLateness({ ...REQUEST_TIMES, status }, now)).toBe(expectedLateness);
 });

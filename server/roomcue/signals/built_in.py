@@ -4,11 +4,19 @@ from typing import NamedTuple
 from uuid import UUID
 
 from roomcue.names import build_name_key
-from roomcue.signals.models import SignalType, TargetKind
+from roomcue.signals.models import (
+    DEFAULT_LATE_AFTER_MINUTES,
+    BuiltInKey,
+    SignalIcon,
+    SignalType,
+    TargetKind,
+)
 
 
 class BuiltInSignal(NamedTuple):
+    built_in_key: BuiltInKey
     label: str
+    icon: SignalIcon
     colour: str
     urgency: int
     default_target_kind: TargetKind | None = None
@@ -16,10 +24,10 @@ class BuiltInSignal(NamedTuple):
 
 # In display order.
 BUILT_IN_SIGNALS = (
-    BuiltInSignal("Ready for check", "#00796B", 2, default_target_kind="next"),
-    BuiltInSignal("Patient seated", "#1565C0", 1),
-    BuiltInSignal("Step out first", "#B45309", 3),
-    BuiltInSignal("Urgent", "#C62828", 4),
+    BuiltInSignal("ready_for_check", "Ready for check", "search", "#00796B", 2, "next"),
+    BuiltInSignal("patient_seated", "Patient seated", "person", "#1565C0", 1),
+    BuiltInSignal("step_out_first", "Step out first", "exit", "#B45309", 3),
+    BuiltInSignal("urgent", "Urgent", "alert-circle", "#C62828", 4),
 )
 
 
@@ -29,7 +37,8 @@ def build_built_in_signals(office_id: UUID) -> list[SignalType]:
             **signal._asdict(),
             office_id=office_id,
             name_key=build_name_key(signal.label),
-            built_in=True,
+            late_after_minutes=DEFAULT_LATE_AFTER_MINUTES,
+            alert_delay_minutes=0,
         )
         for signal in BUILT_IN_SIGNALS
     ]

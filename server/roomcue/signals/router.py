@@ -30,6 +30,7 @@ async def create_signal_type(body: SignalTypeCreate, write: AdminWrite) -> Signa
 async def update_signal_type(
     signal_type_id: PathId, body: SignalTypeUpdate, write: AdminWrite
 ) -> SignalType:
+    """A built-in signal type accepts only `lateAfterMinutes`."""
     return await service.update_signal_type(write.transaction, signal_type_id, body)
 
 

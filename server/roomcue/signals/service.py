@@ -15,14 +15,14 @@ from roomcue.signals.built_in import BUILT_IN_SIGNALS
 from roomcue.signals.models import SignalType
 from roomcue.signals.schemas import SignalTypeCreate, SignalTypeUpdate
 
-_BUILT_IN_INDEXES = {signal.label: index for index, signal in enumerate(BUILT_IN_SIGNALS)}
-
 
 async def list_signal_types(session: AsyncSession, office_id: UUID) -> list[SignalType]:
     """Return the built-in signal types, then the custom ones in natural order."""
     signal_types = await list_items(session, SignalType, office_id)
-    custom_index = len(_BUILT_IN_INDEXES)
-    return sorted(signal_types, key=lambda item: _BUILT_IN_INDEXES.get(item.label, custom_index))
+    types_by_key = {item.built_in_key: item for item in signal_types if item.built_in}
+    built_in_types = [types_by_key[signal.built_in_key] for signal in BUILT_IN_SIGNALS]
+    custom_types = [item for item in signal_types if not item.built_in]
+    return built_in_types + custom_types
 
 
 async def create_signal_type(transaction: OfficeTransaction, body: SignalTypeCreate) -> SignalType:
@@ -39,8 +39,11 @@ async def create_signal_type(transaction: OfficeTransaction, body: SignalTypeCre
 async def update_signal_type(
     transaction: OfficeTransaction, signal_type_id: UUID, body: SignalTypeUpdate
 ) -> SignalType:
-    signal_type = await _get_custom_signal_type(transaction, signal_type_id)
+    signal_type = await _get_signal_type(transaction, signal_type_id)
     changes = body.get_changes()
+    if signal_type.built_in and changes.keys() != {"late_after_minutes"}:
+        message = f"only lateAfterMinutes of the built-in signal {signal_type.label!r} can change"
+        raise ApiError(ErrorCode.BUILT_IN_SIGNAL, message)
     if signal_type.archived and changes.get("archived") is False:
         await _check_plan_limit(transaction)
     if "label" in changes:
@@ -53,22 +56,19 @@ async def update_signal_type(
 async def delete_signal_type(
     transaction: OfficeTransaction, signal_type_id: UUID
 ) -> SignalType | None:
-    signal_type = await _get_custom_signal_type(transaction, signal_type_id)
+    signal_type = await _get_signal_type(transaction, signal_type_id)
+    if signal_type.built_in:
+        message = f"the built-in signal {signal_type.label!r} cannot be deleted"
+        raise ApiError(ErrorCode.BUILT_IN_SIGNAL, message)
     transaction.emit_resource_update("signals")
     foreign_keys = [SignalRequest.signal_type_id]
     return await delete_or_archive_item(transaction.session, signal_type, foreign_keys)
 
 
-async def _get_custom_signal_type(
-    transaction: OfficeTransaction, signal_type_id: UUID
-) -> SignalType:
-    signal_type = await SignalType.get_in_office(
+async def _get_signal_type(transaction: OfficeTransaction, signal_type_id: UUID) -> SignalType:
+    return await SignalType.get_in_office(
         transaction.session, transaction.office_id, signal_type_id
     )
-    if signal_type.built_in:
-        message = f"the built-in signal {signal_type.label!r} cannot be changed or deleted"
-        raise ApiError(ErrorCode.BUILT_IN_SIGNAL, message)
-    return signal_type
 
 
 async def _check_plan_limit(transaction: OfficeTransaction) -> None:

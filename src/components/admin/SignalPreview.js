@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { CUSTOM_SIGNAL_ICON } from "../../constants/signals";
+import { DEFAULT_SIGNAL_ICON } from "../../constants/signals";
 import { omitArchived } from "../../domain/directory";
 import { NEXT_AVAILABLE_TARGET } from "../../domain/targets";
 import { normalizeText } from "../../domain/validation";
@@ -23,7 +23,7 @@ const SignalPreview = ({ draft: { label, colour, urgency, defaultTarget } }) => 
     ...useRequestLabels(request),
     signalLabel: normalizeText(label) || "Your signal",
     signalColor: colour,
-    signalIcon: CUSTOM_SIGNAL_ICON,
+    signalIcon: DEFAULT_SIGNAL_ICON,
   };
 
   return (
