@@ -2,7 +2,6 @@
 
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
-from importlib.metadata import version
 
 import socketio
 from fastapi import FastAPI
@@ -27,6 +26,8 @@ from roomcue.realtime.listener import run_listener
 from roomcue.reports.router import router as reports_router
 from roomcue.requests.router import router as requests_router
 from roomcue.rooms.router import router as rooms_router
+from roomcue.server_info import SERVER_VERSION
+from roomcue.server_info import router as server_info_router
 from roomcue.settings import Settings
 from roomcue.signals.router import router as signals_router
 from roomcue.web import mount_web_app
@@ -44,6 +45,7 @@ _ROUTERS = (
     signals_router,
     reports_router,
     health_router,
+    server_info_router,
 )
 
 
@@ -61,7 +63,7 @@ def create_app(
 
     app = FastAPI(
         title="Roomcue",
-        version=version("roomcue"),
+        version=SERVER_VERSION,
         lifespan=run_services,
         responses=describe_errors(503),
         generate_unique_id_function=lambda route: to_camel(route.name),

@@ -55,6 +55,7 @@ class Settings(DatabaseSettings):
     # A call that waits for the mail server has to answer within the app's 10 s timeout.
     smtp_timeout_seconds: float = Field(default=6, gt=0, lt=10)
     web_directory: Path | None = None
+    android_app_url: HttpUrl | None = None
 
     @field_validator("secret_key")
     @classmethod

@@ -7,6 +7,7 @@ from tests.support.clients import get_invite_token
 
 ACCESS_BY_OPERATION = {
     "GET /health": "public",
+    "GET /server-info": "public",
     "POST /invites/lookup": "public",
     "POST /activate": "public",
     "POST /sign-in": "public",
