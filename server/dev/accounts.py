@@ -7,12 +7,14 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from dev.presence import STAND_IN_LEASE_EXPIRY
 from roomcue.auth.schemas import SessionResponse
 from roomcue.auth.sessions import create_session
 from roomcue.context import AppContext
 from roomcue.members.models import Member, Role
 from roomcue.members.service import create_member
 from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
+from roomcue.presence.leases import extend_leases
 from roomcue.schemas import ApiModel, Name
 
 
@@ -20,12 +22,17 @@ class MemberSeed(ApiModel):
     display_name: Name
     role: Role
     is_provider: bool = False
+    # Whether a stand-in device keeps the member connected.
+    is_connected: bool = True
 
 
 async def add_member(transaction: OfficeTransaction, seed: MemberSeed, email: str) -> Member:
     member = await create_member(transaction, seed.display_name, seed.role, email=email)
     if seed.role == "admin":
         member.is_provider = seed.is_provider
+    if seed.is_connected:
+        member.is_connected = True
+        await extend_leases(transaction.connection, {member.id: STAND_IN_LEASE_EXPIRY})
     return member
 
 

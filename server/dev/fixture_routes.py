@@ -1,4 +1,4 @@
-"""Endpoints through which the app's tests arrange offices, time and push delivery."""
+"""Endpoints through which the app's tests arrange offices, presence, time and push delivery."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -9,7 +9,9 @@ from pydantic import AwareDatetime
 from dev.accounts import MemberSeed, add_signed_in_members, sign_in_member
 from dev.clock import AdjustableClock, run_due_jobs
 from dev.fake_push_gateway import FakePushGateway, PushMode, RecordedPush
+from dev.presence import set_presence
 from roomcue.auth.schemas import SessionResponse
+from roomcue.context import AppContext
 from roomcue.dependencies import Context, PathId
 from roomcue.errors import build_reference_error
 from roomcue.members.models import Member
@@ -36,6 +38,11 @@ class SessionFixtureCreate(ApiModel):
     member_id: UUID
 
 
+class PresenceUpdate(ApiModel):
+    member_id: UUID
+    is_connected: bool
+
+
 class ClockUpdate(ApiModel):
     now: AwareDatetime | None = None
     advance_seconds: float = 0
@@ -48,6 +55,14 @@ class ClockState(ResponseModel):
 class PushUpdate(ApiModel):
     mode: PushMode
     delay_seconds: float = 10
+
+
+async def _get_member(context: AppContext, member_id: UUID) -> Member:
+    async with context.autocommit_session_factory() as session:
+        member = await session.get(Member, member_id)
+    if member is None:
+        raise build_reference_error("memberId", member_id)
+    return member
 
 
 def create_fixture_router(clock: AdjustableClock, push_gateway: FakePushGateway) -> APIRouter:
@@ -66,11 +81,13 @@ def create_fixture_router(clock: AdjustableClock, push_gateway: FakePushGateway)
 
     @router.post("/sessions", status_code=201)
     async def create_session(body: SessionFixtureCreate, context: Context) -> SessionResponse:
-        async with context.autocommit_session_factory() as session:
-            member = await session.get(Member, body.member_id)
-        if member is None:
-            raise build_reference_error("memberId", body.member_id)
+        member = await _get_member(context, body.member_id)
         return await sign_in_member(context, member.office_id, member.id)
+
+    @router.put("/presence", status_code=204)
+    async def update_presence(body: PresenceUpdate, context: Context) -> None:
+        member = await _get_member(context, body.member_id)
+        await set_presence(context, member.office_id, member.id, is_connected=body.is_connected)
 
     @router.post("/clock")
     async def update_clock(body: ClockUpdate, context: Context) -> ClockState:

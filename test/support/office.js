@@ -12,11 +12,17 @@ const MEMBERS = [
 /** A member who acts through the HTTP API, as if on a device that the test does not render. */
 export const createApiMember = (server, { sessionToken, member }) => {
   const httpClient = createHttpClient({ serverUrl: server.url, sessionToken });
+  const setPresence = (isConnected) =>
+    server.httpClient.put("/fixtures/presence", { memberId: member.id, isConnected });
   return {
     ...member,
     httpClient,
     target: createPersonTarget(member.id),
     createSession: () => server.httpClient.post("/fixtures/sessions", { memberId: member.id }),
+    /** Keeps the member connected without a socket, as the members of `createOffice` are. */
+    connect: () => setPresence(true),
+    /** From this call on, the member is connected only by a real socket or poll. */
+    disconnect: () => setPresence(false),
     getRequests: async () => (await httpClient.get("/requests")).requests,
     getRequest: ({ id }) => httpClient.get(`/requests/${id}`),
     postTransition: ({ id }, action) =>

@@ -28,6 +28,8 @@ class Member(OfficeEntity):
     active: Mapped[bool] = mapped_column(default=True)
     # True while the member has an `AuthSession`; maintained by `roomcue.auth.sessions`.
     is_signed_in: Mapped[bool] = mapped_column(default=False)
+    # True while the member has an unexpired `PresenceLease`; maintained by `roomcue.presence`.
+    is_connected: Mapped[bool] = mapped_column(default=False)
     off_duty_until: Mapped[datetime | None]
     last_active_at: Mapped[datetime]
     version: Mapped[int] = mapped_column(BigInteger)

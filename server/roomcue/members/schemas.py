@@ -55,4 +55,5 @@ class MemberResponse(ResponseModel):
     last_active_at: datetime
     room_id: UUID | None
     is_signed_in: bool
+    is_connected: bool
     version: int

@@ -13,6 +13,7 @@ from dev.accounts import MemberSeed, add_signed_in_members, sign_in_member
 from dev.clock import AdjustableClock, run_due_jobs
 from dev.fake_push_gateway import FakePushGateway
 from dev.mailbox import Mailbox
+from dev.presence import set_presence
 from dev.settings import build_dev_settings
 from roomcue.app import create_app
 from roomcue.database import Base
@@ -111,6 +112,16 @@ class Harness:
     async def add_device(self, member):
         office_id = UUID(member.member["officeId"])
         return self._create_client(await sign_in_member(self.context, office_id, UUID(member.id)))
+
+    async def connect_member(self, member):
+        """Keep `member` connected without a socket, as the members of `create_office` are."""
+        office_id = UUID(member.member["officeId"])
+        await set_presence(self.context, office_id, UUID(member.id), is_connected=True)
+
+    async def disconnect_member(self, member):
+        """From this call on, `member` is connected only by a real socket or poll."""
+        office_id = UUID(member.member["officeId"])
+        await set_presence(self.context, office_id, UUID(member.id), is_connected=False)
 
     async def add_room_computer(self, office):
         device = await self.add_device(office.admin)
