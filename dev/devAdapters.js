@@ -2,6 +2,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { createPlatformAdapters } from "../src/adapters/platformAdapters";
 import { uncontendedLock } from "../src/adapters/uncontendedLock";
+import { logToConsole } from "../src/utils/logToConsole";
 
 // Session storage belongs to one tab, so each tab can be a different member.
 const tabStorage = {
@@ -17,10 +18,10 @@ const getServerUrl = (host) => `http://${host}:${process.env.EXPO_PUBLIC_DEV_SER
 export const createDevAdapters = () => {
   if (Platform.OS !== "web") {
     const [host] = Constants.expoConfig.hostUri.split(":");
-    return createPlatformAdapters({ serverUrl: getServerUrl(host) });
+    return createPlatformAdapters({ serverUrl: getServerUrl(host), logError: logToConsole });
   }
   return {
-    ...createPlatformAdapters(),
+    ...createPlatformAdapters({ logError: logToConsole }),
     serverUrl: getServerUrl(window.location.hostname),
     storage: tabStorage,
     secureStorage: tabStorage,

@@ -4,7 +4,7 @@ import { getRequests, getSendHistory } from "../services/requestService";
 import { getOfficeDate } from "../utils/time";
 import { mergeByVersion } from "./mergeByVersion";
 
-/** Writes fetches, socket events and the replies to this device's own actions into `cache`. */
+/** Writes fetches, socket events and the responses to this device's own actions into `cache`. */
 export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
   // Null until this process has fetched a snapshot, so a cold start always fetches one.
   let snapshotDate = null;
@@ -43,28 +43,29 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
     return isSameDay ? queue.cursor : undefined;
   };
 
-  const fetchReplies = async () => {
-    const queueReply = await getRequests(httpClient, getFetchCursor());
-    const serverTime = Date.parse(queueReply.serverTime);
+  const fetchResponses = async () => {
+    const queueResponse = await getRequests(httpClient, getFetchCursor());
+    const serverTime = Date.parse(queueResponse.serverTime);
     const clock = { offsetMs: serverTime - scheduler.getTime(), lastSyncedAt: serverTime };
 
     const cachedDirectory = cache.getState().directory;
-    const isDirectoryStale = queueReply.isSnapshot || queueReply.directoryVersion !== cachedDirectory.version;
+    const isDirectoryStale =
+      queueResponse.isSnapshot || queueResponse.directoryVersion !== cachedDirectory.version;
     const [directory, sendHistory, prefsList] = await Promise.all([
       isDirectoryStale ? getDirectory(httpClient) : null,
-      queueReply.isSnapshot ? getSendHistory(httpClient) : null,
+      queueResponse.isSnapshot ? getSendHistory(httpClient) : null,
       // Only this device writes its preferences, so a cached copy is never stale.
       cachedDirectory ? null : listPrefs(httpClient),
     ]);
-    return { queueReply, clock, directory, sendHistory, prefsList };
+    return { queueResponse, clock, directory, sendHistory, prefsList };
   };
 
-  const applyReplies = ({ queueReply, clock, directory, sendHistory, prefsList }) => {
+  const applyResponses = ({ queueResponse, clock, directory, sendHistory, prefsList }) => {
     const cached = cache.getState();
-    const requests = queueReply.isSnapshot
-      ? mergeByVersion(queueReply.requests, concurrentUpdates.requests)
-      : mergeByVersion(cached.queue.requests, queueReply.requests);
-    const changes = { clock, queue: { requests, cursor: queueReply.cursor } };
+    const requests = queueResponse.isSnapshot
+      ? mergeByVersion(queueResponse.requests, concurrentUpdates.requests)
+      : mergeByVersion(cached.queue.requests, queueResponse.requests);
+    const changes = { clock, queue: { requests, cursor: queueResponse.cursor } };
 
     if (directory) {
       changes.directory = {
@@ -76,9 +77,9 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
       const fetchedPrefs = Object.fromEntries(prefsList.map((prefs) => [prefs.deviceId, prefs]));
       changes.prefs = { ...fetchedPrefs, ...cached.prefs };
     }
-    if (queueReply.isSnapshot) {
+    if (queueResponse.isSnapshot) {
       changes.sendHistory = sendHistory;
-      snapshotDate = getOfficeDate(queueReply.serverTime, directory.office.timeZone);
+      snapshotDate = getOfficeDate(queueResponse.serverTime, directory.office.timeZone);
     }
     cache.update(changes);
   };
@@ -87,7 +88,7 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
   const fetchChanges = async () => {
     concurrentUpdates = { requests: [], members: [] };
     try {
-      applyReplies(await fetchReplies());
+      applyResponses(await fetchResponses());
     } finally {
       concurrentUpdates = null;
     }

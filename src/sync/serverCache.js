@@ -45,7 +45,8 @@ export const createServerCache = ({ memberStorage, memberId }) => {
   const save = async () => {
     const state = getState();
     if (!state.directory) return;
-    // Other members' ended requests only guard against late replies, which no restart outlives.
+    // Other members' ended requests are not persisted: they are cached only so that `mergeByVersion` can
+    // discard a stale response.
     const requests = state.queue.requests.filter(
       (request) => isOpen(request) || request.senderId === memberId,
     );

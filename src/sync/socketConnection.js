@@ -8,7 +8,7 @@ const EVENT_WAKE_LOCK_MS = 2 * SECOND_MS;
 
 /**
  * Keeps one socket open. It reconnects and detects a dead connection itself: Socket.IO stops retrying
- * once the server closes or refuses it, and its timers stop on a locked phone.
+ * once the server closes or rejects it, and its timers stop on a locked phone.
  */
 export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onOpen, onClose, onEvent }) => {
   let socket = null;
@@ -20,10 +20,10 @@ export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onO
     socket = null;
   };
 
-  const handleFailure = (refusalCode) => {
+  const handleFailure = (rejectionCode) => {
     discardSocket();
     retryTimer.start();
-    onClose({ refusalCode, silenceMs: scheduler.getTime() - lastMessageTime });
+    onClose({ rejectionCode, silenceMs: scheduler.getTime() - lastMessageTime });
   };
 
   const recordMessage = () => {

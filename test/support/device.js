@@ -22,6 +22,7 @@ export const startDevice = async (server, { member, ...adapterOverrides } = {}) 
     secureStorage: createFakeStorage(),
     scheduler: createFakeScheduler(),
     createId: randomUUID,
+    logError: jest.fn(),
     network: createEmitter(),
     links: createFakeLinks(),
     ...createFakeAlertAdapters(),

@@ -20,12 +20,13 @@ const secureStorage = {
   removeItem: SecureStore.deleteItemAsync,
 };
 
-export const createAndroidAdapters = ({ serverUrl }) => {
+export const createAndroidAdapters = ({ serverUrl, logError }) => {
   if (!serverUrl) throw new Error("serverUrl is empty: set EXPO_PUBLIC_SERVER_URL when building for Android");
   const hasBackgroundService = backgroundServiceModule !== null;
   const scheduler = hasBackgroundService ? createNativeScheduler(backgroundServiceModule) : timerScheduler;
   return {
     serverUrl,
+    logError,
     deviceKind: "phone",
     storage: AsyncStorage,
     secureStorage,

@@ -19,10 +19,11 @@ const showWaitingCount = (count) => {
 };
 
 /** A page always talks to the server that served it. */
-export const createBrowserAdapters = () => {
+export const createBrowserAdapters = ({ logError }) => {
   const sound = createBrowserSound();
   return {
     serverUrl: window.location.origin,
+    logError,
     deviceKind: window.matchMedia("(display-mode: standalone)").matches ? "desktop" : "web",
     storage: AsyncStorage,
     secureStorage: AsyncStorage,

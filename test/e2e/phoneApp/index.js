@@ -5,9 +5,10 @@ import App from "../../../App";
 import { createMemoryWatch } from "../../../dev/watch/memoryWatch";
 import { createPlatformAdapters } from "../../../src/adapters/platformAdapters";
 import { createRuntime } from "../../../src/runtime";
+import { logToConsole } from "../../../src/utils/logToConsole";
 import { createFakeNotifier, createFakeRestrictions } from "../../fakes/fakeAlertAdapters";
 
-const adapters = createPlatformAdapters();
+const adapters = createPlatformAdapters({ logError: logToConsole });
 const alertRestrictions = createFakeRestrictions();
 const watch = createMemoryWatch({ ...adapters, areNotificationsEnabled: false });
 window.phone = { alertRestrictions, watch };
