@@ -1,10 +1,21 @@
 import { SECOND_MS } from "../constants/durations";
 
-/** @typedef {"ack" | "done" | "cancel" | "release"} TransitionAction */
+/** A request that this device has finished or cancelled stays open until the server has accepted that. */
+export const isOpen = ({ status, isUnconfirmed = false }) =>
+  status === "waiting" || status === "acknowledged" || isUnconfirmed;
 
-export const isOpen = ({ status }) => status === "waiting" || status === "acknowledged";
+export const isRecipient = ({ recipientIds }, memberId) => recipientIds.includes(memberId);
 
-const isRecipient = ({ recipientIds }, memberId) => recipientIds.includes(memberId);
+/**
+ * Whether the request's signal has an alert delay, and the server has not yet routed it. This does not
+ * compare `createdAt` with the device's time, because the server routes the request up to 5 seconds later.
+ */
+export const isTimed = (request) => {
+  const { sentAt, createdAt, recipientIds } = request.confirmedRequest ?? request;
+  return (
+    request.status === "waiting" && Date.parse(sentAt) < Date.parse(createdAt) && recipientIds.length === 0
+  );
+};
 
 /** Urgency descending, then the longest wait. `clientId` gives ties the same order on every device. */
 export const sortInQueueOrder = (requests) =>
@@ -18,30 +29,16 @@ export const sortInQueueOrder = (requests) =>
     )
     .map(({ request }) => request);
 
-/** Returns the requests that Received lists under "For me". */
+/** Returns the requests that Received lists under "For me". A hand-over keeps its row until it is accepted. */
 export const getReceivedRequests = (requests, memberId) =>
-  requests.filter((request) => isOpen(request) && isRecipient(request, memberId));
+  requests.filter(
+    (request) =>
+      isOpen(request) &&
+      (isRecipient(request, memberId) || isRecipient(request.confirmedRequest ?? request, memberId)),
+  );
 
 export const getWaitingRequests = (requests, memberId) =>
   requests.filter((request) => request.status === "waiting" && isRecipient(request, memberId));
-
-/**
- * The server enforces the transitions; this only decides which buttons to draw.
- * @returns {TransitionAction[]}
- */
-export const getAllowedActions = (request, member) => {
-  const isAdmin = member.role === "admin";
-  const actions = [];
-  if (request.status === "waiting") {
-    if (isRecipient(request, member.id)) actions.push("ack", "done");
-    if (request.senderId === member.id || isAdmin) actions.push("cancel");
-  }
-  if (request.status === "acknowledged") {
-    if (request.assigneeId === member.id) actions.push("done");
-    if (request.assigneeId === member.id || isAdmin) actions.push("release");
-  }
-  return actions;
-};
 
 export const isExpired = ({ status, cancelledById }) => status === "cancelled" && cancelledById === null;
 

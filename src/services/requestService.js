@@ -1,7 +1,7 @@
 /** @typedef {import("./apiSchema").components["schemas"]} Schemas */
 
 /**
- * Without `since` the reply is a snapshot.
+ * Without `since` the response is a snapshot.
  * @returns {Promise<Schemas["QueueResponse"]>}
  */
 export const getRequests = (httpClient, since) => httpClient.get("/requests", { params: { since } });
@@ -16,7 +16,7 @@ export const getSendHistory = (httpClient) => httpClient.get("/requests/recent")
 export const createRequest = (httpClient, body) => httpClient.post("/requests", body);
 
 /** @returns {Promise<Schemas["RequestResponse"]>} */
-export const postTransition = (httpClient, requestId, { clientId, action }) =>
-  httpClient.post(`/requests/${requestId}/transition`, { clientId, action });
+export const postTransition = (httpClient, requestId, body) =>
+  httpClient.post(`/requests/${requestId}/transition`, body);
 
 export const postReceipt = (httpClient, requestId) => httpClient.post(`/requests/${requestId}/receipt`);

@@ -4,39 +4,43 @@ import { updateCurrentMember } from "../services/memberService";
 import { savePrefs } from "../services/prefsService";
 import { createRequest, postTransition } from "../services/requestService";
 
-/** Returns `reply`. One that lacks `fieldName` is a proxy's own, so the entry has to be tried again. */
-const checkReply = (reply, fieldName) => {
-  if (!reply?.[fieldName]) throw new ApiError({ message: `The reply has no ${fieldName}` });
-  return reply;
+/** Returns `response`. One without `fieldName` came from a proxy, so the entry has to be tried again. */
+const checkResponse = (response, fieldName) => {
+  if (!response?.[fieldName]) throw new ApiError({ message: `The response has no ${fieldName}` });
+  return response;
 };
 
 /**
- * Makes an outbox entry's HTTP call and stores the reply, before the entry leaves the outbox: the
- * action's effect is then on the screen without a gap, also across a restart.
+ * Makes an outbox entry's HTTP call and stores the response in the cache before the entry is removed, so
+ * that the action's effect stays on the screen throughout, also across a restart.
+ * With `isCancelled`, the server stores a send that it has not seen as cancelled, and alerts nobody.
  */
-export const deliverEntry = async (entry, { httpClient, cacheUpdater }) => {
+export const deliverEntry = async (entry, { httpClient, cacheUpdater, isCancelled }) => {
+  const { clientId } = entry;
+  const queuedSeconds = Math.max(0, cacheUpdater.getServerTime() - entry.queuedAt) / SECOND_MS;
   switch (entry.kind) {
     case "send": {
-      const queuedSeconds = Math.max(0, cacheUpdater.getServerTime() - entry.queuedAt) / SECOND_MS;
       const request = await createRequest(httpClient, {
         ...entry.draft,
-        clientId: entry.clientId,
+        clientId,
         queuedSeconds,
+        isCancelled,
       });
-      await cacheUpdater.applyRequest(checkReply(request, "clientId"));
+      await cacheUpdater.applyRequest(checkResponse(request, "clientId"));
       return request;
     }
     case "transition": {
-      const request = await postTransition(httpClient, entry.request.id, entry);
-      return cacheUpdater.applyRequest(checkReply(request, "clientId"));
+      const body = { ...entry.payload, clientId, action: entry.action, queuedSeconds };
+      const request = await postTransition(httpClient, entry.request.id, body);
+      return cacheUpdater.applyRequest(checkResponse(request, "clientId"));
     }
     case "member": {
-      const member = await updateCurrentMember(httpClient, entry.changes);
-      return cacheUpdater.applyMember(checkReply(member, "displayName"));
+      const member = await updateCurrentMember(httpClient, { ...entry.changes, queuedSeconds });
+      return cacheUpdater.applyMember(checkResponse(member, "displayName"));
     }
     case "prefs": {
       const prefs = await savePrefs(httpClient, entry.deviceId, entry.changes);
-      return cacheUpdater.applyPrefs(checkReply(prefs, "deviceId"));
+      return cacheUpdater.applyPrefs(checkResponse(prefs, "deviceId"));
     }
     default:
       throw new Error(`Unknown outbox entry kind: ${entry.kind}`);

@@ -4,17 +4,27 @@ import { SECOND_MS } from "../constants/durations";
 import { serializeTask } from "./serializeTask";
 import { createTimer } from "./timers";
 
-/** A change to any record's shape needs a new version here and a migration in `load`. */
-const FORMAT_VERSION = 1;
-
 const WRITE_RETRY_DELAY_MS = 10 * SECOND_MS;
+
+const getFormatVersion = (migrations) => migrations.length + 1;
+
+/** Returns the record's data in the current format. Throws if `text` is corrupt or has a newer format. */
+const parseRecord = (text, schema, migrations) => {
+  const envelopeSchema = z.object({
+    formatVersion: z.int().min(1).max(getFormatVersion(migrations)),
+    data: z.unknown(),
+  });
+  const { formatVersion, data } = envelopeSchema.parse(JSON.parse(text));
+  const dueMigrations = migrations.slice(formatVersion - 1);
+  return schema.parse(dueMigrations.reduce((previousData, migrate) => migrate(previousData), data));
+};
 
 /**
  * The JSON records that one member keeps on this device. Their keys hold the member's id, so another
  * member who signs in here never reads them.
  * @param storage AsyncStorage's `getItem`, `setItem`, `removeItem` and `getAllKeys`.
  */
-export const createMemberStorage = ({ storage, scheduler, memberId }) => {
+export const createMemberStorage = ({ storage, scheduler, logError, memberId }) => {
   const keyPrefix = `roomcue.member.${memberId}.`;
   const store = createStore(() => ({ unsavedNames: [], corruptNames: [] }));
   const pendingWrites = new Set();
@@ -28,18 +38,23 @@ export const createMemberStorage = ({ storage, scheduler, memberId }) => {
     });
   };
 
-  /** Neither function rejects: a failure is listed in `store`, and the app goes on from memory. */
-  const createRecord = (name, schema) => {
+  /**
+   * Neither `load` nor `save` rejects: a failure is logged and listed in `store`, and the app continues with
+   * its in-memory state.
+   * @param migrations One function for each change to the record's shape, oldest first.
+   */
+  const createRecord = (name, schema, migrations = []) => {
     const key = keyPrefix + name;
-    const envelopeSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), data: schema });
+    const formatVersion = getFormatVersion(migrations);
     let latestData;
 
     /** Resolves to null when the record is missing or corrupt. */
     const load = async () => {
       try {
         const text = await storage.getItem(key);
-        return text === null ? null : envelopeSchema.parse(JSON.parse(text)).data;
-      } catch {
+        return text === null ? null : parseRecord(text, schema, migrations);
+      } catch (error) {
+        logError(error, `Loading the record ${name} failed`);
         store.setState(({ corruptNames }) => ({ corruptNames: [...corruptNames, name] }));
         return null;
       }
@@ -47,9 +62,10 @@ export const createMemberStorage = ({ storage, scheduler, memberId }) => {
 
     const writeLatestData = serializeTask(async () => {
       try {
-        await storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, data: latestData }));
+        await storage.setItem(key, JSON.stringify({ formatVersion, data: latestData }));
         setUnsaved(name, false);
-      } catch {
+      } catch (error) {
+        logError(error, `Saving the record ${name} failed`);
         setUnsaved(name, true);
         retryTimer.start(WRITE_RETRY_DELAY_MS);
       }

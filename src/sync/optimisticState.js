@@ -1,45 +1,71 @@
-import { getAllowedActions } from "../domain/requestRules";
+import { MINUTE_MS } from "../constants/durations";
+import { REQUEST_ACTIONS } from "../domain/requestActions";
 
-// What the member sees is the cache with the outbox applied on top. A rejected entry simply leaves the
-// outbox, so nothing is ever rolled back.
+// The displayed state is the cache with the outbox's entries applied. A rejected entry is removed from the
+// outbox, so no change is ever rolled back.
 
-const createPendingRequest = ({ clientId, draft, queuedAt }, member, directory) => ({
-  ...draft,
-  id: null,
-  clientId,
-  senderId: member.id,
-  status: "waiting",
-  urgency: directory.signalsById[draft.signalTypeId]?.urgency ?? 1,
-  // The server alone decides the recipients.
-  recipientIds: [],
-  candidateId: null,
-  assigneeId: null,
-  createdAt: new Date(queuedAt).toISOString(),
-  isPending: true,
-});
+const UNKNOWN_SIGNAL = { urgency: 1, lateAfterMinutes: 10, alertDelayMinutes: 0 };
 
-const getTransitionChanges = ({ action, queuedAt }, memberId) => {
-  const time = new Date(queuedAt).toISOString();
+const formatIsoTime = (time) => new Date(time).toISOString();
+
+/** Returns the request that the entry of a send would create. */
+const createUnsentRequest = ({ clientId, draft, queuedAt }, member, directory) => {
+  const signal = { ...UNKNOWN_SIGNAL, ...directory.signalsById[draft.signalTypeId] };
+  const createdTime = queuedAt + signal.alertDelayMinutes * MINUTE_MS;
   return {
-    ack: { status: "acknowledged", assigneeId: memberId, acknowledgedAt: time },
-    done: { status: "done", assigneeId: memberId, doneAt: time },
-    cancel: { status: "cancelled", cancelledById: memberId, cancelledAt: time },
-    release: { status: "waiting", assigneeId: null, releasedById: memberId, releasedAt: time },
-  }[action];
+    ...draft,
+    id: null,
+    clientId,
+    senderId: member.id,
+    status: "waiting",
+    urgency: signal.urgency,
+    // The server alone decides the recipients.
+    recipientIds: [],
+    receipts: [],
+    candidateId: null,
+    assigneeId: null,
+    sentAt: formatIsoTime(queuedAt),
+    createdAt: formatIsoTime(createdTime),
+    lateAt: formatIsoTime(createdTime + signal.lateAfterMinutes * MINUTE_MS),
+  };
 };
 
-/** A request with an undelivered send or transition has `isPending`; any other keeps its identity. */
-export const applyOutboxToRequests = (cachedRequests, entries, member, directory) => {
+/** Returns null when the request has changed so that the server will reject or ignore the transition. */
+const getTransitionChanges = (request, { action, payload, queuedAt }, member, directory) => {
+  // A room's computer answers on behalf of `payload.memberId`.
+  const actor = directory.membersById[payload.memberId] ?? member;
+  const { isAllowed, getChanges } = REQUEST_ACTIONS[action];
+  if (!isAllowed(request, actor)) return null;
+  return getChanges({ memberId: actor.id, time: formatIsoTime(queuedAt), payload });
+};
+
+/**
+ * A request that an entry creates or changes gains `isUnconfirmed`, the given `isPending`, and
+ * `confirmedRequest`, its cached state if it has one. Every other request keeps its identity.
+ */
+export const applyOutboxToRequests = (cachedRequests, entries, member, directory, isPending) => {
   if (entries.length === 0) return cachedRequests;
-  const requestsByClientId = new Map(cachedRequests.map((request) => [request.clientId, request]));
+  const cachedRequestsByClientId = new Map(cachedRequests.map((request) => [request.clientId, request]));
+  const requestsByClientId = new Map(cachedRequestsByClientId);
+
+  const setUnconfirmedRequest = (request) => {
+    const confirmedRequest = cachedRequestsByClientId.get(request.clientId);
+    requestsByClientId.set(request.clientId, {
+      ...request,
+      isUnconfirmed: true,
+      isPending,
+      confirmedRequest,
+    });
+  };
+
   for (const entry of entries) {
     const request = requestsByClientId.get(entry.request?.clientId);
     if (entry.kind === "send" && !request) {
-      requestsByClientId.set(entry.clientId, createPendingRequest(entry, member, directory));
+      setUnconfirmedRequest(createUnsentRequest(entry, member, directory));
     }
-    if (entry.kind === "transition" && request && getAllowedActions(request, member).includes(entry.action)) {
-      const changes = getTransitionChanges(entry, member.id);
-      requestsByClientId.set(request.clientId, { ...request, ...changes, isPending: true });
+    if (entry.kind === "transition" && request) {
+      const changes = getTransitionChanges(request, entry, member, directory);
+      if (changes) setUnconfirmedRequest({ ...request, ...changes });
     }
   }
   return [...requestsByClientId.values()];

@@ -7,28 +7,35 @@
  * @property {{ id: string | null, clientId: string, signalTypeId: string, roomId: string }} [request]
  *   For a send or a transition. `id` is null until the server has accepted the send.
  * @property {object} [draft] For a send: the signal, the room, the note and the target.
- * @property {import("../domain/requestRules").TransitionAction} [action] For a transition.
+ * @property {import("../domain/requestActions").RequestAction} [action] For a transition.
+ * @property {object} [payload] For a transition: the fields of the HTTP body beside `action`.
  * @property {object} [changes] For the kinds "member" and "prefs".
  * @property {string} [deviceId] For the kind "prefs".
  */
 
 /**
- * A settled entry. It is stored with the outbox, so that a restart cannot hide a rejection, and so that
- * a repeated watch message finds its answer.
- * @typedef {Pick<OutboxEntry, "clientId" | "kind" | "source" | "request" | "action"> & {
+ * A settled entry. It is stored with the outbox, so that a rejection is still reported after a restart,
+ * and so that a repeated watch message gets the result of the first.
+ * @typedef {Pick<OutboxEntry, "clientId" | "kind" | "source" | "request" | "action" | "payload"> & {
  *   status: "accepted" | "rejected", reason: string | null, isReported: boolean }} OutboxResult
+ */
+
+/**
+ * The entry of a rejected send, which is kept until the member dismisses it or tries again.
+ * @typedef {OutboxEntry & { reason: string }} RejectedSend
  */
 
 const MAX_REPORTED_RESULT_COUNT = 200;
 
-export const EMPTY_OUTBOX = { entries: [], results: [] };
+export const EMPTY_OUTBOX = { entries: [], results: [], rejectedSends: [] };
 
-const createResult = ({ clientId, kind, source, request, action }, outcome) => ({
+const createResult = ({ clientId, kind, source, request, action, payload }, outcome) => ({
   clientId,
   kind,
   source,
   request,
   action,
+  payload,
   ...outcome,
 });
 
@@ -41,32 +48,40 @@ const appendResults = (results, newResults) => {
 const dependsOn = (entry, sendEntry) =>
   entry.kind === "transition" && entry.request.id === null && entry.request.clientId === sendEntry.clientId;
 
+/** Whether the member cancelled the send of `sendEntry` before the server had accepted it. */
+export const isSendCancelled = ({ entries }, sendEntry) =>
+  entries.some((entry) => entry.action === "cancel" && dependsOn(entry, sendEntry));
+
 export const addEntry = (outbox, entry) => {
   const isKnown = [...outbox.entries, ...outbox.results].some(({ clientId }) => clientId === entry.clientId);
   return isKnown ? outbox : { ...outbox, entries: [...outbox.entries, entry] };
 };
 
-/** Transitions queued behind an accepted send get the request's id from `reply`. */
-export const acceptEntry = ({ entries, results }, acceptedEntry, reply) => ({
-  entries: entries
+/** The transitions that depend on an accepted send get the request's id from `response`. */
+export const acceptEntry = (outbox, acceptedEntry, response) => ({
+  ...outbox,
+  entries: outbox.entries
     .filter((entry) => entry !== acceptedEntry)
     .map((entry) =>
-      dependsOn(entry, acceptedEntry) ? { ...entry, request: { ...entry.request, id: reply.id } } : entry,
+      dependsOn(entry, acceptedEntry) ? { ...entry, request: { ...entry.request, id: response.id } } : entry,
     ),
-  results: appendResults(results, [
+  results: appendResults(outbox.results, [
     createResult(acceptedEntry, { status: "accepted", reason: null, isReported: true }),
   ]),
 });
 
-/** Transitions queued behind a rejected send are rejected with it; the send's report covers them. */
-export const rejectEntry = ({ entries, results }, rejectedEntry, reason) => {
+/** The transitions that depend on a rejected send are rejected with it, and only the send is reported. */
+export const rejectEntry = (outbox, rejectedEntry, reason) => {
+  const { entries, results, rejectedSends } = outbox;
   const isRejected = (entry) => entry === rejectedEntry || dependsOn(entry, rejectedEntry);
   const newResults = entries
     .filter(isRejected)
     .map((entry) => createResult(entry, { status: "rejected", reason, isReported: entry !== rejectedEntry }));
+  const canTryAgain = rejectedEntry.kind === "send" && !isSendCancelled(outbox, rejectedEntry);
   return {
     entries: entries.filter((entry) => !isRejected(entry)),
     results: appendResults(results, newResults),
+    rejectedSends: canTryAgain ? [...rejectedSends, { ...rejectedEntry, reason }] : rejectedSends,
   };
 };
 
@@ -75,4 +90,10 @@ export const markReported = (outbox, clientId) => ({
   results: outbox.results.map((result) =>
     result.clientId === clientId ? { ...result, isReported: true } : result,
   ),
+});
+
+/** A member who removes a rejected send has seen its reason, so its result counts as reported. */
+export const removeRejectedSend = (outbox, clientId) => ({
+  ...markReported(outbox, clientId),
+  rejectedSends: outbox.rejectedSends.filter((rejectedSend) => rejectedSend.clientId !== clientId),
 });

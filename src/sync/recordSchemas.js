@@ -39,6 +39,7 @@ export const outboxSchema = z.object({
     queuedAt: z.number(),
   }),
   results: createListSchema({ clientId: z.string(), status: z.enum(["accepted", "rejected"]) }),
+  rejectedSends: createListSchema({ clientId: z.string(), draft: z.looseObject(signalAndRoomShape) }),
 });
 
 export const credentialsSchema = z.object({ sessionToken: z.string(), memberId: z.string() });

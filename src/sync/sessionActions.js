@@ -1,30 +1,58 @@
+import { REQUEST_ACTIONS } from "../domain/requestActions";
+
 /**
- * The actions that go through the outbox. Each shows at once, and resolves to its entry's `clientId`
- * once the entry is stored; the server's result arrives later, in `outboxResults`.
- * `options` may carry the `clientId` and `source` of a tap on the watch or on a notification.
+ * Describes a tap on the watch or on a notification. A tap in the app needs none of the fields.
+ * @typedef {object} TapOptions
+ * @property {string} [clientId] Makes a repeated message idempotent.
+ * @property {"app" | "notification" | "watch"} [source]
+ * @property {number} [tappedAt] The server's time of the tap, in epoch milliseconds.
+ */
+
+/**
+ * The actions that go through the outbox. Each is displayed at once, and resolves to its entry's `clientId`
+ * when the entry is stored. `waitForResult` gives the server's result.
  */
 export const createSessionActions = ({ store, outbox, device, createId, getServerTime }) => {
-  const enqueue = async (fields, { clientId = createId(), source = "app" } = {}) => {
-    await outbox.enqueue({ ...fields, clientId, source, queuedAt: getServerTime() });
+  /** @param {TapOptions} [options] */
+  const enqueue = async (
+    fields,
+    { clientId = createId(), source = "app", tappedAt = getServerTime() } = {},
+  ) => {
+    await outbox.enqueue({ ...fields, clientId, source, queuedAt: tappedAt });
     return clientId;
   };
 
   /** @param draft `signalTypeId`, `roomId`, `note` and the fields of a `Target`. */
-  const sendSignal = (draft, { clientId = createId(), source } = {}) => {
+  const sendSignal = (draft, { clientId = createId(), ...options } = {}) => {
     const request = { id: null, clientId, signalTypeId: draft.signalTypeId, roomId: draft.roomId };
-    return enqueue({ kind: "send", request, draft }, { clientId, source });
+    return enqueue({ kind: "send", request, draft }, { ...options, clientId });
   };
 
-  /** Resolves to null, and queues nothing, when this device does not know the request. */
-  const transitionRequest = async (requestClientId, action, options) => {
+  /** Replaces a rejected send with a new send of its draft, in which `draftChanges` replace fields. */
+  const retrySend = async (rejectedClientId, draftChanges) => {
+    const rejectedSend = store.getState().rejectedSends.find(({ clientId }) => clientId === rejectedClientId);
+    if (!rejectedSend) return null;
+    // Both updates precede the first `await`, so one write stores them together.
+    outbox.dismissSend(rejectedClientId);
+    return sendSignal({ ...rejectedSend.draft, ...draftChanges });
+  };
+
+  /** Resolves to null, and enqueues nothing, when the request is not in the cache or the outbox. */
+  const transitionRequest = async (requestClientId, action, { payload, ...options } = {}) => {
     const request = store.getState().requests.find(({ clientId }) => clientId === requestClientId);
     if (!request) return null;
     const { id, clientId, signalTypeId, roomId } = request;
-    return enqueue({ kind: "transition", request: { id, clientId, signalTypeId, roomId }, action }, options);
+    const entryFields = {
+      kind: "transition",
+      request: { id, clientId, signalTypeId, roomId },
+      action,
+      payload: { ...REQUEST_ACTIONS[action].getPayload?.(request), ...payload },
+    };
+    return enqueue(entryFields, options);
   };
 
-  /** @param changes `available` and `offDutyUntil`. */
-  const updateAvailability = (changes) => enqueue({ kind: "member", changes });
+  /** @param changes `available`, `busyUntil` and `offDutyUntil`. */
+  const updateAvailability = (changes, options) => enqueue({ kind: "member", changes }, options);
 
   const updateDevicePrefs = (changes) =>
     enqueue({
@@ -40,5 +68,31 @@ export const createSessionActions = ({ store, outbox, device, createId, getServe
       changes: { ...store.getState().watchPrefs, ...changes, deviceKind: "watch" },
     });
 
-  return { sendSignal, transitionRequest, updateAvailability, updateDevicePrefs, updateWatchPrefs };
+  /**
+   * Resolves when the entry `clientId` is settled or has to be shown as Pending.
+   * @returns {Promise<"accepted" | "rejected" | "pending">}
+   */
+  const waitForResult = (clientId) =>
+    new Promise((resolve) => {
+      const checkState = ({ outboxResults, isOutboxPending }) => {
+        const result = outboxResults.find((outboxResult) => outboxResult.clientId === clientId);
+        if (!result && !isOutboxPending) return;
+        unsubscribe();
+        resolve(result?.status ?? "pending");
+      };
+      const unsubscribe = store.subscribe(checkState);
+      checkState(store.getState());
+    });
+
+  return {
+    sendSignal,
+    retrySend,
+    dismissSend: outbox.dismissSend,
+    transitionRequest,
+    updateAvailability,
+    updateDevicePrefs,
+    updateWatchPrefs,
+    waitForResult,
+    markResultReported: outbox.markResultReported,
+  };
 };

@@ -20,6 +20,9 @@ import { OUTBOX_RECORD_NAME } from "./outbox";
  * @property {typeof DEFAULT_WATCH_PREFS} watchPrefs
  * @property {import("./outboxState").OutboxEntry[]} outboxEntries
  * @property {import("./outboxState").OutboxResult[]} outboxResults Oldest first.
+ * @property {import("./outboxState").RejectedSend[]} rejectedSends Oldest first.
+ * @property {boolean} isOutboxPending The outbox has entries, and the device is offline or their delivery
+ *   has stalled. They are then shown as Pending.
  * @property {"connecting" | "online" | "polling" | "offline"} connectionStatus
  * @property {number | null} lastSyncedAt When the queue was last known to be current, unless "online".
  * @property {boolean} hasUnsavedData The last write to the device's storage failed.
@@ -37,11 +40,16 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
 
   const deriveState = (previousState) => {
     const cached = cache.getState();
-    const { entries, results } = outbox.store.getState();
+    const { outbox: storedOutbox, isStalled } = outbox.store.getState();
+    const { entries, results, rejectedSends } = storedOutbox;
+    const connectionStatus = liveSync.store.getState().status;
+    const isOutboxPending = entries.length > 0 && (isStalled || connectionStatus === "offline");
     const { unsavedNames, corruptNames } = memberStorage.store.getState();
     const directory = cached.directory && getDirectory(cached.directory);
     const member = directory && getMember(directory.membersById[memberId], entries);
-    const requests = directory ? getRequests(cached.queue.requests, entries, member, directory) : NO_REQUESTS;
+    const requests = directory
+      ? getRequests(cached.queue.requests, entries, member, directory, isOutboxPending)
+      : NO_REQUESTS;
 
     const derivePrefs = (previousPrefs, defaultPrefs, deviceId) => {
       const prefs = applyOutboxToPrefs(defaultPrefs, cached.prefs[deviceId], entries, deviceId);
@@ -59,7 +67,9 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
       watchPrefs: derivePrefs(previousState?.watchPrefs, DEFAULT_WATCH_PREFS, device.watchId),
       outboxEntries: entries,
       outboxResults: results,
-      connectionStatus: liveSync.store.getState().status,
+      rejectedSends,
+      isOutboxPending,
+      connectionStatus,
       lastSyncedAt: cached.clock.lastSyncedAt,
       hasUnsavedData: unsavedNames.length > 0,
       hasCorruptOutbox: corruptNames.includes(OUTBOX_RECORD_NAME),

@@ -1,6 +1,7 @@
 import { findDuplicateRequest, getRecentSends } from "../domain/recentSends";
+import { getAllowedActions } from "../domain/requestActions";
 import { getRequestLabels } from "../domain/requestLabels";
-import { getAllowedActions, getReceivedRequests, getWaitingRequests } from "../domain/requestRules";
+import { getReceivedRequests, getWaitingRequests } from "../domain/requestRules";
 import { formatRecentTime } from "../utils/time";
 import { MAX_WATCH_MESSAGE_BYTES, MAX_WATCH_RESULT_COUNT } from "../watchProtocol/constants";
 import { formatOutboxResult } from "./actionResults";
@@ -24,7 +25,7 @@ const createRow = (request, { directory, member }) => {
     createdAt,
     note,
     isPending,
-    actions: getAllowedActions(request, member),
+    actions: getAllowedActions(request, member).filter((action) => action !== "reassign"),
   };
 };
 

@@ -5,7 +5,7 @@ import { applyOutboxToRequests } from "../../src/sync/optimisticState";
 fc.configureGlobal({ seed: 20270108, numRuns: 300 });
 
 const MEMBER = { id: "member", role: "provider" };
-const DIRECTORY = { signalsById: {} };
+const DIRECTORY = { signalsById: {}, membersById: {} };
 
 const idArbitrary = fc.constantFrom("a", "b", "c", "d");
 const statusArbitrary = fc.constantFrom("waiting", "acknowledged", "done", "cancelled");
@@ -32,6 +32,7 @@ const entriesArbitrary = fc.array(
       request: { clientId },
       draft: {},
       action,
+      payload: {},
       queuedAt: 0,
     })),
 );
@@ -92,10 +93,10 @@ test("the outbox never changes a request that has ended or that another member t
   });
 });
 
-test("a request is Pending exactly when it differs from the cache", () => {
+test("a request is unconfirmed exactly when it differs from the cache", () => {
   forAllOutboxes(({ cachedRequests, visibleRequests }) => {
     const changedRequests = visibleRequests.filter((request) => !cachedRequests.includes(request));
 
-    expect(visibleRequests.filter(({ isPending }) => isPending)).toEqual(changedRequests);
+    expect(visibleRequests.filter(({ isUnconfirmed }) => isUnconfirmed)).toEqual(changedRequests);
   });
 });

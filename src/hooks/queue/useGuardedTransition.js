@@ -1,5 +1,5 @@
 import { useCallback, useLayoutEffect, useRef } from "react";
-import { getAllowedActions } from "../../domain/requestRules";
+import { getAllowedActions } from "../../domain/requestActions";
 import { createMoveGuard } from "../../utils/moveGuard";
 import { useCurrentMember, useSession } from "../useSession";
 

@@ -1,5 +1,6 @@
+import { getAllowedActions } from "../../domain/requestActions";
 import { getRequestLabels } from "../../domain/requestLabels";
-import { getAllowedActions, getWaitingRequests } from "../../domain/requestRules";
+import { getWaitingRequests } from "../../domain/requestRules";
 import { useSessionState } from "../useSession";
 
 export const useRequestLabels = (request) =>

@@ -1,0 +1,43 @@
+import { isOffDuty } from "./members";
+import { isTimed } from "./requestRules";
+
+/** @typedef {"offDuty" | "signedOut" | "disconnected"} UnreachableReason */
+
+export const UNREACHABLE_LABELS = {
+  offDuty: "Off duty",
+  signedOut: "Signed out",
+  disconnected: "No device connected",
+};
+
+/** @returns {UnreachableReason | null} Null when a signal to `member` would alert them. */
+export const getUnreachableReason = (member, now) => {
+  if (isOffDuty(member, now)) return "offDuty";
+  if (!member.active || !member.isSignedIn) return "signedOut";
+  return member.isConnected ? null : "disconnected";
+};
+
+export const isReachable = (member, now) => getUnreachableReason(member, now) === null;
+
+/** Returns the recipients that the sender waits for, which excludes the sender. */
+export const getAwaitedMembers = ({ recipientIds, senderId }, { membersById }) =>
+  recipientIds
+    .filter((memberId) => memberId !== senderId)
+    .map((memberId) => membersById[memberId])
+    // An event can name a new member before the refetched directory lists them.
+    .filter(Boolean);
+
+/**
+ * Returns why nobody will answer a Waiting request, or null when somebody can: "returned" when its only
+ * recipient has returned it, that recipient's `UnreachableReason`, or "nobody" for any other number of
+ * recipients. An unconfirmed or timed request has not been routed, so it gives null.
+ * @returns {UnreachableReason | "returned" | "nobody" | null}
+ */
+export const getUnattendedReason = (request, directory, now) => {
+  if (request.status !== "waiting" || request.isUnconfirmed || isTimed(request)) return null;
+  const awaitedMembers = getAwaitedMembers(request, directory);
+  if (awaitedMembers.length === 1) {
+    const [member] = awaitedMembers;
+    return member.id === request.releasedById ? "returned" : getUnreachableReason(member, now);
+  }
+  return awaitedMembers.some((member) => isReachable(member, now)) ? null : "nobody";
+};
