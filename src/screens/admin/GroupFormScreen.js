@@ -1,10 +1,9 @@
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
-import OptionRow from "../../components/common/OptionRow";
 import TextField from "../../components/common/TextField";
 import FormLayout from "../../components/layouts/FormLayout";
 import SearchableList from "../../components/layouts/SearchableList";
-import MemberAvatar from "../../components/members/MemberAvatar";
+import MemberOption from "../../components/members/MemberOption";
 import { formatRole, getTargetableMembers } from "../../domain/members";
 import { useGroupForm } from "../../hooks/admin/useGroupForm";
 import { useDirectory } from "../../hooks/useSession";
@@ -18,11 +17,9 @@ const GroupFormScreen = ({ route }) => {
   const selectedCount = members.filter(({ id }) => form.selectedIds.has(id)).length;
 
   const renderRow = (member) => (
-    <OptionRow
+    <MemberOption
       role="checkbox"
-      leading={<MemberAvatar member={member} />}
-      title={member.displayName}
-      subtitle={formatRole(member)}
+      member={member}
       isSelected={form.selectedIds.has(member.id)}
       onPress={() => form.toggleMember(member.id)}
     />
