@@ -1,7 +1,7 @@
 import { getDistinguishingEmail } from "../../domain/duplicateNames";
 import { formatRole } from "../../domain/members";
 import { useIsStackedLayout } from "../../hooks/useLayout";
-import { useSessionState } from "../../hooks/useSession";
+import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 import OptionRow from "../common/OptionRow";
 import MemberAvatar from "./MemberAvatar";
 import MemberStatus from "./MemberStatus";
@@ -11,7 +11,7 @@ import MemberStatus from "./MemberStatus";
  * with a large font it moves below the name. `rowProps` are those of `OptionRow`.
  */
 const MemberOption = ({ member, status, ...rowProps }) => {
-  const email = useSessionState((state) => getDistinguishingEmail(member, state));
+  const email = getDistinguishingEmail(member, { directory: useDirectory(), member: useCurrentMember() });
   const isStackedLayout = useIsStackedLayout();
   const role = formatRole(member);
   const details = status && isStackedLayout ? `${role} · ${status.spokenLabel ?? status.label}` : role;
