@@ -1,0 +1,44 @@
+import { expect, test } from "../../support/adminFixtures";
+import { checkScreen } from "../../support/checkScreen";
+import { clickButtons } from "../../support/clickButtons";
+
+const simulateMailFailure = (page) =>
+  page.route("**/invites", async (route) => {
+    if (route.request().method() !== "POST") return route.continue();
+    const response = await route.fetch();
+    return route.fulfill({ response, json: { ...(await response.json()), emailSent: false } });
+  });
+
+test("the actions of a pending invite", async ({ office, showSettings }) => {
+  await office.admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
+  const { page } = await showSettings(office.admin);
+
+  await clickButtons(page, "Members", /^sam@/);
+
+  await expect(page.getByRole("button", { name: "Resend invite" })).toBeVisible();
+  await checkScreen(page, "invite-actions");
+});
+
+test("the invite form previews a pasted list", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+  await clickButtons(page, "Members", "Invite by email");
+
+  await page.getByLabel("Email addresses").fill(`Sam <sam@example.com>, ${office.staff.email}`);
+
+  await expect(page.getByText("Already a member")).toBeVisible();
+  await checkScreen(page, "invite-form");
+});
+
+test("an invite whose email could not be sent still has its link", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await simulateMailFailure(page);
+  await clickButtons(page, "Members", "Invite by email");
+  await page.getByLabel("Email addresses").fill("sam@example.com");
+
+  await clickButtons(page, "Send invite", "Copy link");
+
+  await expect(page.getByText("We couldn’t email sam@example.com")).toBeVisible();
+  await checkScreen(page, "invite-link");
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain("/app/activate#token=");
+});

@@ -1,0 +1,66 @@
+import { expect, test } from "../../support/adminFixtures";
+import { checkScreen } from "../../support/checkScreen";
+import { clickButtons } from "../../support/clickButtons";
+import { LONG_NAME } from "../../support/sampleOffice";
+
+const deactivateMember = ({ admin, members }) =>
+  admin.httpClient.patch(`/members/${members[4].id}`, { displayName: LONG_NAME, active: false });
+
+test("the account screen", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+
+  await clickButtons(page, /^Dr. Okafor/);
+
+  await expect(page.getByRole("textbox").first()).toHaveValue("Dr. Okafor");
+  await checkScreen(page, "account");
+});
+
+test("Members with a pending invite and a deactivated member", async ({ office, showSettings }) => {
+  await office.admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
+  await deactivateMember(office);
+  const { page } = await showSettings(office.admin);
+
+  await clickButtons(page, "Members");
+
+  await expect(page.getByText("sam@example.com")).toBeVisible();
+  await checkScreen(page, "members");
+});
+
+test("Members when the invites fail to load", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+  await page.route("**/invites", (route) => route.abort());
+
+  await clickButtons(page, "Members");
+
+  await expect(page.getByText("Couldn’t load the pending invites")).toBeVisible();
+  await checkScreen(page, "members-error");
+});
+
+test("a search of Members without matches", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+  await clickButtons(page, "Members");
+
+  await page.getByRole("searchbox").fill("Riley");
+
+  await expect(page.getByText("No matches")).toBeVisible();
+  await checkScreen(page, "members-no-matches");
+});
+
+test("a member's form", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+
+  await clickButtons(page, "Members", /^Dr. Haddad/);
+
+  await expect(page.getByRole("button", { name: /^Deactivate/ })).toBeVisible();
+  await checkScreen(page, "member-form");
+});
+
+test("a deactivated member's form", async ({ office, showSettings }) => {
+  await deactivateMember(office);
+  const { page } = await showSettings(office.admin);
+
+  await clickButtons(page, "Members", /^Dr. Wilhelmina/);
+
+  await expect(page.getByRole("button", { name: /^Reactivate/ })).toBeVisible();
+  await checkScreen(page, "member-form-deactivated");
+});
