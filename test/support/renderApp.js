@@ -1,11 +1,10 @@
-import { configure, fireEvent, render, within } from "@testing-library/react-native";
+import { act, configure, fireEvent, render, within } from "@testing-library/react-native";
 import { AppState, Dimensions, StyleSheet, View } from "react-native";
 import App from "../../App";
-import { DOUBLE_TAP_TIMEOUT_MS } from "../../src/components/common/DoubleTapGuard";
-import { ROW_MOVE_GUARD_MS } from "../../src/constants/durations";
+import { PRESS_GUARD_MS } from "../../src/utils/pressGuard";
 import { registerCleanup } from "./cleanup";
 import { startDevice } from "./device";
-import { WAIT_TIMEOUT_MS, waitUntil } from "./waitUntil";
+import { WAIT_TIMEOUT_MS } from "./waitUntil";
 
 const PHONE_DIMENSIONS = { width: 360, height: 780, scale: 3, fontScale: 1 };
 
@@ -52,30 +51,20 @@ const isTouchBlocked = (element) =>
   element !== null &&
   (StyleSheet.flatten(element.props.style)?.pointerEvents === "box-only" || isTouchBlocked(element.parent));
 
+const createApp = (screen, device) => {
+  /** Presses a control once no press guard blocks it. */
+  const press = async (name, role = "button") => {
+    const control = await screen.findByRole(role, { name, disabled: false });
+    if (isTouchBlocked(control)) act(() => device.scheduler.advanceTime(PRESS_GUARD_MS));
+    fireEvent.press(control);
+  };
+  return { ...screen, device, press, pressRowButton: press, pressImmediately: screen.press };
+};
+
 /** Renders the app on each of `devices`. */
 export const renderApps = (devices) =>
   renderScreens(devices.map((device, index) => <App key={index} runtime={device.runtime} />)).map(
-    (screen, index) => ({
-      ...screen,
-      device: devices[index],
-      pressImmediately: screen.press,
-      /** Presses a control, after the time for which a new step or dialog blocks touches. */
-      press: async (name, role = "button") => {
-        const control = await screen.findByRole(role, { name, disabled: false });
-        await waitUntil(() => {
-          if (!isTouchBlocked(control)) return true;
-          devices[index].scheduler.advanceTime(DOUBLE_TAP_TIMEOUT_MS);
-          return false;
-        });
-        fireEvent.press(control);
-      },
-      /** Presses a button on a request, after the time for which a new or moved row ignores presses. */
-      pressRowButton: async (name) => {
-        await screen.findByRole("button", { name });
-        devices[index].scheduler.advanceTime(ROW_MOVE_GUARD_MS);
-        await screen.press(name);
-      },
-    }),
+    (screen, index) => createApp(screen, devices[index]),
   );
 
 /** Starts a signed-in phone for each of `members`, and renders the app on it. */

@@ -1,8 +1,10 @@
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
+import { useUncoverOnUnmount } from "../../hooks/usePositionKey";
 import { createStylesHook } from "../../hooks/useTheme";
+import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 import ActionButton from "../common/ActionButton";
-import DoubleTapGuard from "../common/DoubleTapGuard";
+import PressGuard from "../common/PressGuard";
 import ThemedText from "../common/ThemedText";
 
 /**
@@ -11,9 +13,10 @@ import ThemedText from "../common/ThemedText";
  */
 const DialogLayout = ({ title, message, actions, dismissLabel = "Cancel", onDismiss, children }) => {
   const styles = useStyles();
+  useUncoverOnUnmount();
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onDismiss}>
-      <DoubleTapGuard style={styles.backdrop}>
+      <PressGuard durationMs={DOUBLE_TAP_GUARD_MS} style={styles.backdrop}>
         <View style={styles.dialog}>
           <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
             <View style={styles.heading}>
@@ -36,7 +39,7 @@ const DialogLayout = ({ title, message, actions, dismissLabel = "Cancel", onDism
           onPress={onDismiss}
           style={StyleSheet.absoluteFill}
         />
-      </DoubleTapGuard>
+      </PressGuard>
     </Modal>
   );
 };

@@ -1,7 +1,10 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size } from "../../constants/theme";
 import { useIsWideLayout } from "../../hooks/useLayout";
+import { PositionKeyContext, usePositionKey } from "../../hooks/usePositionKey";
 import { createStylesHook } from "../../hooks/useTheme";
 import StatusBanners from "../banners/StatusBanners";
 import TitleBar from "./TitleBar";
@@ -18,37 +21,34 @@ export const contentStyle = {
  * The frame of every signed-in screen. `header` stays below the title bar and `footer` above the keyboard.
  * A screen with `onBack` is on the stack; one without is a tab.
  */
-const ScreenLayout = ({
-  header,
-  footer,
-  isScrollable = true,
-  onBannersLayout,
-  children,
-  ...titleBarProps
-}) => {
+const ScreenLayout = ({ header, footer, isScrollable = true, children, ...titleBarProps }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = !useIsWideLayout() && !titleBarProps.onBack;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const positionKey = usePositionKey(`${useIsFocused()}/${bannerHeight}`);
 
   return (
-    <View style={styles.screen}>
-      <TitleBar {...titleBarProps} />
-      <View onLayout={onBannersLayout}>
-        <StatusBanners />
+    <PositionKeyContext value={positionKey}>
+      <View style={styles.screen}>
+        <TitleBar {...titleBarProps} />
+        <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+          <StatusBanners />
+        </View>
+        {header}
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fixedContent}>{children}</View>
+        )}
+        <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
+          {footer && <View style={styles.footerContent}>{footer}</View>}
+        </View>
       </View>
-      {header}
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.fixedContent}>{children}</View>
-      )}
-      <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
-        {footer && <View style={styles.footerContent}>{footer}</View>}
-      </View>
-    </View>
+    </PositionKeyContext>
   );
 };
 

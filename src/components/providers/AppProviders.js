@@ -7,6 +7,7 @@ import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { darkColors, lightColors } from "../../constants/theme";
 import { RuntimeContext } from "../../hooks/useRuntime";
+import PressGuardProvider from "./PressGuardProvider";
 
 const createPaperTheme = (baseTheme, colors) => ({
   ...baseTheme,
@@ -22,7 +23,7 @@ const AppProviders = ({ runtime, children }) => (
       <SafeAreaProvider>
         <PaperProvider theme={useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME}>
           <StatusBar style="light" />
-          {children}
+          <PressGuardProvider>{children}</PressGuardProvider>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

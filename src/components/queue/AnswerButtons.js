@@ -2,11 +2,13 @@ import { StyleSheet, View } from "react-native";
 import { ANSWER_LABELS } from "../../constants/answers";
 import { size } from "../../constants/theme";
 import { useIsStackedLayout } from "../../hooks/useLayout";
+import { useSession } from "../../hooks/useSession";
 import ActionButton from "../common/ActionButton";
 import ThemedText from "../common/ThemedText";
 
 /** Done stays where it is after "On my way", so a double tap cannot finish the request. */
-const AnswerButtons = ({ request, labels, onAction }) => {
+const AnswerButtons = ({ request, labels }) => {
+  const session = useSession();
   const isStacked = useIsStackedLayout();
   const isWaiting = request.status === "waiting";
   const subject = `${labels.signalLabel}, ${labels.roomName}`;
@@ -19,7 +21,7 @@ const AnswerButtons = ({ request, labels, onAction }) => {
           label={ANSWER_LABELS.ack}
           aria-label={`${ANSWER_LABELS.ack}: ${subject}`}
           icon="walk"
-          onPress={() => onAction(request, "ack")}
+          onPress={() => session.transitionRequest(request.clientId, "ack")}
           style={itemStyle}
         />
       ) : (
@@ -39,7 +41,7 @@ const AnswerButtons = ({ request, labels, onAction }) => {
         aria-label={`${ANSWER_LABELS.done}: ${subject}`}
         icon="checkmark"
         variant={isWaiting ? "successTonal" : "success"}
-        onPress={() => onAction(request, "done")}
+        onPress={() => session.transitionRequest(request.clientId, "done")}
         style={itemStyle}
       />
     </View>

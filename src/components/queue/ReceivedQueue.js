@@ -1,6 +1,5 @@
 import { useCallback } from "react";
 import { getReceivedRequests } from "../../domain/requestRules";
-import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
 import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useSessionState } from "../../hooks/useSession";
@@ -9,17 +8,16 @@ import RequestGrid from "./RequestGrid";
 import RequestList from "./RequestList";
 
 /** It alone subscribes to the requests, so that an event does not render the screen around it. */
-const ReceivedQueue = ({ filter, bannerHeight, header, emptyState }) => {
+const ReceivedQueue = ({ filter, header, emptyState }) => {
   const requests = useSessionState(({ openRequests, member }) =>
     filter === "member" ? getReceivedRequests(openRequests, member.id) : openRequests,
   );
   const openRequest = useOpenRequest();
-  const transitionRequest = useGuardedTransition(requests, bannerHeight);
   const RequestCollection = useIsWideLayout() ? RequestGrid : RequestList;
 
   const renderItem = useCallback(
-    ({ item }) => <ReceivedRow request={item} onOpen={openRequest} onAction={transitionRequest} />,
-    [openRequest, transitionRequest],
+    ({ item }) => <ReceivedRow request={item} onOpen={openRequest} />,
+    [openRequest],
   );
 
   return (

@@ -3,7 +3,7 @@ import { useAllowedActions, useRequestLabels } from "../../hooks/queue/useReques
 import AnswerButtons from "./AnswerButtons";
 import RequestCard from "./RequestCard";
 
-const ReceivedRow = ({ request, onOpen, onAction }) => {
+const ReceivedRow = ({ request, onOpen }) => {
   const labels = useRequestLabels(request);
   const canAnswer = useAllowedActions(request).includes("done");
   const destination = (!canAnswer && labels.assigneeText) || labels.targetText;
@@ -15,7 +15,7 @@ const ReceivedRow = ({ request, onOpen, onAction }) => {
       summary={`From ${labels.senderName} · ${destination}`}
       onPress={() => onOpen(request)}
     >
-      {canAnswer && <AnswerButtons request={request} labels={labels} onAction={onAction} />}
+      {canAnswer && <AnswerButtons request={request} labels={labels} />}
     </RequestCard>
   );
 };

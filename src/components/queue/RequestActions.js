@@ -1,24 +1,21 @@
-import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { useGuardedTransition } from "../../hooks/queue/useGuardedTransition";
+import { useSession } from "../../hooks/useSession";
 import ActionButton from "../common/ActionButton";
-import DoubleTapGuard from "../common/DoubleTapGuard";
+import PressGuard from "../common/PressGuard";
 import AnswerButtons from "./AnswerButtons";
 
 /** The detail screen's buttons, for the allowed `actions`. */
 const RequestActions = ({ request, labels, actions }) => {
-  // "Cancel request" takes the position of "Return to queue", so a change of status counts as a move.
-  const requests = useMemo(() => [request], [request]);
-  const transitionRequest = useGuardedTransition(requests, request.status);
+  const session = useSession();
 
   return (
-    <DoubleTapGuard style={styles.actions}>
+    <PressGuard positionKey={request.status} style={styles.actions}>
       {actions.includes("release") && (
         <ActionButton
           label="Return to queue"
           icon="arrow-undo"
           variant="outlined"
-          onPress={() => transitionRequest(request, "release")}
+          onPress={() => session.transitionRequest(request.clientId, "release")}
         />
       )}
       {actions.includes("cancel") && (
@@ -26,13 +23,11 @@ const RequestActions = ({ request, labels, actions }) => {
           label="Cancel request"
           icon="close-circle"
           variant="destructiveTonal"
-          onPress={() => transitionRequest(request, "cancel")}
+          onPress={() => session.transitionRequest(request.clientId, "cancel")}
         />
       )}
-      {actions.includes("done") && (
-        <AnswerButtons request={request} labels={labels} onAction={transitionRequest} />
-      )}
-    </DoubleTapGuard>
+      {actions.includes("done") && <AnswerButtons request={request} labels={labels} />}
+    </PressGuard>
   );
 };
 

@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { useRowPositions } from "../../utils/usePressGuard";
+import PressGuard from "../common/PressGuard";
 import { SEND_BUTTON_CLEARANCE } from "./SendButton";
 
 const MIN_COLUMN_WIDTH = 360;
@@ -17,6 +19,7 @@ const RequestGrid = ({ items, renderItem, header, emptyState }) => {
   const [columnCount, setColumnCount] = useState(2);
   const [viewportRowCount, setViewportRowCount] = useState(6);
   const [scrolledRowCount, setScrolledRowCount] = useState(0);
+  const { positionKeys, recordLayout } = useRowPositions(items.map(({ clientId }) => clientId));
   const renderedCount = columnCount * (scrolledRowCount + viewportRowCount + OVERSCAN_ROW_COUNT);
 
   const handleLayout = ({ nativeEvent: { layout } }) => {
@@ -36,10 +39,15 @@ const RequestGrid = ({ items, renderItem, header, emptyState }) => {
       <View style={styles.header}>{header}</View>
       {items.length === 0 && emptyState}
       <View style={styles.grid}>
-        {items.slice(0, renderedCount).map((item) => (
-          <View key={item.clientId} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        {items.slice(0, renderedCount).map((item, index) => (
+          <PressGuard
+            key={item.clientId}
+            positionKey={positionKeys[index]}
+            onLayout={(event) => recordLayout(item.clientId, event)}
+            style={[styles.cell, { width: `${100 / columnCount}%` }]}
+          >
             {renderItem({ item })}
-          </View>
+          </PressGuard>
         ))}
       </View>
     </ScrollView>

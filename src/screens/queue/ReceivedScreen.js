@@ -19,18 +19,11 @@ const EMPTY_MESSAGES = {
 
 const ReceivedScreen = () => {
   const [filter, setFilter] = useState("member");
-  const [bannerHeight, setBannerHeight] = useState(0);
 
   return (
-    <ScreenLayout
-      title="Received"
-      action={<AvailabilityChip />}
-      isScrollable={false}
-      onBannersLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
-    >
+    <ScreenLayout title="Received" action={<AvailabilityChip />} isScrollable={false}>
       <ReceivedQueue
         filter={filter}
-        bannerHeight={bannerHeight}
         header={
           <SegmentedControl label="Show" options={FILTER_OPTIONS} value={filter} onValueChange={setFilter} />
         }

@@ -2,7 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
-import DoubleTapGuard from "../../components/common/DoubleTapGuard";
+import PressGuard from "../../components/common/PressGuard";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
 import NoRoomsNotice from "../../components/send/NoRoomsNotice";
 import RoomStep from "../../components/send/RoomStep";
@@ -14,6 +14,7 @@ import { getTargetName } from "../../domain/targets";
 import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/send/useSendForm";
 import { useConfirm } from "../../hooks/useConfirm";
 import { useDirectory } from "../../hooks/useSession";
+import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 
 const REMOVED_CHOICE_MESSAGES = {
   [SIGNAL_STEP]: "The signal you chose was just removed. Choose another.",
@@ -95,10 +96,16 @@ const SendScreen = ({ navigation, route }) => {
           )}
         </>
       }
-      footer={footers[step] && <DoubleTapGuard key={step}>{footers[step]}</DoubleTapGuard>}
+      footer={
+        footers[step] && (
+          <PressGuard positionKey={step} durationMs={DOUBLE_TAP_GUARD_MS}>
+            {footers[step]}
+          </PressGuard>
+        )
+      }
       isScrollable={false}
     >
-      <DoubleTapGuard key={step} style={styles.step}>
+      <PressGuard positionKey={step} durationMs={DOUBLE_TAP_GUARD_MS} style={styles.step}>
         {step === SIGNAL_STEP && (
           <SignalStep onSelect={sendForm.selectSignal} onSelectRecentSend={sendForm.selectRecentSend} />
         )}
@@ -106,7 +113,7 @@ const SendScreen = ({ navigation, route }) => {
           <RoomStep control={form.control} rooms={rooms} selectedRoom={room} onSelect={sendForm.selectRoom} />
         )}
         {step === TARGET_STEP && <TargetStep selectedTarget={target} onSelect={sendForm.selectTarget} />}
-      </DoubleTapGuard>
+      </PressGuard>
     </ScreenLayout>
   );
 };

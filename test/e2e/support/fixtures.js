@@ -3,8 +3,10 @@ import { startNetworkProxy } from "../../support/networkProxy";
 import { createTestServer } from "../../support/testServer";
 import { WEB_DIRECTORY } from "./exportWebApp";
 
-// Chromium logs every failed call and socket, also the ones that the app handles.
-const EXPECTED_LOG_PATTERN = /Failed to load resource|WebSocket connection to/;
+// Chromium logs every failed call and socket, also the ones that the app handles. Paper's animations
+// set `useNativeDriver`, which only a browser lacks.
+const EXPECTED_LOG_PATTERN =
+  /Failed to load resource|WebSocket connection to|`useNativeDriver` is not supported/;
 
 export const test = baseTest.extend({
   webDirectory: [WEB_DIRECTORY, { scope: "worker" }],

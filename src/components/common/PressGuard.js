@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+import { usePositionKey } from "../../hooks/usePositionKey";
+import { useRuntime } from "../../hooks/useRuntime";
+import { usePressGuard } from "../../utils/usePressGuard";
+
+/**
+ * A `View` that is dimmed and ignores touches for `durationMs` after it mounts, after `positionKey` changes,
+ * after a dialog closes, and after its screen gains the focus or shifts under a banner.
+ */
+const PressGuard = ({ positionKey, durationMs, style, children, ...viewProps }) => {
+  const { scheduler } = useRuntime().adapters;
+  const guardProps = usePressGuard({
+    scheduler,
+    positionKey: usePositionKey(positionKey),
+    durationMs,
+    style,
+  });
+
+  return (
+    <View {...viewProps} {...guardProps}>
+      {children}
+      {/* In a browser, a descendant with `pointerEvents: "auto"` overrides the view's "box-only". */}
+      {guardProps["aria-disabled"] && <View style={styles.overlay} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, zIndex: 2, pointerEvents: "auto" },
+});
+
+export default PressGuard;
