@@ -3,6 +3,7 @@ import Avatar from "../src/components/common/Avatar";
 import ErrorNotice from "../src/components/common/ErrorNotice";
 import ListSection from "../src/components/common/ListSection";
 import OptionRow from "../src/components/common/OptionRow";
+import { getInitials, getMemberColor } from "../src/domain/memberAvatars";
 import { formatRole } from "../src/domain/members";
 import { useClientState, useRuntime } from "../src/hooks/useRuntime";
 
@@ -23,7 +24,9 @@ const TestLogins = ({ onSignedIn }) => {
         {members.data?.map((member) => (
           <OptionRow
             key={member.id}
-            leading={<Avatar name={member.displayName} />}
+            leading={
+              <Avatar initials={getInitials(member.displayName)} fillColor={getMemberColor(member.id)} />
+            }
             title={member.displayName}
             subtitle={formatRole(member)}
             isSelected={member.id === currentMemberId}

@@ -8,6 +8,3 @@ export const countCodePoints = (text) => [...text].length;
 
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count} ${count === 1 ? singular : plural}`;
-
-/** Skips an abbreviated title, so that "Dr. Okafor" gives "O". */
-export const getInitial = (displayName) => [...displayName.replace(/^(\S+\.|Dr)\s+/, "")][0].toUpperCase();

@@ -17,7 +17,7 @@ const getRowProps = (target, directory) => {
   return {
     title,
     subtitle: getTargetMembers(target, directory).length === 0 && "Has nobody to receive it now",
-    leading: <TargetAvatar targetKind={target.targetKind} name={title} />,
+    leading: <TargetAvatar target={target} />,
   };
 };
 

@@ -1,35 +1,44 @@
-import { StyleSheet, View } from "react-native";
+import { Avatar as PaperAvatar } from "react-native-paper";
 import { useColors } from "../../hooks/useTheme";
 import { getTintColor } from "../../utils/color";
-import { getInitial } from "../../utils/text";
 import Icon from "./Icon";
-import ThemedText from "./ThemedText";
 
-/** A circle with an `icon` or the initial of `name`, in a `intent` of the theme or in a signal's `color`. */
-const Avatar = ({ icon, name, intent = "info", color, diameter = 40 }) => {
+const MIN_FONT_SIZE = 11;
+const MIN_ICON_SIZE = 14;
+
+/**
+ * A circle with an `icon` or `initials`. It is tinted in an `intent` of the theme or in a signal's `color`, or
+ * filled with a member's `fillColor`.
+ */
+const Avatar = ({ icon, initials, intent = "info", color, fillColor, diameter = 40 }) => {
   const colors = useColors();
-  const backgroundColor = color ? getTintColor(color) : colors[`${intent}Fill`];
+  const tintColor = color ? getTintColor(color) : colors[`${intent}Fill`];
+  const contentColor = fillColor ? colors.onPrimary : (color ?? colors[intent]);
+  const circleProps = {
+    "aria-hidden": true,
+    size: diameter,
+    color: contentColor,
+    style: { backgroundColor: fillColor ?? tintColor },
+  };
+
+  if (icon) {
+    const renderIcon = () => (
+      <Icon name={icon} size={Math.max(MIN_ICON_SIZE, diameter / 2)} color={contentColor} />
+    );
+    return <PaperAvatar.Icon icon={renderIcon} {...circleProps} />;
+  }
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.circle,
-        { width: diameter, height: diameter, borderRadius: diameter / 2, backgroundColor },
-      ]}
-    >
-      {icon ? (
-        <Icon name={icon} size={diameter / 2} color={color ?? intent} />
-      ) : (
-        <ThemedText variant="heading" color={intent} allowFontScaling={false}>
-          {getInitial(name)}
-        </ThemedText>
-      )}
-    </View>
+    <PaperAvatar.Text
+      label={initials}
+      maxFontSizeMultiplier={1}
+      labelStyle={{
+        fontSize: Math.max(MIN_FONT_SIZE, diameter * 0.4),
+        lineHeight: diameter,
+        fontWeight: "700",
+      }}
+      {...circleProps}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  circle: { alignItems: "center", justifyContent: "center" },
-});
 
 export default Avatar;

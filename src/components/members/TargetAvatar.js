@@ -1,8 +1,16 @@
+import { useSessionState } from "../../hooks/useSession";
 import Avatar from "../common/Avatar";
+import MemberAvatar from "./MemberAvatar";
 
-const TARGET_ICONS = { next: "flash", group: "people" };
+const TARGET_ICONS = { person: "person", group: "people", next: "flash" };
 
-/** A person has their initial in place of an icon. */
-const TargetAvatar = ({ targetKind, name }) => <Avatar icon={TARGET_ICONS[targetKind]} name={name} />;
+const TargetAvatar = ({ target, diameter }) => {
+  const member = useSessionState(({ directory }) => directory.membersById[target.targetMemberId]);
+  return member ? (
+    <MemberAvatar member={member} diameter={diameter} />
+  ) : (
+    <Avatar icon={TARGET_ICONS[target.targetKind]} diameter={diameter} />
+  );
+};
 
 export default TargetAvatar;

@@ -39,7 +39,7 @@ const TargetStep = ({ selectedTarget, onSelect }) => {
 
   const getOptionProps = (target, title) => ({
     title,
-    leading: <TargetAvatar targetKind={target.targetKind} name={title} />,
+    leading: <TargetAvatar target={target} />,
     isSelected: selectedTarget !== null && isSameTarget(target, selectedTarget),
     onPress: () => onSelect(target),
   });

@@ -4,10 +4,10 @@ import { StyleSheet } from "react-native";
 import { formatRole } from "../../domain/members";
 import { useAvailability } from "../../hooks/settings/useAvailability";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
-import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
 import Panel from "../common/Panel";
 import SegmentedControl from "../common/SegmentedControl";
+import MemberAvatar from "../members/MemberAvatar";
 import OffDutyDialog from "../members/OffDutyDialog";
 
 const AVAILABILITY_OPTIONS = [
@@ -25,7 +25,7 @@ const ProfilePanel = () => {
   return (
     <Panel>
       <ListRow
-        leading={<Avatar name={member.displayName} diameter={48} />}
+        leading={<MemberAvatar member={member} diameter={48} />}
         title={member.displayName}
         subtitle={`${formatRole(member)} · ${office.name}`}
         onPress={() => navigation.navigate("Account")}

@@ -1,6 +1,5 @@
 import { View } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
-import Avatar from "../../components/common/Avatar";
 import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
@@ -11,7 +10,7 @@ import RequestActions from "../../components/queue/RequestActions";
 import RequestCard from "../../components/queue/RequestCard";
 import RequestTimeline from "../../components/queue/RequestTimeline";
 import { MAX_URGENCY } from "../../constants/signals";
-import { getTargetName } from "../../domain/targets";
+import { createPersonTarget, getTargetName } from "../../domain/targets";
 import { useAllowedActions, useRequestLabels } from "../../hooks/queue/useRequests";
 import { useDirectory, useSessionState } from "../../hooks/useSession";
 
@@ -36,12 +35,12 @@ const RequestDetail = ({ request, onBack }) => {
       />
       <ListSection>
         <ListRow
-          leading={<Avatar name={labels.senderName} />}
+          leading={<TargetAvatar target={createPersonTarget(request.senderId)} />}
           title={labels.senderName}
           trailing={<ThemedText color="mutedText">From</ThemedText>}
         />
         <ListRow
-          leading={<TargetAvatar targetKind={request.targetKind} name={targetName} />}
+          leading={<TargetAvatar target={request} />}
           title={targetName}
           trailing={<ThemedText color="mutedText">To</ThemedText>}
         />

@@ -1,0 +1,51 @@
+import { MEMBER_COLORS } from "../constants/theme";
+
+const TITLE_PATTERN = /^(\S{2,}\.|Dr)\s+/;
+
+/** Depends on `memberId` alone, so that it is the same on every device and after a change of name. */
+export const getMemberColor = (memberId) => {
+  const checksum = [...memberId].reduce((sum, character) => sum + character.codePointAt(0), 0);
+  return MEMBER_COLORS[checksum % MEMBER_COLORS.length];
+};
+
+/** Lists the possible initials of a name, best first. A title is skipped, so "Dr. Okafor" starts with "O". */
+const listInitials = (displayName) => {
+  const words = displayName.replace(TITLE_PATTERN, "").split(/\s+/);
+  const [firstLetter, ...otherLetters] = words.join("");
+  const [surnameLetter] = words.length > 1 ? words.at(-1) : [""];
+  const suffixes = [surnameLetter.toUpperCase(), ...otherLetters.map((letter) => letter.toLowerCase())];
+  return suffixes.map((suffix) => firstLetter.toUpperCase() + suffix);
+};
+
+export const getInitials = (displayName) => listInitials(displayName)[0];
+
+/** For names that no letter tells apart: returns the first of "M1", "M2" and so on that is not in use. */
+const getNumberedInitial = (displayName, usedInitials) => {
+  const [firstLetter] = getInitials(displayName);
+  let number = 1;
+  while (usedInitials.has(firstLetter + number)) number += 1;
+  return firstLetter + number;
+};
+
+/** Returns different initials for each of `members`, by id: "Maya" and "Marcus" become "My" and "Mr". */
+export const assignInitials = (members) => {
+  // Initials are ambiguous when several names have them at the same index of `listInitials`.
+  const nameCounts = new Map();
+  for (const { displayName } of members) {
+    for (const [index, initials] of listInitials(displayName).entries()) {
+      const key = `${index}/${initials}`;
+      nameCounts.set(key, (nameCounts.get(key) ?? 0) + 1);
+    }
+  }
+
+  const initialsById = {};
+  const usedInitials = new Set();
+  const isUsable = (initials, index) =>
+    nameCounts.get(`${index}/${initials}`) === 1 && !usedInitials.has(initials);
+  for (const { id, displayName } of members) {
+    initialsById[id] =
+      listInitials(displayName).find(isUsable) ?? getNumberedInitial(displayName, usedInitials);
+    usedInitials.add(initialsById[id]);
+  }
+  return initialsById;
+};
