@@ -1,28 +1,33 @@
 import { AVAILABILITY_STYLES } from "../constants/availability";
-import { getAvailability } from "./members";
+import { formatBusy, getAvailability } from "./members";
+import { UNREACHABLE_LABELS, getUnreachableReason, isReachable } from "./reachability";
+import { formatSince } from "./requestProgress";
 
 const findAcknowledgedRequest = (member, openRequests) =>
   openRequests.find(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id);
 
-/** Returns the `label` and the `intent` that Send shows beside a person. */
+/** Returns the `label` and the `intent` that are shown beside a person who can be chosen. */
 export const getMemberStatus = (member, { openRequests, directory }, now) => {
-  const availability = getAvailability(member, now);
-  if (availability === "offDuty") return AVAILABILITY_STYLES.offDuty;
-  if (!member.isSignedIn) return { label: "Signed out", intent: "neutral" };
-  const room = directory.roomsById[findAcknowledgedRequest(member, openRequests)?.roomId];
-  if (room)
-    return { label: room.name, intent: "info", icon: "walk", spokenLabel: `On the way to ${room.name}` };
-  return AVAILABILITY_STYLES[availability];
+  const unreachableReason = getUnreachableReason(member, now);
+  if (unreachableReason) return { label: UNREACHABLE_LABELS[unreachableReason], intent: "neutral" };
+  if (getAvailability(member, now) === "busy")
+    return { ...AVAILABILITY_STYLES.busy, label: formatBusy(member) };
+
+  const request = findAcknowledgedRequest(member, openRequests);
+  const room = directory.roomsById[request?.roomId];
+  if (!room) return AVAILABILITY_STYLES.available;
+  const sinceText = formatSince(request, now);
+  const spokenLabel = sinceText ? `${room.name} ${sinceText}` : `On the way to ${room.name}`;
+  return { label: room.name, intent: "info", icon: "walk", spokenLabel };
 };
 
-/** Counts the providers that the server could offer the signed-in member's Next available signal to. */
+/** Counts the reachable providers who qualify for an offer of the signed-in member's Next available signal. */
 export const countFreeProviders = ({ openRequests, directory, member: sender }, now) =>
   directory.members.filter(
     (member) =>
-      member.active &&
       member.isProvider &&
-      member.isSignedIn &&
       member.id !== sender.id &&
+      isReachable(member, now) &&
       getAvailability(member, now) === "available" &&
       !findAcknowledgedRequest(member, openRequests),
   ).length;

@@ -1,12 +1,28 @@
-import { formatOfficeDay } from "../utils/time";
+import { MINUTE_MS } from "../constants/durations";
+import { formatClockTime, formatOfficeDay } from "../utils/time";
 
 export const isOffDuty = ({ offDutyUntil }, now) => offDutyUntil !== null && now < Date.parse(offDutyUntil);
 
 /** @returns {"available" | "busy" | "offDuty"} */
 export const getAvailability = (member, now) => {
   if (isOffDuty(member, now)) return "offDuty";
-  return member.available ? "available" : "busy";
+  // A device without a connection does not receive the server's end of Busy.
+  const hasBusyEnded = Boolean(member.busyUntil) && now >= Date.parse(member.busyUntil);
+  return member.available || hasBusyEnded ? "available" : "busy";
 };
+
+/** The `changes` for `session.updateAvailability` that end Busy and Off duty. */
+export const AVAILABLE_CHANGES = { available: true, busyUntil: null, offDutyUntil: null };
+
+/** The `changes` that start Busy at `tapTime`. `minutes` is null when it has no end. */
+export const createBusyChanges = (minutes, tapTime) => ({
+  available: false,
+  busyUntil: minutes === null ? null : new Date(tapTime + minutes * MINUTE_MS).toISOString(),
+  offDutyUntil: null,
+});
+
+export const formatBusy = ({ busyUntil }) =>
+  busyUntil ? `Busy until ${formatClockTime(busyUntil)}` : "Busy";
 
 export const formatOffDutyTitle = (member, timeZone, now) =>
   isOffDuty(member, now)

@@ -9,7 +9,11 @@ const UNKNOWN_ROOM = { name: "New room", locationHint: null };
 export const getMemberName = (memberId, directory) =>
   directory.membersById[memberId]?.displayName ?? "A teammate";
 
-const formatTarget = (request, directory, viewerId) => {
+/** For the middle of a sentence: returns "you" when `memberId` is `viewerId`. */
+export const getNameForViewer = (memberId, directory, viewerId) =>
+  memberId === viewerId ? "you" : getMemberName(memberId, directory);
+
+export const formatTarget = (request, directory, viewerId) => {
   if (request.targetMemberId === viewerId) return "To you";
   return request.targetKind === "next" ? "To next available" : `To ${getTargetName(request, directory)}`;
 };
@@ -24,6 +28,8 @@ const formatAssignee = ({ status, assigneeId }, directory, viewerId) => {
 const getSignal = ({ signalTypeId }, directory) => directory.signalsById[signalTypeId] ?? UNKNOWN_SIGNAL;
 
 const getRoom = ({ roomId }, directory) => directory.roomsById[roomId] ?? UNKNOWN_ROOM;
+
+export const getRoomName = (roomId, directory) => getRoom({ roomId }, directory).name;
 
 /** Returns, for example, "Patient seated · Room 2". */
 export const formatRequestTitle = (request, directory) =>

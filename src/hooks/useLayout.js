@@ -2,6 +2,7 @@ import { useWindowDimensions } from "react-native";
 import { size } from "../constants/theme";
 
 const MIN_SIDE_BY_SIDE_WIDTH = 270;
+const MIN_REGULAR_HEIGHT = 640;
 
 export const useIsWideLayout = () => useWindowDimensions().width >= size.wideLayoutWidth;
 
@@ -9,4 +10,11 @@ export const useIsWideLayout = () => useWindowDimensions().width >= size.wideLay
 export const useIsStackedLayout = () => {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+};
+
+/** True in a window that is lower than a small phone, where a request's card uses fewer lines. */
+export const useIsCompactLayout = () => {
+  const { height } = useWindowDimensions();
+  const isStackedLayout = useIsStackedLayout();
+  return height < MIN_REGULAR_HEIGHT && !isStackedLayout;
 };

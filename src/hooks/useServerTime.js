@@ -1,7 +1,8 @@
-import { createContext, useContext, useEffect, useState } from "react";
+import { createContext, useCallback, useContext, useEffect, useState, useSyncExternalStore } from "react";
 import { createStore, useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { MINUTE_MS, SECOND_MS } from "../constants/durations";
+import { useSession } from "./useSession";
 
 export const ClockContext = createContext(null);
 
@@ -34,3 +35,20 @@ export const useServerTime = (selector) =>
 
 /** The server's time, rounded down to the minute. */
 export const useServerMinute = () => useServerTime((now) => now - (now % MINUTE_MS));
+
+/** Renders again only when `selector(state, now)` changes, by an update of the `SessionState` or of the time. */
+export const useTimedSessionState = (selector) => {
+  const { store } = useSession();
+  const clockStore = useContext(ClockContext);
+
+  const subscribe = useCallback(
+    (listener) => {
+      const unsubscribeFunctions = [store.subscribe(listener), clockStore.subscribe(listener)];
+      return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    },
+    [clockStore, store],
+  );
+  const getSnapshot = useShallow(() => selector(store.getState(), clockStore.getState().now));
+
+  return useSyncExternalStore(subscribe, getSnapshot);
+};

@@ -13,8 +13,8 @@ export const createStylesHook = (createStyles) => {
   return useStyles;
 };
 
-/** Adjusts a signal's colour, which an office chooses freely, so that it is readable on a card. */
-export const useSignalColor = (color) => {
-  const { surface } = useColors();
-  return useMemo(() => getReadableColor(color, surface), [color, surface]);
+/** Adjusts a signal's colour, which an office chooses freely, to be readable on the theme colour `fillName`. */
+export const useSignalColor = (color, fillName = "surface") => {
+  const fillColor = useColors()[fillName];
+  return useMemo(() => getReadableColor(color, fillColor), [color, fillColor]);
 };

@@ -8,3 +8,11 @@ export const countCodePoints = (text) => [...text].length;
 
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${count} ${count === 1 ? singular : plural}`;
+
+const ORDINAL_SUFFIXES = { 1: "st", 2: "nd", 3: "rd" };
+
+/** Hermes has no `Intl.PluralRules`. */
+export const formatOrdinal = (number) => {
+  const isTeen = Math.floor(number / 10) % 10 === 1;
+  return `${number}${isTeen ? "th" : (ORDINAL_SUFFIXES[number % 10] ?? "th")}`;
+};

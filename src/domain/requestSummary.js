@@ -1,0 +1,106 @@
+import { formatClockTime } from "../utils/time";
+import { describeDelivery, describeUnattended } from "./delivery";
+import { getUnattendedReason } from "./reachability";
+import { formatTarget, getMemberName } from "./requestLabels";
+import {
+  formatAssignee,
+  formatEnd,
+  formatFallback,
+  formatLastHandover,
+  formatQueuePosition,
+  formatSince,
+  formatTargetBusy,
+  formatUnconfirmedAction,
+} from "./requestProgress";
+import { isTimed } from "./requestRules";
+import { createPersonTarget, getTarget, getTargetName } from "./targets";
+
+/**
+ * Where a request's card is shown: under "For me", in Sent, under "Whole office", on a room's screen, or on
+ * the request's own screen.
+ * @typedef {"recipient" | "sender" | "office" | "room" | "detail"} CardView
+ */
+
+/**
+ * The lines below a card's room. Every field is a string or null, so that two summaries compare shallowly.
+ * @typedef {{ text: ?string, icon: ?string, warningText: ?string, warningIcon: ?string }} RequestSummary
+ */
+
+/** Returns the fields of the `Target` that the request is with now, and its `name`. */
+export const describeAddressee = (request, { directory, member }, now) => {
+  const { assigneeId, candidateId } = request;
+  if (assigneeId) {
+    // The assignee reads this beside the Done button, and "since" is part of the summary.
+    const isOnTheWayShown = assigneeId !== member.id && !formatSince(request, now);
+    const onTheWayText = isOnTheWayShown ? formatAssignee(request, directory, member.id, now) : null;
+    return { ...createPersonTarget(assigneeId), name: onTheWayText ?? getMemberName(assigneeId, directory) };
+  }
+  if (candidateId) {
+    return {
+      ...createPersonTarget(candidateId),
+      name: `Offered to ${getMemberName(candidateId, directory)}`,
+    };
+  }
+  return { ...getTarget(request), name: getTargetName(request, directory) };
+};
+
+const formatSender = ({ senderId }, directory) => `From ${getMemberName(senderId, directory)}`;
+
+const isAcknowledgedByViewer = ({ status, assigneeId }, member) =>
+  status === "acknowledged" && assigneeId === member.id;
+
+const listRecipientFacts = (request, { directory, member }, now) => {
+  const handoverText = formatLastHandover(request, directory, member.id);
+  const isTargetImplied = handoverText && request.targetMemberId === member.id;
+  const targetText = isTargetImplied ? null : formatTarget(request, directory, member.id);
+  if (isAcknowledgedByViewer(request, member)) return [formatSender(request, directory), targetText];
+  return [
+    formatSender(request, directory),
+    formatAssignee(request, directory, member.id, now) ?? targetText,
+    handoverText,
+    formatFallback(request),
+    formatUnconfirmedAction(request),
+  ];
+};
+
+const listProgressFacts = (request, state, now) => {
+  const { directory, member } = state;
+  if (isAcknowledgedByViewer(request, member)) return [];
+  const unattendedReason = getUnattendedReason(request, directory, now);
+  return [
+    formatUnconfirmedAction(request),
+    isTimed(request) && `Alerts at ${formatClockTime(request.createdAt)}`,
+    formatSince(request, now) && `Since ${formatClockTime(request.acknowledgedAt)}`,
+    !unattendedReason && formatTargetBusy(request, directory, now),
+    !unattendedReason && formatQueuePosition(request, state),
+    unattendedReason !== "returned" && formatLastHandover(request, directory, member.id),
+    formatFallback(request),
+    formatEnd(request, directory, member.id),
+  ];
+};
+
+const createSummary = (facts, delivery) => {
+  const warning = delivery?.isWarning ? delivery : null;
+  const status = warning ? null : delivery;
+  return {
+    text: [status?.text, ...facts].filter(Boolean).join(" · ") || null,
+    icon: status?.icon ?? null,
+    warningText: warning?.text ?? null,
+    warningIcon: warning?.icon ?? null,
+  };
+};
+
+/**
+ * @param {CardView} view
+ * @returns {RequestSummary}
+ */
+export const summarizeRequest = (request, view, state, now) => {
+  const { directory, member } = state;
+  if (view === "recipient") return createSummary(listRecipientFacts(request, state, now), null);
+
+  const facts = listProgressFacts(request, state, now);
+  const unattended = describeUnattended(request, directory, now);
+  if (view === "office") return createSummary([formatSender(request, directory), ...facts], unattended);
+  if (view === "detail" && request.senderId !== member.id) return createSummary(facts, unattended);
+  return createSummary(facts, describeDelivery(request, directory, now));
+};

@@ -1,0 +1,50 @@
+import { useCallback } from "react";
+import { getConfirmation } from "../../domain/requestActions";
+import { formatRequestTitle } from "../../domain/requestLabels";
+import { useSession } from "../useSession";
+import { useToast } from "../useToast";
+
+/** By the entry's `action`, or its `kind` for a send. */
+const PENDING_PHRASES = {
+  send: "will go out",
+  done: "will be finished",
+  cancel: "will be cancelled",
+  release: "will be returned",
+};
+
+const formatAcceptedMessage = (result, directory) => {
+  // After a change of room, `payload.roomId` replaces the room that the request had at the tap.
+  const title = formatRequestTitle({ ...result.request, ...result.payload }, directory);
+  const isVerb = result.kind === "send" || result.action === "cancel";
+  return `${getConfirmation(result)}${isVerb ? "" : ":"} ${title}`;
+};
+
+const formatPendingMessage = ({ kind, action, request }, directory) => {
+  const phrase = PENDING_PHRASES[action ?? kind] ?? "will be updated";
+  return `Pending: ${formatRequestTitle(request, directory)} ${phrase} when you’re online`;
+};
+
+/**
+ * Returns a stable `showResultToast(entryId, toastAction)` for the outbox entry of a send or a transition. The
+ * toast confirms the entry once the server has accepted it, or says that it is Pending. A rejection has its
+ * own toast.
+ */
+export const useResultToast = () => {
+  const session = useSession();
+  const showToast = useToast();
+
+  return useCallback(
+    async (entryId, toastAction) => {
+      await session.waitForResult(entryId);
+      const { outboxEntries, outboxResults, directory } = session.store.getState();
+      const result = outboxResults.find(({ clientId }) => clientId === entryId);
+      const entry = outboxEntries.find(({ clientId }) => clientId === entryId);
+      if (result?.status === "accepted") {
+        showToast({ message: formatAcceptedMessage(result, directory), action: toastAction });
+      } else if (entry) {
+        showToast({ message: formatPendingMessage(entry, directory), action: toastAction });
+      }
+    },
+    [session, showToast],
+  );
+};
