@@ -19,6 +19,7 @@ from roomcue.jobs import run_scheduler
 from roomcue.mail.mailer import Mailer
 from roomcue.members.router import router as members_router
 from roomcue.offices.router import router as offices_router
+from roomcue.pairing.router import router as pairing_router
 from roomcue.prefs.router import router as prefs_router
 from roomcue.push.gateway import PushGateway
 from roomcue.realtime.hub import SocketHub
@@ -39,6 +40,7 @@ _ROUTERS = (
     members_router,
     prefs_router,
     auth_router,
+    pairing_router,
     invites_router,
     rooms_router,
     groups_router,

@@ -13,12 +13,14 @@ from pydantic.alias_generators import to_snake
 from sqlalchemy.exc import DBAPIError
 
 from roomcue.app import create_app
+from roomcue.auth.schemas import SignIn
 from roomcue.clock import get_system_time
 from roomcue.context import AppContext
 from roomcue.database import describe_database_error
 from roomcue.errors import ApiError, get_validation_message
+from roomcue.invites.delivery import send_invite
 from roomcue.invites.schemas import InviteCreate
-from roomcue.invites.service import create_invite, send_invite
+from roomcue.invites.service import create_invite
 from roomcue.mail.smtp_mailer import SmtpMailer
 from roomcue.members.schemas import MemberUpdate
 from roomcue.members.service import find_member_by_email, update_member
@@ -27,6 +29,7 @@ from roomcue.offices import service as offices
 from roomcue.offices.models import Office, Plan
 from roomcue.offices.schemas import OfficeCreate, OfficeUpdate
 from roomcue.offices.transaction import begin_office_transaction
+from roomcue.pairing.service import issue_pairing_code
 from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.server import run_server
 from roomcue.settings import DatabaseSettings, Settings, SettingsError, load_settings
@@ -152,9 +155,31 @@ async def update_office(context: AppContext, office_id: UUID, **fields: Any) -> 
 @_pass_app_context
 async def invite_admin(context: AppContext, office_id: UUID, email: str) -> None:
     """Invite a new admin, or promote an existing member."""
-    if not (await _get_office(context, office_id)).active:
-        raise click.ClickException("The office is inactive. Run `roomcue update-office --active`.")
+    await _require_active_office(context, office_id)
     await _add_admin(context, office_id, InviteCreate(email=email, role="admin"))
+
+
+@main.command()
+@click.argument("office_id", type=click.UUID)
+@click.option("--email", required=True)
+@_pass_app_context
+async def create_pairing_code(context: AppContext, office_id: UUID, email: str) -> None:
+    """Print a code and a link that sign a member in without email, once within 10 minutes."""
+    email = SignIn(email=email).email
+    await _require_active_office(context, office_id)
+    async with begin_office_transaction(context, office_id) as transaction:
+        member = await find_member_by_email(transaction, email)
+        if member is None or not member.active:
+            raise click.ClickException(f"No active member of the office has the address {email}.")
+        pairing_code = issue_pairing_code(context, transaction, member, issuer_id=None)
+    click.echo(f"Pairing code: {pairing_code.code}")
+    click.echo(f"Pairing link for {email}: {pairing_code.pairing_url}")
+
+
+async def _require_active_office(context: AppContext, office_id: UUID) -> None:
+    office = await _get_office(context, office_id)
+    if not office.active:
+        raise click.ClickException("The office is inactive. Run `roomcue update-office --active`.")
 
 
 async def _get_office(context: AppContext, office_id: UUID) -> Office:

@@ -56,5 +56,6 @@ class AppContext:
             self._sync_semaphore.release()
 
     async def aclose(self) -> None:
-        await self.background.drain_tasks(timeout_seconds=2)
+        # A sign-in email that is being sent can take the whole SMTP timeout.
+        await self.background.drain_tasks(self.settings.smtp_timeout_seconds + 2)
         await self.engine.dispose()

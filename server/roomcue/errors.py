@@ -25,12 +25,14 @@ class ErrorCode(StrEnum):
     COUNT_LIMIT = auto()
     LAST_ADMIN = auto()
     INVITE_INVALID = auto()
+    PAIRING_CODE_INVALID = auto()
     BODY_TOO_LARGE = auto()
     INVALID_FIELD = auto()
     INVALID_REFERENCE = auto()
     NO_RECIPIENT = auto()
     EMAIL_NOT_INVITED = auto()
     CODE_LIMIT = auto()
+    RESEND_LIMIT = auto()
     INTERNAL_ERROR = auto()
     DATABASE_UNAVAILABLE = auto()
     MAIL_UNAVAILABLE = auto()
@@ -57,7 +59,7 @@ CODES_BY_STATUS = {
         ErrorCode.COUNT_LIMIT,
         ErrorCode.LAST_ADMIN,
     ),
-    410: (ErrorCode.INVITE_INVALID,),
+    410: (ErrorCode.INVITE_INVALID, ErrorCode.PAIRING_CODE_INVALID),
     413: (ErrorCode.BODY_TOO_LARGE,),
     422: (
         ErrorCode.INVALID_FIELD,
@@ -65,7 +67,7 @@ CODES_BY_STATUS = {
         ErrorCode.NO_RECIPIENT,
         ErrorCode.EMAIL_NOT_INVITED,
     ),
-    429: (ErrorCode.CODE_LIMIT,),
+    429: (ErrorCode.CODE_LIMIT, ErrorCode.RESEND_LIMIT),
     500: (ErrorCode.INTERNAL_ERROR,),
     503: (ErrorCode.DATABASE_UNAVAILABLE, ErrorCode.MAIL_UNAVAILABLE),
 }

@@ -12,10 +12,12 @@ from sqlalchemy import ColumnElement, delete, select, update
 from roomcue.auth.codes import CODE_RETENTION
 from roomcue.auth.models import AuthSession, OneTimeCode
 from roomcue.auth.sessions import revoke_sessions
+from roomcue.auth.tokens import get_key_fingerprint
 from roomcue.context import AppContext
 from roomcue.database import DATABASE_UNAVAILABLE_ERRORS, describe_database_error
 from roomcue.offices.models import OfficeEntity
 from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
+from roomcue.pairing.models import PairingCode
 from roomcue.requests.models import SignalRequest
 from roomcue.requests.service import reroute_open_requests
 
@@ -29,7 +31,16 @@ Job = Callable[[AppContext], Awaitable[None]]
 
 
 async def expire_sessions(context: AppContext) -> None:
-    is_due = AuthSession.expires_at <= context.clock()
+    """Revoke the sessions that are idle, and those whose token another SECRET_KEY signed."""
+    key_fingerprint = get_key_fingerprint(context.token_key)
+    async with context.autocommit_engine.connect() as connection:
+        await connection.execute(
+            update(AuthSession)
+            .where(AuthSession.key_fingerprint.is_(None))
+            .values(key_fingerprint=key_fingerprint)
+        )
+    is_idle = AuthSession.expires_at <= context.clock()
+    is_due = is_idle | (AuthSession.key_fingerprint != key_fingerprint)
     await _process_due_rows(context, AuthSession, is_due, revoke_sessions)
 
 
@@ -59,6 +70,7 @@ async def delete_old_codes(context: AppContext) -> None:
     cutoff_time = context.clock() - CODE_RETENTION
     async with context.autocommit_engine.connect() as connection:
         await connection.execute(delete(OneTimeCode).where(OneTimeCode.created_at <= cutoff_time))
+        await connection.execute(delete(PairingCode).where(PairingCode.created_at <= cutoff_time))
 
 
 JOB_INTERVAL_SECONDS: dict[Job, int] = {

@@ -1,17 +1,20 @@
-"""One-time codes. Every limit is per email address, because a clinic shares one IP address."""
+"""Emailed codes. Every limit is per email address, because a clinic shares one IP address."""
 
 import hmac
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roomcue.auth.models import OneTimeCode
+from roomcue.auth.models import OneTimeCode, SingleUseCode
+from roomcue.auth.schemas import Verification
+from roomcue.auth.secret_key import hash_with_secret_key
 from roomcue.context import AppContext
 from roomcue.errors import ApiError, ErrorCode
+from roomcue.offices.transaction import OfficeTransaction
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_FAILED_ATTEMPTS = 5
@@ -30,34 +33,55 @@ async def issue_codes(context: AppContext, email: str, rows: Sequence[OneTimeCod
         await _check_code_limits(session, email, now)
         for row, code in zip(rows, codes, strict=True):
             row.email = email
-            row.code_hash = _hash_code(context, email, code)
+            row.code_hash = hash_with_secret_key(context, f"{email}:{code}")
             row.batch_id = batch_id
             row.created_at = now
         session.add_all(rows)
     return codes
 
 
-async def consume_code(context: AppContext, email: str, code: str) -> OneTimeCode:
-    """Mark the matching live code as used, or count a failed attempt against every live code."""
-    code_hash = _hash_code(context, email, code)
-    now = context.clock()
+async def check_code(context: AppContext, body: Verification) -> OneTimeCode:
+    """Return the valid code that matches `body`, or count a failed attempt against each one.
+
+    A used code is valid only for the `client_id` that used it.
+    """
+    code_hash = hash_with_secret_key(context, f"{body.email}:{body.code}")
     async with context.session_factory.begin() as session:
-        await _lock_address(session, email)
+        await _lock_address(session, body.email)
         statement = select(OneTimeCode).where(
-            OneTimeCode.email == email,
-            OneTimeCode.used_at.is_(None),
-            OneTimeCode.created_at > now - CODE_LIFETIME,
+            OneTimeCode.email == body.email,
+            OneTimeCode.office_id.is_not(None),
             OneTimeCode.failed_attempt_count < MAX_FAILED_ATTEMPTS,
+            build_redeemable_condition(OneTimeCode, body.client_id, context.clock()),
         )
-        live_rows = (await session.scalars(statement)).all()
-        for row in live_rows:
+        valid_rows = (await session.scalars(statement)).all()
+        for row in valid_rows:
             if hmac.compare_digest(row.code_hash, code_hash):
-                row.used_at = now
                 return row
-        for row in live_rows:
+        for row in valid_rows:
             row.failed_attempt_count += 1
     # Raised after the commit, so that the failed attempt is stored.
     raise ApiError(ErrorCode.INVALID_CODE, "code is wrong, used, expired or out of attempts")
+
+
+def build_redeemable_condition(
+    model: type[SingleUseCode], client_id: UUID | None, now: datetime
+) -> ColumnElement[bool]:
+    """Match the unexpired codes that are unused, or were used by `client_id`."""
+    is_available: ColumnElement[bool] = model.used_at.is_(None)
+    if client_id is not None:
+        is_available |= model.client_id == client_id
+    return is_available & (model.created_at > now - CODE_LIFETIME)
+
+
+async def cancel_emailed_codes(transaction: OfficeTransaction, email: str) -> None:
+    """Cancel the office's codes for `email`. They still count towards its limits."""
+    await _lock_address(transaction.session, email)
+    await transaction.session.execute(
+        update(OneTimeCode)
+        .where(OneTimeCode.email == email, OneTimeCode.office_id == transaction.office_id)
+        .values(is_cancelled=True)
+    )
 
 
 async def discard_undelivered_codes(context: AppContext, row: OneTimeCode) -> None:
@@ -81,7 +105,7 @@ async def _lock_address(session: AsyncSession, email: str) -> None:
 
 
 async def _check_code_limits(session: AsyncSession, email: str, now: datetime) -> None:
-    """The codes of one message count once, and not at all after one of them is used."""
+    """Raise `code_limit`. A batch counts as one code, and only while all of it is unused."""
     statement = (
         select(func.min(OneTimeCode.created_at))
         .where(OneTimeCode.email == email)
@@ -94,9 +118,3 @@ async def _check_code_limits(session: AsyncSession, email: str, now: datetime) -
             hour_count = period // timedelta(hours=1)
             message = f"email has reached its limit of {limit} unused codes in {hour_count} h"
             raise ApiError(ErrorCode.CODE_LIMIT, message, limit=limit)
-
-
-def _hash_code(context: AppContext, email: str, code: str) -> str:
-    """Use a keyed hash: a plain hash of six digits can be reversed by enumeration."""
-    key = context.settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"{email}:{code}".encode(), "sha256").hexdigest()

@@ -22,10 +22,10 @@ async def start_activation(body: Activation, context: Context) -> None:
 
 
 @router.post(
-    "/sign-in", status_code=202, response_class=Response, responses=describe_errors(413, 422)
+    "/sign-in", status_code=202, response_class=Response, responses=describe_errors(413, 422, 429)
 )
 async def start_sign_in(body: SignIn, context: Context) -> None:
-    """Email a code if the address belongs to a member. The reply is the same for any address."""
+    """Email a code if the address is a member's. The response is the same for any address."""
     await service.start_sign_in(context, body.email)
 
 

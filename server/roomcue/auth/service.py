@@ -4,21 +4,25 @@ import logging
 
 from sqlalchemy import select
 
-from roomcue.auth.codes import CODE_LIFETIME, consume_code, discard_undelivered_codes, issue_codes
+from roomcue.auth.codes import (
+    CODE_LIFETIME,
+    build_redeemable_condition,
+    check_code,
+    discard_undelivered_codes,
+    issue_codes,
+)
 from roomcue.auth.models import OneTimeCode
+from roomcue.auth.redemption import redeem_code
 from roomcue.auth.schemas import Activation, SessionResponse, Verification
-from roomcue.auth.sessions import create_session
 from roomcue.context import AppContext
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.invites.service import accept_invite, get_valid_invite, hash_invite_token
-from roomcue.mail.mailer import MailError
+from roomcue.mail.mailer import MailError, UnconfirmedMailError
 from roomcue.mail.messages import OfficeCode, build_code_message
 from roomcue.members.models import Member
 from roomcue.members.service import find_member_by_email
 from roomcue.offices.models import Office
 from roomcue.offices.transaction import begin_office_transaction
-from roomcue.requests.models import SignalRequest
-from roomcue.requests.service import reroute_open_requests
 
 logger = logging.getLogger(__name__)
 
@@ -37,7 +41,7 @@ async def start_activation(context: AppContext, body: Activation) -> None:
 
 
 async def start_sign_in(context: AppContext, email: str) -> None:
-    """Email a code for each office of `email`. The outcome does not show if there are any."""
+    """Email a code for each office of `email`. The result does not depend on their number."""
     async with context.autocommit_session_factory() as session:
         statement = (
             select(Office)
@@ -46,36 +50,51 @@ async def start_sign_in(context: AppContext, email: str) -> None:
             .order_by(Office.name)
         )
         offices = (await session.scalars(statement)).all()
-    rows = [OneTimeCode(office_id=office.id) for office in offices]
-    try:
-        codes = await issue_codes(context, email, rows)
-    except ApiError as error:
-        logger.info("Sign-in code withheld: %s", error.message)
+    if not offices:
+        await issue_codes(context, email, [OneTimeCode(office_id=None)])
         return
-    if offices:
-        office_codes = [
-            OfficeCode(office.name, code) for office, code in zip(offices, codes, strict=True)
-        ]
-        context.background.start_task("Sign-in email", _send_codes(context, rows[0], office_codes))
+    rows = [OneTimeCode(office_id=office.id) for office in offices]
+    codes = await issue_codes(context, email, rows)
+    office_codes = [
+        OfficeCode(office.name, code) for office, code in zip(offices, codes, strict=True)
+    ]
+    context.background.start_task("Sign-in email", _send_codes(context, rows[0], office_codes))
 
 
 async def verify_code(context: AppContext, body: Verification) -> SessionResponse:
-    code = await consume_code(context, body.email, body.code)
-    async with begin_office_transaction(context, code.office_id) as transaction:
-        if code.invite_token_hash is not None and code.display_name is not None:
+    checked_code = await check_code(context, body)
+    assert checked_code.office_id is not None, "check_code skips the codes without an office"
+    invalid_error = ApiError(ErrorCode.INVALID_CODE, "code was used or cancelled")
+    async with begin_office_transaction(context, checked_code.office_id) as transaction:
+        # Loaded again under the office's lock, because a concurrent call may have used it.
+        code = await transaction.session.scalar(
+            select(OneTimeCode).where(
+                OneTimeCode.id == checked_code.id,
+                build_redeemable_condition(OneTimeCode, body.client_id, transaction.now),
+            )
+        )
+        if code is None:
+            raise invalid_error
+        if code.invite_token_hash and code.display_name and code.used_at is None:
             await accept_invite(transaction, code.invite_token_hash, code.display_name)
         member = await find_member_by_email(transaction, code.email)
-        assert member is not None, "members are never deleted"
-        session = await create_session(transaction, member, context.token_key)
-        # A request that has fallen back may gain a new provider or admin, or return to its target.
-        await reroute_open_requests(transaction, SignalRequest.is_fallback.is_(True))
-        return session
+        if member is not None and not member.active:
+            raise ApiError(ErrorCode.MEMBER_DEACTIVATED, "the code's member is deactivated")
+        if member is None or code.is_cancelled:
+            raise invalid_error
+        response = await redeem_code(transaction, code, member, body, context.token_key)
+        if response is None:
+            raise invalid_error
+        return response
 
 
 async def _send_codes(context: AppContext, row: OneTimeCode, codes: list[OfficeCode]) -> None:
     """Email the `codes` of the batch that `row` belongs to. Raise `mail_unavailable`."""
     try:
         await context.mailer.send(build_code_message(row.email, codes, CODE_LIFETIME))
+    except UnconfirmedMailError as error:
+        # The message may arrive, so its codes stay valid and count towards the limits.
+        logger.warning("Code email is unconfirmed: %s", error)
     except MailError as error:
         logger.warning("Code email failed: %s", error)
         await discard_undelivered_codes(context, row)

@@ -23,6 +23,11 @@ def encode_session_token(claims: SessionClaims, token_key: jwt.Key) -> str:
     return jwt.encode(payload, token_key)
 
 
+def get_key_fingerprint(token_key: jwt.Key) -> str:
+    """Return the signature of an empty token, which changes with the key and does not reveal it."""
+    return jwt.encode({}, token_key).rpartition(".")[2]
+
+
 def decode_session_token(token: str, token_key: jwt.Key) -> SessionClaims:
     try:
         payload = jwt.decode(token, token_key)

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from roomcue.dependencies import AdminRead, AdminWrite, Claims, Context, PathId, begin_admin_write
 from roomcue.error_responses import describe_errors
 from roomcue.invites import service
+from roomcue.invites.delivery import send_invite
 from roomcue.invites.models import Invite
 from roomcue.invites.schemas import (
     InviteCreate,
@@ -37,18 +38,20 @@ async def create_invite(
     body: InviteCreate, context: Context, claims: Claims
 ) -> IssuedInviteResponse:
     async with begin_admin_write(context, claims) as write:
-        issued = await service.create_invite(write.transaction, body)
-    return await service.send_invite(context, issued)
+        issued = await service.create_invite(
+            write.transaction, body, issuer_id=write.caller.member_id
+        )
+    return await send_invite(context, issued)
 
 
-@router.post("/{id}/resend", responses=describe_errors(401, 403, 404, 422))
+@router.post("/{id}/resend", responses=describe_errors(401, 403, 404, 422, 429))
 async def resend_invite(
     invite_id: PathId, context: Context, claims: Claims
 ) -> IssuedInviteResponse:
     """Email a new link, which invalidates the previous one."""
     async with begin_admin_write(context, claims) as write:
         issued = await service.renew_invite(write.transaction, invite_id)
-    return await service.send_invite(context, issued)
+    return await send_invite(context, issued)
 
 
 @router.delete("/{id}", status_code=204, responses=describe_errors(401, 403, 404, 422))

@@ -24,8 +24,8 @@ class InviteResponse(ResponseModel):
     role: Role
     expires_at: datetime
     created_at: datetime
+    email_sent: bool
 
 
 class IssuedInviteResponse(InviteResponse):
     activation_url: str
-    email_sent: bool

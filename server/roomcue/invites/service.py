@@ -1,5 +1,4 @@
 import hashlib
-import logging
 import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
@@ -9,19 +8,15 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from roomcue.context import AppContext
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.invites.models import Invite
-from roomcue.invites.schemas import InviteCreate, InviteResponse, IssuedInviteResponse
-from roomcue.mail.mailer import MailError
-from roomcue.mail.messages import build_invite_message
+from roomcue.invites.schemas import InviteCreate
 from roomcue.members.service import check_member_limit, create_member, find_member_by_email
 from roomcue.offices.models import Office
 from roomcue.offices.transaction import OfficeTransaction
 
-logger = logging.getLogger(__name__)
-
 INVITE_LIFETIME = timedelta(days=7)
+MAX_RESEND_COUNT = 20
 
 
 class IssuedInvite(NamedTuple):
@@ -60,29 +55,51 @@ async def get_valid_invite(
     return row.Invite, row.Office
 
 
-async def create_invite(
-    transaction: OfficeTransaction, body: InviteCreate, *, replace_valid: bool = False
-) -> IssuedInvite:
-    """Invite `body.email`, replacing its expired invite, or any invite with `replace_valid`."""
-    if await find_member_by_email(transaction, body.email) is not None:
+async def find_invite_by_email(transaction: OfficeTransaction, email: str) -> Invite | None:
+    return await transaction.session.scalar(
+        select(Invite).where(Invite.office_id == transaction.office_id, Invite.email == email)
+    )
+
+
+async def check_no_member_has_email(transaction: OfficeTransaction, email: str) -> None:
+    if await find_member_by_email(transaction, email) is not None:
         message = "email already belongs to a member of this office"
         raise ApiError(ErrorCode.ALREADY_MEMBER, message, field="email")
-    invite = await transaction.session.scalar(
-        select(Invite).where(Invite.office_id == transaction.office_id, Invite.email == body.email)
-    )
-    if invite is None:
+
+
+async def create_invite(
+    transaction: OfficeTransaction,
+    body: InviteCreate,
+    *,
+    issuer_id: UUID | None = None,
+    replace_valid: bool = False,
+) -> IssuedInvite:
+    """Invite `body.email`, replacing its used or expired invite, or any with `replace_valid`."""
+    await check_no_member_has_email(transaction, body.email)
+    invite = await find_invite_by_email(transaction, body.email)
+    # A used invite remains after its member has moved to another address.
+    if invite is None or invite.used_at is not None:
         await check_member_limit(transaction)
+    elif invite.expires_at > transaction.now and not replace_valid:
+        raise ApiError(ErrorCode.ALREADY_INVITED, "email already has an invite", field="email")
+    if invite is None:
         invite = Invite(
             office_id=transaction.office_id, email=body.email, created_at=transaction.now
         )
-    elif invite.expires_at > transaction.now and not replace_valid:
-        raise ApiError(ErrorCode.ALREADY_INVITED, "email already has an invite", field="email")
     invite.role = body.role
+    invite.issuer_id = issuer_id
+    invite.resend_count = 0
+    invite.used_at = None
     return await _issue_token(transaction, invite)
 
 
 async def renew_invite(transaction: OfficeTransaction, invite_id: UUID) -> IssuedInvite:
-    return await _issue_token(transaction, await _get_unused_invite(transaction, invite_id))
+    invite = await _get_unused_invite(transaction, invite_id)
+    if invite.resend_count >= MAX_RESEND_COUNT:
+        message = f"invite {invite_id} has reached its limit of {MAX_RESEND_COUNT} resends"
+        raise ApiError(ErrorCode.RESEND_LIMIT, message, limit=MAX_RESEND_COUNT)
+    invite.resend_count += 1
+    return await _issue_token(transaction, invite)
 
 
 async def revoke_invite(transaction: OfficeTransaction, invite_id: UUID) -> None:
@@ -97,23 +114,6 @@ async def accept_invite(transaction: OfficeTransaction, token_hash: str, display
     transaction.emit_resource_update("invites")
 
 
-async def send_invite(context: AppContext, issued: IssuedInvite) -> IssuedInviteResponse:
-    """Email the activation link. Call it after the commit; the link is valid even if it fails."""
-    public_url = str(context.settings.public_url).rstrip("/")
-    activation_url = f"{public_url}/app/activate#token={issued.token}"
-    message = build_invite_message(
-        issued.invite.email, issued.office_name, activation_url, INVITE_LIFETIME
-    )
-    try:
-        await context.mailer.send(message)
-        email_sent = True
-    except MailError as error:
-        logger.warning("Invite email failed: %s", error)
-        email_sent = False
-    fields = dict(InviteResponse.model_validate(issued.invite))
-    return IssuedInviteResponse(**fields, activation_url=activation_url, email_sent=email_sent)
-
-
 async def _get_unused_invite(transaction: OfficeTransaction, invite_id: UUID) -> Invite:
     invite = await Invite.get_in_office(transaction.session, transaction.office_id, invite_id)
     if invite.used_at is not None:
@@ -126,6 +126,7 @@ async def _issue_token(transaction: OfficeTransaction, invite: Invite) -> Issued
     token = secrets.token_hex(20)
     invite.token_hash = hash_invite_token(token)
     invite.expires_at = transaction.now + INVITE_LIFETIME
+    invite.email_sent = True
     transaction.session.add(invite)
     transaction.emit_resource_update("invites")
     office = await transaction.session.get_one(Office, transaction.office_id)

@@ -11,7 +11,11 @@ class MailMessage:
 
 
 class MailError(Exception):
-    """The mail server is unreachable, too slow, or refused the message."""
+    """The mail server is unreachable, too slow, or rejected the message."""
+
+
+class UnconfirmedMailError(MailError):
+    """The transfer started and got no response, so the message may still be delivered."""
 
 
 class Mailer(Protocol):

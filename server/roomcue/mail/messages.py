@@ -5,6 +5,7 @@ from datetime import timedelta
 from typing import NamedTuple
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from pydantic import HttpUrl
 
 from roomcue.mail.mailer import MailMessage
 
@@ -23,7 +24,11 @@ class OfficeCode(NamedTuple):
 
 
 def build_invite_message(
-    to: str, office_name: str, activation_url: str, lifetime: timedelta
+    to: str,
+    office_name: str,
+    activation_url: str,
+    lifetime: timedelta,
+    android_app_url: HttpUrl | None,
 ) -> MailMessage:
     return _render_message(
         "invite",
@@ -32,6 +37,7 @@ def build_invite_message(
         office_name=office_name,
         activation_url=activation_url,
         day_count=lifetime.days,
+        android_app_url=android_app_url,
     )
 
 
@@ -39,6 +45,19 @@ def build_code_message(to: str, codes: Sequence[OfficeCode], lifetime: timedelta
     # The subject leaves the code out, because mail servers log subjects.
     minute_count = lifetime // timedelta(minutes=1)
     return _render_message("code", to, "Your Roomcue code", codes=codes, minute_count=minute_count)
+
+
+def build_email_change_message(
+    to: str, *, new_email: str, office_name: str, admin_name: str
+) -> MailMessage:
+    return _render_message(
+        "email_change",
+        to,
+        "Your Roomcue email address was changed",
+        new_email=new_email,
+        office_name=office_name,
+        admin_name=admin_name,
+    )
 
 
 def _render_message(template_name: str, to: str, subject: str, **values: object) -> MailMessage:

@@ -46,4 +46,6 @@ async def sign_in_room_computer(
     """Replace the calling session with one for the room's computer."""
     computer = await service.activate_computer(write.transaction, room_id)
     await revoke_sessions(write.transaction, AuthSession.id == write.caller.session_id)
-    return await create_session(write.transaction, computer, context.token_key)
+    return await create_session(
+        write.transaction, computer, context.token_key, paired_by_id=write.caller.member_id
+    )

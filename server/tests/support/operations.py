@@ -12,6 +12,7 @@ ACCESS_BY_OPERATION = {
     "POST /activate": "public",
     "POST /sign-in": "public",
     "POST /verify": "public",
+    "POST /pair": "public",
     "POST /sign-out": "member",
     "POST /sign-out-others": "member",
     "GET /office": "member",
@@ -20,6 +21,7 @@ ACCESS_BY_OPERATION = {
     "GET /members/me": "member",
     "PATCH /members/me": "member",
     "PATCH /members/{id}": "admin",
+    "POST /members/{id}/pairing-code": "admin",
     "GET /invites": "admin",
     "POST /invites": "admin",
     "POST /invites/{id}/resend": "admin",
@@ -29,6 +31,7 @@ ACCESS_BY_OPERATION = {
     "PATCH /rooms/{id}": "admin",
     "DELETE /rooms/{id}": "admin",
     "POST /rooms/{id}/computer": "admin",
+    "POST /rooms/{id}/pairing-code": "admin",
     "GET /groups": "member",
     "POST /groups": "admin",
     "PATCH /groups/{id}": "admin",
@@ -86,6 +89,9 @@ async def build_valid_body(harness, office, operation):
         case "POST /verify":
             code = await harness.request_code(office.staff.email)
             return {"email": office.staff.email, "code": code}
+        case "POST /pair":
+            path = f"/members/{office.staff.id}/pairing-code"
+            return {"code": (await office.admin.create_item(path))["code"]}
         case "POST /invites":
             return {"email": email, "role": "staff"}
         case "PATCH /members/me":
