@@ -11,6 +11,7 @@ from dev.ports import find_free_port
 from dev.server_process import build_environment, run_server_process
 from dev.smtp_server import get_body_text
 from roomcue.cli import main
+from roomcue.clock import get_system_time
 from tests.support.clients import get_error
 
 OFFICE_OPTIONS = {
@@ -197,3 +198,23 @@ async def test_serve_runs_without_dev_features(harness, database_url):
 
     assert (health.status_code, mailbox.status_code) == (200, 404)
     assert "Access-Control-Allow-Origin" not in health.headers
+
+
+async def test_create_pairing_code_prints_link_that_signs_admin_in(harness, office, run_command):
+    result = await run_command(
+        "create-pairing-code", office.id, "--email", office.admin.email.upper()
+    )
+
+    harness.clock.set_time(get_system_time())
+    device = await harness.pair_device({"code": result.stdout.partition("/app/pair#code=")[2]})
+
+    assert device.id == office.admin.id
+
+
+async def test_create_pairing_code_names_unknown_address(office, run_command):
+    result = await run_command("create-pairing-code", office.id, "--email", "sam@example.com")
+
+    assert (result.exit_code, result.stderr) == (
+        1,
+        "Error: No active member of the office has the address sam@example.com.\n",
+    )

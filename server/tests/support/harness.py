@@ -109,6 +109,10 @@ class Harness:
         expect_success(await self.post("/sign-in", email=email))
         return (await self.read_codes())[0]
 
+    async def pair_device(self, pairing_code):
+        response = await self.post("/pair", code=pairing_code["code"])
+        return MemberClient(self.http_client, expect_success(response))
+
     async def add_device(self, member):
         office_id = UUID(member.member["officeId"])
         return self._create_client(await sign_in_member(self.context, office_id, UUID(member.id)))
