@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 import { createDeviceAlerts } from "./alerts/deviceAlerts";
 import { createClient } from "./sync/client";
 import { serializeTask } from "./sync/serializeTask";
+import { setTimeSettings } from "./utils/time";
 import { createWatchRelay } from "./watchRelay/watchRelay";
 
 /**
@@ -19,11 +20,17 @@ export const createRuntime = (adapters) => {
   const watchRelay = createWatchRelay({ client, adapters });
   const deviceAlerts = createDeviceAlerts({ client, watchRelay, adapters });
   let unsubscribeFromNetwork = null;
+  let unsubscribeFromVisibility = null;
   let isRunning = false;
 
   const handleNetworkChange = () => client.store.getState().session?.reconnect({ hasNetworkChanged: true });
 
+  const applyTimeSettings = () => setTimeSettings(adapters.getTimeSettings());
+
   const startSubsystems = async () => {
+    applyTimeSettings();
+    // The user changes the time settings in another app, while this process keeps running.
+    unsubscribeFromVisibility = adapters.appVisibility.subscribe(applyTimeSettings);
     unsubscribeFromNetwork = adapters.network.subscribe(handleNetworkChange);
     await client.start();
     await Promise.all([deviceAlerts.start(), watchRelay.start()]);
@@ -31,6 +38,7 @@ export const createRuntime = (adapters) => {
 
   const stopSubsystems = async () => {
     unsubscribeFromNetwork();
+    unsubscribeFromVisibility();
     // The client does not wait for the others, because the lock's next holder already uses the storage.
     await Promise.all([deviceAlerts.stop(), watchRelay.stop(), client.stop()]);
   };

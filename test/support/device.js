@@ -24,6 +24,8 @@ export const startDevice = async (server, { member, ...adapterOverrides } = {}) 
     createId: randomUUID,
     logError: jest.fn(),
     network: createEmitter(),
+    getTimeSettings: () => ({ locale: "en-US", uses24HourClock: false }),
+    exportFile: jest.fn(),
     links: createFakeLinks(),
     ...createFakeAlertAdapters(),
     watchBridge: null,

@@ -1,4 +1,4 @@
-import { formatWaitTime, getOfficeDate, getOfficeDayStart } from "../../src/utils/time";
+import { formatDuration, formatWaitTime, getOfficeDate, getOfficeDayStart } from "../../src/utils/time";
 
 test.each([
   [0, "0:00"],
@@ -9,6 +9,17 @@ test.each([
   [43140000, "11:59 hr"],
 ])("a wait of %d ms reads %s", (waitMs, expectedText) => {
   expect(formatWaitTime(waitMs)).toBe(expectedText);
+});
+
+test.each([
+  [0, "0 s"],
+  [59.4, "59 s"],
+  [59.5, "1 min"],
+  [127, "2 min 7 s"],
+  [3600, "1 hr"],
+  [3930, "1 hr 5 min"],
+])("a duration of %d seconds reads %s", (seconds, expectedText) => {
+  expect(formatDuration(seconds)).toBe(expectedText);
 });
 
 test.each([

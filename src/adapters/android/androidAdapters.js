@@ -11,8 +11,10 @@ import { createAndroidNotifier } from "./androidNotifier";
 import { createAndroidPreview } from "./androidPreview";
 import { createAndroidResponses } from "./androidResponses";
 import { createAndroidRestrictions } from "./androidRestrictions";
+import { getAndroidTimeSettings } from "./androidTimeSettings";
 import { createNativeScheduler } from "./nativeScheduler";
 import { createPhoneWatchBridge } from "./phoneWatchBridge";
+import { shareFile } from "./shareFile";
 
 const secureStorage = {
   getItem: SecureStore.getItemAsync,
@@ -33,6 +35,8 @@ export const createAndroidAdapters = ({ serverUrl, logError }) => {
     scheduler,
     createId: randomUUID,
     network,
+    getTimeSettings: getAndroidTimeSettings,
+    exportFile: shareFile,
     watchBridge: createPhoneWatchBridge(),
     links: androidLinks,
     appVisibility,

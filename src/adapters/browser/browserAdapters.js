@@ -9,6 +9,7 @@ import { browserLinks } from "./browserLinks";
 import { browserResponses, createBrowserNotifier } from "./browserNotifier";
 import { createBrowserRestrictions } from "./browserRestrictions";
 import { createBrowserSound } from "./browserSound";
+import { downloadFile } from "./downloadFile";
 import { createTabLock } from "./tabLock";
 
 // The server's content security policy forbids the `eval` with which Zod compiles its schemas.
@@ -30,6 +31,9 @@ export const createBrowserAdapters = ({ logError }) => {
     scheduler: timerScheduler,
     createId: randomUUID,
     network,
+    // A browser does not expose the 24-hour setting, and its `Intl` already uses the user's locale.
+    getTimeSettings: () => ({ uses24HourClock: null }),
+    exportFile: downloadFile,
     watchBridge: null,
     links: browserLinks,
     appVisibility,
