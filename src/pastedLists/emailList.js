@@ -1,7 +1,12 @@
 import { emailSchema, normalizeText } from "../domain/validation";
-import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
+import {
+  cleanPastedText,
+  convertSeparatorsToTabs,
+  createSkippedEntry,
+  markRepeatedEntries,
+} from "./pastedList";
+import { hasSeveralCells } from "./pastedTable";
 
-const HEADER_CELL_PATTERN = /^"?(work )?e-?mails?( address(es)?)?:?"?$/i;
 const MAIL_FIELD_PATTERN = /^\s*(to|cc|bcc|from):/i;
 // Outlook leaves out the quotes around "Doe, Jane", and separates recipients with semicolons.
 const SURNAME_PATTERN = /(^|;) *[A-Z][^@,;."\t]*,(?=[^@,;"\t]+<)/g;
@@ -12,13 +17,13 @@ const DOMAIN_ENDING_PATTERN = /\w\.[a-z]{2,}>?$/;
 
 const hasAddress = (text) => text.includes("@");
 
+/** True also for an address whose "@" was mistyped, which has to be reported instead of skipped. */
+const resemblesAddress = (cell) => hasAddress(cell) || DOMAIN_ENDING_PATTERN.test(cell);
+
 const splitCells = (line) =>
   convertSeparatorsToTabs(line.replace(MAIL_FIELD_PATTERN, "").replace(SURNAME_PATTERN, "$1"))
     .split("\t")
     .map(normalizeText);
-
-const isHeaderRow = (cells) =>
-  !cells.some(hasAddress) && cells.some((cell) => HEADER_CELL_PATTERN.test(cell));
 
 /** True when there are several rows with an address, all of one width and with it in the same column. */
 const hasAddressColumn = (rows) => {
@@ -28,9 +33,9 @@ const hasAddressColumn = (rows) => {
   return addressPositions.length > 1 && new Set(addressPositions).size === 1;
 };
 
-/** Drops a table's other columns, such as names. A mistyped address stays, so that it is reported. */
+/** Drops a table's other columns, such as names. A row without an address is kept, so that it is reported. */
 const selectAddressCells = (cells) => {
-  const addressCells = cells.filter((cell) => hasAddress(cell) || DOMAIN_ENDING_PATTERN.test(cell));
+  const addressCells = cells.filter(resemblesAddress);
   return addressCells.length > 0 ? addressCells : [normalizeText(cells.join(" "))];
 };
 
@@ -56,13 +61,22 @@ const createEntry = (address) => {
  * @returns {import("./pastedList").ListEntry[]} The `key` is the address in lower case.
  */
 export const parseEmailList = (text) => {
-  const rows = cleanPastedText(text).split("\n").map(splitCells);
-  const hasHeader = rows.some(isHeaderRow);
+  const allRows = cleanPastedText(text)
+    .split("\n")
+    .map(splitCells)
+    .filter((cells) => cells.some(Boolean));
+  // The rows above the first address are a title or a table's header.
+  const firstAddressIndex = allRows.findIndex((cells) => cells.some(resemblesAddress));
+  const headingRows = firstAddressIndex === -1 ? [] : allRows.slice(0, firstAddressIndex);
+  const rows = allRows.slice(headingRows.length);
+
+  const hasHeader = headingRows.some(hasSeveralCells);
   const hasColumns = text.includes("\t") || hasAddressColumn(rows);
   // Without a header, a row with several addresses is a list, whose other cells have to be reported.
   const isTableRow = (row) => hasHeader || (hasColumns && row.filter(hasAddress).length <= 1);
-  const cells = rows
-    .filter((row) => !isHeaderRow(row))
-    .flatMap((row) => (isTableRow(row) ? selectAddressCells(row) : row));
-  return removeRepeatedEntries(cells.filter(Boolean).flatMap(extractAddresses).map(createEntry));
+  const addressCells = rows.flatMap((row) => (isTableRow(row) ? selectAddressCells(row) : row));
+  return [
+    ...headingRows.map((cells) => createSkippedEntry(cells, "No address on this line")),
+    ...markRepeatedEntries(addressCells.filter(Boolean).flatMap(extractAddresses).map(createEntry)),
+  ];
 };

@@ -1,27 +1,41 @@
 const MAX_LISTED_PROBLEM_COUNT = 5;
 const MAX_QUOTED_LENGTH = 40;
-// A bullet, a list number or a Markdown code fence.
-const MARKUP_PATTERN = /^ *(?:[-*•◦▪]|\d+[.)])[ \t]+|^```.*/gm;
+// Dashes, dots, geometric shapes, dingbats, and the private-use characters of Word's symbol fonts.
+const BULLET_PATTERN = /^ *[-–—*·•‣⁃\u25a0-\u25ff\u2700-\u27bf\uf020-\uf0ff][ \t\u00a0]+/gm;
+const LIST_NUMBER_PATTERN = /^ *\d+[.)][ \t\u00a0]+/gm;
+const CODE_FENCE_PATTERN = /^```.*/gm;
 
 /** Removes the markup and invisible characters that come along with copied text, and unifies line ends. */
 export const cleanPastedText = (text) =>
   text
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u206f\ufeff]/g, "")
     .replace(/\r\n?|[\v\u2028\u2029]/g, "\n")
-    .replace(MARKUP_PATTERN, "");
+    .replace(BULLET_PATTERN, "")
+    .replace(LIST_NUMBER_PATTERN, "")
+    .replace(CODE_FENCE_PATTERN, "");
 
-/** Turns the commas and semicolons outside double quotes into tabs. */
+/** Turns the commas, semicolons and vertical bars outside double quotes into tabs. */
 export const convertSeparatorsToTabs = (text) =>
-  text.replace(/("[^"\n]*")|[,;] */g, (_, quotedText) => quotedText ?? "\t");
+  text.replace(/("[^"\n]*")|[,;|] */g, (_, quotedText) => quotedText ?? "\t");
 
-/** Keeps the first of the entries that share a `key`. */
-export const removeRepeatedEntries = (entries) => {
-  const entriesByKey = new Map();
-  for (const entry of entries) {
-    if (!entriesByKey.has(entry.key)) entriesByKey.set(entry.key, entry);
-  }
-  return [...entriesByKey.values()];
+export const joinCells = (cells) => cells.filter(Boolean).join(", ");
+
+/** Returns the entry for a line that is shown in the preview, but not added. */
+export const createSkippedEntry = (cells, skipReason) => ({ label: joinCells(cells), skipReason });
+
+/** Sets `skipReason` on each entry whose `key` an earlier entry has. */
+export const markRepeatedEntries = (entries) => {
+  const seenKeys = new Set();
+  return entries.map((entry) => {
+    if (seenKeys.has(entry.key)) return { ...entry, skipReason: "Listed twice" };
+    if (entry.key) seenKeys.add(entry.key);
+    return entry;
+  });
 };
+
+/** Sets `skipReason` on each entry whose `key` is in the map `skipReasonsByKey`. */
+export const markExistingEntries = (entries, skipReasonsByKey) =>
+  entries.map((entry) => ({ ...entry, skipReason: entry.skipReason ?? skipReasonsByKey.get(entry.key) }));
 
 const truncateLabel = (label) => {
   const codePoints = [...label];
@@ -41,9 +55,10 @@ export const formatEntryProblems = (entries) => {
 
 /**
  * @typedef {object} ListEntry
- * @property {string} key Equal for entries that mean the same item.
+ * @property {string} [key] Equal for entries that mean the same item. A line that names no item has none.
  * @property {string} label Names the entry to the user.
- * @property {string} text A line that parses to this entry again.
+ * @property {string} [text] A line that parses to this entry again.
  * @property {string} [detail] Shown below `label`.
  * @property {string} [problem] Why the entry cannot be read, in the user's words.
+ * @property {string} [skipReason] Why the entry will not be added, in the user's words.
  */

@@ -1,84 +1,100 @@
 import Papa from "papaparse";
 import { roomSchema } from "../domain/roomSchema";
-import { normalizeText } from "../domain/validation";
-import { cleanPastedText, convertSeparatorsToTabs, removeRepeatedEntries } from "./pastedList";
+import {
+  cleanPastedText,
+  convertSeparatorsToTabs,
+  createSkippedEntry,
+  joinCells,
+  markRepeatedEntries,
+} from "./pastedList";
+import { getUsedColumnIndexes, parseRows, parseTable } from "./pastedTable";
 
-const NAME_HEADER_PATTERN = /^(rooms?|(room )?names?):?$/i;
-const HINT_HEADER_PATTERN = /^(location( hint)?|hint|area|floor|where):?$/i;
-const TABLE_DELIMITERS = ["\t", ";", ","];
+/**
+ * How the user chose to read a table. The first room is identified by its name instead of its row index, so
+ * that the choice still applies after the lines above it are edited.
+ * @typedef {object} ColumnChoice
+ * @property {number} nameIndex The index of the column with the names.
+ * @property {string} firstName The rows above the one with this name are skipped.
+ * @property {number | null} hintIndex The index of the column with the location hints.
+ */
 
-const isNameHeader = (cell) => NAME_HEADER_PATTERN.test(cell);
-
-const isHintHeader = (cell) => HINT_HEADER_PATTERN.test(cell);
+/** The choice that reads each cell of a table as a room. */
+export const EVERY_CELL_CHOICE = { nameIndex: null, firstName: null, hintIndex: null };
 
 /** Equal for names that differ only in letter case, as on the server. */
 export const getRoomKey = (name) => name.normalize("NFKD").toLowerCase();
 
-const removeEmptyColumns = (rows) => {
-  const usedIndexes = new Set(rows.flatMap((cells) => cells.flatMap((cell, index) => (cell ? index : []))));
-  return rows.map((cells) => cells.filter((_, index) => usedIndexes.has(index)));
-};
+/** Returns the `ColumnChoice` whose first room is the given cell. The hints default to the next column. */
+export const createColumnChoice = (rows, rowIndex, nameIndex) => ({
+  nameIndex,
+  firstName: rows[rowIndex][nameIndex],
+  hintIndex: getUsedColumnIndexes(rows.slice(rowIndex)).find((index) => index > nameIndex) ?? null,
+});
 
-/** An unclosed quote would join all the following lines into one name, so quotes then count as text. */
-const parseRows = (text, delimiter) => {
-  const options = { delimiter, skipEmptyLines: "greedy", transform: normalizeText };
-  const { data, errors } = Papa.parse(text, options);
-  return removeEmptyColumns(
-    errors.length === 0 ? data : Papa.parse(text, { ...options, fastMode: true }).data,
-  );
-};
-
-const createEntry = (name = "", locationHint = "") => {
+const createEntry = (name, locationHint = "") => {
   const cells = locationHint ? [name, locationHint] : [name];
   return {
-    key: getRoomKey(name || locationHint),
-    label: name || locationHint,
+    key: getRoomKey(name),
+    label: name,
     detail: locationHint,
-    text: Papa.unparse([cells], { delimiter: "\t", quotes: (cell) => /[,;]/.test(cell) }),
+    text: Papa.unparse([cells], { delimiter: "\t", quotes: (cell) => /[,;|]/.test(cell) }),
     problem: roomSchema.safeParse({ name, locationHint }).error?.issues[0].message,
   };
 };
 
-/** Returns the entries below a header that names both columns, or null when there is no such header. */
-const parseLabelledTable = (text, delimiter) => {
-  const rows = parseRows(text, delimiter);
-  const headerIndex = rows.findIndex((cells) => cells.some(isNameHeader) && cells.some(isHintHeader));
-  if (headerIndex === -1) return null;
-  const nameIndex = rows[headerIndex].findIndex(isNameHeader);
-  const hintIndex = rows[headerIndex].findIndex(isHintHeader);
-  return rows.slice(headerIndex + 1).map((cells) => createEntry(cells[nameIndex], cells[hintIndex]));
+const createRowEntry = (cells, { nameIndex, hintIndex }) => {
+  if (cells[nameIndex]) return createEntry(cells[nameIndex], cells[hintIndex]);
+  return { label: joinCells(cells), problem: "This line has no room name" };
 };
 
-const parseUnlabelledList = (text, hintChoice) => {
-  const isSpreadsheet = text.split("\n").some((line) => line.trim().includes("\t"));
-  const allRows = parseRows(isSpreadsheet ? text : convertSeparatorsToTabs(text), "\t");
-  const [firstRow] = allRows;
-  const hasHeading =
-    allRows.length > 1 && isNameHeader(firstRow[0]) && (isSpreadsheet || firstRow.length === 1);
-  const rows = hasHeading ? allRows.slice(1) : allRows;
+const readEveryCell = (text) =>
+  parseRows(text, "\t")
+    .flat()
+    .filter(Boolean)
+    .map((name) => createEntry(name));
 
-  const hasTwoColumns = rows.some((cells) => cells[1]) && rows.every((cells) => cells.length <= 2);
-  const canHaveHints = hasTwoColumns || (isSpreadsheet && allRows.length > 1);
-  const hasHints = canHaveHints ? (hintChoice ?? isSpreadsheet) : null;
-  const entries = hasHints
-    ? rows.map(([name, locationHint]) => createEntry(name, locationHint))
-    : rows.flat().map((name) => createEntry(name));
-  return { entries, hasHints };
+const readList = (text, hasHeading) => {
+  const [firstLine, ...otherLines] = text.trim().split("\n");
+  const canHaveHeading = otherLines.length > 0;
+  const entries =
+    hasHeading && canHaveHeading
+      ? [
+          createSkippedEntry([firstLine], "Heading"),
+          ...readEveryCell(convertSeparatorsToTabs(otherLines.join("\n"))),
+        ]
+      : readEveryCell(convertSeparatorsToTabs(text));
+  return { entries, canHaveHeading, table: null };
+};
+
+const readTable = (text, { delimiter, rows }, choice) => {
+  if (choice === EVERY_CELL_CHOICE) {
+    const entries = readEveryCell(delimiter === "\t" ? text : convertSeparatorsToTabs(text));
+    return { entries, table: { rows, choice, firstRowIndex: 0 } };
+  }
+
+  const firstRowIndex = choice ? rows.findIndex((cells) => cells[choice.nameIndex] === choice.firstName) : -1;
+  if (firstRowIndex === -1) return { entries: [], table: { rows, choice: null, firstRowIndex: 0 } };
+
+  const entries = rows.map((cells, index) =>
+    index < firstRowIndex ? createSkippedEntry(cells, "Above the first room") : createRowEntry(cells, choice),
+  );
+  return { entries, table: { rows, choice, firstRowIndex } };
 };
 
 /**
  * Reads rooms that were typed, or copied from a document or a spreadsheet.
  *
- * Without a header, a second column holds either more rooms or location hints. `hintChoice` says which; when
- * it is null, only a spreadsheet's column counts as hints. The result's `hasHints` is the reading that was
- * used, or null when there was no choice.
- * @returns {{ entries: import("./pastedList").ListEntry[], hasHints: boolean | null }}
+ * The result's `table` is null for a plain list, whose first line is skipped if `hasHeading` is set. A table
+ * is read as `columnChoice` says. While no choice applies to it, `table.choice` is null and `entries` is empty.
+ * @returns {{
+ *   entries: import("./pastedList").ListEntry[],
+ *   canHaveHeading?: boolean,
+ *   table: { rows: string[][], choice: ColumnChoice | null, firstRowIndex: number } | null,
+ * }}
  */
-export const parseRoomList = (pastedText, hintChoice = null) => {
+export const parseRoomList = (pastedText, { columnChoice = null, hasHeading = false } = {}) => {
   const text = cleanPastedText(pastedText);
-  const tableEntries = TABLE_DELIMITERS.map((delimiter) => parseLabelledTable(text, delimiter)).find(Boolean);
-  const { entries, hasHints } = tableEntries
-    ? { entries: tableEntries, hasHints: null }
-    : parseUnlabelledList(text, hintChoice);
-  return { entries: removeRepeatedEntries(entries.filter(({ label }) => label)), hasHints };
+  const table = parseTable(text);
+  const result = table ? readTable(text, table, columnChoice) : readList(text, hasHeading);
+  return { ...result, entries: markRepeatedEntries(result.entries) };
 };

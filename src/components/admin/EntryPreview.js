@@ -4,28 +4,39 @@ import ListSection from "../common/ListSection";
 
 const MAX_ROW_COUNT = 20;
 
-const getStatusIcon = ({ problem, skipReason }) => {
-  if (problem) return { name: "alert-circle", color: "error" };
-  return skipReason
-    ? { name: "remove-circle-outline", color: "mutedText" }
-    : { name: "add-circle", color: "success" };
+const describeEntry = ({ problem, skipReason, detail }) => {
+  if (skipReason)
+    return { icon: "remove-circle-outline", color: "mutedText", text: `Skipped · ${skipReason}` };
+  if (problem) return { icon: "alert-circle", color: "error", text: problem };
+  return { icon: "add-circle", color: "success", text: detail };
 };
 
 /** Shows how a pasted list was read, before anything is added. */
-const EntryPreview = ({ entries }) => (
-  <ListSection title="Preview">
-    {entries.slice(0, MAX_ROW_COUNT).map((entry) => (
-      <ListRow
-        key={entry.key}
-        leading={<Icon size={22} {...getStatusIcon(entry)} />}
-        title={entry.label}
-        subtitle={entry.problem ?? entry.skipReason ?? entry.detail}
-      />
-    ))}
-    {entries.length > MAX_ROW_COUNT && (
-      <ListRow icon="ellipsis-horizontal" title={`And ${entries.length - MAX_ROW_COUNT} more`} />
-    )}
-  </ListSection>
-);
+const EntryPreview = ({ entries }) => {
+  const hiddenEntries = entries.slice(MAX_ROW_COUNT);
+  const hiddenSkipCount = hiddenEntries.filter(({ skipReason }) => skipReason).length;
+  return (
+    <ListSection title="Preview">
+      {entries.slice(0, MAX_ROW_COUNT).map((entry, index) => {
+        const { icon, color, text } = describeEntry(entry);
+        return (
+          <ListRow
+            key={index}
+            leading={<Icon name={icon} size={22} color={color} />}
+            title={entry.label}
+            subtitle={text}
+          />
+        );
+      })}
+      {hiddenEntries.length > 0 && (
+        <ListRow
+          icon="ellipsis-horizontal"
+          title={`And ${hiddenEntries.length} more`}
+          subtitle={hiddenSkipCount > 0 && `${hiddenSkipCount} of them skipped`}
+        />
+      )}
+    </ListSection>
+  );
+};
 
 export default EntryPreview;

@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { isInviteExpired } from "../../domain/invites";
 import { parseEmailList } from "../../pastedLists/emailList";
+import { markExistingEntries } from "../../pastedLists/pastedList";
 import { createInvite } from "../../services/inviteService";
 import { useServerMinute } from "../useServerTime";
 import { useDirectory } from "../useSession";
@@ -28,7 +29,7 @@ export const useInviteForm = () => {
 
   const listForm = useListForm({
     form,
-    entries: entries.map((entry) => ({ ...entry, skipReason: skipReasons.get(entry.key) })),
+    entries: markExistingEntries(entries, skipReasons),
     emptyMessage: "Enter an email address",
     addEntry: (httpClient, { key: email }) => createInvite(httpClient, { email, role }),
     onAdded: (addedInvites, result) => {

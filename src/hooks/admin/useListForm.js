@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { formatEntryProblems } from "../../pastedLists/pastedList";
 import { useDiscardGuard } from "../useDiscardGuard";
@@ -30,28 +31,31 @@ const addEntries = async (entries, { addEntry, onProgress, signal }) => {
 
 const getValidationMessage = (entries, emptyMessage) => {
   if (entries.length === 0) return emptyMessage;
-  if (entries.length > MAX_ENTRY_COUNT) {
-    return `This list has ${entries.length} entries, and the limit is ${MAX_ENTRY_COUNT}`;
+  const includedEntries = entries.filter(({ skipReason }) => !skipReason);
+  if (includedEntries.length > MAX_ENTRY_COUNT) {
+    return `This list has ${includedEntries.length} entries, and the limit is ${MAX_ENTRY_COUNT}`;
   }
-  const unreadableEntries = entries.filter(({ problem }) => problem);
+  const unreadableEntries = includedEntries.filter(({ problem }) => problem);
   if (unreadableEntries.length > 0) return formatEntryProblems(unreadableEntries);
-  if (entries.some(({ skipReason }) => !skipReason)) return null;
+  if (includedEntries.length > 0) return null;
   return formatEntryProblems(entries.map(({ label, skipReason }) => ({ label, problem: skipReason })));
 };
 
 /**
  * Submits the `entries` that were parsed from the `text` field of `form`, except those with a `skipReason`.
  * Nothing is sent while one is unreadable, and those that the server did not add stay in the field.
- * `onAdded(items, { isComplete, closeScreen })` gets the replies of `addEntry(httpClient, entry)`, if any.
+ * `onAdded(items, { isComplete, closeScreen })` gets the responses of `addEntry(httpClient, entry)`, if any.
+ * `onTextReplaced()` is called after the text has been replaced by the entries that were not added.
  */
-export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) => {
+export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded, onTextReplaced }) => {
   const session = useSession();
   const [progressText, setProgressText] = useState(null);
+  const hasText = useWatch({ control: form.control, name: "text" }).trim() !== "";
   const newEntries = entries.filter(({ problem, skipReason }) => !problem && !skipReason);
 
   // Discarding the form during a save stops the entries that have not been sent yet.
   const [abortController] = useState(() => new AbortController());
-  const { closeScreen } = useDiscardGuard(entries.length > 0, () => abortController.abort());
+  const { closeScreen } = useDiscardGuard(hasText, () => abortController.abort());
 
   const showTextError = (message) => form.setError("text", { message }, { shouldFocus: true });
 
@@ -71,6 +75,7 @@ export const useListForm = ({ form, entries, emptyMessage, addEntry, onAdded }) 
 
     const remainingEntries = [...rejectedEntries, ...unsentEntries];
     form.setValue("text", remainingEntries.map(({ text }) => text).join("\n"));
+    onTextReplaced?.();
     setProgressText(null);
     if (rejectedEntries.length > 0) showTextError(formatEntryProblems(rejectedEntries));
     if (error) form.setError("root", { message: getErrorMessage(error) });

@@ -1,4 +1,6 @@
+import ColumnChooser from "../../components/admin/ColumnChooser";
 import EntryPreview from "../../components/admin/EntryPreview";
+import HintColumnOptions from "../../components/admin/HintColumnOptions";
 import ListField from "../../components/admin/ListField";
 import Panel from "../../components/common/Panel";
 import SwitchRow from "../../components/common/SwitchRow";
@@ -21,13 +23,18 @@ const RoomListFormScreen = () => {
         hint="One a line or with commas between them. You can paste from a spreadsheet"
         autoCapitalize="words"
       />
-      {form.hasHints !== null && (
+      {form.table && (
+        <>
+          <ColumnChooser table={form.table} onChoiceChange={form.setColumnChoice} />
+          <HintColumnOptions table={form.table} onChoiceChange={form.setColumnChoice} />
+        </>
+      )}
+      {form.canHaveHeading && (
         <Panel>
           <SwitchRow
-            title="Second column is a location hint"
-            subtitle="Such as Room 2, Back hall"
-            value={form.hasHints}
-            onValueChange={form.setHasHints}
+            title="First line is a heading"
+            value={form.hasHeading}
+            onValueChange={form.setHasHeading}
           />
         </Panel>
       )}
