@@ -2,6 +2,8 @@ module.exports = {
   preset: "jest-expo/android",
   roots: ["<rootDir>/test"],
   testMatch: ["**/*.test.js"],
+  globalSetup: "<rootDir>/test/support/startWorkerServers.js",
+  globalTeardown: "<rootDir>/test/support/stopWorkerServers.js",
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeMocks.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
   moduleNameMapper: {

@@ -21,6 +21,9 @@ class AdjustableClock:
     def advance_time(self, duration: timedelta) -> None:
         self._offset += duration
 
+    def reset_offset(self) -> None:
+        self._offset = timedelta()
+
 
 async def run_due_jobs(context: AppContext) -> None:
     for job in JOB_INTERVAL_SECONDS:

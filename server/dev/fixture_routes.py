@@ -5,13 +5,16 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from pydantic import AwareDatetime
+from sqlalchemy import select
 
 from dev.accounts import MemberSeed, add_signed_in_members, sign_in_member
 from dev.clock import AdjustableClock, run_due_jobs
 from dev.fake_push_gateway import FakePushGateway, PushMode, RecordedPush
+from dev.mailbox import Mailbox
 from dev.presence import set_presence
 from roomcue.auth.schemas import SessionResponse
 from roomcue.context import AppContext
+from roomcue.database import Base
 from roomcue.dependencies import Context, PathId
 from roomcue.errors import build_reference_error
 from roomcue.members.models import Member
@@ -65,8 +68,26 @@ async def _get_member(context: AppContext, member_id: UUID) -> Member:
     return member
 
 
-def create_fixture_router(clock: AdjustableClock, push_gateway: FakePushGateway) -> APIRouter:
+async def _delete_all_rows(context: AppContext) -> None:
+    async with context.engine.begin() as connection:
+        # A job locks its office first, so the same order here prevents a deadlock with it.
+        await connection.execute(select(Office.id).with_for_update())
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
+
+
+def create_fixture_router(
+    clock: AdjustableClock, mailbox: Mailbox, push_gateway: FakePushGateway
+) -> APIRouter:
     router = APIRouter(prefix="/fixtures")
+
+    @router.post("/reset", status_code=204)
+    async def reset_server(context: Context) -> None:
+        await _delete_all_rows(context)
+        clock.reset_offset()
+        mailbox.clear_messages()
+        push_gateway.mode = "succeed"
+        push_gateway.pushes.clear()
 
     @router.post("/offices", status_code=201)
     async def create_office(body: OfficeFixtureCreate, context: Context) -> OfficeFixture:

@@ -38,7 +38,7 @@ def _serve_fixtures(database_url: str, port: int) -> None:
     push_gateway = FakePushGateway(SocketPushGateway(database_url), clock)
     app = create_app(settings, mailer=mailbox, push_gateway=push_gateway, clock=clock)
     add_dev_features(app, mailbox)
-    app.include_router(create_fixture_router(clock, push_gateway))
+    app.include_router(create_fixture_router(clock, mailbox, push_gateway))
     threading.Thread(target=_terminate_on_stdin_close, daemon=True).start()
     exit_if_port_in_use(LOOPBACK_HOST, port)
     run_server(app, LOOPBACK_HOST, port, logging.ERROR)

@@ -27,6 +27,9 @@ class Mailbox:
         if self._prints_messages:
             print(f"\nEmail to {message.to}: {message.subject}\n\n{message.text}\n", flush=True)
 
+    def clear_messages(self) -> None:
+        self._messages.clear()
+
     async def list_messages(self) -> list[StoredMessage]:
         """Return the messages, newest first."""
         return list(self._messages)

@@ -8,7 +8,7 @@ import { createFakeBackgroundServiceModule } from "../fakes/fakeBackgroundServic
 import { AndroidImportance, DEFAULT_ACTION_IDENTIFIER, androidSystem } from "../fakes/fakeExpoNotifications";
 import { startDevice } from "../support/device";
 import { freezeGlobalTimers } from "../support/globalTimers";
-import { setUpTestServer } from "../support/jestServer";
+import { setUpRestartableServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 
@@ -19,7 +19,7 @@ jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-battery", () => ({ isBatteryOptimizationEnabledAsync: jest.fn() }));
 jest.mock("expo-haptics", () => ({}));
 
-const server = setUpTestServer();
+const server = setUpRestartableServer();
 let nativeModule;
 let office;
 

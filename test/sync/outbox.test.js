@@ -1,10 +1,8 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
-import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
+import { startStubServer } from "../support/stubServer";
 import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
@@ -143,10 +141,9 @@ test.each([
   [200, '{"status":"maintenance"}'],
   [204, ""],
 ])("a send that a reverse proxy answers with status %i and body %j is retried", async (status, body) => {
-  const reverseProxy = createServer((_, response) => response.writeHead(status).end(body));
-  await once(reverseProxy.listen(0, "127.0.0.1"), "listening");
-  registerCleanup(() => reverseProxy.close());
-  device.proxy.setTargetPort(reverseProxy.address().port);
+  device.proxy.setTargetPort(
+    await startStubServer((_, stubResponse) => stubResponse.writeHead(status).end(body)),
+  );
   const reply = device.proxy.holdNextReply(/^POST \/requests$/);
   await sendSignal();
 

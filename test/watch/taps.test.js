@@ -3,12 +3,12 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
 import { createFakeScheduler } from "../fakes/fakeScheduler";
 import { freezeGlobalTimers } from "../support/globalTimers";
-import { setUpTestServer } from "../support/jestServer";
+import { setUpRestartableServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 import { advanceTimeInSteps, startDevicesWithRequest } from "../support/watch";
 
-const server = setUpTestServer();
+const server = setUpRestartableServer();
 let office;
 
 beforeEach(async () => {
