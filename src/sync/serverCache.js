@@ -1,6 +1,7 @@
 import { isOpen } from "../domain/requestRules";
 import { createEmitter } from "../utils/emitter";
 import { createQueryClient } from "./queryClient";
+import { CACHE_MIGRATIONS } from "./recordMigrations";
 import { cacheSchema } from "./recordSchemas";
 
 const QUERY_KEY_PREFIX = "sync";
@@ -18,7 +19,7 @@ const EMPTY_CACHE = {
  * Only sync writes them. They are stored as one record, so the cursor always matches the requests.
  */
 export const createServerCache = ({ memberStorage, memberId }) => {
-  const record = memberStorage.createRecord("cache", cacheSchema);
+  const record = memberStorage.createRecord("cache", cacheSchema, CACHE_MIGRATIONS);
   const { subscribe, emit } = createEmitter();
 
   // A locked phone has no observer, so nothing may be garbage-collected.
