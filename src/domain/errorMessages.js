@@ -54,6 +54,8 @@ const MESSAGE_FORMATTERS = {
   invalid_field: ({ field }) => INVALID_FIELD_MESSAGES[field] ?? "This has characters that can’t be saved",
 };
 
+export const isKnownErrorCode = (code) => code in MESSAGE_FORMATTERS;
+
 /** Turns an `ApiError` into its users' words, with no final full stop. */
 export const getErrorMessage = ({ code, details }) =>
   MESSAGE_FORMATTERS[code]?.(details) ?? "Something went wrong. Try again";

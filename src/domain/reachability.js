@@ -26,6 +26,17 @@ export const getAwaitedMembers = ({ recipientIds, senderId }, { membersById }) =
     // An event can name a new member before the refetched directory lists them.
     .filter(Boolean);
 
+/** Whether the server will, within seconds, route a Next available request to a reachable provider. */
+const hasFurtherCandidate = ({ targetKind, senderId, recipientIds, reassignedById }, { members }, now) => {
+  const excludedIds = [senderId, reassignedById, ...recipientIds];
+  return (
+    targetKind === "next" &&
+    members.some(
+      (member) => member.isProvider && !excludedIds.includes(member.id) && isReachable(member, now),
+    )
+  );
+};
+
 /**
  * Returns why nobody will answer a Waiting request, or null when somebody can: "returned" when its only
  * recipient has returned it, that recipient's `UnreachableReason`, or "nobody" for any other number of
@@ -34,6 +45,8 @@ export const getAwaitedMembers = ({ recipientIds, senderId }, { membersById }) =
  */
 export const getUnattendedReason = (request, directory, now) => {
   if (request.status !== "waiting" || request.isUnconfirmed || isTimed(request)) return null;
+  const isOwnReminder = request.targetMemberId === request.senderId;
+  if (isOwnReminder || hasFurtherCandidate(request, directory, now)) return null;
   const awaitedMembers = getAwaitedMembers(request, directory);
   if (awaitedMembers.length === 1) {
     const [member] = awaitedMembers;

@@ -1,8 +1,9 @@
 import { create as createAxiosInstance } from "axios";
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
+import { isKnownErrorCode } from "../domain/errorMessages";
 
 /**
- * Every failed call rejects with this. Only a reply with an error `code` comes from the server; `status` is
+ * Every failed call rejects with this. Only a response with an error `code` comes from the server; `status` is
  * null after a timeout, a network error or a proxy's own page.
  */
 export class ApiError extends Error {
@@ -21,7 +22,7 @@ export class ApiError extends Error {
 }
 
 /** `sessionToken` and `onUnauthorized` are omitted for the calls that come before sign-in. */
-export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized }) => {
+export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized, logError }) => {
   const httpClient = createAxiosInstance({
     baseURL: serverUrl,
     timeout: NETWORK_TIMEOUT_MS,
@@ -37,12 +38,14 @@ export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized }) =>
 
   httpClient.interceptors.response.use(
     ({ status, data }) => {
-      if (status === 200 && !data) throw new ApiError({ message: "The reply with status 200 has no body" });
+      if (status === 200 && !data)
+        throw new ApiError({ message: "The response with status 200 has no body" });
       return data;
     },
     (axiosError) => {
       const error = new ApiError(axiosError);
       if (error.status === 401) onUnauthorized?.(error.code);
+      if (!isKnownErrorCode(error.code)) logError?.(error, `The server responded with code ${error.code}`);
       throw error;
     },
   );

@@ -20,7 +20,7 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
   const { serverUrl, storage, scheduler, createId, logError } = adapters;
   const testAlerts = createEmitter();
 
-  const httpClient = createHttpClient({ serverUrl, sessionToken, onUnauthorized });
+  const httpClient = createHttpClient({ serverUrl, sessionToken, onUnauthorized, logError });
   const memberStorage = createMemberStorage({ storage, scheduler, logError, memberId });
   const cache = createServerCache({ memberStorage, memberId });
   const cacheUpdater = createCacheUpdater({ cache, httpClient, scheduler });

@@ -7,7 +7,7 @@ import { useSessionState } from "../useSession";
 /** Returns a function that requests confirmation, and then replaces the admin's session on this device with the room's. */
 export const useRoomComputer = () => {
   const { client } = useRuntime();
-  const pendingCount = useSessionState((state) => state.outboxEntries.length);
+  const outboxEntries = useSessionState((state) => state.outboxEntries);
   const { runAction } = useServerAction();
 
   return (room) =>
@@ -16,7 +16,7 @@ export const useRoomComputer = () => {
         title: `Use this device for ${room.name}?`,
         message: appendPendingWarning(
           `You’ll be signed out here, and anyone at this device can send signals as ${room.name}.`,
-          pendingCount,
+          outboxEntries,
         ),
         confirmLabel: "Use for this room",
       },

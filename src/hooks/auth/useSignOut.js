@@ -14,10 +14,9 @@ export const useSignOut = () => {
 
   return useCallback(
     async ({ title, message } = DEFAULT_CONFIRMATION) => {
-      const pendingCount = session.store.getState().outboxEntries.length;
       const isConfirmed = await confirmAction({
         title,
-        message: appendPendingWarning(message, pendingCount),
+        message: appendPendingWarning(message, session.store.getState().outboxEntries),
         confirmLabel: "Sign out",
         cancelLabel: "Stay signed in",
         isDestructive: true,
