@@ -49,7 +49,7 @@ Claims = Annotated[SessionClaims, Depends(_decode_claims)]
 
 
 @asynccontextmanager
-async def _begin_write(context: AppContext, claims: SessionClaims) -> AsyncIterator[WriteAccess]:
+async def begin_write(context: AppContext, claims: SessionClaims) -> AsyncIterator[WriteAccess]:
     """Lock the office, then authenticate, so that no write follows its author's deactivation."""
     async with begin_office_transaction(context, claims.office_id) as transaction:
         caller = await authenticate_caller(transaction.connection, claims, transaction.now)
@@ -61,12 +61,12 @@ async def begin_admin_write(
     context: AppContext, claims: SessionClaims
 ) -> AsyncIterator[WriteAccess]:
     """Like `AdminWrite`, for a route that must release the lock before it calls the mailer."""
-    async with _begin_write(context, claims) as write:
+    async with begin_write(context, claims) as write:
         require_admin(write.caller)
         yield write
 
 
-async def _open_read(request: Request, claims: Claims) -> AsyncIterator[ReadAccess]:
+async def _provide_read(request: Request, claims: Claims) -> AsyncIterator[ReadAccess]:
     context = await get_context(request)
     async with context.autocommit_session_factory() as session:
         connection = await session.connection()
@@ -74,14 +74,14 @@ async def _open_read(request: Request, claims: Claims) -> AsyncIterator[ReadAcce
         yield ReadAccess(await authenticate_caller(connection, claims, now), session, now)
 
 
-async def _open_write(request: Request, claims: Claims) -> AsyncIterator[WriteAccess]:
-    async with _begin_write(await get_context(request), claims) as write:
+async def _provide_write(request: Request, claims: Claims) -> AsyncIterator[WriteAccess]:
+    async with begin_write(await get_context(request), claims) as write:
         yield write
 
 
-# The "function" scope commits and releases the connection before the reply is sent.
-MemberRead = Annotated[ReadAccess, Depends(_open_read, scope="function")]
-MemberWrite = Annotated[WriteAccess, Depends(_open_write, scope="function")]
+# The "function" scope commits and releases the connection before the response is sent.
+MemberRead = Annotated[ReadAccess, Depends(_provide_read, scope="function")]
+MemberWrite = Annotated[WriteAccess, Depends(_provide_write, scope="function")]
 
 
 async def _get_admin_read(read: MemberRead) -> ReadAccess:

@@ -33,6 +33,9 @@ class ErrorResponse(ApiModel):
     archived: bool = OMITTED
     assignee_name: str = OMITTED
     cancelled_by_name: str | None = Field(default=None, description="Null if the request expired.")
+    target_name: str | None = Field(
+        default=None, description="Null for a next-available request that has no candidate."
+    )
 
 
 def describe_errors(*statuses: int) -> dict[int | str, dict[str, Any]]:

@@ -17,7 +17,9 @@ class ErrorCode(StrEnum):
     METHOD_NOT_ALLOWED = auto()
     ALREADY_ASSIGNED = auto()
     REQUEST_CANCELLED = auto()
+    REQUEST_REASSIGNED = auto()
     STATUS_CONFLICT = auto()
+    ACTION_OBSOLETE = auto()
     DUPLICATE_NAME = auto()
     ALREADY_MEMBER = auto()
     ALREADY_INVITED = auto()
@@ -51,7 +53,9 @@ CODES_BY_STATUS = {
     409: (
         ErrorCode.ALREADY_ASSIGNED,
         ErrorCode.REQUEST_CANCELLED,
+        ErrorCode.REQUEST_REASSIGNED,
         ErrorCode.STATUS_CONFLICT,
+        ErrorCode.ACTION_OBSOLETE,
         ErrorCode.DUPLICATE_NAME,
         ErrorCode.ALREADY_MEMBER,
         ErrorCode.ALREADY_INVITED,
@@ -94,7 +98,7 @@ def build_reference_error(field: str, value: object) -> ApiError:
 
 
 def build_count_error(resource: str, limit: int) -> ApiError:
-    message = f"the office has reached its limit of {limit} {resource.replace('_', ' ')}"
+    message = f"the limit of {limit} {resource.replace('_', ' ')} is reached"
     return ApiError(ErrorCode.COUNT_LIMIT, message, limit=limit, resource=resource)
 
 

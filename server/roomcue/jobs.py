@@ -15,10 +15,12 @@ from roomcue.auth.sessions import revoke_sessions
 from roomcue.auth.tokens import get_key_fingerprint
 from roomcue.context import AppContext
 from roomcue.database import DATABASE_UNAVAILABLE_ERRORS, describe_database_error
+from roomcue.members.models import Member
+from roomcue.members.status import build_ended_status_condition, end_statuses
 from roomcue.offices.models import OfficeEntity
 from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
 from roomcue.pairing.models import PairingCode
-from roomcue.requests.models import SignalRequest
+from roomcue.requests.models import SignalRequest, build_due_condition
 from roomcue.requests.service import reroute_open_requests
 
 logger = logging.getLogger(__name__)
@@ -44,10 +46,14 @@ async def expire_sessions(context: AppContext) -> None:
     await _process_due_rows(context, AuthSession, is_due, revoke_sessions)
 
 
+async def end_due_statuses(context: AppContext) -> None:
+    is_due = build_ended_status_condition(context.clock())
+    await _process_due_rows(context, Member, is_due, end_statuses)
+
+
 async def refresh_due_requests(context: AppContext) -> None:
-    """Make the offers that are due, and cancel the requests that have expired."""
-    now = context.clock()
-    is_due = (SignalRequest.next_offer_at <= now) | (SignalRequest.expires_at <= now)
+    """Route the timed requests and make the offers that are due, and cancel expired requests."""
+    is_due = build_due_condition(context.clock())
     await _process_due_rows(context, SignalRequest, is_due, reroute_open_requests)
 
 
@@ -75,6 +81,7 @@ async def delete_old_codes(context: AppContext) -> None:
 
 JOB_INTERVAL_SECONDS: dict[Job, int] = {
     expire_sessions: 10,
+    end_due_statuses: 1,
     refresh_due_requests: 1,
     erase_old_notes: 60,
     delete_old_codes: 60,

@@ -8,6 +8,7 @@ from dev.seed.office import GROUPS, LOCATION_HINTS
 from roomcue.clock import get_day_start, get_local_date
 from roomcue.offices.transaction import OfficeTransaction
 from roomcue.requests.models import RequestEvent, SignalRequest
+from roomcue.signals.models import DEFAULT_LATE_AFTER_MINUTES
 
 DAY_COUNT = 30
 REQUESTS_PER_DAY = 60
@@ -81,12 +82,15 @@ def _build_finished_request(
         target_kind="person",
         target_member_id=recipient_id,
         recipient_ids=[recipient_id],
-        is_fallback=False,
+        receipts={recipient_id: "attended"},
         offered_member_ids=[],
         status="done",
         assignee_id=recipient_id,
         transition_client_ids=[],
+        sent_at=created_at,
         created_at=created_at,
+        late_at=created_at + timedelta(minutes=DEFAULT_LATE_AFTER_MINUTES),
+        last_event_at=done_at,
         delivered_at=created_at,
         first_answered_at=answered_at,
         acknowledged_at=answered_at,

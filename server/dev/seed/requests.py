@@ -8,6 +8,7 @@ from dev.seed.office import GROUPS
 from roomcue.auth.caller import Caller
 from roomcue.auth.tokens import decode_session_token
 from roomcue.context import AppContext
+from roomcue.dependencies import begin_write
 from roomcue.offices.transaction import begin_office_transaction
 from roomcue.requests.schemas import RequestCreate, TransitionCreate
 from roomcue.requests.sending import create_request
@@ -57,9 +58,10 @@ async def send_sample_request(
     )
     session = await sign_in_member(context, office_id, ids_by_name[sample.sender])
     claims = decode_session_token(session.session_token, context.token_key)
-    request = (await create_request(context, claims, body)).request
+    async with begin_write(context, claims) as write:
+        request, _ = await create_request(write.transaction, write.caller, body)
     if sample.assignee is not None:
-        assignee = Caller(uuid4(), ids_by_name[sample.assignee], office_id, is_admin=False)
+        assignee = Caller(uuid4(), ids_by_name[sample.assignee], office_id, False, True, None)
         transition = TransitionCreate(client_id=uuid4(), action="ack")
         async with begin_office_transaction(context, office_id) as transaction:
             await apply_transition(transaction, assignee, request.id, transition)

@@ -22,6 +22,8 @@ SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 SELECT_CALLER = (
     select(
         Member.role.label("caller_role"),
+        Member.is_provider,
+        Member.room_id,
         Member.active.label("is_member_active"),
         Office.active.label("is_office_active"),
         AuthSession.expires_at.label("session_expires_at"),
@@ -37,6 +39,9 @@ class Caller(NamedTuple):
     member_id: UUID
     office_id: UUID
     is_admin: bool
+    is_provider: bool
+    # Set if the caller is a room's computer.
+    room_id: UUID | None
 
 
 async def authenticate_caller(
@@ -45,7 +50,12 @@ async def authenticate_caller(
     """Check and renew the session that `claims` names. Raise a 401 error that gives the cause."""
     result = await connection.execute(SELECT_CALLER, claims._asdict())
     row = await check_caller_rows(connection, claims, result.all(), now)
-    return Caller(*claims, is_admin=row.caller_role == "admin")
+    return Caller(
+        *claims,
+        is_admin=row.caller_role == "admin",
+        is_provider=row.is_provider,
+        room_id=row.room_id,
+    )
 
 
 async def check_caller_rows(

@@ -7,7 +7,7 @@ from roomcue.groups.models import Group, GroupMember
 from roomcue.groups.schemas import GroupCreate, GroupUpdate
 from roomcue.members.service import check_person_ids
 from roomcue.offices.transaction import OfficeTransaction
-from roomcue.requests.models import SignalRequest
+from roomcue.requests.models import RequestEvent, SignalRequest
 from roomcue.requests.service import reroute_open_requests
 from roomcue.signals.models import SignalType
 
@@ -44,7 +44,11 @@ async def update_group(transaction: OfficeTransaction, group_id: UUID, body: Gro
 async def delete_group(transaction: OfficeTransaction, group_id: UUID) -> Group | None:
     group = await Group.get_in_office(transaction.session, transaction.office_id, group_id)
     transaction.emit_resource_update("groups")
-    foreign_keys = [SignalRequest.target_group_id, SignalType.default_target_group_id]
+    foreign_keys = [
+        SignalRequest.target_group_id,
+        RequestEvent.target_group_id,
+        SignalType.default_target_group_id,
+    ]
     return await delete_or_archive_item(transaction.session, group, foreign_keys)
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Text, UniqueConstraint
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from roomcue.offices.models import OfficeEntity
@@ -17,6 +17,9 @@ class Member(OfficeEntity):
     __table_args__ = (
         UniqueConstraint("office_id", "email"),
         CheckConstraint("(email IS NULL) <> (room_id IS NULL)", name="identity"),
+        # The job that ends Busy and Off duty.
+        Index(None, "busy_until", postgresql_where="busy_until IS NOT NULL"),
+        Index(None, "off_duty_until", postgresql_where="off_duty_until IS NOT NULL"),
     )
 
     email: Mapped[str | None] = mapped_column(index=True)
@@ -30,6 +33,10 @@ class Member(OfficeEntity):
     is_signed_in: Mapped[bool] = mapped_column(default=False)
     # True while the member has an unexpired `PresenceLease`; maintained by `roomcue.presence`.
     is_connected: Mapped[bool] = mapped_column(default=False)
+    busy_until: Mapped[datetime | None]
     off_duty_until: Mapped[datetime | None]
+    # The `Tap` that last set `available`, `busy_until` or `off_duty_until`.
+    status_tapped_at: Mapped[datetime | None]
+    status_session_id: Mapped[UUID | None]
     last_active_at: Mapped[datetime]
     version: Mapped[int] = mapped_column(BigInteger)

@@ -21,7 +21,7 @@ async def get_own_member(read: MemberRead) -> Member:
 
 @router.patch("/me", response_model=MemberResponse, responses=describe_errors(413, 422))
 async def update_own_member(body: OwnMemberUpdate, write: MemberWrite) -> Member:
-    return await service.update_member(write.transaction, write.caller.member_id, body)
+    return await service.update_own_member(write.transaction, write.caller, body)
 
 
 @router.patch(

@@ -2,10 +2,11 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, PlainValidator, StrictBool
+from pydantic import AwareDatetime, Field, PlainValidator, StrictBool
 
 from roomcue.members.models import Role
 from roomcue.schemas import OMITTED, Name, PatchModel, ResponseModel
+from roomcue.taps import QueuedSeconds
 
 
 def _parse_date_or_time(value: object) -> datetime | date:
@@ -34,6 +35,10 @@ class _MemberUpdateBase(PatchModel):
 
 class OwnMemberUpdate(_MemberUpdateBase):
     available: StrictBool = OMITTED
+    busy_until: AwareDatetime | None = Field(
+        default=None, description="Beside `available: false`: the end of Busy, within 12 hours."
+    )
+    queued_seconds: QueuedSeconds = None
 
 
 class MemberUpdate(_MemberUpdateBase):
@@ -51,6 +56,7 @@ class MemberResponse(ResponseModel):
     is_provider: bool
     available: bool
     active: bool
+    busy_until: datetime | None
     off_duty_until: datetime | None
     last_active_at: datetime
     room_id: UUID | None

@@ -1,6 +1,6 @@
 """The path of a write: lock the office, change rows, NOTIFY, commit, push."""
 
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -27,28 +27,23 @@ _LOCK_OFFICE = (
 
 
 @dataclass(kw_only=True)
-class OfficeWrite:
-    """One version of an office, with the events and pushes that leave if it commits."""
+class OfficeTransaction:
+    """A database transaction that holds an office's lock and creates its next version."""
 
     office_id: UUID
     version: int
     now: datetime
+    session: AsyncSession
+    # The session's connection. A statement that runs on it does not flush the session first.
+    connection: AsyncConnection
+    is_directory_changed: bool = False
+    # Both are published only if the transaction commits.
     messages: list[ChannelMessage] = field(default_factory=list)
     pushes: list[MemberPush] = field(default_factory=list)
 
     def emit_event(self, event: str, data: object) -> None:
         rooms = [get_office_room(self.office_id)]
         self.messages.append({"kind": "emit", "event": event, "rooms": rooms, "data": data})
-
-
-@dataclass(kw_only=True)
-class OfficeTransaction(OfficeWrite):
-    """A write in a database transaction that holds the office's lock."""
-
-    session: AsyncSession
-    # The session's connection. A statement that runs on it does not flush the session first.
-    connection: AsyncConnection
-    is_directory_changed: bool = False
 
     def emit_resource_update(self, resource: Resource) -> None:
         self.emit_event("office:updated", {"resource": resource})
@@ -83,10 +78,5 @@ async def begin_office_transaction(
             # Flushes the session. The connection's transaction stays open.
             await session.commit()
         await publish_messages(connection, transaction.messages)
-    dispatch_pushes(context, transaction.pushes)
-
-
-def dispatch_pushes(context: AppContext, pushes: Iterable[MemberPush]) -> None:
-    """Hand the pushes of a committed write to the gateway, without waiting for it."""
-    for member_id, payload in pushes:
+    for member_id, payload in transaction.pushes:
         context.background.start_task("Push", context.push_gateway.send(member_id, payload))

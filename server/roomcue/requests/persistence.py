@@ -1,22 +1,41 @@
-"""Loads the input of the routing rules, and stores and announces their output."""
+"""Loads the input of the request rules, and saves their output."""
 
-from collections.abc import Sequence
-from dataclasses import fields
+from collections.abc import Iterable
+from datetime import datetime
+from uuid import UUID
 
-from sqlalchemy import any_, bindparam, insert, select, update
+from sqlalchemy import any_, bindparam, func, select, update
 
-from roomcue.groups.models import Group
+from roomcue.groups.models import GroupMember
 from roomcue.members.models import Member
-from roomcue.offices.transaction import OfficeTransaction, OfficeWrite
+from roomcue.offices.transaction import OfficeTransaction
 from roomcue.push.gateway import RequestPush
-from roomcue.requests.change import RequestChange
-from roomcue.requests.models import IS_OPEN, RequestEvent, SignalRequest
+from roomcue.requests.change import EventDraft, RequestChange
+from roomcue.requests.models import IS_OPEN, RequestEvent, SignalRequest, Target
 from roomcue.requests.roster import Roster, RosterMember
 from roomcue.requests.schemas import RequestResponse
 
-ROSTER_COLUMNS = [getattr(Member, field.name) for field in fields(RosterMember)]
+_ASSIGNEE_IDS = select(SignalRequest.assignee_id).where(
+    SignalRequest.office_id == bindparam("office_id"),
+    IS_OPEN,
+    SignalRequest.assignee_id.is_not(None),
+)
+_GROUP_IDS = select(GroupMember.group_id).where(
+    GroupMember.group_id == any_(bindparam("group_ids")), GroupMember.member_id == Member.id
+)
+_SELECT_ROSTER = select(
+    Member.id,
+    Member.role,
+    Member.is_provider,
+    Member.available,
+    Member.is_signed_in,
+    Member.is_connected,
+    Member.off_duty_until,
+    Member.last_active_at,
+    Member.id.in_(_ASSIGNEE_IDS).label("is_assignee"),
+    func.array(_GROUP_IDS.scalar_subquery()).label("group_ids"),
+).where(Member.office_id == bindparam("office_id"), Member.active)
 
-_INSERT_EVENT = insert(RequestEvent)
 _UPDATE_LAST_ACTIVE = (
     update(Member)
     .where(Member.id == any_(bindparam("member_ids")))
@@ -24,47 +43,50 @@ _UPDATE_LAST_ACTIVE = (
 )
 
 
-async def load_roster(transaction: OfficeTransaction, requests: Sequence[SignalRequest]) -> Roster:
-    """Load the office's active members, and the groups that `requests` are addressed to."""
-    session, office_id = transaction.session, transaction.office_id
-    members = await session.execute(
-        select(*ROSTER_COLUMNS).where(Member.office_id == office_id, Member.active)
+async def load_roster(transaction: OfficeTransaction, targets: Iterable[Target]) -> Roster:
+    """Load the office's active members, with their membership of the groups in `targets`."""
+    group_ids = list({target.group_id for target in targets if target.group_id})
+    rows = await transaction.connection.execute(
+        _SELECT_ROSTER, {"office_id": transaction.office_id, "group_ids": group_ids}
     )
-    group_ids = {request.target_group_id for request in requests if request.target_group_id}
-    groups = await session.scalars(select(Group).where(Group.id.in_(group_ids)))
-    assignee_ids = await session.scalars(
-        select(SignalRequest.assignee_id).where(SignalRequest.office_id == office_id, IS_OPEN)
-    )
-    return Roster(
-        members={row.id: RosterMember(*row) for row in members},
-        member_ids_by_group={group.id: group.member_ids for group in groups},
-        assignee_ids=set(assignee_ids),
-    )
+    return Roster({row.id: RosterMember(**row._asdict()) for row in rows})
 
 
-async def save_changes(transaction: OfficeTransaction, changes: Sequence[RequestChange]) -> None:
-    """Store and announce the side effects of `changes`. The session flushes the requests."""
-    event_rows = [
-        {**event._asdict(), "request_id": change.request.id, "at": change.now}
-        for change in changes
-        for event in change.events
-    ]
-    if event_rows:
-        await transaction.connection.execute(_INSERT_EVENT, event_rows)
-    member_ids = [member_id for change in changes for member_id in change.last_active_member_ids]
-    if member_ids:
-        parameters = {"member_ids": member_ids, "now": transaction.now}
+async def save_change(transaction: OfficeTransaction, change: RequestChange) -> RequestResponse:
+    """Store the request with its events, and queue its emit and its pushes."""
+    request, session = change.request, transaction.session
+    if change.is_modified:
+        request.version = transaction.version
+    if change.is_new:
+        session.add(request)
+        await session.flush()
+    session.add_all(_build_event(request.id, *event) for event in change.events)
+    if change.last_active_member_ids:
+        parameters = {"member_ids": list(change.last_active_member_ids), "now": change.now}
         await transaction.connection.execute(_UPDATE_LAST_ACTIVE, parameters)
-    for change in changes:
-        if change.events or change.is_modified:
-            announce_change(transaction, change, "request:updated")
 
-
-def announce_change(write: OfficeWrite, change: RequestChange, event: str) -> RequestResponse:
-    request = change.request
-    request.version = write.version
     response = RequestResponse.model_validate(request)
-    write.emit_event(event, response)
+    if change.is_modified:
+        transaction.emit_event("request:created" if change.is_new else "request:updated", response)
     payload = RequestPush(request_id=request.id, version=request.version)
-    write.pushes.extend((member_id, payload) for member_id in change.alerted_member_ids)
+    transaction.pushes.extend((member_id, payload) for member_id in change.alerted_member_ids)
     return response
+
+
+def _build_event(request_id: UUID, draft: EventDraft, event_time: datetime) -> RequestEvent:
+    actor, target = draft.actor, draft.target
+    return RequestEvent(
+        request_id=request_id,
+        kind=draft.kind,
+        reason=draft.reason,
+        at=event_time,
+        subject_member_id=draft.subject_member_id,
+        room_id=draft.room_id,
+        member_id=actor.member_id if actor else None,
+        tapped_at=actor.tap.at if actor else None,
+        session_id=actor.tap.session_id if actor else None,
+        computer_room_id=actor.computer_room_id if actor else None,
+        target_kind=target.kind if target else None,
+        target_member_id=target.member_id if target else None,
+        target_group_id=target.group_id if target else None,
+    )

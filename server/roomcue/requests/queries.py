@@ -12,6 +12,7 @@ from roomcue.auth.caller import SELECT_CALLER, check_caller_rows
 from roomcue.auth.tokens import SessionClaims
 from roomcue.clock import get_day_start, get_local_date
 from roomcue.database import AnyRow
+from roomcue.limits import MAX_SNAPSHOT_REQUEST_COUNT
 from roomcue.offices.models import Office
 from roomcue.requests.cursor import build_epoch, decode_cursor, encode_cursor
 from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, RequestEvent, SignalRequest
@@ -38,9 +39,12 @@ _SELECT_OFFICE_STATE = SELECT_CALLER.add_columns(
 _SELECT_REQUESTS = select(
     *(getattr(SignalRequest, name) for name in RequestResponse.model_fields)
 ).where(SignalRequest.office_id == bindparam("office_id"))
-_SELECT_SNAPSHOT = _SELECT_REQUESTS.where(
-    IS_OPEN | (SignalRequest.ended_at >= bindparam("day_start"))
-).order_by(SignalRequest.ended_at.desc().nulls_first(), *QUEUE_ORDER)
+# The open requests come first, so the limit drops only the earliest of those that have ended.
+_SELECT_SNAPSHOT = (
+    _SELECT_REQUESTS.where(IS_OPEN | (SignalRequest.ended_at >= bindparam("day_start")))
+    .order_by(SignalRequest.ended_at.desc().nulls_first(), *QUEUE_ORDER)
+    .limit(MAX_SNAPSHOT_REQUEST_COUNT)
+)
 _SELECT_CHANGES = _SELECT_REQUESTS.where(
     SignalRequest.version > bindparam("since_version")
 ).order_by(SignalRequest.version)
@@ -102,10 +106,10 @@ async def fetch_recent_sends(session: AsyncSession, sender_id: UUID) -> list[Rec
         .join(Room, Room.id == sends.c.room_id)
         .where(~SignalType.archived, ~Room.archived)
         .ext(distinct_on(*pair))
-        .order_by(*pair, sends.c.created_at.desc())
+        .order_by(*pair, sends.c.sent_at.desc())
         .subquery()
     )
     rows = await session.execute(
-        select(latest_sends).order_by(latest_sends.c.created_at.desc()).limit(RECENT_SEND_COUNT)
+        select(latest_sends).order_by(latest_sends.c.sent_at.desc()).limit(RECENT_SEND_COUNT)
     )
     return [RecentSendResponse.model_validate(row) for row in rows]

@@ -5,9 +5,9 @@ from fastapi import APIRouter, Query, Response
 from roomcue.dependencies import Claims, Context, MemberRead, MemberWrite, PathId
 from roomcue.error_responses import describe_errors
 from roomcue.requests import queries, sending, service
-from roomcue.requests.models import SignalRequest
 from roomcue.requests.schemas import (
     QueueResponse,
+    ReceiptCreate,
     RecentSendResponse,
     RequestCreate,
     RequestDetailResponse,
@@ -27,9 +27,9 @@ router = APIRouter(prefix="/requests", tags=["requests"], responses=describe_err
     },
 )
 async def create_request(
-    body: RequestCreate, context: Context, claims: Claims, response: Response
+    body: RequestCreate, write: MemberWrite, response: Response
 ) -> RequestResponse:
-    result = await sending.create_request(context, claims, body)
+    result = await sending.create_request(write.transaction, write.caller, body)
     if not result.is_created:
         response.status_code = 200
     return result.request
@@ -39,7 +39,7 @@ async def create_request(
 async def get_queue(
     context: Context,
     claims: Claims,
-    since: Annotated[str, Query(description="The cursor of the previous reply.")] = "",
+    since: Annotated[str, Query(description="The cursor of the previous response.")] = "",
 ) -> QueueResponse:
     """The requests changed since the cursor, or a snapshot if there is no usable cursor.
 
@@ -60,19 +60,18 @@ async def get_request(request_id: PathId, read: MemberRead) -> RequestDetailResp
     return await queries.fetch_request_detail(read.session, read.caller.office_id, request_id)
 
 
-@router.post(
-    "/{id}/transition",
-    response_model=RequestResponse,
-    responses=describe_errors(403, 404, 409, 413),
-)
+@router.post("/{id}/transition", responses=describe_errors(403, 404, 409, 413))
 async def create_transition(
     request_id: PathId, body: TransitionCreate, write: MemberWrite
-) -> SignalRequest:
+) -> RequestResponse:
     """A repeated `clientId` changes nothing and returns the request as it is now."""
     return await service.apply_transition(write.transaction, write.caller, request_id, body)
 
 
-@router.post("/{id}/receipt", status_code=204, responses=describe_errors(404))
-async def create_receipt(request_id: PathId, write: MemberWrite) -> None:
-    """A recipient's first receipt sets `deliveredAt`. Every other receipt is ignored."""
-    await service.record_receipt(write.transaction, write.caller, request_id)
+@router.post("/{id}/receipt", status_code=204, responses=describe_errors(404, 413))
+async def create_receipt(
+    request_id: PathId, write: MemberWrite, body: ReceiptCreate | None = None
+) -> None:
+    """Confirm that one of the caller's devices has the request. A redundant receipt is ignored."""
+    delivery_kind = (body or ReceiptCreate()).delivery_kind
+    await service.record_receipt(write.transaction, write.caller, request_id, delivery_kind)

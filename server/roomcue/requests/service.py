@@ -1,58 +1,61 @@
-"""Changes to stored requests."""
+"""Changes to stored requests. Each loads, applies the rules and saves, under the office's lock."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
 from roomcue.auth.caller import Caller
-from roomcue.errors import ApiError, ErrorCode
-from roomcue.members.models import Member
+from roomcue.errors import ErrorCode, build_count_error
+from roomcue.limits import MAX_TRANSITION_COUNT
 from roomcue.offices.transaction import OfficeTransaction
 from roomcue.requests import transitions
-from roomcue.requests.change import RequestChange
-from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, Action, SignalRequest
-from roomcue.requests.persistence import load_roster, save_changes
-from roomcue.requests.schemas import TransitionCreate
+from roomcue.requests.change import RequestChange, Transition
+from roomcue.requests.decisions import decide_transition
+from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, DeliveryKind, RequestEvent, SignalRequest
+from roomcue.requests.persistence import load_roster, save_change
+from roomcue.requests.receipts import add_receipt
+from roomcue.requests.references import check_references, check_target_has_member
+from roomcue.requests.rejections import build_rejection
+from roomcue.requests.schemas import RequestResponse, TransitionCreate
+from roomcue.requests.transition_input import build_transition
+from roomcue.taps import Tap
 
 
 async def apply_transition(
     transaction: OfficeTransaction, caller: Caller, request_id: UUID, body: TransitionCreate
-) -> SignalRequest:
+) -> RequestResponse:
     request = await SignalRequest.get_in_office(transaction.session, caller.office_id, request_id)
     if body.client_id in request.transition_client_ids:
-        return request
-    decision = transitions.decide_transition(
-        request, body.action, caller.member_id, is_admin=caller.is_admin
-    )
+        return RequestResponse.model_validate(request)
+    transition = await build_transition(transaction, caller, request, body)
+    later_events = await _load_later_events(transaction, request, transition)
+    decision = decide_transition(request, transition, later_events)
     if isinstance(decision, ErrorCode):
-        raise await _build_refusal(transaction, request, body.action, decision)
-    request.transition_client_ids = [*request.transition_client_ids, body.client_id]
-    if decision == "repeat":
-        return request
+        raise await build_rejection(transaction.connection, request, body.action, decision)
+    # A request that has reached the limit can still be finished or cancelled.
+    is_final = decision == "apply" and body.action in ("done", "cancel")
+    if len(request.transition_client_ids) >= MAX_TRANSITION_COUNT and not is_final:
+        raise build_count_error("transitions", MAX_TRANSITION_COUNT)
 
     change = RequestChange(request, transaction.now)
-    match body.action:
-        case "ack":
-            transitions.acknowledge_request(change, caller.member_id)
-        case "done":
-            transitions.finish_request(change, caller.member_id)
-        case "cancel":
-            transitions.cancel_request(change, caller.member_id)
-        case "release":
-            roster = await load_roster(transaction, [request])
-            transitions.release_request(change, roster, caller.member_id)
-    await save_changes(transaction, [change])
-    return request
+    request.transition_client_ids = [*request.transition_client_ids, body.client_id]
+    if decision == "apply":
+        await _apply_action(transaction, change, transition)
+    response = await save_change(transaction, change)
+    if request.status == "acknowledged":
+        # The assignee no longer qualifies for the other requests that are offered to them.
+        await reroute_open_requests(transaction, SignalRequest.candidate_id == request.assignee_id)
+    return response
 
 
-async def record_receipt(transaction: OfficeTransaction, caller: Caller, request_id: UUID) -> None:
-    """Set `delivered_at` on a recipient's first receipt, and ignore every other receipt."""
+async def record_receipt(
+    transaction: OfficeTransaction, caller: Caller, request_id: UUID, delivery_kind: DeliveryKind
+) -> None:
     request = await SignalRequest.get_in_office(transaction.session, caller.office_id, request_id)
-    # The sender's own devices prove no delivery to a teammate.
-    confirming_ids = set(request.recipient_ids) - {request.sender_id} or request.recipient_ids
-    if request.delivered_at is None and caller.member_id in confirming_ids:
-        request.delivered_at = transaction.now
-        await save_changes(transaction, [RequestChange(request, transaction.now, is_modified=True)])
+    change = RequestChange(request, transaction.now)
+    add_receipt(change, caller.member_id, delivery_kind)
+    await save_change(transaction, change)
 
 
 async def reroute_open_requests(
@@ -65,31 +68,49 @@ async def reroute_open_requests(
     requests = (await transaction.session.scalars(statement.order_by(*QUEUE_ORDER))).all()
     if not requests:
         return
-    roster = await load_roster(transaction, requests)
-    changes = [RequestChange(request, transaction.now) for request in requests]
-    for change in changes:
+    roster = await load_roster(transaction, [request.target for request in requests])
+    for request in requests:
+        change = RequestChange(request, transaction.now)
         transitions.refresh_request(change, roster)
-    await save_changes(transaction, changes)
+        await save_change(transaction, change)
 
 
-async def _build_refusal(
-    transaction: OfficeTransaction, request: SignalRequest, action: Action, code: ErrorCode
-) -> ApiError:
-    async def get_name(member_id: UUID | None) -> str | None:
-        statement = select(Member.display_name).where(Member.id == member_id)
-        return await transaction.session.scalar(statement)
+async def _load_later_events(
+    transaction: OfficeTransaction, request: SignalRequest, transition: Transition
+) -> Sequence[RequestEvent]:
+    """Load the events that members tapped after `transition`. Usually there are none."""
+    tap = transition.actor.tap
+    if request.last_event_at <= tap.at:
+        return []
+    events = await transaction.session.scalars(
+        select(RequestEvent).filter_by(request_id=request.id)
+    )
+    return [
+        event
+        for event in events
+        if tap.is_before(Tap(event.tapped_at or event.at, event.session_id), transaction.now)
+    ]
 
-    conflict = f"action {action!r} does not apply: the request is {request.status}"
-    match code:
-        case ErrorCode.ALREADY_ASSIGNED:
-            return ApiError(code, conflict, assignee_name=await get_name(request.assignee_id))
-        case ErrorCode.REQUEST_CANCELLED:
-            name = await get_name(request.cancelled_by_id)
-            return ApiError(code, conflict, cancelled_by_name=name)
-        case ErrorCode.NOT_RECIPIENT:
-            return ApiError(code, f"action {action!r} requires a recipient of the request")
-        case ErrorCode.FORBIDDEN:
-            owner = "sender" if action == "cancel" else "assignee"
-            return ApiError(code, f"action {action!r} requires the request's {owner} or an admin")
-        case _:
-            return ApiError(code, conflict)
+
+async def _apply_action(
+    transaction: OfficeTransaction, change: RequestChange, transition: Transition
+) -> None:
+    actor = transition.actor
+    match transition.action:
+        case "ack":
+            transitions.acknowledge_request(change, actor)
+        case "done":
+            transitions.finish_request(change, actor)
+        case "cancel":
+            transitions.cancel_request(change, actor)
+        case "claim":
+            transitions.claim_request(change, actor)
+        case "release":
+            roster = await load_roster(transaction, [change.request.target])
+            transitions.release_request(change, roster, actor)
+        case "reassign":
+            await check_references(transaction, transition.room_id, transition.target)
+            roster = await load_roster(transaction, [transition.target or change.request.target])
+            if transition.target is not None:
+                check_target_has_member(transition.target, roster)
+            transitions.reassign_request(change, roster, transition)

@@ -1,5 +1,5 @@
-from sqlalchemy import UniqueConstraint
-from sqlalchemy.orm import Mapped
+from sqlalchemy import UniqueConstraint, false
+from sqlalchemy.orm import Mapped, mapped_column
 
 from roomcue.offices.models import CatalogItem
 
@@ -10,3 +10,5 @@ class Room(CatalogItem):
 
     name: Mapped[str]
     location_hint: Mapped[str | None]
+    # Whether members may answer the room's requests on its computer.
+    allows_answers: Mapped[bool] = mapped_column(default=False, server_default=false())

@@ -35,7 +35,7 @@ async def update_room(room_id: PathId, body: RoomUpdate, write: AdminWrite) -> R
 
 @router.delete("/{id}", response_model=RoomResponse, responses=DELETE_ITEM_RESPONSES)
 async def delete_room(room_id: PathId, write: AdminWrite) -> Room | Response:
-    """A room that has a request or a computer is archived instead."""
+    """A room that has a request or a computer is archived instead, and its computer signed out."""
     return await service.delete_room(write.transaction, room_id) or Response(status_code=204)
 
 

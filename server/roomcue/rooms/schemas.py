@@ -8,11 +8,13 @@ from roomcue.schemas import OMITTED, ApiModel, LocationHint, Name, PatchModel, R
 class RoomCreate(ApiModel):
     name: Name
     location_hint: LocationHint = None
+    allows_answers: StrictBool = False
 
 
 class RoomUpdate(PatchModel):
     name: Name = OMITTED
     location_hint: LocationHint = None
+    allows_answers: StrictBool = OMITTED
     archived: StrictBool = OMITTED
 
 
@@ -21,4 +23,5 @@ class RoomResponse(ResponseModel):
     office_id: UUID
     name: str
     location_hint: str | None
+    allows_answers: bool
     archived: bool

@@ -58,12 +58,20 @@ class MemberClient:
     async def update_member(self, member, **changes):
         return expect_success(await self.patch(f"/members/{member.id}", **changes))
 
-    async def post_transition(self, request, action, client_id=None):
+    async def post_transition(self, request, action, client_id=None, **payload):
         path = f"/requests/{request['id']}/transition"
-        return await self.post(path, clientId=client_id or str(uuid4()), action=action)
+        return await self.post(path, clientId=client_id or str(uuid4()), action=action, **payload)
 
-    async def apply_transition(self, request, action, client_id=None):
-        return expect_success(await self.post_transition(request, action, client_id))
+    async def apply_transition(self, request, action, client_id=None, **payload):
+        return expect_success(await self.post_transition(request, action, client_id, **payload))
+
+    async def send_receipt(self, request, **body):
+        expect_success(
+            await self.request("POST", f"/requests/{request['id']}/receipt", body or None)
+        )
+
+    async def update_status(self, **changes):
+        return expect_success(await self.patch("/members/me", **changes))
 
 
 @dataclass
