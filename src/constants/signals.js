@@ -1,5 +1,7 @@
 export const MAX_URGENCY = 4;
 
+export const URGENCY_NAMES = { 1: "Routine", 2: "Soon", 3: "High", 4: "Urgent" };
+
 export const DEFAULT_SIGNAL_ICON = "notifications";
 
 /** The icons that the server accepts. `value` is an Ionicons name, and a screen reader reads `label`. */
@@ -25,3 +27,7 @@ export const SIGNAL_ICONS = [
 ];
 
 export const DEFAULT_LATE_AFTER_MINUTES = 10;
+
+// The server enforces the same ranges.
+export const LATE_AFTER_RANGE = { min: 1, max: 240 };
+export const ALERT_DELAY_RANGE = { min: 0, max: 120 };

@@ -3,6 +3,7 @@ import GroupsScreen from "../screens/admin/GroupsScreen";
 import InviteFormScreen from "../screens/admin/InviteFormScreen";
 import MemberFormScreen from "../screens/admin/MemberFormScreen";
 import MembersScreen from "../screens/admin/MembersScreen";
+import ReadyMadeSignalsScreen from "../screens/admin/ReadyMadeSignalsScreen";
 import RoomFormScreen from "../screens/admin/RoomFormScreen";
 import RoomListFormScreen from "../screens/admin/RoomListFormScreen";
 import RoomsScreen from "../screens/admin/RoomsScreen";
@@ -22,5 +23,6 @@ export const ADMIN_SCREENS = {
   RoomListForm: RoomListFormScreen,
   Signals: SignalsScreen,
   SignalForm: SignalFormScreen,
+  ReadyMadeSignals: ReadyMadeSignalsScreen,
   WaitTimes: WaitTimesScreen,
 };

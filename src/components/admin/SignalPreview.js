@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { DEFAULT_SIGNAL_ICON } from "../../constants/signals";
-import { omitArchived } from "../../domain/directory";
+import { getSignalIcon, omitArchived } from "../../domain/directory";
 import { NEXT_AVAILABLE_TARGET } from "../../domain/targets";
 import { normalizeText } from "../../domain/validation";
 import { useRequestLabels } from "../../hooks/queue/useRequests";
@@ -10,7 +9,7 @@ import SectionHeading from "../common/SectionHeading";
 import RequestCard from "../queue/RequestCard";
 
 /** The row that a request with the form's `draft` signal would have in the queue. */
-const SignalPreview = ({ draft: { label, colour, urgency, defaultTarget } }) => {
+const SignalPreview = ({ draft: { label, icon, colour, urgency, defaultTarget } }) => {
   const request = {
     ...(defaultTarget ?? NEXT_AVAILABLE_TARGET),
     status: "waiting",
@@ -23,7 +22,7 @@ const SignalPreview = ({ draft: { label, colour, urgency, defaultTarget } }) => 
     ...useRequestLabels(request),
     signalLabel: normalizeText(label) || "Your signal",
     signalColor: colour,
-    signalIcon: DEFAULT_SIGNAL_ICON,
+    signalIcon: getSignalIcon({ icon }),
   };
 
   return (

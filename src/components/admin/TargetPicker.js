@@ -8,6 +8,7 @@ import OptionRow from "../common/OptionRow";
 import Panel from "../common/Panel";
 import ScreenLayout from "../layouts/ScreenLayout";
 import WindowFrame from "../layouts/WindowFrame";
+import MemberOption from "../members/MemberOption";
 import TargetAvatar from "../members/TargetAvatar";
 import TargetOptions from "./TargetOptions";
 
@@ -21,35 +22,39 @@ const getRowProps = (target, directory) => {
   };
 };
 
-/** A row with the chosen `Target`, or null for none, that opens the list of all targets. */
+/** A row with the chosen `Target`, or null for none, that shows the list of all targets. */
 const TargetPicker = ({ label, value, onValueChange }) => {
   const directory = useDirectory();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeList = () => setIsOpen(false);
+  const [isListVisible, setIsListVisible] = useState(false);
+  const hideList = () => setIsListVisible(false);
   const selectedRowProps = getRowProps(value, directory);
 
-  const renderOption = ({ target }) => (
-    <OptionRow
-      {...getRowProps(target, directory)}
-      isSelected={target && value ? isSameTarget(target, value) : target === value}
-      onPress={() => {
+  const renderOption = ({ target }) => {
+    const optionProps = {
+      isSelected: target && value ? isSameTarget(target, value) : target === value,
+      onPress: () => {
         onValueChange(target);
-        closeList();
-      }}
-    />
-  );
+        hideList();
+      },
+    };
+    return target?.targetKind === "person" ? (
+      <MemberOption member={directory.membersById[target.targetMemberId]} {...optionProps} />
+    ) : (
+      <OptionRow {...getRowProps(target, directory)} {...optionProps} />
+    );
+  };
 
   return (
     <Panel>
       <ListRow
         {...selectedRowProps}
         aria-label={`${label}: ${selectedRowProps.title}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsListVisible(true)}
       />
-      {isOpen && (
-        <Modal animationType="fade" aria-label={label} onRequestClose={closeList}>
+      {isListVisible && (
+        <Modal animationType="fade" aria-label={label} onRequestClose={hideList}>
           <WindowFrame>
-            <ScreenLayout title={label} onBack={closeList} isCloseButton isScrollable={false}>
+            <ScreenLayout title={label} onBack={hideList} isCloseButton isScrollable={false}>
               <TargetOptions renderOption={renderOption} />
             </ScreenLayout>
           </WindowFrame>

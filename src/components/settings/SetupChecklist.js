@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { omitArchived } from "../../domain/directory";
 import { getTargetableMembers } from "../../domain/members";
+import { getPlanUsage } from "../../domain/plan";
 import { useInvites } from "../../hooks/admin/useInvites";
 import { useTestAlert } from "../../hooks/alerts/useTestAlert";
 import { useProviderAnswer } from "../../hooks/settings/useProviderAnswer";
@@ -86,6 +87,12 @@ const SetupChecklist = () => {
         onPress={() =>
           sendTestAlert(undefined, { onSuccess: () => updateProgress({ hasTestedAlert: true }) })
         }
+      />
+      <SetupStep
+        isDone={getPlanUsage(directory).signalCount > 0}
+        title="Add ready-made signals"
+        subtitle="Optional. Three for your kind of clinic"
+        onPress={() => navigation.navigate("ReadyMadeSignals")}
       />
     </Panel>
   );

@@ -1,30 +1,31 @@
 import { useState } from "react";
-import { z } from "zod";
 import { SIGNAL_PALETTE } from "../../constants/signalPalette";
+import { DEFAULT_LATE_AFTER_MINUTES, DEFAULT_SIGNAL_ICON } from "../../constants/signals";
 import { omitArchived } from "../../domain/directory";
+import { signalSchema } from "../../domain/signalSchema";
 import { getDefaultTarget } from "../../domain/targets";
-import { createNameSchema } from "../../domain/validation";
 import { createSignal, deleteSignal, updateSignal } from "../../services/signalService";
 import { useDirectory } from "../useSession";
 import { useCatalogForm } from "./useCatalogForm";
 
 const DEFAULT_URGENCY = 2;
 
-const signalSchema = z.looseObject({ label: createNameSchema("Enter the signal’s label") });
-
 const getUnusedColor = (signals) => {
   const usedColors = omitArchived(signals).map(({ colour }) => colour);
   return (SIGNAL_PALETTE.find(({ value }) => !usedColors.includes(value)) ?? SIGNAL_PALETTE[0]).value;
 };
 
-const getBody = ({ defaultTarget, ...fields }) => {
-  if (defaultTarget === undefined) return fields;
-  return {
-    ...fields,
-    defaultTargetKind: defaultTarget?.targetKind ?? null,
-    defaultTargetMemberId: defaultTarget?.targetMemberId,
-    defaultTargetGroupId: defaultTarget?.targetGroupId,
-  };
+/** Converts all of the form's values, or only the changed ones, to API fields. */
+const getBody = ({ defaultTarget, alertDelayMinutes, lateAfterMinutes, ...fields }) => {
+  const body = { ...fields };
+  if (alertDelayMinutes !== undefined) body.alertDelayMinutes = Number(alertDelayMinutes);
+  if (lateAfterMinutes !== undefined) body.lateAfterMinutes = Number(lateAfterMinutes);
+  if (defaultTarget !== undefined) {
+    body.defaultTargetKind = defaultTarget?.targetKind ?? null;
+    body.defaultTargetMemberId = defaultTarget?.targetMemberId;
+    body.defaultTargetGroupId = defaultTarget?.targetGroupId;
+  }
+  return body;
 };
 
 const getErrorField = ({ details: { field } }) =>
@@ -39,9 +40,12 @@ export const useSignalForm = (signalId) => {
     schema: signalSchema,
     getValues: (signal) => ({
       label: signal?.label ?? "",
+      icon: signal?.icon ?? DEFAULT_SIGNAL_ICON,
       colour: signal?.colour ?? defaultColor,
       urgency: signal?.urgency ?? DEFAULT_URGENCY,
       defaultTarget: signal ? getDefaultTarget(signal) : null,
+      alertDelayMinutes: String(signal?.alertDelayMinutes ?? 0),
+      lateAfterMinutes: String(signal?.lateAfterMinutes ?? DEFAULT_LATE_AFTER_MINUTES),
     }),
     getCreateBody: getBody,
     getUpdateBody: getBody,

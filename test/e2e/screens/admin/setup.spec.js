@@ -1,5 +1,6 @@
 import { expect, test } from "../../support/adminFixtures";
 import { checkScreen } from "../../support/checkScreen";
+import { clickButtons } from "../../support/clickButtons";
 
 test("the set-up checklist after its first step", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
@@ -8,4 +9,23 @@ test("the set-up checklist after its first step", async ({ newOfficeAdmin, showS
 
   await expect(page.getByText("1 of 4 done")).toBeVisible();
   await checkScreen(page, "setup-checklist");
+});
+
+test("the ready-made signals before a kind of clinic is chosen", async ({ newOfficeAdmin, showSettings }) => {
+  const { page } = await showSettings(newOfficeAdmin);
+
+  await clickButtons(page, /Add ready-made signals/);
+
+  await expect(page.getByRole("radio", { name: "Dermatology" })).not.toBeChecked();
+  await checkScreen(page, "ready-made-signals-start");
+});
+
+test("the ready-made signals of an eye clinic", async ({ newOfficeAdmin, showSettings }) => {
+  const { page } = await showSettings(newOfficeAdmin);
+  await clickButtons(page, /Add ready-made signals/);
+
+  await page.getByRole("radio", { name: "Eye care" }).click();
+
+  await expect(page.getByLabel("Dilating: alert after (minutes)")).toHaveValue("20");
+  await checkScreen(page, "ready-made-signals");
 });
