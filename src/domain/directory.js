@@ -1,4 +1,5 @@
 import { DEFAULT_SIGNAL_ICON, SIGNAL_ICONS } from "../constants/signals";
+import { getShortNames } from "../utils/shortNames";
 import { sortNaturally } from "../utils/text";
 
 const indexById = (items) => Object.fromEntries(items.map((item) => [item.id, item]));
@@ -10,17 +11,23 @@ const sortSignals = (signals) => {
   return [...builtInSignals, ...sortNaturally(customSignals, "label")];
 };
 
+/** Each room gains a `shortName`, for a layout that truncates long names. */
+const indexRooms = (fetchedRooms) => {
+  const shortNames = getShortNames(omitArchived(fetchedRooms).map(({ name }) => name));
+  const rooms = fetchedRooms.map((room) => ({ ...room, shortName: shortNames.get(room.name) ?? room.name }));
+  return { rooms: sortNaturally(rooms, "name"), roomsById: indexById(rooms) };
+};
+
 /** Sorts the office's lists for display and adds a lookup by id for each. */
 export const indexDirectory = ({ office, members, rooms, groups, signals }) => ({
   office,
   members: sortNaturally(members, "displayName"),
-  rooms: sortNaturally(rooms, "name"),
   groups: sortNaturally(groups, "name"),
   signals: sortSignals(signals),
   membersById: indexById(members),
-  roomsById: indexById(rooms),
   groupsById: indexById(groups),
   signalsById: indexById(signals),
+  ...indexRooms(rooms),
 });
 
 export const omitArchived = (items) => items.filter(({ archived }) => !archived);

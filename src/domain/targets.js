@@ -1,4 +1,5 @@
-import { getActiveGroupMembers, isOffDuty } from "./members";
+import { getActiveGroupMembers } from "./members";
+import { UNREACHABLE_LABELS, getUnreachableReason, isReachable } from "./reachability";
 
 /**
  * @typedef {object} Target
@@ -36,10 +37,11 @@ export const getDefaultTarget = (signal) =>
     targetGroupId: signal.defaultTargetGroupId,
   };
 
-export const isSameTarget = (left, right) =>
-  left.targetKind === right.targetKind &&
-  left.targetMemberId === right.targetMemberId &&
-  left.targetGroupId === right.targetGroupId;
+/** Returns the id of the member or the group, or "next" for Next available. */
+export const getTargetId = ({ targetKind, targetMemberId, targetGroupId }) =>
+  targetMemberId ?? targetGroupId ?? targetKind;
+
+export const isSameTarget = (left, right) => getTargetId(left) === getTargetId(right);
 
 export const getTargetName = ({ targetKind, targetMemberId, targetGroupId }, directory) => {
   if (targetKind === "person") return directory.membersById[targetMemberId]?.displayName ?? "A teammate";
@@ -59,11 +61,24 @@ export const getTargetMembers = ({ targetKind, targetMemberId, targetGroupId }, 
   return directory.members.filter(({ active, isProvider }) => active && isProvider);
 };
 
+/** Returns the default target of `signal` if that is a person or a group with a member, or else `otherTarget`. */
+export const getSignalTarget = (signal, otherTarget, directory) => {
+  const defaultTarget = getDefaultTarget(signal);
+  if (!defaultTarget || defaultTarget.targetKind === "next") return otherTarget;
+  return getTargetMembers(defaultTarget, directory).length > 0 ? defaultTarget : otherTarget;
+};
+
 /**
- * False when the target is gone or everyone in it is off duty, so that nobody would be alerted.
- * The member `excludedMemberId` does not count.
+ * Returns why a signal from the member `senderId` to `target` would alert nobody, or null if it would alert
+ * somebody. The sender does not count as a member of a group or of Next available.
  */
-export const isTargetReachable = (target, directory, now, { excludedMemberId } = {}) =>
-  getTargetMembers(target, directory).some(
-    (member) => member.id !== excludedMemberId && !isOffDuty(member, now),
-  );
+export const getTargetWarning = (target, directory, now, senderId) => {
+  const members = getTargetMembers(target, directory);
+  if (target.targetKind === "person" && members.length === 1) {
+    return UNREACHABLE_LABELS[getUnreachableReason(members[0], now)] ?? null;
+  }
+  const hasReachableMember = members.some((member) => member.id !== senderId && isReachable(member, now));
+  return hasReachableMember ? null : "Nobody can be reached";
+};
+
+export const isTargetReachable = (target, directory, now) => !getTargetWarning(target, directory, now);

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useWindowDimensions } from "react-native";
+import { useShortcutKeys } from "../hooks/useKeyboard";
 import { useIsWideLayout } from "../hooks/useLayout";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import ReceivedScreen from "../screens/queue/ReceivedScreen";
@@ -9,14 +10,19 @@ import { renderFocusBoundary } from "./FocusBoundary";
 import QueueTabBar from "./QueueTabBar";
 import { createTabTransition } from "./tabTransitions";
 
+const SEND_SHORTCUT_KEY = "s";
+
 const Tab = createBottomTabNavigator();
 
 const renderTabBar = (tabBarProps) => <QueueTabBar {...tabBarProps} />;
 
-const QueueTabNavigator = () => {
+const QueueTabNavigator = ({ navigation }) => {
   const isMotionReduced = useIsMotionReduced();
   const isWideLayout = useIsWideLayout();
   const { width: screenWidth } = useWindowDimensions();
+  useShortcutKeys((keyName) => {
+    if (keyName.toLowerCase() === SEND_SHORTCUT_KEY) navigation.navigate("Send");
+  });
 
   return (
     <Tab.Navigator

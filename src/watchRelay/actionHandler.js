@@ -28,7 +28,7 @@ const checkSend = ({ draft, isDuplicateConfirmed }, { directory, openRequests },
       "Not sent. Choose who on your phone.",
     );
   }
-  if (!isDuplicateConfirmed && findDuplicateRequest(openRequests, draft)) {
+  if (!isDuplicateConfirmed && findDuplicateRequest(openRequests, draft, directory)) {
     return { status: "duplicate", text: "Already waiting", detail: formatRequestTitle(draft, directory) };
   }
   return null;

@@ -42,9 +42,9 @@ const createRows = (requests, state, maxBytes) => {
   return rows;
 };
 
-const getSendStatus = ({ draft, isTargetReachable }, openRequests) => {
+const getSendStatus = ({ draft, isTargetReachable }, { openRequests, directory }) => {
   if (!isTargetReachable) return "unreachable";
-  const duplicate = findDuplicateRequest(openRequests, draft);
+  const duplicate = findDuplicateRequest(openRequests, draft, directory);
   if (!duplicate) return "ready";
   return duplicate.isPending ? "pending" : "waiting";
 };
@@ -56,7 +56,7 @@ const createRecentSends = (state, now) =>
     signalColor: recentSend.signal.colour,
     roomName: recentSend.room.name,
     targetName: recentSend.targetName,
-    status: getSendStatus(recentSend, state.openRequests),
+    status: getSendStatus(recentSend, state),
     draft: recentSend.draft,
   }));
 

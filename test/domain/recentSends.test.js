@@ -1,6 +1,6 @@
 import { indexDirectory } from "../../src/domain/directory";
-import { getRecentSends } from "../../src/domain/recentSends";
-import { NEXT_AVAILABLE_TARGET, createPersonTarget } from "../../src/domain/targets";
+import { findDuplicateRequest, getRecentSends } from "../../src/domain/recentSends";
+import { NEXT_AVAILABLE_TARGET, createGroupTarget, createPersonTarget } from "../../src/domain/targets";
 
 const member = { id: "sender", displayName: "Sender", active: true, offDutyUntil: null };
 const directory = indexDirectory({
@@ -10,7 +10,7 @@ const directory = indexDirectory({
     name: id,
     archived: id === "archived",
   })),
-  groups: [],
+  groups: [{ id: "doctors", name: "Doctors", memberIds: ["dentist"] }],
   signals: [{ id: "signal", label: "Signal" }],
 });
 
@@ -47,4 +47,38 @@ test("leaves out an archived room", () => {
 
 test("leaves out another member's send", () => {
   expect(listRecentSends([createSend("1", 1, { senderId: "other" })])).toEqual([]);
+});
+
+test("pinned pairs keep their order, and a newer pair follows them", () => {
+  const requests = [createSend("1", 1), createSend("2", 2), createSend("3", 3)];
+
+  const recentSends = getRecentSends({ sendHistory: [], requests, directory, member }, 0, [
+    "signal/1",
+    "signal/2",
+  ]);
+
+  expect(recentSends.map(({ room }) => room.name)).toEqual(["1", "2", "3"]);
+});
+
+describe("findDuplicateRequest", () => {
+  const TARGETS = {
+    "a person": createPersonTarget("dentist"),
+    "their group": createGroupTarget("doctors"),
+    "a person outside the group": createPersonTarget("assistant"),
+    "Next available": NEXT_AVAILABLE_TARGET,
+  };
+
+  test.each([
+    ["a person", "a person", true],
+    ["a person", "their group", true],
+    ["their group", "a person", true],
+    ["their group", "a person outside the group", false],
+    ["a person", "Next available", false],
+  ])("for a request to %s and a draft to %s gives %s", (requestTarget, draftTarget, isDuplicate) => {
+    const request = createSend("1", 1, { status: "waiting", ...TARGETS[requestTarget] });
+
+    const duplicate = findDuplicateRequest([request], createSend("1", 2, TARGETS[draftTarget]), directory);
+
+    expect(duplicate === request).toBe(isDuplicate);
+  });
 });

@@ -1,9 +1,10 @@
+import dayjs from "dayjs";
 import { pressAndroidBackButton } from "../support/backButton";
+import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
 import { openApps } from "../support/renderApp";
-import { openRoomStep, openTargetStep } from "./sendSteps";
+import { openRoomStep, openTargetStep, sendSignal } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -90,6 +91,74 @@ describe("the target step", () => {
     expect(await sender.findByRole("radio", { name })).toHaveTextContent(expectedStatus);
   });
 
+  test("lists the providers before the groups and the staff", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openTargetStep(sender);
+
+    const names = sender.getAllByText(/^(Next available|Provider \w|Doctors|Avery Admin)$/);
+    expect(getTexts(names)).toEqual(["Next available", "Provider B", "Provider C", "Doctors", "Avery Admin"]);
+  });
+
+  describe("when Provider B has no device connected", () => {
+    beforeEach(() => office.providerB.disconnect());
+
+    test.each([
+      ["Provider B", /No device connected$/],
+      ["Next available", /1 provider is free now/],
+      ["Doctors", /1 person can be reached/],
+    ])("shows %s with the status %s", async (name, expectedStatus) => {
+      const [sender] = await openApps(server, [office.staff]);
+
+      await openTargetStep(sender);
+
+      expect(sender.getByRole("radio", { name })).toHaveTextContent(expectedStatus);
+    });
+
+    test("warns when they are chosen", async () => {
+      const [sender] = await openApps(server, [office.staff]);
+      await openTargetStep(sender);
+
+      await sender.press("Provider B", "radio");
+
+      expect(await sender.findByText("No device connected. This may wait unseen.")).toBeOnTheScreen();
+    });
+
+    test("still sends to them", async () => {
+      const [sender] = await openApps(server, [office.staff]);
+
+      await sendSignal(sender, "Provider B");
+
+      await sender.findByText("Send again");
+      await sender.device.waitForEmptyOutbox();
+      expect(await office.staff.getRequests()).toMatchObject([{ targetMemberId: office.providerB.id }]);
+    });
+  });
+
+  test("says that nobody can be reached when every other provider is off duty", async () => {
+    const offDutyUntil = dayjs().add(3, "day").format("YYYY-MM-DD");
+    await office.providerC.httpClient.patch("/members/me", { offDutyUntil });
+    const [sender] = await openApps(server, [office.providerB]);
+
+    await openTargetStep(sender);
+
+    expect(sender.getByRole("radio", { name: "Next available", checked: false })).toHaveTextContent(
+      /Nobody can be reached$/,
+    );
+  });
+
+  test("shows the addresses of two members with the same name", async () => {
+    for (const { id } of [office.providerB, office.providerC]) {
+      await office.admin.httpClient.patch(`/members/${id}`, { displayName: "Maria" });
+    }
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openTargetStep(sender);
+
+    expect(sender.getByText(office.providerB.email, { exact: false })).toBeOnTheScreen();
+    expect(sender.getByText(office.providerC.email, { exact: false })).toBeOnTheScreen();
+  });
+
   test("goes back one step with Android's back button", async () => {
     const [sender] = await openApps(server, [office.staff]);
     await openTargetStep(sender);
@@ -155,17 +224,22 @@ describe("the second half of a double tap", () => {
   });
 });
 
-test("a room's computer starts with its room selected", async () => {
-  const app = await openSettings(
-    server,
-    office.admin,
-    "Rooms",
-    /^Room 4/,
-    /^Use as this room/,
-    "Use for this room",
-  );
+test("the signal step does not show urgency", async () => {
+  const [sender] = await openApps(server, [office.staff]);
 
-  await openRoomStep(app);
+  await sender.press("Send a signal");
 
-  expect(await app.findByRole("button", { name: "Continue with Room 4" })).toBeOnTheScreen();
+  expect(await sender.findByRole("button", { name: "Patient seated" })).not.toHaveTextContent(/Urgency/);
+});
+
+test("the room step shows the rooms before the note", async () => {
+  const [sender] = await openApps(server, [office.staff]);
+
+  await openRoomStep(sender);
+
+  expect(getTexts(sender.getAllByText(/^(Room \d|Add a note)/))).toEqual([
+    "Room 2",
+    "Room 4",
+    "Add a note (optional)",
+  ]);
 });

@@ -2,7 +2,7 @@ import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
-import { sendSignal } from "./sendSteps";
+import { openTargetStep, sendSignal } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -65,4 +65,41 @@ test("a signal sent offline is Pending, and exists once after reconnecting", asy
 
   expect(await sender.findAllByText("Waiting")).toHaveLength(1);
   expect(await office.staff.getRequests()).toHaveLength(1);
+});
+
+test("the toast says Sent only after the server has accepted", async () => {
+  const [sender] = await openApps(server, [office.staff]);
+  await sender.device.goOffline();
+
+  await sendSignal(sender, "Provider B");
+
+  await sender.findByRole("button", { name: "Undo" });
+  expect(sender.queryByText(/^Sent Patient seated/)).toBeNull();
+});
+
+describe("a timed signal", () => {
+  beforeEach(async () => {
+    await office.admin.httpClient.post("/signals", {
+      label: "Dilating",
+      colour: "#6A35B8",
+      urgency: 2,
+      alertDelayMinutes: 20,
+    });
+  });
+
+  test("shows its delay in the signal step", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+
+    await sender.press("Send a signal");
+
+    expect(await sender.findByRole("button", { name: "Dilating" })).toHaveTextContent(/Alerts after 20 min/);
+  });
+
+  test("shows its alert time before it is sent", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+
+    await openTargetStep(sender, "Dilating");
+
+    expect(sender.getByText(/^Alerts at \d+:\d\d/)).toBeOnTheScreen();
+  });
 });

@@ -1,51 +1,62 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
+import { useRecentSends } from "../../hooks/send/useRecentSends";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useSignalColor } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 import Panel from "../common/Panel";
 import SectionHeading from "../common/SectionHeading";
 import ThemedText from "../common/ThemedText";
-import Touchable from "../common/Touchable";
+import OneTapSend from "./OneTapSend";
 
-const RecentSendTile = ({ recentSend, onSelect }) => {
-  const { signal, room, targetName, isTargetReachable } = recentSend;
+/** The longest room name that fits the `maxWidth` of a tile. */
+const MAX_ROOM_NAME_LENGTH = 24;
+
+const RecentSendTile = ({ recentSend, index, onSelect }) => {
+  const { signal, room, targetName, targetWarning } = recentSend;
   const signalColor = useSignalColor(signal.colour);
-  const targetText = isTargetReachable ? targetName : "Choose who";
+  const { fontScale } = useWindowDimensions();
+  const description = [signal.label, room.name, targetName, targetWarning].filter(Boolean).join(", ");
 
   return (
     <Panel>
-      <Touchable
-        aria-label={`Send again: ${signal.label}, ${room.name}, ${targetText}`}
-        onPress={() => onSelect(recentSend)}
+      <OneTapSend
+        positionKey={`${index}/${targetName}`}
+        aria-label={`Send again: ${description}`}
+        onSend={() => onSelect(recentSend)}
         style={styles.tile}
       >
         <View style={styles.signal}>
           <ThemedText variant="label" color={signalColor} numberOfLines={1} style={styles.signalLabel}>
             {signal.label}
           </ThemedText>
-          <Icon name={isTargetReachable ? "paper-plane" : "chevron-forward"} size={14} color={signalColor} />
+          <Icon name={targetWarning ? "chevron-forward" : "paper-plane"} size={14} color={signalColor} />
         </View>
         <ThemedText variant="heading" numberOfLines={1}>
-          {room.name}
+          {room.name.length * fontScale > MAX_ROOM_NAME_LENGTH ? room.shortName : room.name}
         </ThemedText>
-        <ThemedText color="mutedText" numberOfLines={1}>
-          {targetText}
+        <ThemedText color={targetWarning ? "warning" : "mutedText"} numberOfLines={1}>
+          {targetWarning ? `${targetWarning} · ${targetName}` : targetName}
         </ThemedText>
-      </Touchable>
+      </OneTapSend>
     </Panel>
   );
 };
 
-const RecentSends = ({ recentSends, onSelect }) => {
-  const tiles = recentSends.map((recentSend) => (
-    <RecentSendTile key={recentSend.key} recentSend={recentSend} onSelect={onSelect} />
+/** Renders nothing until the member has sent a signal. `onSelect` gets an item of `getRecentSends`. */
+const RecentSends = ({ onSelect }) => {
+  const recentSends = useRecentSends();
+  const isWideLayout = useIsWideLayout();
+  if (recentSends.length === 0) return null;
+
+  const tiles = recentSends.map((recentSend, index) => (
+    <RecentSendTile key={recentSend.key} recentSend={recentSend} index={index} onSelect={onSelect} />
   ));
 
   return (
     <View style={styles.section}>
       <SectionHeading>Send again</SectionHeading>
       {/* A mouse cannot scroll sideways, so the tiles wrap on a computer. */}
-      {useIsWideLayout() ? (
+      {isWideLayout ? (
         <View style={styles.wrappedTiles}>{tiles}</View>
       ) : (
         <ScrollView

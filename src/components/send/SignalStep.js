@@ -1,46 +1,43 @@
-import { ScrollView, StyleSheet } from "react-native";
 import { omitArchived } from "../../domain/directory";
-import { useRecentSends } from "../../hooks/send/useRecentSends";
+import { formatAlertDelay } from "../../domain/sendLabels";
+import { useIsWideLayout } from "../../hooks/useLayout";
 import { useDirectory } from "../../hooks/useSession";
 import ListRow from "../common/ListRow";
-import Panel from "../common/Panel";
-import SectionHeading from "../common/SectionHeading";
-import { contentStyle } from "../layouts/ScreenLayout";
 import SignalAvatar from "../signals/SignalAvatar";
+import OptionGrid from "./OptionGrid";
 import RecentSends from "./RecentSends";
 import StepQuestion from "./StepQuestion";
 
-const SignalStep = ({ onSelect, onSelectRecentSend }) => {
+const SignalStep = ({ selectedSignalId, onSelect, onSelectRecentSend }) => {
   const signals = omitArchived(useDirectory().signals);
-  const customSignals = signals.filter(({ builtIn }) => !builtIn);
-  const recentSends = useRecentSends();
 
-  const renderSignal = (signal) => (
-    <Panel key={signal.id}>
-      <ListRow
-        leading={<SignalAvatar signal={signal} diameter={44} />}
-        title={signal.label}
-        subtitle={`Urgency ${signal.urgency}`}
-        onPress={() => onSelect(signal.id)}
-        style={styles.row}
-      />
-    </Panel>
+  const renderSignal = (signal, rowProps) => (
+    <ListRow
+      leading={<SignalAvatar signal={signal} diameter={44} />}
+      title={signal.label}
+      subtitle={formatAlertDelay(signal)}
+      onPress={() => onSelect(signal.id)}
+      {...rowProps}
+    />
   );
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      {recentSends.length > 0 && <RecentSends recentSends={recentSends} onSelect={onSelectRecentSend} />}
-      <StepQuestion>What’s ready?</StepQuestion>
-      {signals.filter(({ builtIn }) => builtIn).map(renderSignal)}
-      {customSignals.length > 0 && <SectionHeading>Your office</SectionHeading>}
-      {customSignals.map(renderSignal)}
-    </ScrollView>
+    <OptionGrid
+      sections={[
+        { options: signals.filter(({ builtIn }) => builtIn) },
+        { title: "Your office", options: signals.filter(({ builtIn }) => !builtIn) },
+      ]}
+      columnCount={useIsWideLayout() ? 4 : 1}
+      selectedId={selectedSignalId}
+      renderOption={renderSignal}
+      header={
+        <>
+          {onSelectRecentSend && <RecentSends onSelect={onSelectRecentSend} />}
+          <StepQuestion>What’s ready?</StepQuestion>
+        </>
+      }
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  content: { ...contentStyle, gap: 12 },
-  row: { minHeight: 68 },
-});
 
 export default SignalStep;

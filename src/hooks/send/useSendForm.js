@@ -4,9 +4,10 @@ import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import {
   NEXT_AVAILABLE_TARGET,
-  getDefaultTarget,
+  getSignalTarget,
+  getTarget,
   getTargetMembers,
-  isTargetReachable,
+  getTargetWarning,
 } from "../../domain/targets";
 import { noteSchema } from "../../domain/validation";
 import { useServerMinute } from "../useServerTime";
@@ -21,28 +22,32 @@ const sendSchema = z.looseObject({ note: noteSchema });
 
 const getSelectableItem = (item) => (item && !item.archived ? item : null);
 
-const getLastReachableStep = (signal, room) => {
+const getLastValidStep = (signal, room) => {
   if (!signal) return SIGNAL_STEP;
   return room ? TARGET_STEP : ROOM_STEP;
 };
 
 /**
- * The state of the three-step Send form. With `initialDraft` it opens at the target step.
- * Choices are checked against the live directory, so the form steps back when one is archived.
+ * The state of the three-step Send form. `initialDraft` may hold any of the fields of a draft.
+ * With a signal the form starts at the target step; with only a room it skips the room step.
+ * Choices are checked against the live directory, so the form returns to the step of one that is archived.
  */
-export const useSendForm = ({ initialDraft, onSent }) => {
+export const useSendForm = ({ initialDraft = {}, onSent }) => {
   const directory = useDirectory();
   const member = useCurrentMember();
   const now = useServerMinute();
   const sendSignal = useSendSignal();
-  const [requestedStep, setRequestedStep] = useState(initialDraft ? TARGET_STEP : SIGNAL_STEP);
+  const [requestedStep, setRequestedStep] = useState(initialDraft.signalTypeId ? TARGET_STEP : SIGNAL_STEP);
+  const [isRoomStepSkipped, setIsRoomStepSkipped] = useState(
+    Boolean(initialDraft.roomId) && !initialDraft.signalTypeId,
+  );
   const form = useForm({
     mode: "onChange",
     resolver: zodResolver(sendSchema),
     defaultValues: {
-      signalTypeId: initialDraft?.signalTypeId ?? null,
-      roomId: initialDraft?.roomId ?? member.roomId,
-      note: "",
+      signalTypeId: initialDraft.signalTypeId ?? null,
+      roomId: initialDraft.roomId ?? null,
+      note: initialDraft.note ?? "",
       target: null,
     },
   });
@@ -53,25 +58,36 @@ export const useSendForm = ({ initialDraft, onSent }) => {
 
   const signal = getSelectableItem(directory.signalsById[signalTypeId]);
   const room = getSelectableItem(directory.roomsById[roomId]);
-  const step = Math.min(requestedStep, getLastReachableStep(signal, room));
+  const step = Math.min(requestedStep, getLastValidStep(signal, room));
 
+  const isReachable = (option) => !getTargetWarning(option, directory, now, member.id);
+
+  // An unreachable target can be chosen, but is never preselected.
   const getSelectedTarget = () => {
     if (chosenTarget) return getTargetMembers(chosenTarget, directory).length > 0 ? chosenTarget : null;
-    const defaultTarget = (signal && getDefaultTarget(signal)) ?? NEXT_AVAILABLE_TARGET;
-    return isTargetReachable(defaultTarget, directory, now, { excludedMemberId: member.id })
-      ? defaultTarget
-      : null;
+    if (!signal) return null;
+    const hasInitialTarget = initialDraft.targetKind && isReachable(initialDraft);
+    const initialTarget = hasInitialTarget ? getTarget(initialDraft) : NEXT_AVAILABLE_TARGET;
+    const defaultTarget = getSignalTarget(signal, initialTarget, directory);
+    return isReachable(defaultTarget) ? defaultTarget : null;
   };
   const target = getSelectedTarget();
 
+  const showRoomStep = () => {
+    setIsRoomStepSkipped(false);
+    setRequestedStep(ROOM_STEP);
+  };
+
+  const showPreviousStep = () => setRequestedStep(isRoomStepSkipped ? SIGNAL_STEP : step - 1);
+
   const selectSignal = (id) => {
     form.setValue("signalTypeId", id);
-    setRequestedStep(ROOM_STEP);
+    setRequestedStep(isRoomStepSkipped ? TARGET_STEP : ROOM_STEP);
   };
 
   const selectRoom = async (id) => {
     form.setValue("roomId", id);
-    setRequestedStep(ROOM_STEP);
+    showRoomStep();
     if (await form.trigger("note", { shouldFocus: true })) setRequestedStep(TARGET_STEP);
   };
 
@@ -79,15 +95,18 @@ export const useSendForm = ({ initialDraft, onSent }) => {
     if (await sendSignal(draft)) onSent();
   };
 
-  const selectRecentSend = ({ draft, isTargetReachable: isReachable }) => {
-    if (isReachable && !form.getValues("note")) return sendDraft(draft);
+  const selectRecentSend = ({ draft, targetWarning }) => {
+    if (!targetWarning && !form.getValues("note")) return sendDraft(draft);
     form.setValue("signalTypeId", draft.signalTypeId);
     return selectRoom(draft.roomId);
   };
 
-  const submitForm = form.handleSubmit(({ note }) =>
-    sendDraft({ signalTypeId, roomId, note: note || null, ...target }),
-  );
+  const sendToTarget = (finalTarget) => {
+    const submitForm = form.handleSubmit(({ note }) =>
+      sendDraft({ signalTypeId, roomId, note: note || null, ...finalTarget }),
+    );
+    return submitForm();
+  };
 
   return {
     form,
@@ -95,12 +114,14 @@ export const useSendForm = ({ initialDraft, onSent }) => {
     signal,
     room,
     target,
+    isRoomStepSkipped,
     wasChoiceRemoved: step < requestedStep || (step === TARGET_STEP && chosenTarget !== null && !target),
     selectSignal,
     selectRoom,
     selectTarget: (newTarget) => form.setValue("target", newTarget),
     selectRecentSend,
-    goToPreviousStep: () => setRequestedStep(step - 1),
-    submitForm,
+    showRoomStep,
+    showPreviousStep,
+    sendToTarget,
   };
 };

@@ -9,7 +9,6 @@ import RecentSends from "../../components/send/RecentSends";
 import { useCancelRequest } from "../../hooks/queue/useCancelRequest";
 import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
 import { useSentRequests } from "../../hooks/queue/useSentRequests";
-import { useRecentSends } from "../../hooks/send/useRecentSends";
 import { useSendSignal } from "../../hooks/send/useSendSignal";
 
 const createSection = (heading, requests) =>
@@ -17,13 +16,12 @@ const createSection = (heading, requests) =>
 
 const SentScreen = ({ navigation }) => {
   const { openRequests, endedRequests } = useSentRequests();
-  const recentSends = useRecentSends();
   const openRequest = useOpenRequest();
   const cancelRequest = useCancelRequest();
   const sendSignal = useSendSignal();
 
-  const repeatRecentSend = ({ draft, isTargetReachable }) =>
-    isTargetReachable ? sendSignal(draft) : navigation.navigate("Send", { initialDraft: draft });
+  const repeatRecentSend = ({ draft, targetWarning }) =>
+    targetWarning ? navigation.navigate("Send", { initialDraft: draft }) : sendSignal(draft);
 
   const renderItem = useCallback(
     ({ item }) =>
@@ -40,11 +38,7 @@ const SentScreen = ({ navigation }) => {
       <RequestList
         items={[...createSection("Open", openRequests), ...createSection("Done today", endedRequests)]}
         renderItem={renderItem}
-        header={
-          recentSends.length > 0 ? (
-            <RecentSends recentSends={recentSends} onSelect={repeatRecentSend} />
-          ) : null
-        }
+        header={<RecentSends onSelect={repeatRecentSend} />}
         emptyState={
           <EmptyState
             icon="paper-plane"

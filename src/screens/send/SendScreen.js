@@ -1,19 +1,20 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
-import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
 import PressGuard from "../../components/common/PressGuard";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
-import NoRoomsNotice from "../../components/send/NoRoomsNotice";
-import RoomStep from "../../components/send/RoomStep";
+import NoRooms from "../../components/send/NoRooms";
+import RoomList from "../../components/send/RoomList";
+import RoomStepFooter from "../../components/send/RoomStepFooter";
 import SignalStep from "../../components/send/SignalStep";
 import StepIndicator from "../../components/send/StepIndicator";
-import TargetStep from "../../components/send/TargetStep";
+import StepQuestion from "../../components/send/StepQuestion";
+import TargetList from "../../components/send/TargetList";
+import TargetStepFooter from "../../components/send/TargetStepFooter";
 import { omitArchived } from "../../domain/directory";
-import { getTargetName } from "../../domain/targets";
 import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/send/useSendForm";
 import { useConfirm } from "../../hooks/useConfirm";
-import { useDirectory } from "../../hooks/useSession";
+import { useDirectory, useSession } from "../../hooks/useSession";
 import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 
 const REMOVED_CHOICE_MESSAGES = {
@@ -30,55 +31,58 @@ const DISCARD_CONFIRMATION = {
   isDestructive: true,
 };
 
-const formatSubmitLabel = (target, directory) => {
-  if (!target) return "Choose who it’s for";
-  return `Send to ${target.targetKind === "next" ? "next available" : getTargetName(target, directory)}`;
-};
-
+/**
+ * Each of `route.params` is optional. `initialDraft` is as for `useSendForm`, and `rejectedClientId` names the
+ * rejected send that this one replaces. With `isFromRoom`, a send returns to the room screen instead of Sent.
+ */
 const SendScreen = ({ navigation, route }) => {
-  const directory = useDirectory();
+  const { initialDraft, rejectedClientId, isFromRoom } = route.params ?? {};
+  const session = useSession();
+  const hasRooms = omitArchived(useDirectory().rooms).length > 0;
   const confirmAction = useConfirm();
-  const rooms = omitArchived(directory.rooms);
-  const { form, step, signal, room, target, ...sendForm } = useSendForm({
-    initialDraft: route.params?.initialDraft,
-    onSent: () => navigation.popTo("Queue", { screen: "Sent" }),
-  });
+
+  const handleSent = () => {
+    if (rejectedClientId) session.dismissSend(rejectedClientId);
+    if (isFromRoom) navigation.pop();
+    else navigation.popTo("Queue", { screen: "Sent" });
+  };
+
+  const { form, step, signal, room, target, ...sendForm } = useSendForm({ initialDraft, onSent: handleSent });
 
   // The title bar's button and Android's back button both go back one step at a time.
   usePreventRemove(true, async ({ data: { action } }) => {
     const isBackAction = action.type === "GO_BACK";
-    if (isBackAction && step > SIGNAL_STEP && rooms.length > 0) {
-      sendForm.goToPreviousStep();
+    if (isBackAction && step > SIGNAL_STEP && hasRooms) {
+      sendForm.showPreviousStep();
     } else if (!isBackAction || !form.getValues("note") || (await confirmAction(DISCARD_CONFIRMATION))) {
       navigation.dispatch(action);
     }
   });
 
-  if (rooms.length === 0) {
+  if (!hasRooms) {
     return (
       <ScreenLayout title="Send a signal" onBack={navigation.goBack} isCloseButton>
-        <NoRoomsNotice />
+        <NoRooms />
       </ScreenLayout>
     );
   }
 
   const steps = [
     { icon: "notifications", label: step > SIGNAL_STEP ? signal.label : "Signal" },
-    { icon: "location", label: step > ROOM_STEP ? room.name : "Room" },
+    { icon: "location", label: step !== ROOM_STEP && room ? room.shortName : "Room" },
     { icon: "people", label: "Who" },
   ];
 
   const footers = {
-    [ROOM_STEP]: room && (
-      <ActionButton label={`Continue with ${room.name}`} onPress={() => sendForm.selectRoom(room.id)} />
+    [ROOM_STEP]: (
+      <RoomStepFooter control={form.control} selectedRoom={room} onSelectRoom={sendForm.selectRoom} />
     ),
     [TARGET_STEP]: (
-      <ActionButton
-        label={formatSubmitLabel(target, directory)}
-        icon="paper-plane"
-        isDisabled={!target}
-        onPress={sendForm.submitForm}
-        style={styles.submitButton}
+      <TargetStepFooter
+        signal={signal}
+        target={target}
+        onAddNote={sendForm.isRoomStepSkipped ? sendForm.showRoomStep : null}
+        onSend={sendForm.sendToTarget}
       />
     ),
   };
@@ -98,7 +102,11 @@ const SendScreen = ({ navigation, route }) => {
       }
       footer={
         footers[step] && (
-          <PressGuard positionKey={step} durationMs={DOUBLE_TAP_GUARD_MS}>
+          <PressGuard
+            positionKey={`${step}/${form.formState.isSubmitting}`}
+            durationMs={DOUBLE_TAP_GUARD_MS}
+            style={styles.footer}
+          >
             {footers[step]}
           </PressGuard>
         )
@@ -107,12 +115,27 @@ const SendScreen = ({ navigation, route }) => {
     >
       <PressGuard positionKey={step} durationMs={DOUBLE_TAP_GUARD_MS} style={styles.step}>
         {step === SIGNAL_STEP && (
-          <SignalStep onSelect={sendForm.selectSignal} onSelectRecentSend={sendForm.selectRecentSend} />
+          <SignalStep
+            selectedSignalId={signal?.id}
+            onSelect={sendForm.selectSignal}
+            onSelectRecentSend={isFromRoom ? null : sendForm.selectRecentSend}
+          />
         )}
         {step === ROOM_STEP && (
-          <RoomStep control={form.control} rooms={rooms} selectedRoom={room} onSelect={sendForm.selectRoom} />
+          <RoomList
+            header={<StepQuestion>Which room?</StepQuestion>}
+            selectedRoomId={room?.id}
+            onSelect={sendForm.selectRoom}
+          />
         )}
-        {step === TARGET_STEP && <TargetStep selectedTarget={target} onSelect={sendForm.selectTarget} />}
+        {step === TARGET_STEP && (
+          <TargetList
+            header={<StepQuestion>Who is it for?</StepQuestion>}
+            selectedTarget={target}
+            onSelect={sendForm.selectTarget}
+            onSubmit={sendForm.sendToTarget}
+          />
+        )}
       </PressGuard>
     </ScreenLayout>
   );
@@ -120,7 +143,7 @@ const SendScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   step: { flex: 1 },
-  submitButton: { paddingHorizontal: 16 },
+  footer: { gap: 8 },
 });
 
 export default SendScreen;

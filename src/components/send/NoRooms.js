@@ -3,7 +3,7 @@ import { useCurrentMember } from "../../hooks/useSession";
 import ActionButton from "../common/ActionButton";
 import EmptyState from "../common/EmptyState";
 
-const NoRoomsNotice = () => {
+const NoRooms = () => {
   const navigation = useNavigation();
   const isAdmin = useCurrentMember().role === "admin";
   return (
@@ -17,4 +17,4 @@ const NoRoomsNotice = () => {
   );
 };
 
-export default NoRoomsNotice;
+export default NoRooms;
