@@ -86,6 +86,7 @@ def _build_finished_request(
         offered_member_ids=[],
         status="done",
         assignee_id=recipient_id,
+        first_answered_by_id=recipient_id,
         transition_client_ids=[],
         sent_at=created_at,
         created_at=created_at,

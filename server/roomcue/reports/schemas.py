@@ -1,3 +1,4 @@
+from datetime import date
 from enum import IntEnum
 from uuid import UUID
 
@@ -16,11 +17,25 @@ class ReportDays(IntEnum):
 
 class _WaitTimes(ResponseModel):
     count: int = Field(description="Every request sent, answered or not.")
+    late_count: int = Field(description="The requests that had no answer by their `lateAt`.")
+    unanswered_count: int = Field(
+        description="The requests that left the queue without an answer: cancelled or expired."
+    )
     median_seconds: float | None = Field(description="Null if no request was answered.")
+    p90_seconds: float | None = Field(
+        description="The shortest actual wait that at least 90% of the waits do not exceed."
+    )
+    median_done_seconds: float | None = Field(
+        description="The median time from `createdAt` to `doneAt`. Null if no request is done."
+    )
 
 
 class HourWaitTimes(_WaitTimes):
     hour: int
+
+
+class WeekdayWaitTimes(_WaitTimes):
+    weekday: int = Field(description="1 is Monday, and 7 is Sunday.")
 
 
 class SignalWaitTimes(_WaitTimes):
@@ -31,8 +46,15 @@ class RoomWaitTimes(_WaitTimes):
     room_id: UUID
 
 
+class MemberWaitTimes(_WaitTimes):
+    member_id: UUID = Field(description="The member who answered first.")
+
+
 class WaitTimeReportResponse(_WaitTimes):
-    p90_seconds: float | None
+    start_date: date
+    end_date: date
     by_hour: list[HourWaitTimes]
+    by_weekday: list[WeekdayWaitTimes]
     by_signal: list[SignalWaitTimes]
     by_room: list[RoomWaitTimes]
+    by_member: list[MemberWaitTimes]

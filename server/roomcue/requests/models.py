@@ -98,6 +98,7 @@ class SignalRequest(OfficeEntity):
 
     status: Mapped[Status] = mapped_column(Text)
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
+    first_answered_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     released_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     reassigned_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     reassign_reason: Mapped[ReassignReason | None] = mapped_column(Text)

@@ -162,6 +162,7 @@ def _assign_request(change: RequestChange, member_id: UUID, event_time: datetime
     request.assignee_id = member_id
     if request.first_answered_at is None:
         request.first_answered_at = event_time
+        request.first_answered_by_id = member_id
     change.last_active_member_ids.add(member_id)
 
 

@@ -31,6 +31,7 @@ SignalIcon = Literal[
 ]
 
 DEFAULT_LATE_AFTER_MINUTES = 10
+MAX_ALERT_DELAY_MINUTES = 120
 
 
 class SignalType(CatalogItem):

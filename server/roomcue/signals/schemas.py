@@ -4,7 +4,13 @@ from uuid import UUID
 from pydantic import BeforeValidator, Field, StrictBool, StringConstraints
 
 from roomcue.schemas import OMITTED, ApiModel, Name, PatchModel, ResponseModel
-from roomcue.signals.models import DEFAULT_LATE_AFTER_MINUTES, BuiltInKey, SignalIcon, TargetKind
+from roomcue.signals.models import (
+    DEFAULT_LATE_AFTER_MINUTES,
+    MAX_ALERT_DELAY_MINUTES,
+    BuiltInKey,
+    SignalIcon,
+    TargetKind,
+)
 
 
 def _build_range_validator(minimum: int, maximum: int) -> BeforeValidator:
@@ -33,8 +39,13 @@ LateAfterMinutes = Annotated[
 ]
 AlertDelayMinutes = Annotated[
     int,
-    Field(strict=True, ge=0, le=120, description="The time from a send until it enters the queue."),
-    _build_range_validator(0, 120),
+    Field(
+        strict=True,
+        ge=0,
+        le=MAX_ALERT_DELAY_MINUTES,
+        description="The time from a send until it enters the queue.",
+    ),
+    _build_range_validator(0, MAX_ALERT_DELAY_MINUTES),
 ]
 
 
