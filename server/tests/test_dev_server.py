@@ -33,7 +33,7 @@ async def count_open_requests(harness):
 async def test_seed_adds_no_request_while_any_is_open(seeded_harness):
     await seed_database(seeded_harness.context)
 
-    assert await count_open_requests(seeded_harness) == 5
+    assert await count_open_requests(seeded_harness) == 10
 
 
 async def test_seed_replaces_expired_requests(seeded_harness):
@@ -41,7 +41,19 @@ async def test_seed_replaces_expired_requests(seeded_harness):
 
     await seed_database(seeded_harness.context)
 
-    assert await count_open_requests(seeded_harness) == 5
+    assert await count_open_requests(seeded_harness) == 10
+
+
+async def test_seed_skips_no_sample(harness, caplog):
+    await seed_database(harness.context)
+
+    assert caplog.messages == []
+
+
+async def test_logins_include_room_computer(seeded_harness):
+    members = (await seeded_harness.http_client.get("/dev/logins")).json()
+
+    assert [member["displayName"] for member in members if member["roomId"]] == ["Room 2"]
 
 
 async def test_login_signs_listed_member_in(seeded_harness):

@@ -1,14 +1,15 @@
-"""Seeds the dev database with one believable office."""
+"""Seeds the dev database with one sample office."""
 
-from contextlib import suppress
+import logging
 from uuid import UUID
 
 from sqlalchemy import exists, select, union_all
 from tzlocal import get_localzone_name
 
+from dev.seed.actions import SampleOffice
 from dev.seed.history import add_history
 from dev.seed.office import OFFICE_NAME, find_seeded_office_id, populate_office
-from dev.seed.requests import OPEN_REQUESTS, send_sample_request
+from dev.seed.requests import SAMPLES
 from roomcue.context import AppContext
 from roomcue.errors import ApiError
 from roomcue.groups.models import Group
@@ -21,6 +22,8 @@ from roomcue.requests.models import IS_OPEN, SignalRequest
 from roomcue.rooms.models import Room
 from roomcue.signals.models import SignalType
 
+logger = logging.getLogger(__name__)
+
 
 async def seed_database(context: AppContext) -> UUID:
     """Create the sample office if it is missing, give it open requests, and return its id."""
@@ -31,11 +34,13 @@ async def seed_database(context: AppContext) -> UUID:
         has_open_request = exists().where(SignalRequest.office_id == office_id, IS_OPEN)
         if await transaction.session.scalar(select(has_open_request)):
             return office_id
-        ids_by_name = await _load_ids_by_name(transaction)
-    for sample in OPEN_REQUESTS:
-        # The developer may have renamed, archived or deactivated what a sample names.
-        with suppress(KeyError, ApiError):
-            await send_sample_request(context, office_id, ids_by_name, sample)
+        office = await _load_sample_office(context, transaction)
+    for add_sample in SAMPLES:
+        try:
+            await add_sample(office)
+        except (KeyError, ApiError) as error:
+            # The developer may have renamed, archived or deactivated what the sample names.
+            logger.warning("Sample %s skipped: %r", add_sample.__name__, error)
     return office_id
 
 
@@ -44,18 +49,21 @@ async def _create_sample_office(context: AppContext) -> UUID:
     office = await create_office(context, body)
     async with begin_office_transaction(context, office.id) as transaction:
         await populate_office(transaction, context.token_key)
-        await add_history(transaction, await _load_ids_by_name(transaction), office.time_zone)
+        await add_history(
+            transaction, await _load_sample_office(context, transaction), office.time_zone
+        )
     return office.id
 
 
-async def _load_ids_by_name(transaction: OfficeTransaction) -> dict[str, UUID]:
+async def _load_sample_office(context: AppContext, transaction: OfficeTransaction) -> SampleOffice:
+    session, office_id = transaction.session, transaction.office_id
     statements = [
         select(Member.display_name, Member.id),
-        select(Room.name, Room.id),
         select(Group.name, Group.id),
         select(SignalType.label, SignalType.id),
     ]
-    rows = await transaction.session.execute(
-        union_all(*(item.filter_by(office_id=transaction.office_id) for item in statements))
+    items = await session.execute(
+        union_all(*(statement.filter_by(office_id=office_id) for statement in statements))
     )
-    return dict(rows.all())
+    rooms = await session.execute(select(Room.name, Room.id).filter_by(office_id=office_id))
+    return SampleOffice(context, office_id, dict(items.all()), dict(rooms.all()))

@@ -2,8 +2,9 @@
 
 import random
 from datetime import datetime, timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 
+from dev.seed.actions import SampleOffice
 from dev.seed.office import GROUPS, LOCATION_HINTS
 from roomcue.clock import get_day_start, get_local_date
 from roomcue.offices.transaction import OfficeTransaction
@@ -18,7 +19,7 @@ SIGNAL_PROFILES = {
     "Patient seated": (1, 30, 100),
     "X-rays ready": (2, 9, 120),
     "Room turnover": (1, 8, 80),
-    "Numb and ready": (2, 6, 110),
+    "Numbing": (2, 6, 110),
     "Step out first": (3, 5, 55),
     "Urgent": (4, 2, 14),
 }
@@ -26,16 +27,14 @@ SIGNAL_PROFILES = {
 HOURLY_LOAD = {8: 0.6, 9: 0.9, 10: 1.3, 11: 1.8, 12: 0.5, 13: 0.8, 14: 1.2, 15: 1.4, 16: 0.8}
 
 
-async def add_history(
-    transaction: OfficeTransaction, ids_by_name: dict[str, UUID], time_zone: str
-) -> None:
+async def add_history(transaction: OfficeTransaction, office: SampleOffice, time_zone: str) -> None:
     generator = random.Random(1)
     today = get_local_date(transaction.now, time_zone)
     day_starts = [
         get_day_start(today - timedelta(days=index), time_zone) for index in range(DAY_COUNT)
     ]
     requests = [
-        _build_finished_request(transaction, ids_by_name, day_start, generator)
+        _build_finished_request(transaction, office, day_start, generator)
         for day_start in day_starts
         for _ in range(REQUESTS_PER_DAY)
     ]
@@ -55,7 +54,7 @@ async def add_history(
 
 def _build_finished_request(
     transaction: OfficeTransaction,
-    ids_by_name: dict[str, UUID],
+    office: SampleOffice,
     day_start: datetime,
     generator: random.Random,
 ) -> SignalRequest:
@@ -67,16 +66,16 @@ def _build_finished_request(
     created_at = day_start + timedelta(hours=hour + generator.random())
     answered_at = created_at + timedelta(seconds=wait_seconds)
     done_at = answered_at + timedelta(minutes=generator.uniform(1, 6))
-    doctor_id = ids_by_name[generator.choice(GROUPS["Doctors"])]
-    assistant_id = ids_by_name[generator.choice(GROUPS["Assistants"])]
+    doctor_id = office.ids_by_name[generator.choice(GROUPS["Doctors"])]
+    assistant_id = office.ids_by_name[generator.choice(GROUPS["Assistants"])]
     is_for_assistant = label == "Room turnover"
     recipient_id = assistant_id if is_for_assistant else doctor_id
     return SignalRequest(
         office_id=transaction.office_id,
         client_id=uuid4(),
         version=transaction.version,
-        signal_type_id=ids_by_name[label],
-        room_id=ids_by_name[generator.choice(list(LOCATION_HINTS))],
+        signal_type_id=office.ids_by_name[label],
+        room_id=office.room_ids[generator.choice(list(LOCATION_HINTS))],
         urgency=urgency,
         sender_id=doctor_id if is_for_assistant else assistant_id,
         target_kind="person",

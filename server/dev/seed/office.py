@@ -16,12 +16,16 @@ from roomcue.members.models import Member
 from roomcue.offices.models import Office
 from roomcue.offices.transaction import OfficeTransaction
 from roomcue.rooms.schemas import RoomCreate
-from roomcue.rooms.service import create_room
+from roomcue.rooms.service import activate_computer, create_room
 from roomcue.signals.schemas import SignalTypeCreate
 from roomcue.signals.service import create_signal_type
 
 OFFICE_NAME = "Maple Street Dental"
 OWNER_EMAIL = "okafor@example.com"
+# The one active member whom no stand-in device keeps connected.
+DISCONNECTED_MEMBER = "Tomás"
+DEACTIVATED_MEMBER = "Riley"
+COMPUTER_ROOM = "Room 2"
 
 MEMBERS = {
     OWNER_EMAIL: MemberSeed(display_name="Dr. Okafor", role="admin", is_provider=True),
@@ -30,9 +34,13 @@ MEMBERS = {
     "maya@example.com": MemberSeed(display_name="Maya", role="staff"),
     "jordan@example.com": MemberSeed(display_name="Jordan", role="staff"),
     "priya@example.com": MemberSeed(display_name="Priya", role="staff"),
-    "tomas@example.com": MemberSeed(display_name="Tomás", role="staff"),
+    "tomas@example.com": MemberSeed(
+        display_name=DISCONNECTED_MEMBER, role="staff", is_connected=False
+    ),
     "frontdesk@example.com": MemberSeed(display_name="Front desk", role="staff"),
-    "riley@example.com": MemberSeed(display_name="Riley", role="staff"),
+    "riley@example.com": MemberSeed(
+        display_name=DEACTIVATED_MEMBER, role="staff", is_connected=False
+    ),
 }
 GROUPS = {
     "Assistants": ["Maya", "Jordan", "Priya", "Tomás"],
@@ -48,12 +56,6 @@ LOCATION_HINTS = {
     "Room 4": "Back hall",
     "Room 10": "Upstairs",
 }
-# Label, colour, urgency, and the default group or None for next available.
-CUSTOM_SIGNALS = [
-    ("Numb and ready", "#AD1457", 2, None),
-    ("Room turnover", "#546E7A", 1, "Assistants"),
-    ("X-rays ready", "#5E35B1", 2, "Doctors"),
-]
 
 
 async def find_seeded_office_id(context: AppContext) -> UUID | None:
@@ -64,28 +66,63 @@ async def find_seeded_office_id(context: AppContext) -> UUID | None:
 
 
 async def populate_office(transaction: OfficeTransaction, token_key: jwt.Key) -> None:
-    member_ids = {}
-    for email, seed in MEMBERS.items():
-        member = await add_member(transaction, seed, email)
-        member.active = seed.display_name != "Riley"
-        member.available = seed.display_name != "Dr. Lindqvist"
-        member_ids[seed.display_name] = member.id
-        if member.active:
-            # Only a provider who is signed in somewhere is offered a next-available request.
-            await create_session(transaction, member, token_key)
-    for name, location_hint in LOCATION_HINTS.items():
-        await create_room(transaction, RoomCreate(name=name, location_hint=location_hint))
+    member_ids = await _add_members(transaction, token_key)
+    await _add_rooms(transaction, token_key)
     group_ids = {}
     for name, member_names in GROUPS.items():
         group = GroupCreate(name=name, member_ids=[member_ids[key] for key in member_names])
         group_ids[name] = (await create_group(transaction, group)).id
-    for label, colour, urgency, group_name in CUSTOM_SIGNALS:
-        signal_type = SignalTypeCreate(
-            label=label,
-            colour=colour,
-            urgency=urgency,
-            default_target_kind="group" if group_name else "next",
-            default_target_group_id=group_ids[group_name] if group_name else None,
-        )
+    for signal_type in _build_custom_signals(group_ids):
         await create_signal_type(transaction, signal_type)
     await create_invite(transaction, InviteCreate(email="sam@example.com", role="staff"))
+
+
+async def _add_members(transaction: OfficeTransaction, token_key: jwt.Key) -> dict[str, UUID]:
+    member_ids = {}
+    for email, seed in MEMBERS.items():
+        member = await add_member(transaction, seed, email)
+        member.active = seed.display_name != DEACTIVATED_MEMBER
+        member_ids[seed.display_name] = member.id
+        if member.active:
+            # Only a member who is signed in is reachable.
+            await create_session(transaction, member, token_key)
+    return member_ids
+
+
+async def _add_rooms(transaction: OfficeTransaction, token_key: jwt.Key) -> None:
+    for name, location_hint in LOCATION_HINTS.items():
+        has_computer = name == COMPUTER_ROOM
+        body = RoomCreate(name=name, location_hint=location_hint, allows_answers=has_computer)
+        room = await create_room(transaction, body)
+        if has_computer:
+            computer = await activate_computer(transaction, room.id)
+            await create_session(transaction, computer, token_key)
+
+
+def _build_custom_signals(group_ids: dict[str, UUID]) -> list[SignalTypeCreate]:
+    return [
+        SignalTypeCreate(
+            label="Numbing",
+            colour="#AD1457",
+            icon="water",
+            urgency=2,
+            alert_delay_minutes=10,
+            default_target_kind="next",
+        ),
+        SignalTypeCreate(
+            label="Room turnover",
+            colour="#546E7A",
+            icon="sparkles",
+            urgency=1,
+            default_target_kind="group",
+            default_target_group_id=group_ids["Assistants"],
+        ),
+        SignalTypeCreate(
+            label="X-rays ready",
+            colour="#5E35B1",
+            icon="scan",
+            urgency=2,
+            default_target_kind="group",
+            default_target_group_id=group_ids["Doctors"],
+        ),
+    ]

@@ -1,67 +1,121 @@
-"""The sample office's open requests, sent and answered through the real services."""
+"""Today's samples, one for each state that a row can show. `queued_seconds` sets their age."""
 
-from typing import NamedTuple
-from uuid import UUID, uuid4
+from datetime import timedelta
 
-from dev.accounts import sign_in_member
-from dev.seed.office import GROUPS
-from roomcue.auth.caller import Caller
-from roomcue.auth.tokens import decode_session_token
-from roomcue.context import AppContext
-from roomcue.dependencies import begin_write
-from roomcue.offices.transaction import begin_office_transaction
-from roomcue.requests.schemas import RequestCreate, TransitionCreate
-from roomcue.requests.sending import create_request
-from roomcue.requests.service import apply_transition
+from dev.seed.actions import NEXT_AVAILABLE, SampleOffice
+from dev.seed.office import COMPUTER_ROOM, DEACTIVATED_MEMBER, DISCONNECTED_MEMBER
 
 
-class SampleRequest(NamedTuple):
-    signal: str
-    room: str
-    sender: str
-    # A member's name, a group's name, or None for next available.
-    target: str | None
-    age_seconds: int
-    assignee: str | None = None
-    note: str | None = None
-
-
-OPEN_REQUESTS = [
-    SampleRequest("Patient seated", "Room 2", "Front desk", "Doctors", 125, assignee="Dr. Haddad"),
-    SampleRequest("Step out first", "Room 3", "Jordan", "Dr. Okafor", 72, assignee="Dr. Okafor"),
-    SampleRequest(
-        "Ready for check",
-        "Hygiene 1",
-        "Jordan",
-        None,
-        378,
-        note="Polish finished, one question for you",
-    ),
-    SampleRequest("Urgent", "Room 4", "Maya", "Dr. Okafor", 42),
-    SampleRequest("Room turnover", "Room 1", "Dr. Lindqvist", "Assistants", 20),
-]
-
-
-async def send_sample_request(
-    context: AppContext, office_id: UUID, ids_by_name: dict[str, UUID], sample: SampleRequest
-) -> None:
-    target_id = ids_by_name[sample.target] if sample.target else None
-    body = RequestCreate(
-        client_id=uuid4(),
-        signal_type_id=ids_by_name[sample.signal],
-        room_id=ids_by_name[sample.room],
-        note=sample.note,
-        target_kind="group" if sample.target in GROUPS else "person" if target_id else "next",
-        target_member_id=target_id,
-        target_group_id=target_id,
-        queued_seconds=sample.age_seconds,
+async def add_urgent_request(office: SampleOffice) -> None:
+    request_id = await office.send_request(
+        "Maya", "Urgent", "Room 4", "Dr. Okafor", queued_seconds=42
     )
-    session = await sign_in_member(context, office_id, ids_by_name[sample.sender])
-    claims = decode_session_token(session.session_token, context.token_key)
-    async with begin_write(context, claims) as write:
-        request, _ = await create_request(write.transaction, write.caller, body)
-    if sample.assignee is not None:
-        assignee = Caller(uuid4(), ids_by_name[sample.assignee], office_id, False, True, None)
-        transition = TransitionCreate(client_id=uuid4(), action="ack")
-        async with begin_office_transaction(context, office_id) as transaction:
-            await apply_transition(transaction, assignee, request.id, transition)
+    await office.send_receipt("Dr. Okafor", request_id)
+
+
+async def add_acknowledged_request(office: SampleOffice) -> None:
+    request_id = await office.send_request(
+        "Front desk", "Patient seated", "Room 3", "Doctors", queued_seconds=540
+    )
+    await office.apply_action("Dr. Haddad", "ack", request_id, queued_seconds=480)
+
+
+async def add_claimed_request(office: SampleOffice) -> None:
+    request_id = await office.send_request(
+        "Jordan", "Step out first", "Consult", "Dr. Lindqvist", queued_seconds=72
+    )
+    await office.apply_action("Dr. Haddad", "claim", request_id)
+
+
+async def add_requests_for_busy_provider(office: SampleOffice) -> None:
+    busy_until = office.context.clock() + timedelta(minutes=30)
+    await office.update_status("Dr. Lindqvist", available=False, busy_until=busy_until)
+    first_id = await office.send_request(
+        COMPUTER_ROOM, "Ready for check", COMPUTER_ROOM, "Dr. Lindqvist", queued_seconds=780
+    )
+    await office.send_receipt("Dr. Lindqvist", first_id)
+    second_id = await office.send_request(
+        "Maya", "X-rays ready", "Hygiene 2", "Dr. Lindqvist", queued_seconds=95
+    )
+    await office.send_receipt("Dr. Lindqvist", second_id, "unattended")
+
+
+async def add_handed_over_request(office: SampleOffice) -> None:
+    note = "Polish finished, one question for you"
+    request_id = await office.send_request(
+        "Jordan", "Ready for check", "Hygiene 1", "Dr. Haddad", note=note, queued_seconds=378
+    )
+    target_fields = office.build_target_fields(NEXT_AVAILABLE)
+    await office.apply_action("Dr. Haddad", "reassign", request_id, **target_fields)
+    await office.send_receipt("Dr. Okafor", request_id)
+
+
+async def add_timed_request(office: SampleOffice) -> None:
+    await office.send_request("Maya", "Numbing", "Room 1", "Dr. Okafor", queued_seconds=60)
+
+
+async def add_request_for_disconnected_member(office: SampleOffice) -> None:
+    await office.send_request(
+        "Dr. Okafor", "Room turnover", "Room 10", DISCONNECTED_MEMBER, queued_seconds=20
+    )
+
+
+async def add_returned_request(office: SampleOffice) -> None:
+    request_id = await office.send_request(
+        "Dr. Haddad", "Room turnover", "Room 4", "Jordan", queued_seconds=150
+    )
+    await office.apply_action("Jordan", "ack", request_id, queued_seconds=120)
+    await office.apply_action("Jordan", "release", request_id, queued_seconds=30)
+
+
+async def add_request_for_deactivated_member(office: SampleOffice) -> None:
+    await office.set_active(DEACTIVATED_MEMBER, active=True)
+    await office.send_request(
+        "Front desk", "Patient seated", "Room 10", DEACTIVATED_MEMBER, queued_seconds=110
+    )
+    await office.set_active(DEACTIVATED_MEMBER, active=False)
+
+
+async def add_request_finished_on_computer(office: SampleOffice) -> None:
+    request_id = await office.send_request(
+        COMPUTER_ROOM, "Patient seated", COMPUTER_ROOM, "Dr. Haddad", queued_seconds=1500
+    )
+    member_id = office.ids_by_name["Dr. Haddad"]
+    await office.apply_action(
+        COMPUTER_ROOM, "done", request_id, member_id=member_id, queued_seconds=1380
+    )
+
+
+async def add_cancelled_request(office: SampleOffice) -> None:
+    request_id = await office.send_request(
+        "Maya", "Patient seated", "Room 1", "Doctors", queued_seconds=900
+    )
+    await office.apply_action("Dr. Okafor", "cancel", request_id, queued_seconds=840)
+
+
+async def add_expired_request(office: SampleOffice) -> None:
+    await office.send_request(
+        "Maya", "Room turnover", "Consult", "Assistants", queued_seconds=45_000
+    )
+
+
+async def add_off_duty_member(office: SampleOffice) -> None:
+    return_date = (office.context.clock() + timedelta(days=2)).date()
+    await office.update_status("Priya", off_duty_until=return_date.isoformat())
+
+
+SAMPLES = (
+    add_urgent_request,
+    add_acknowledged_request,
+    add_claimed_request,
+    add_requests_for_busy_provider,
+    add_handed_over_request,
+    add_timed_request,
+    add_request_for_disconnected_member,
+    add_returned_request,
+    add_request_for_deactivated_member,
+    add_request_finished_on_computer,
+    add_cancelled_request,
+    add_expired_request,
+    add_off_duty_member,
+)
