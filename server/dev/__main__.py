@@ -12,18 +12,32 @@ from dev.databases import create_database, exit_on_database_error, get_database_
 from dev.logins import create_login_router
 from dev.mailbox import Mailbox
 from dev.ports import exit_if_port_in_use
+from dev.presence import set_presence
 from dev.seed import seed_database
+from dev.seed.office import MEMBERS
 from dev.settings import build_dev_settings
 from roomcue.app import create_app
 from roomcue.clock import get_system_time
+from roomcue.context import AppContext
+from roomcue.members.service import list_members
 from roomcue.migrations import apply_migrations
-from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.server import run_server
 
 
 async def _run_seed(database_url: str) -> UUID:
     async with open_dev_context(database_url) as context:
-        return await seed_database(context)
+        office_id = await seed_database(context)
+        await _connect_stand_in_devices(context, office_id)
+        return office_id
+
+
+async def _connect_stand_in_devices(context: AppContext, office_id: UUID) -> None:
+    """Connect the sample teammates, also in a database that an earlier run has seeded."""
+    async with context.autocommit_session_factory() as session:
+        members = await list_members(session, office_id)
+    for member in members:
+        if member.email in MEMBERS and MEMBERS[member.email].is_connected:
+            await set_presence(context, office_id, member.id, is_connected=True)
 
 
 @click.command(help=__doc__)
@@ -38,8 +52,7 @@ def main(host: str, port: int) -> None:
         office_id = asyncio.run(_run_seed(settings.database_url))
 
     mailbox = Mailbox(prints_messages=True)
-    push_gateway = SocketPushGateway(settings.database_url)
-    app = create_app(settings, mailer=mailbox, push_gateway=push_gateway, clock=get_system_time)
+    app = create_app(settings, mailer=mailbox, clock=get_system_time)
     add_dev_features(app, mailbox)
     app.include_router(create_login_router(office_id))
     click.echo(f"Roomcue dev server: http://localhost:{port} (emails are printed here)")

@@ -18,7 +18,6 @@ from dev.ports import exit_if_port_in_use
 from dev.settings import LOOPBACK_HOST, build_dev_settings
 from roomcue.app import create_app
 from roomcue.migrations import apply_migrations
-from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.server import run_server
 
 
@@ -35,8 +34,9 @@ def _serve_fixtures(database_url: str, port: int) -> None:
     )
     mailbox = Mailbox()
     clock = AdjustableClock()
-    push_gateway = FakePushGateway(SocketPushGateway(database_url), clock)
-    app = create_app(settings, mailer=mailbox, push_gateway=push_gateway, clock=clock)
+    app = create_app(settings, mailer=mailbox, clock=clock)
+    push_gateway = FakePushGateway(app.state.context.push_gateway, clock)
+    app.state.context.push_gateway = push_gateway
     add_dev_features(app, mailbox)
     app.include_router(create_fixture_router(clock, mailbox, push_gateway))
     threading.Thread(target=_terminate_on_stdin_close, daemon=True).start()

@@ -3,21 +3,20 @@
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
-import socketio
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
+from starlette.routing import WebSocketRoute
 
 from roomcue.auth.router import router as auth_router
-from roomcue.body_limit import BodyLimitMiddleware
 from roomcue.clock import Clock
 from roomcue.context import AppContext
 from roomcue.error_responses import add_error_handlers, describe_errors
 from roomcue.groups.router import router as groups_router
 from roomcue.health import router as health_router
 from roomcue.invites.router import router as invites_router
-from roomcue.jobs import run_scheduler
 from roomcue.mail.mailer import Mailer
 from roomcue.members.router import router as members_router
+from roomcue.middleware import HttpPolicyMiddleware
 from roomcue.offices.router import router as offices_router
 from roomcue.pairing.router import router as pairing_router
 from roomcue.prefs.router import router as prefs_router
@@ -27,6 +26,7 @@ from roomcue.realtime.listener import run_listener
 from roomcue.reports.router import router as reports_router
 from roomcue.requests.router import router as requests_router
 from roomcue.rooms.router import router as rooms_router
+from roomcue.scheduler import JobScheduler
 from roomcue.server_info import SERVER_VERSION
 from roomcue.server_info import router as server_info_router
 from roomcue.settings import Settings
@@ -52,14 +52,19 @@ _ROUTERS = (
 
 
 def create_app(
-    settings: Settings, *, mailer: Mailer, push_gateway: PushGateway, clock: Clock
+    settings: Settings, *, mailer: Mailer, clock: Clock, push_gateway: PushGateway | None = None
 ) -> FastAPI:
     context = AppContext(settings, mailer=mailer, push_gateway=push_gateway, clock=clock)
     hub = SocketHub(context)
+    scheduler = JobScheduler(context)
 
     @asynccontextmanager
     async def run_services(app: FastAPI) -> AsyncIterator[None]:
-        async with aclosing(context), run_listener(context, hub), run_scheduler(context):
+        async with (
+            aclosing(context),
+            run_listener(context.autocommit_engine, hub),
+            scheduler.run_jobs(),
+        ):
             yield
             await hub.server.shutdown()
 
@@ -75,9 +80,10 @@ def create_app(
     )
     app.state.context = context
     app.state.hub = hub
-    app.add_middleware(BodyLimitMiddleware)
+    app.state.scheduler = scheduler
+    app.add_middleware(HttpPolicyMiddleware)
     add_error_handlers(app)
-    app.router.add_websocket_route("/socket.io/", socketio.ASGIApp(hub.server))
+    app.router.routes.append(WebSocketRoute("/socket.io/", hub.asgi_app))
     for router in _ROUTERS:
         app.include_router(router)
     if settings.web_directory is not None:

@@ -1,11 +1,23 @@
-"""Work that must not delay a reply."""
+"""Tasks that run outside of an HTTP call."""
 
 import asyncio
 import logging
-from collections.abc import Coroutine
+from collections.abc import AsyncIterator, Coroutine
+from contextlib import asynccontextmanager
 from typing import Any
 
 logger = logging.getLogger(__name__)
+
+
+@asynccontextmanager
+async def run_task(coroutine: Coroutine[Any, Any, None]) -> AsyncIterator[None]:
+    """Run `coroutine` as a task, which is cancelled when the block exits."""
+    task = asyncio.create_task(coroutine)
+    try:
+        yield
+    finally:
+        task.cancel()
+        await asyncio.wait([task])
 
 
 class BackgroundRunner:
@@ -19,7 +31,7 @@ class BackgroundRunner:
         task.add_done_callback(self._handle_result)
 
     async def drain_tasks(self, timeout_seconds: float) -> None:
-        """Wait for the running tasks, and cancel those that outlast `timeout_seconds`."""
+        """Wait for the running tasks, and cancel those that exceed `timeout_seconds`."""
         if self._tasks:
             _, pending_tasks = await asyncio.wait(self._tasks, timeout=timeout_seconds)
             for task in pending_tasks:

@@ -30,7 +30,6 @@ from roomcue.offices.models import Office, Plan
 from roomcue.offices.schemas import OfficeCreate, OfficeUpdate
 from roomcue.offices.transaction import begin_office_transaction
 from roomcue.pairing.service import issue_pairing_code
-from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.server import run_server
 from roomcue.settings import DatabaseSettings, Settings, SettingsError, load_settings
 
@@ -66,7 +65,6 @@ def _load_checked_settings() -> Settings:
 def _create_adapters(settings: Settings) -> dict[str, Any]:
     return {
         "mailer": SmtpMailer(settings),
-        "push_gateway": SocketPushGateway(settings.database_url),
         "clock": get_system_time,
     }
 

@@ -62,6 +62,10 @@ def add_error_handlers(app: FastAPI) -> None:
 
 
 async def _handle_error(request: Request, exception: Exception) -> JSONResponse:
+    return build_error_response(exception)
+
+
+def build_error_response(exception: Exception) -> JSONResponse:
     error = convert_exception(exception)
     body = ErrorResponse.model_validate(
         {"code": error.code, "message": error.message, **error.details}

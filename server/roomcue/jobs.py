@@ -2,11 +2,9 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager, suppress
-from datetime import UTC, timedelta
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
 
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import ColumnElement, delete, select, update
 
 from roomcue.auth.codes import CODE_RETENTION
@@ -14,12 +12,13 @@ from roomcue.auth.models import AuthSession, OneTimeCode
 from roomcue.auth.sessions import revoke_sessions
 from roomcue.auth.tokens import get_key_fingerprint
 from roomcue.context import AppContext
-from roomcue.database import DATABASE_UNAVAILABLE_ERRORS, describe_database_error
+from roomcue.database import DATABASE_UNAVAILABLE_ERRORS
 from roomcue.members.models import Member
 from roomcue.members.status import build_ended_status_condition, end_statuses
 from roomcue.offices.models import OfficeEntity
 from roomcue.offices.transaction import OfficeTransaction, begin_office_transaction
 from roomcue.pairing.models import PairingCode
+from roomcue.presence.service import build_outdated_condition, update_presence
 from roomcue.requests.models import SignalRequest, build_due_condition
 from roomcue.requests.service import reroute_open_requests
 
@@ -28,6 +27,8 @@ logger = logging.getLogger(__name__)
 NOTE_RETENTION = timedelta(days=30)
 # Keeps one run far below the statement timeout, however many notes are overdue.
 NOTE_BATCH_SIZE = 20_000
+# The longest that a locked office delays the due work of the other offices.
+OFFICE_LOCK_TIMEOUT_SECONDS = 1
 
 Job = Callable[[AppContext], Awaitable[None]]
 
@@ -49,6 +50,14 @@ async def expire_sessions(context: AppContext) -> None:
 async def end_due_statuses(context: AppContext) -> None:
     is_due = build_ended_status_condition(context.clock())
     await _process_due_rows(context, Member, is_due, end_statuses)
+
+
+async def refresh_presence(context: AppContext) -> None:
+    """Save this process's leases, and announce the members whose `is_connected` has changed."""
+    now = context.clock()
+    async with context.autocommit_engine.connect() as connection:
+        await context.presence.save_leases(connection, now)
+    await _process_due_rows(context, Member, build_outdated_condition(now), update_presence)
 
 
 async def refresh_due_requests(context: AppContext) -> None:
@@ -82,31 +91,11 @@ async def delete_old_codes(context: AppContext) -> None:
 JOB_INTERVAL_SECONDS: dict[Job, int] = {
     expire_sessions: 10,
     end_due_statuses: 1,
+    refresh_presence: 1,
     refresh_due_requests: 1,
     erase_old_notes: 60,
     delete_old_codes: 60,
 }
-
-
-@asynccontextmanager
-async def run_scheduler(context: AppContext) -> AsyncIterator[None]:
-    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    for job, seconds in JOB_INTERVAL_SECONDS.items():
-        scheduler.add_job(_run_job, "interval", [job, context], name=job.__name__, seconds=seconds)
-    scheduler.start()
-    try:
-        yield
-    finally:
-        scheduler.shutdown(wait=False)
-
-
-async def _run_job(job: Job, context: AppContext) -> None:
-    try:
-        # Shutdown cancels a running job, which APScheduler would log as a failure.
-        with suppress(asyncio.CancelledError):
-            await job(context)
-    except DATABASE_UNAVAILABLE_ERRORS as error:
-        logger.warning("Job %s skipped: %s", job.__name__, describe_database_error(error))
 
 
 async def _process_due_rows(
@@ -119,9 +108,19 @@ async def _process_due_rows(
     async with context.autocommit_engine.connect() as connection:
         office_ids = await connection.scalars(select(model.office_id).where(is_due).distinct())
     for office_id in office_ids:
+        # A failure in one office does not stop the others. The next run retries that office.
         try:
-            async with begin_office_transaction(context, office_id) as transaction:
+            async with (
+                asyncio.timeout(OFFICE_LOCK_TIMEOUT_SECONDS) as lock_timeout,
+                begin_office_transaction(context, office_id) as transaction,
+            ):
+                lock_timeout.reschedule(None)
                 await process_rows(transaction, is_due)
+        except TimeoutError:
+            logger.warning("Due %s skipped: office %s is locked", model.__tablename__, office_id)
+        except DATABASE_UNAVAILABLE_ERRORS:
+            raise
         except Exception:
-            # One office's failure must not block the others. The next run retries it.
-            logger.exception("Processing due %s of office %s failed", model.__name__, office_id)
+            logger.exception(
+                "Processing due %s of office %s failed", model.__tablename__, office_id
+            )

@@ -15,6 +15,9 @@ OMITTED: Any = None
 
 # Control characters other than whitespace, and surrogates, which UTF-8 cannot encode.
 _INVALID_CHARACTER = re.compile("[\x00-\x08\x0e-\x1f\x7f\ud800-\udfff]")
+# Unicode normalization takes quadratic time in the number of combining marks. Longer text is
+# not normalized, and fails the field's `max_length`.
+_MAX_NORMALIZED_LENGTH = 1000
 
 
 class ApiModel(BaseModel):
@@ -49,7 +52,9 @@ def _trim_text(value: object) -> object:
 
 def _normalize_line(value: object) -> object:
     text = _trim_text(value)
-    return normalize_name(text) if isinstance(text, str) else text
+    if isinstance(text, str) and len(text) <= _MAX_NORMALIZED_LENGTH:
+        return normalize_name(text)
+    return text
 
 
 def _convert_empty_to_none(value: str | None) -> str | None:

@@ -7,11 +7,8 @@ from tests.support.harness import TIMEOUT_SECONDS
 
 
 @pytest.fixture
-async def socket_gateway(harness, database_url):
-    gateway = harness.context.push_gateway = SocketPushGateway(database_url)
-    yield gateway
-    await harness.wait_for_background_tasks()
-    await gateway.engine.dispose()
+def socket_gateway(harness):
+    harness.context.push_gateway = SocketPushGateway(harness.context.autocommit_engine)
 
 
 async def test_push_reaches_every_socket_of_every_recipient(
@@ -46,7 +43,7 @@ async def test_test_alert_is_pushed_without_stored_prefs(staff, live_server, soc
 
 
 @pytest.mark.parametrize("mode", ["delay", "fail"])
-async def test_faulty_gateway_delays_neither_reply_nor_queue_event(
+async def test_faulty_gateway_delays_neither_response_nor_queue_event(
     harness, office, live_server, mode
 ):
     gateway = harness.context.push_gateway

@@ -5,7 +5,7 @@ import pytest
 from benchmarks.client import open_client
 from roomcue.offices.transaction import begin_office_transaction
 from roomcue.realtime import hub
-from roomcue.realtime.channel import get_office_room
+from roomcue.realtime.channel import get_office_socket_room
 from tests.support.harness import wait_until
 
 
@@ -14,7 +14,7 @@ async def socket(live_server, staff):
     return await live_server.connect_socket(staff)
 
 
-async def test_request_events_carry_same_data_as_replies(office, socket):
+async def test_request_events_carry_same_data_as_responses(office, socket):
     request = await office.send_request(note='"Quoted"\nand \\ escaped')
     updated_request = await office.first_provider.apply_transition(request, "ack")
 
@@ -89,8 +89,8 @@ async def test_list_changes_name_what_to_refetch(harness, office, admin, socket)
 
 
 @pytest.mark.parametrize("auth", [None, {"token": "unknown"}, {"token": 5}, {"token": "\ud800"}])
-async def test_handshake_without_valid_token_is_refused(live_server, auth):
-    assert (await live_server.attempt_handshake(auth)).refusal_code == "session_expired"
+async def test_handshake_without_valid_token_is_rejected(live_server, auth):
+    assert (await live_server.attempt_handshake(auth)).rejection_code == "session_expired"
 
 
 async def test_sign_out_closes_only_that_sessions_socket(harness, office, live_server, socket):
@@ -118,7 +118,7 @@ async def test_office_deactivation_closes_socket(harness, office, socket):
     assert await wait_until(lambda: socket.is_closed)
 
 
-async def test_deactivation_during_handshake_refuses_socket(
+async def test_deactivation_during_handshake_rejects_socket(
     office, live_server, socket, monkeypatch
 ):
     authenticate_caller = hub.authenticate_caller
@@ -131,9 +131,9 @@ async def test_deactivation_during_handshake_refuses_socket(
 
     monkeypatch.setattr(hub, "authenticate_caller", authenticate_then_deactivate)
 
-    refused_socket = await live_server.connect_socket(office.first_provider)
+    rejected_socket = await live_server.connect_socket(office.first_provider)
 
-    assert refused_socket.refusal_code == "member_deactivated"
+    assert rejected_socket.rejection_code == "member_deactivated"
 
 
 async def test_client_that_stops_reading_delays_nobody(harness, office, live_server, socket):
@@ -155,7 +155,7 @@ async def test_client_that_answers_no_ping_is_removed(office, live_server):
     server.eio.ping_interval = server.eio.ping_timeout = 0.5
 
     def count_sockets():
-        return len(list(server.manager.get_participants("/", get_office_room(office.id))))
+        return len(list(server.manager.get_participants("/", get_office_socket_room(office.id))))
 
     async with open_client(live_server.url) as client:
         stalled_socket = await client.connect_socket(office.admin.token)

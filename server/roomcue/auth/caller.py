@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Boolean, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from roomcue.auth.models import AuthSession
@@ -27,6 +27,7 @@ SELECT_CALLER = (
         Member.active.label("is_member_active"),
         Office.active.label("is_office_active"),
         AuthSession.expires_at.label("session_expires_at"),
+        func.current_setting("transaction_read_only").cast(Boolean).label("is_read_only"),
     )
     .join_from(Member, Office)
     .outerjoin(AuthSession, AuthSession.id == bindparam("session_id"))
@@ -70,7 +71,7 @@ async def check_caller_rows(
     if expires_at is None or expires_at <= now:
         raise ApiError(ErrorCode.SESSION_EXPIRED, "the session has expired or was revoked")
     renewed_expiry = now + SESSION_IDLE_TIMEOUT
-    if renewed_expiry - expires_at >= SESSION_RENEWAL_INTERVAL:
+    if renewed_expiry - expires_at >= SESSION_RENEWAL_INTERVAL and not row.is_read_only:
         await connection.execute(
             update(AuthSession)
             .where(AuthSession.id == claims.session_id)

@@ -14,7 +14,7 @@ from roomcue.context import AppContext
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.offices.models import Office
 from roomcue.push.gateway import MemberPush
-from roomcue.realtime.channel import ChannelMessage, get_office_room, publish_messages
+from roomcue.realtime.channel import ChannelMessage, get_office_socket_room, publish_messages
 
 Resource = Literal["office", "rooms", "groups", "signals", "invites"]
 
@@ -42,8 +42,10 @@ class OfficeTransaction:
     pushes: list[MemberPush] = field(default_factory=list)
 
     def emit_event(self, event: str, data: object) -> None:
-        rooms = [get_office_room(self.office_id)]
-        self.messages.append({"kind": "emit", "event": event, "rooms": rooms, "data": data})
+        socket_rooms = [get_office_socket_room(self.office_id)]
+        self.messages.append(
+            {"kind": "emit", "event": event, "socket_rooms": socket_rooms, "data": data}
+        )
 
     def emit_resource_update(self, resource: Resource) -> None:
         self.emit_event("office:updated", {"resource": resource})
@@ -56,7 +58,7 @@ async def begin_office_transaction(
     context: AppContext, office_id: UUID
 ) -> AsyncIterator[OfficeTransaction]:
     """Serialize the writes of one office, so that they commit in the order of their versions."""
-    async with context.engine.begin() as connection:
+    async with context.get_office_semaphore(office_id), context.engine.begin() as connection:
         version = await connection.scalar(_LOCK_OFFICE, {"office_id": office_id})
         if version is None:
             # Offices are never deleted, so only a token from before a restore can name one.

@@ -1,38 +1,28 @@
-"""Statements on `PresenceLease` rows."""
+"""Writes `PresenceLease` rows."""
 
 from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Uuid, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from roomcue.presence.models import PresenceLease
-
-_INSERT_LEASES = insert(PresenceLease).from_select(
-    [PresenceLease.member_id, PresenceLease.expires_at],
-    select(
-        func.unnest(bindparam("member_ids", type_=ARRAY(Uuid))),
-        func.unnest(bindparam("expiry_times", type_=ARRAY(DateTime(timezone=True)))),
-    ),
-)
-_EXTEND_LEASES = _INSERT_LEASES.on_conflict_do_update(
-    index_elements=[PresenceLease.member_id],
-    set_={"expires_at": _INSERT_LEASES.excluded.expires_at},
-    where=PresenceLease.expires_at < _INSERT_LEASES.excluded.expires_at,
-)
+# The join skips a member whom a restore has removed. ORDER BY makes every process lock the rows in
+# the same order, which prevents deadlocks.
+_EXTEND_LEASES = text("""
+    INSERT INTO presence_leases (member_id, expires_at)
+    SELECT lease.member_id, lease.expires_at
+    FROM unnest(CAST(:member_ids AS uuid[]), CAST(:expiries AS timestamptz[]))
+        AS lease (member_id, expires_at)
+    JOIN members ON members.id = lease.member_id
+    ORDER BY lease.member_id
+    ON CONFLICT (member_id) DO UPDATE SET expires_at = excluded.expires_at
+    WHERE presence_leases.expires_at < excluded.expires_at
+""")
 
 
-async def extend_leases(
-    connection: AsyncConnection, expiry_by_member_id: Mapping[UUID, datetime]
-) -> None:
-    """Create or extend the leases in one statement. A lease is never shortened."""
-    if not expiry_by_member_id:
-        return
-    # Every process locks the rows in the same order, which rules out a deadlock.
-    member_ids = sorted(expiry_by_member_id)
-    expiry_times = [expiry_by_member_id[member_id] for member_id in member_ids]
-    await connection.execute(
-        _EXTEND_LEASES, {"member_ids": member_ids, "expiry_times": expiry_times}
-    )
+async def extend_leases(connection: AsyncConnection, expiries: Mapping[UUID, datetime]) -> None:
+    """Create or extend the lease of each member id in `expiries`. No lease is shortened."""
+    if expiries:
+        parameters = {"member_ids": list(expiries), "expiries": list(expiries.values())}
+        await connection.execute(_EXTEND_LEASES, parameters)

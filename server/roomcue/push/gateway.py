@@ -28,4 +28,4 @@ class PushGateway(Protocol):
         """Accept a device's push token."""
 
     async def send(self, member_id: UUID, payload: PushPayload) -> None:
-        """Deliver `payload` to the member's devices. No reply waits for this call."""
+        """Deliver `payload` to the member's devices. No HTTP response waits for this call."""

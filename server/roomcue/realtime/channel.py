@@ -21,7 +21,7 @@ NOTIFY_PAYLOADS = select(
 class EmitMessage(TypedDict):
     kind: Literal["emit"]
     event: str
-    rooms: list[str]
+    socket_rooms: list[str]
     # Published as a model or a dict, and read as a dict.
     data: object
 
@@ -31,22 +31,30 @@ class DisconnectMessage(TypedDict):
     session_ids: list[str]
 
 
-ChannelMessage = EmitMessage | DisconnectMessage
+class ProbeMessage(TypedDict):
+    """Published by `GET /health/delivery`, which waits until its own process receives it."""
+
+    kind: Literal["probe"]
+    probe_id: str
 
 
-def get_office_room(office_id: UUID) -> str:
+ChannelMessage = EmitMessage | DisconnectMessage | ProbeMessage
+
+
+def get_office_socket_room(office_id: UUID) -> str:
     return f"office:{office_id}"
 
 
-def get_member_room(member_id: UUID) -> str:
+def get_member_socket_room(member_id: UUID) -> str:
     return f"member:{member_id}"
 
 
 def encode_messages(messages: Sequence[ChannelMessage]) -> str:
     """Split `messages` into NOTIFY payloads, one a line.
 
-    The payloads of a transaction arrive together and in order. Each starts with the number of
-    those after it, which marks the last one and stops PostgreSQL from merging equal ones.
+    The payloads of a transaction arrive together and in order. Each has the count of remaining
+    payloads as a prefix, which identifies the last payload and keeps PostgreSQL from deduplicating
+    equal chunks.
     """
     text = to_json(messages, ensure_ascii=True).decode()
     chunks = [text[start : start + _CHUNK_LENGTH] for start in range(0, len(text), _CHUNK_LENGTH)]
@@ -54,7 +62,7 @@ def encode_messages(messages: Sequence[ChannelMessage]) -> str:
 
 
 async def publish_messages(connection: AsyncConnection, messages: Sequence[ChannelMessage]) -> None:
-    """NOTIFY inside the connection's transaction, so that `messages` leave only if it commits."""
+    """NOTIFY in the connection's transaction. `messages` are delivered only if it commits."""
     if messages:
         await connection.execute(NOTIFY_PAYLOADS, {"payloads": encode_messages(messages)})
 

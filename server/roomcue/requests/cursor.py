@@ -9,7 +9,18 @@ import hashlib
 import re
 from datetime import datetime
 
+from sqlalchemy import cast, func
+from sqlalchemy.dialects.postgresql import REGCLASS
+
+from roomcue.offices.models import Office
+
 MAX_CURSOR_LAG = 2000
+
+# The arguments of `build_epoch`.
+EPOCH_COLUMNS = (
+    func.pg_postmaster_start_time().label("server_started_at"),
+    func.pg_relation_filepath(cast(Office.__tablename__, REGCLASS)).label("table_path"),
+)
 
 
 def build_epoch(server_started_at: datetime, table_path: str) -> str:

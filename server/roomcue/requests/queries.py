@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, cast, func, select
-from sqlalchemy.dialects.postgresql import REGCLASS, distinct_on
+from sqlalchemy import bindparam, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from roomcue.auth.caller import SELECT_CALLER, check_caller_rows
@@ -14,7 +14,7 @@ from roomcue.clock import get_day_start, get_local_date
 from roomcue.database import AnyRow
 from roomcue.limits import MAX_SNAPSHOT_REQUEST_COUNT
 from roomcue.offices.models import Office
-from roomcue.requests.cursor import build_epoch, decode_cursor, encode_cursor
+from roomcue.requests.cursor import EPOCH_COLUMNS, build_epoch, decode_cursor, encode_cursor
 from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, RequestEvent, SignalRequest
 from roomcue.requests.schemas import (
     QueueResponse,
@@ -32,8 +32,7 @@ _SELECT_OFFICE_STATE = SELECT_CALLER.add_columns(
     Office.version,
     Office.directory_version,
     Office.time_zone,
-    func.pg_postmaster_start_time().label("server_started_at"),
-    func.pg_relation_filepath(cast(Office.__tablename__, REGCLASS)).label("table_path"),
+    *EPOCH_COLUMNS,
 )
 
 _SELECT_REQUESTS = select(

@@ -1,4 +1,4 @@
-"""A loopback TCP proxy that makes the database unreachable without stopping PostgreSQL."""
+"""A loopback TCP proxy that injects database faults without changing PostgreSQL."""
 
 import asyncio
 from contextlib import closing, suppress
@@ -9,40 +9,69 @@ from dev.ports import find_free_port
 from dev.settings import LOOPBACK_HOST
 
 
+def add_url_parameters(database_url, query):
+    separator = "&" if "?" in database_url else "?"
+    return f"{database_url}{separator}{query}"
+
+
+class ProxiedConnection:
+    def __init__(self, client_writer, *, is_frozen):
+        self.client_writer = client_writer
+        self.is_listening = False
+        # A frozen connection stays open, and discards the data of both directions.
+        self.is_frozen = is_frozen
+
+    async def copy_stream(self, reader, writer):
+        with closing(writer), suppress(ConnectionError):
+            while data := await reader.read(65536):
+                if b"LISTEN " in data:
+                    self.is_listening = True
+                if not self.is_frozen:
+                    writer.write(data)
+                    await writer.drain()
+
+
 class DatabaseProxy:
     def __init__(self, database_url):
         with psycopg.connect(database_url) as connection:
             self._target = connection.info.host, connection.info.port
         self._port = find_free_port()
-        self._writers = []
-        separator = "&" if "?" in database_url else "?"
-        self.database_url = f"{database_url}{separator}host={LOOPBACK_HOST}&port={self._port}"
+        self._connections = []
+        self.freezes_new_connections = False
+        self.database_url = add_url_parameters(
+            database_url, f"host={LOOPBACK_HOST}&port={self._port}&sslmode=disable"
+        )
 
     async def start_forwarding(self):
         self._server = await asyncio.start_server(self._handle_client, LOOPBACK_HOST, self._port)
 
-    def refuse_new_connections(self):
+    def reject_new_connections(self):
+        """Act as PostgreSQL does when the role has reached its connection limit."""
         self._server.close()
 
     def stop_forwarding(self):
-        self.refuse_new_connections()
-        for writer in self._writers:
-            writer.close()
+        self.reject_new_connections()
+        for connection in self._connections:
+            connection.client_writer.close()
+
+    def freeze_listen_connection(self):
+        for connection in self._connections:
+            connection.is_frozen = connection.is_listening
+
+    def freeze_all_connections(self):
+        self.freezes_new_connections = True
+        for connection in self._connections:
+            connection.is_frozen = True
 
     async def _handle_client(self, client_reader, client_writer):
-        self._writers.append(client_writer)
+        connection = ProxiedConnection(client_writer, is_frozen=self.freezes_new_connections)
+        self._connections.append(connection)
         host, port = self._target
         if host.startswith("/"):
             reader, writer = await asyncio.open_unix_connection(f"{host}/.s.PGSQL.{port}")
         else:
             reader, writer = await asyncio.open_connection(host, port)
         await asyncio.gather(
-            _copy_stream(client_reader, writer), _copy_stream(reader, client_writer)
+            connection.copy_stream(client_reader, writer),
+            connection.copy_stream(reader, client_writer),
         )
-
-
-async def _copy_stream(reader, writer):
-    with closing(writer), suppress(ConnectionError):
-        while data := await reader.read(65536):
-            writer.write(data)
-            await writer.drain()

@@ -8,19 +8,20 @@ import socketio
 
 from dev.settings import LOOPBACK_HOST
 from roomcue.server import build_server
+from tests.support.clients import MemberClient
 from tests.support.harness import TIMEOUT_SECONDS, open_harness, wait_until
 
 
 class SocketClient:
     def __init__(self, http_session):
         self.events = []
-        self.refusal_code = None
+        self.rejection_code = None
         self.is_closed = False
         self.client = socketio.AsyncClient(
             reconnection=False, handle_sigint=False, http_session=http_session
         )
         self.client.on("*", lambda name, payload: self.events.append((name, payload)))
-        self.client.on("connect_error", self._record_refusal)
+        self.client.on("connect_error", self._record_rejection)
         self.client.on("disconnect", self._record_close)
 
     def get_payloads(self, event_name):
@@ -33,19 +34,35 @@ class SocketClient:
     async def wait_for_event(self, event_name):
         return (await self.wait_for_events(event_name, 1))[0]
 
-    def _record_refusal(self, error):
-        self.refusal_code = error["data"]["code"]
+    def _record_rejection(self, error):
+        self.rejection_code = error["data"]["code"]
 
     def _record_close(self, reason):
         self.is_closed = True
 
 
 class LiveServer:
-    def __init__(self, harness, url, exit_stack):
+    def __init__(self, harness, uvicorn_server, exit_stack):
         self.harness = harness
         self.hub = harness.app.state.hub
-        self.url = url
+        self.scheduler = harness.app.state.scheduler.scheduler
+        port = uvicorn_server.servers[0].sockets[0].getsockname()[1]
+        self.url = f"http://{LOOPBACK_HOST}:{port}"
+        self._uvicorn_server = uvicorn_server
         self._exit_stack = exit_stack
+
+    def count_connections(self):
+        return len(self._uvicorn_server.server_state.connections)
+
+    def create_member_client(self, member):
+        """Return a client that calls this server with the session of `member`."""
+        session = {"sessionToken": member.token, "member": member.member}
+        return MemberClient(self.harness.http_client, session)
+
+    async def reconnect_socket(self, old_socket, member):
+        """Wait until the server has closed `old_socket` and accepts sockets again, and connect."""
+        await wait_until(lambda: old_socket.is_closed and self.hub.is_accepting_sockets)
+        return await self.connect_socket(member)
 
     async def connect_socket(self, member):
         return await self.attempt_handshake({"token": member.token})
@@ -67,9 +84,8 @@ async def run_live_server(database_url):
         task = asyncio.create_task(server.serve())
         try:
             await wait_until(lambda: server.started)
-            port = server.servers[0].sockets[0].getsockname()[1]
             async with AsyncExitStack() as exit_stack:
-                yield LiveServer(harness, f"http://{LOOPBACK_HOST}:{port}", exit_stack)
+                yield LiveServer(harness, server, exit_stack)
         finally:
             server.should_exit = True
             await task
