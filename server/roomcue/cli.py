@@ -1,6 +1,7 @@
 """The `roomcue` command."""
 
 import asyncio
+import sys
 from collections.abc import Awaitable, Callable
 from contextlib import aclosing
 from functools import wraps
@@ -17,6 +18,7 @@ from roomcue.auth.schemas import SignIn
 from roomcue.clock import get_system_time
 from roomcue.context import AppContext
 from roomcue.database import describe_database_error
+from roomcue.deployment_checks import run_checks
 from roomcue.errors import ApiError, get_validation_message
 from roomcue.invites.delivery import send_invite
 from roomcue.invites.schemas import InviteCreate
@@ -24,7 +26,7 @@ from roomcue.invites.service import create_invite
 from roomcue.mail.smtp_mailer import SmtpMailer
 from roomcue.members.schemas import MemberUpdate
 from roomcue.members.service import find_member_by_email, update_member
-from roomcue.migrations import apply_migrations, is_schema_current
+from roomcue.migrations import apply_migrations, check_schema_version
 from roomcue.offices import service as offices
 from roomcue.offices.models import Office, Plan
 from roomcue.offices.schemas import OfficeCreate, OfficeUpdate
@@ -56,9 +58,7 @@ class _CommandGroup(click.Group):
 
 def _load_checked_settings() -> Settings:
     settings = load_settings(Settings)
-    if not is_schema_current(settings.database_url):
-        message = "The database schema does not match this version. Run `roomcue migrate`."
-        raise click.ClickException(message)
+    check_schema_version(settings.database_url)
     return settings
 
 
@@ -104,6 +104,19 @@ def serve(host: str, port: int) -> None:
     settings = _load_checked_settings()
     click.echo(f"Starting Roomcue on {host}:{port}")
     run_server(create_app(settings, **_create_adapters(settings)), host, port)
+
+
+@main.command()
+@click.option("--email", required=True, help="The address that receives a test email.")
+def check_deployment(email: str) -> None:
+    """Try the database, the schema, the mail server, PUBLIC_URL and its WebSocket."""
+    exit_status = 0
+    for result in run_checks(load_settings(Settings), SignIn(email=email).email):
+        label = "OK" if result.has_passed else "FAILED"
+        click.echo(f"{label:8}{result.name}: {result.description}")
+        if not result.has_passed:
+            exit_status = 1
+    sys.exit(exit_status)
 
 
 @main.command()

@@ -1,8 +1,13 @@
+import asyncio
+
 import pytest
+from click.testing import CliRunner
 from hypothesis import HealthCheck, settings
 
 from dev.databases import create_temporary_database
+from dev.server_process import build_environment
 from dev.smtp_server import run_smtp_server
+from roomcue.cli import main
 from tests.support.harness import open_harness
 from tests.support.live_server import run_live_server
 
@@ -47,6 +52,21 @@ async def live_server(harness, database_url):
 async def smtp_server():
     async with run_smtp_server() as server:
         yield server
+
+
+@pytest.fixture
+def run_command(harness, database_url, smtp_server):
+    async def run_command(*arguments, **overrides):
+        environment = build_environment(database_url, smtp_server.port) | overrides
+        return await asyncio.to_thread(
+            CliRunner().invoke,
+            main,
+            list(map(str, arguments)),
+            env=environment,
+            catch_exceptions=False,
+        )
+
+    return run_command
 
 
 @pytest.fixture

@@ -1,16 +1,12 @@
-import asyncio
-
 import httpx
 import psycopg
 import pytest
-from click.testing import CliRunner
 from psycopg import sql
 
 from dev.databases import drop_database, get_database_name, get_database_url
 from dev.ports import find_free_port
-from dev.server_process import build_environment, run_server_process
+from dev.server_process import run_server_process
 from dev.smtp_server import get_body_text
-from roomcue.cli import main
 from roomcue.clock import get_system_time
 from tests.support.clients import get_error
 
@@ -20,21 +16,6 @@ OFFICE_OPTIONS = {
     "--plan": "basic",
     "--time-zone": "america/new york",
 }
-
-
-@pytest.fixture
-def run_command(harness, database_url, smtp_server):
-    async def run_command(*arguments, **overrides):
-        environment = build_environment(database_url, smtp_server.port) | overrides
-        return await asyncio.to_thread(
-            CliRunner().invoke,
-            main,
-            list(map(str, arguments)),
-            env=environment,
-            catch_exceptions=False,
-        )
-
-    return run_command
 
 
 def build_create_arguments(overrides=None):

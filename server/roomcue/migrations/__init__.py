@@ -31,11 +31,14 @@ def apply_migrations(database_url: str) -> None:
     command.upgrade(build_alembic_config(database_url), "head")
 
 
-def is_schema_current(database_url: str) -> bool:
+def check_schema_version(database_url: str) -> None:
+    """Raise `SettingsError` unless the database is at the newest migration."""
     scripts = ScriptDirectory.from_config(build_alembic_config(database_url))
     with create_migration_engine(database_url).connect() as connection:
         revision = MigrationContext.configure(connection).get_current_revision()
-    return revision == scripts.get_current_head()
+    if revision != scripts.get_current_head():
+        message = "The database schema does not match this version. Run `roomcue migrate`."
+        raise SettingsError(message)
 
 
 def _check_encoding(database_url: str) -> None:
