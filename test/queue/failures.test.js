@@ -1,3 +1,4 @@
+import { act } from "@testing-library/react-native";
 import { SECOND_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
@@ -28,7 +29,9 @@ describe("after a render error", () => {
   beforeEach(async () => {
     // React itself logs every error that a boundary catches.
     const consoleError = jest.spyOn(console, "error").mockImplementation();
-    app.device.getSession().store.setState({ openRequests: [{ ...request, note: { isText: false } }] });
+    act(() =>
+      app.device.getSession().store.setState({ openRequests: [{ ...request, note: { isText: false } }] }),
+    );
     await app.findByText("This screen couldn’t be shown");
     consoleError.mockRestore();
   });
