@@ -67,8 +67,7 @@ export const REQUEST_ACTIONS = {
     label: "I’ll take it",
     icon: "hand-left",
     confirmation: "You’re on the way",
-    isAllowed: (request, member) =>
-      isWaiting(request) && !isTimed(request) && member.isProvider && !isRecipient(request, member.id),
+    isAllowed: (request, member) => isWaiting(request) && !isTimed(request) && member.isProvider,
     getChanges: (tap) => ({
       ...getTargetChanges(createPersonTarget(tap.memberId)),
       ...getAcknowledgeChanges(tap),
@@ -108,9 +107,16 @@ export const REQUEST_ACTIONS = {
   },
 };
 
-/** @returns {RequestAction[]} */
-export const getAllowedActions = (request, member) =>
-  Object.keys(REQUEST_ACTIONS).filter((action) => REQUEST_ACTIONS[action].isAllowed(request, member));
+/**
+ * Returns the actions that get a button. A recipient gets "ack" in place of "claim".
+ * @returns {RequestAction[]}
+ */
+export const getAllowedActions = (request, member) => {
+  const actions = Object.keys(REQUEST_ACTIONS).filter((action) =>
+    REQUEST_ACTIONS[action].isAllowed(request, member),
+  );
+  return actions.includes("ack") ? actions.filter((action) => action !== "claim") : actions;
+};
 
 /** Returns the text for an accepted send or transition, given as an `OutboxEntry` or an `OutboxResult`. */
 export const getConfirmation = ({ kind, action, payload }) => {

@@ -90,7 +90,10 @@ describe("offline", () => {
 
   test("a send that is cancelled while Pending alerts nobody", async () => {
     const draft = office.createDraft({ signal: "Urgent", target: office.admin.target });
+    const post = jest.spyOn(device.getSession().httpClient, "post");
     const clientId = await device.getSession().sendSignal(draft);
+    const firstAttempt = await waitUntil(() => post.mock.results[0]);
+    await Promise.allSettled([firstAttempt.value]);
     await device.getSession().transitionRequest(clientId, "cancel");
 
     await device.replayOutbox();
