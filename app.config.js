@@ -1,7 +1,7 @@
 const unusedPermissions = require("./plugins/unusedPermissions");
 const application = require("./src/constants/application.json");
 
-const TONES = ["chime", "bell", "marimba", "ping"];
+const TONES = ["chime", "bell", "marimba", "ping", "urgent"];
 const BRAND_COLOR = "#1976D2";
 
 module.exports = {

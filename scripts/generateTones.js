@@ -58,6 +58,23 @@ const TONES = {
       [2, 0.1, 18],
     ],
   },
+  // For urgency 4: two bursts of three notes, a rhythm that no other tone has.
+  urgent: {
+    durationSeconds: 1.5,
+    notes: [
+      [0, 1568],
+      [0.15, 1109],
+      [0.3, 1568],
+      [0.7, 1568],
+      [0.85, 1109],
+      [1, 1568],
+    ],
+    partials: [
+      [1, 1, 7],
+      [2, 0.35, 9],
+      [3, 0.3, 11],
+    ],
+  },
 };
 
 const computeSample = ({ durationSeconds, notes, partials }, time) => {

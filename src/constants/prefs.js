@@ -8,7 +8,7 @@ export const DEFAULT_DEVICE_PREFS = {
 
 export const DEFAULT_WATCH_PREFS = { ...DEFAULT_DEVICE_PREFS, vibration: "pulse", sound: false };
 
-/** Each tone is the file `src/assets/tones/<key>.wav`. */
+/** The tones that a member can choose. Each is the file `src/assets/tones/<key>.wav`, as is "urgent". */
 export const TONE_LABELS = { chime: "Chime", bell: "Bell", marimba: "Marimba", ping: "Ping" };
 
 export const VIBRATION_LABELS = { off: "Off", short: "Short", long: "Long", pulse: "Pulse" };
@@ -19,6 +19,8 @@ export const VIBRATION_PATTERNS = {
   short: [0, 300],
   long: [0, 1200],
   pulse: [0, 180, 140, 180, 140, 180, 140, 180],
+  // For urgency 4. A member cannot choose it.
+  urgent: [0, 700, 150, 150, 150, 700, 150, 150, 150, 700],
 };
 
 /** How Settings names the current device, by its kind. */
