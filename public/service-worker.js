@@ -4,7 +4,7 @@
 const pendingResponses = [];
 
 const handleClick = async ({ action, notification }) => {
-  const response = { ...notification.data, action: action || "open", pressedAt: Date.now() };
+  const response = { ...notification.data, action, pressedAt: Date.now() };
   const [pages, locks] = await Promise.all([
     self.clients.matchAll({ type: "window", includeUncontrolled: true }),
     navigator.locks.query(),

@@ -1,119 +1,111 @@
 import { SECOND_MS } from "../constants/durations";
-import { isSilent } from "../domain/alertPrefs";
+import { getAlertPrefs, getUrgentPrefs, listPrefsRestrictions } from "../domain/alertPrefs";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer, createTimer } from "../sync/timers";
-import { EMPTY_ALERT_HISTORY, alertHistorySchema, invalidateContents } from "./planning/alertHistory";
-import { TEST_NOTIFICATION, createRejectionNotification } from "./planning/notifications";
+import {
+  EMPTY_ALERT_HISTORY,
+  alertHistorySchema,
+  invalidateContents,
+  recordAlert,
+} from "./planning/alertHistory";
 import { planAlerts } from "./planning/planAlerts";
+import { planReceipts } from "./planning/receipts";
 import { createReceiptSender } from "./receiptSender";
+import { createRejectionAlerts } from "./rejectionAlerts";
+import { startTestAlerts } from "./testAlerts";
 
 /**
  * Either function may reject; the runner then plans again after a backoff.
  * @typedef {object} Notifier
- * @property {(notification: import("./planning/notifications").AlertNotification, prefs: object) => Promise<void>} post
+ * @property {(notification: import("./planning/notifications").AlertNotification, prefs: object) =>
+ *   Promise<string[]>} post Resolves to the keys of `ALERT_RESTRICTIONS` that applied to this post.
  * @property {(id: string) => Promise<void>} dismiss
  */
 
+/**
+ * A phone, a computer, or the watch of a phone.
+ * @typedef {object} AlertDevice
+ * @property {string} id The id under which the server stores its preferences.
+ * @property {"phone" | "watch" | "desktop" | "web"} kind
+ * @property {Notifier} notifier
+ * @property {() => { isReachable: boolean, isInUse: boolean, canWatchNotify: boolean }} getStatus While
+ *   `isReachable` is false nothing is planned, so the device is alerted for what it missed when it returns.
+ * @property {(result: object) => boolean} shouldReportRejection Whether `getRejectionReporter` assigns the
+ *   `OutboxResult` to this device's notifications.
+ * @property {(requestClientId: string) => void} [showUnattendedToast]
+ */
+
 const POST_WAKE_LOCK_MS = 2 * SECOND_MS;
-// No rule dismisses these, so their ids are reused to stay below Android's limit on notifications.
-const MAX_REJECTION_NOTIFICATION_COUNT = 4;
 
 /**
- * Carries out `planAlerts` for one session on one device, the phone or its watch, until `stop` is called.
- * @param {object} options
- * @param {Notifier} options.notifier
- * @param {string} options.recordName The member's storage record that holds the history.
- * @param {string} options.deviceId Test alerts for this id are posted.
- * @param {string[]} options.sources As for `planAlerts`.
- * @param {(state: object) => object} options.selectPrefs
- * @param {() => boolean} [options.isPaused] While true nothing is planned, so the history does not advance.
- * @param {() => string[]} [options.getPendingSources] Returns `pendingSources` for `planAlerts`.
- * @param {() => boolean} [options.isForeground] As for `planAlerts`.
- * @param {(result: object) => boolean} options.shouldReportRejection Whether a rejected action gets a
- *   notification, which marks it as reported.
- * @param {(wasAlerted: boolean) => boolean} options.canConfirmDelivery Whether a request gets a receipt.
+ * Applies `planAlerts` and `planReceipts` for one session on one device, until `stop` is called.
+ * @param {{ session: object, adapters: object, device: AlertDevice }} options
  */
-export const startAlertRunner = ({
-  session,
-  scheduler,
-  notifier,
-  recordName,
-  deviceId,
-  sources,
-  selectPrefs,
-  isPaused = () => false,
-  getPendingSources = () => sources,
-  isForeground = () => true,
-  shouldReportRejection,
-  canConfirmDelivery,
-}) => {
+export const startAlertRunner = ({ session, adapters, device }) => {
+  const { scheduler, appVisibility, logError } = adapters;
+  const recordName = device.kind === "watch" ? "watchAlerts" : "alerts";
   const record = session.memberStorage.createRecord(recordName, alertHistorySchema);
+  const receiptSender = createReceiptSender({ session, adapters });
   let history = null;
   // A reboot or an update removes the device's notifications, so every start restores them.
   let isRestoreDue = true;
-  let rejectionCount = 0;
   let isStopped = false;
 
-  const receiptSender = createReceiptSender({
-    session,
-    scheduler,
-    canConfirm: ({ clientId }) =>
-      canConfirmDelivery(clientId in history.requests && !isSilent(selectPrefs(session.store.getState()))),
-  });
-
+  /** Resolves to the restrictions that applied to the post, the member's preferences included. */
   const postNotification = async (notification) => {
-    if (isStopped) return;
+    const prefs = getAlertPrefs(session.store.getState(), device.kind);
+    const prefsRestrictions = listPrefsRestrictions(prefs, device.kind);
+    if (isStopped || !prefs.notify) return prefsRestrictions;
     scheduler.acquireWakeLock(POST_WAKE_LOCK_MS);
-    await notifier.post(notification, selectPrefs(session.store.getState()));
-  };
-
-  const reportRejections = async (state) => {
-    for (const result of state.outboxResults) {
-      if (isStopped || result.isReported || !shouldReportRejection(result)) continue;
-      const id = `rejection.${rejectionCount % MAX_REJECTION_NOTIFICATION_COUNT}`;
-      await postNotification(createRejectionNotification(id, result, state));
-      rejectionCount += 1;
-      await session.markResultReported(result.clientId);
-    }
+    const postPrefs = notification.isUrgent ? getUrgentPrefs(prefs) : prefs;
+    const systemRestrictions = await device.notifier.post(notification, postPrefs);
+    return [...systemRestrictions, ...prefsRestrictions];
   };
 
   /** The history is saved after the posts, so a crash in between repeats an alert instead of losing it. */
   const applyPlan = async (plan) => {
-    for (const id of plan.dismissedIds) await notifier.dismiss(id);
+    let nextHistory = plan.history;
+    for (const id of plan.dismissedIds) await device.notifier.dismiss(id);
     for (const notification of plan.posts) {
       if (isStopped) return;
-      await postNotification(notification);
+      const restrictions = await postNotification(notification);
+      if (notification.isAudible) nextHistory = recordAlert(nextHistory, plan.alertedClientIds, restrictions);
     }
-    const hasChanged = JSON.stringify(plan.history) !== JSON.stringify(history);
-    history = plan.history;
+    if (plan.unattendedClientId) device.showUnattendedToast?.(plan.unattendedClientId);
+
+    const hasChanged = JSON.stringify(nextHistory) !== JSON.stringify(history);
+    history = nextHistory;
     if (hasChanged) await record.save(history);
   };
 
   const refresh = serializeTask(async () => {
     history ??= (await record.load()) ?? EMPTY_ALERT_HISTORY;
     const state = session.store.getState();
+    const { isReachable, isInUse, canWatchNotify } = device.getStatus();
     // Until the first fetch ends, the stored queue may list requests that have ended.
-    if (isStopped || isPaused() || !state.isLoaded || state.connectionStatus === "connecting") return;
+    if (isStopped || !isReachable || !state.isLoaded || state.connectionStatus === "connecting") return;
     if (isRestoreDue) history = invalidateContents(history);
     isRestoreDue = false;
 
+    const input = { state, now: session.getServerTime(), deviceKind: device.kind };
     const plan = planAlerts({
-      state,
+      ...input,
       history,
-      now: session.getServerTime(),
-      sources,
-      pendingSources: getPendingSources(),
-      isEnabled: selectPrefs(state).notify,
-      isForeground: isForeground(),
+      isForeground: appVisibility.isForeground(),
+      canWatchNotify,
     });
     if (plan.nextPlanTime === Infinity) planTimer.cancel();
-    else planTimer.start(plan.nextPlanTime - session.getServerTime());
+    else planTimer.start(plan.nextPlanTime - input.now);
 
+    // If the plan fails, `plan.history` has its new request records, in which no alert is recorded.
+    let receiptHistory = plan.history;
     try {
       await applyPlan(plan);
-      await reportRejections(session.store.getState());
+      receiptHistory = history;
+      if (!isStopped) await reportRejections();
       retryTimer.reset();
-    } catch {
+    } catch (error) {
+      logError(error, `Updating the notifications of the ${device.kind} device failed`);
       // Part of the plan may have taken effect, so each of its notifications is posted or dismissed again.
       history = invalidateContents({
         ...history,
@@ -121,11 +113,16 @@ export const startAlertRunner = ({
       });
       if (!isStopped) retryTimer.start();
     }
-    receiptSender.flush();
+
+    const canSend = !isStopped && state.connectionStatus !== "offline";
+    receiptSender.setReceipts(canSend ? planReceipts({ ...input, history: receiptHistory, isInUse }) : []);
   });
 
   const planTimer = createTimer(scheduler, refresh);
   const retryTimer = createRetryTimer(scheduler, refresh);
+  const reportRejections = createRejectionAlerts({ session, device, postNotification });
+  const testAlerts = startTestAlerts({ session, adapters, device, postNotification });
+  const unsubscribeFromStore = session.store.subscribe(() => refresh());
 
   /** Posts every current notification again, without sound. */
   const restore = () => {
@@ -133,23 +130,17 @@ export const startAlertRunner = ({
     return refresh();
   };
 
-  const unsubscribeFromStore = session.store.subscribe(() => refresh());
-  const unsubscribeFromTestAlerts = session.subscribeToTestAlerts((targetDeviceId) => {
-    // A test alert is not retried: its absence is the test's result.
-    if (targetDeviceId === deviceId) postNotification(TEST_NOTIFICATION).catch(() => {});
-  });
-
-  /** Resolves once the last post has ended. The notifications stay. */
+  /** Resolves when the last post has ended. The posted notifications are not dismissed. */
   const stop = () => {
     isStopped = true;
     unsubscribeFromStore();
-    unsubscribeFromTestAlerts();
+    testAlerts.stop();
     planTimer.cancel();
     retryTimer.reset();
-    receiptSender.stop();
+    receiptSender.setReceipts([]);
     return refresh();
   };
 
   refresh();
-  return { refresh, restore, postNotification, stop };
+  return { refresh, restore, postNotification, runTestAlert: testAlerts.run, stop };
 };

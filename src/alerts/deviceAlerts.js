@@ -1,7 +1,9 @@
 import { createStore } from "zustand/vanilla";
-import { omitPrefsEntries } from "../domain/pendingActions";
+import { getAlertPrefs } from "../domain/alertPrefs";
 import { serializeTask } from "../sync/serializeTask";
-import { createSignedOutNotification } from "./planning/notifications";
+import { isButtonAction } from "./planning/buttons";
+import { planSignOutAlerts } from "./planning/connectionAlerts";
+import { findRejectionReporter } from "./rejectionAlerts";
 import { createRestrictionMonitor } from "./restrictionMonitor";
 import { startSessionAlerts } from "./sessionAlerts";
 import { createStatusReporter } from "./statusReporter";
@@ -9,21 +11,24 @@ import { createStatusReporter } from "./statusReporter";
 /**
  * A tap on a notification or on one of its buttons.
  * @typedef {object} NotificationResponse
- * @property {"open" | "ack" | "done"} action
+ * @property {string} action A `ButtonAction`. Any other value is a tap on the notification itself.
  * @property {string} memberId The member for whom the notification was posted.
  * @property {string | null} requestClientId
+ * @property {string} [tabName]
  * @property {number} pressedAt The device's time in epoch milliseconds.
- * @property {string} [clientId] For a press that may be reported again.
+ * @property {string} [clientId] Identifies a press that the platform may report more than once.
  */
 
+const EMPTY_STATE = { isSetupDue: false, destination: null, unattendedClientId: null };
+
 /**
- * Alerts the signed-in member on this device. Its store holds what the screens have yet to do:
- * `isSetupDue` after a sign-in, and the `openedRequestClientId` of a tapped notification.
+ * Alerts the signed-in member on this device. Its store holds what the screens have yet to do: ask for
+ * permissions (`isSetupDue`), navigate to the `destination` of a tapped notification, and show a toast for the
+ * request `unattendedClientId`.
  */
 export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
-  const { notifier, notificationResponses, alertRestrictions, appVisibility } = adapters;
-  const store = createStore(() => ({ isSetupDue: false, openedRequestClientId: null }));
-  const statusReporter = createStatusReporter(adapters);
+  const { notifier, notificationResponses, alertRestrictions, appVisibility, logError } = adapters;
+  const store = createStore(() => EMPTY_STATE);
   let session = null;
   let sessionAlerts = null;
   let unsubscribeFromSession = null;
@@ -33,30 +38,48 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
 
   const getSessionState = () => client.store.getState().session?.store.getState() ?? null;
 
-  const restrictionMonitor = createRestrictionMonitor({
-    alertRestrictions,
-    getPrefs: () => getSessionState()?.devicePrefs,
-  });
+  /** A room's computer never alerts, so it has no restrictions to report. */
+  const getMonitoredPrefs = () => {
+    const state = getSessionState();
+    return state && !state.member?.roomId ? state.devicePrefs : null;
+  };
+
+  const restrictionMonitor = createRestrictionMonitor({ adapters, getPrefs: getMonitoredPrefs });
+
+  const statusReporter = createStatusReporter(adapters, () => ({
+    state: getSessionState(),
+    signOutReason: client.store.getState().signOutReason,
+    restrictions: restrictionMonitor.store.getState().restrictions,
+  }));
+
+  const showUnattendedToast = (unattendedClientId) => store.setState({ unattendedClientId });
 
   const handleStateChange = (state, previousState) => {
-    statusReporter.reportState(state);
-    if (state.devicePrefs !== previousState.devicePrefs) restrictionMonitor.refresh();
+    statusReporter.reportStatus();
+    const hasLoaded = state.isLoaded && !previousState.isLoaded;
+    if (hasLoaded || state.devicePrefs !== previousState.devicePrefs) restrictionMonitor.refresh();
   };
 
-  /** An expired session keeps its outbox, and the removal of "Not sent yet" would look like delivery. */
-  const reportKeptEntries = async ({ store: sessionStore, memberId }) => {
+  const postSignOutAlerts = async ({ store: sessionStore, memberId, device, getServerTime }) => {
     const state = sessionStore.getState();
-    const entries = omitPrefsEntries(state.outboxEntries);
-    if (entries.length === 0 || !state.devicePrefs.notify) return;
-    await notifier.post({ ...createSignedOutNotification(entries, state), memberId }, state.devicePrefs);
+    const prefs = getAlertPrefs(state, device.kind);
+    const { signOutReason } = client.store.getState();
+    if (!signOutReason || !prefs.notify) return;
+    for (const notification of planSignOutAlerts({ state, signOutReason, now: getServerTime() })) {
+      await notifier.post({ ...notification, memberId }, prefs);
+    }
   };
 
+  /** Never rejects, because a failure must not leave the next member without alerts. */
   const resetNotifications = async (previousSession) => {
-    // A start keeps the resumed session's notifications, and in the background the report of kept entries.
+    // A start keeps the resumed session's notifications, and a start in the background the sign-out alerts.
     if (isStarting && (session || !appVisibility.isForeground())) return;
-    await notifier.dismissAll();
-    const hasExpired = client.store.getState().signOutReason === "session_expired";
-    if (previousSession && hasExpired) await reportKeptEntries(previousSession);
+    try {
+      await notifier.dismissAll();
+      if (previousSession) await postSignOutAlerts(previousSession);
+    } catch (error) {
+      logError(error, "Resetting the notifications for a change of session failed");
+    }
   };
 
   const switchSession = serializeTask(async () => {
@@ -67,20 +90,29 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
     unsubscribeFromSession?.();
     await sessionAlerts?.stop();
     sessionAlerts = null;
-    // After `stop` the member is still signed in, so the notifications and the service stay.
-    if (!isRunning) return;
+    if (!isRunning) {
+      // After `stop` the member is still signed in, so the notifications and the service stay.
+      statusReporter.resetWindowTitle();
+      return;
+    }
 
     unsubscribeFromSession = session?.store.subscribe(handleStateChange);
-    statusReporter.reportState(getSessionState());
-    // A failure must not leave the next member without alerts.
-    await resetNotifications(previousSession).catch(() => {});
+    statusReporter.reportStatus();
+    await resetNotifications(previousSession);
     await restrictionMonitor.refresh();
-    if (session) sessionAlerts = startSessionAlerts({ session, watchRelay, adapters, restrictionMonitor });
+    if (!session) return;
+    sessionAlerts = startSessionAlerts({
+      session,
+      watchRelay,
+      adapters,
+      restrictionMonitor,
+      showUnattendedToast,
+    });
   });
 
   const handleClientChange = (state, previousState) => {
     if (state.session === previousState.session) return;
-    store.setState({ isSetupDue: state.session !== null, openedRequestClientId: null });
+    store.setState({ ...EMPTY_STATE, isSetupDue: state.session !== null });
     switchSession();
   };
 
@@ -89,23 +121,25 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
     if (!appVisibility.isForeground()) return;
     sessionAlerts?.recordUse();
     restrictionMonitor.refresh();
-    statusReporter.reportState(getSessionState(), { isForced: true });
+    statusReporter.restartService();
   };
 
   /** @param {NotificationResponse} response */
   const handleResponse = async (response) => {
     if (!sessionAlerts || response.memberId !== session?.memberId) return;
-    if (response.action === "open") store.setState({ openedRequestClientId: response.requestClientId });
-    else await sessionAlerts.handleButtonPress(response);
+    const { action, requestClientId, tabName } = response;
+    if (isButtonAction(action)) await sessionAlerts.handleButtonPress(response);
+    else store.setState({ destination: { requestClientId, tabName } });
   };
 
-  /** Call it after `client.start`, so that a press from before this process finds its session. */
+  /** Call it after `client.start`, so that a press that was stored before this process finds its session. */
   const start = async () => {
     isRunning = true;
     unsubscribeFunctions = [
       client.store.subscribe(handleClientChange),
       appVisibility.subscribe(handleVisibilityChange),
       alertRestrictions.subscribe(restrictionMonitor.refresh),
+      restrictionMonitor.store.subscribe(statusReporter.reportStatus),
     ];
     isStarting = true;
     await switchSession();
@@ -119,5 +153,16 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
     return switchSession();
   };
 
-  return { store, restrictionMonitor, recordUse: () => sessionAlerts?.recordUse(), start, stop };
+  const getRejectionReporter = (result, state) =>
+    findRejectionReporter(result, { state, watchRelay, adapters, restrictionMonitor });
+
+  return {
+    store,
+    restrictionMonitor,
+    recordUse: () => sessionAlerts?.recordUse(),
+    runTestAlert: () => sessionAlerts.runTestAlert(),
+    getRejectionReporter,
+    start,
+    stop,
+  };
 };

@@ -1,52 +1,53 @@
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
-import { getWaitingRequests } from "../domain/requestRules";
 import { postReceipt } from "../services/requestService";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer } from "../sync/timers";
 
+// The server removes a request's receipts in a later version, after which the same receipt is sent again.
+const getReceiptKey = ({ request, deliveryKind }) => [request.id, request.version, deliveryKind].join();
+
 /**
- * Confirms delivery of the Waiting requests that `canConfirm` accepts. Receipts stay out of the outbox:
- * the queue itself says which are missing, and none may delay an answer.
+ * Sends the receipts that `planReceipts` returns. They bypass the outbox, because the queue itself shows which
+ * are missing, and because a receipt must not delay an answer.
  */
-export const createReceiptSender = ({ session, scheduler, canConfirm }) => {
-  // By request id. The server clears `deliveredAt` in a later version when a recipient is removed.
-  const confirmedVersions = new Map();
-  let isStopped = false;
+export const createReceiptSender = ({ session, adapters: { scheduler, logError } }) => {
+  let dueReceipts = [];
+  let sentKeys = new Set();
 
-  // A sender can be a recipient of their own signal, which proves no delivery to a teammate.
-  const isSentToOthers = ({ senderId, targetMemberId }) =>
-    senderId === session.memberId && targetMemberId !== session.memberId;
+  const findUnsentReceipt = () => dueReceipts.find((receipt) => !sentKeys.has(getReceiptKey(receipt)));
 
-  const findUnconfirmedRequest = () => {
-    const { openRequests, connectionStatus } = session.store.getState();
-    if (isStopped || connectionStatus === "offline") return undefined;
-    return getWaitingRequests(openRequests, session.memberId)
-      .filter(({ id, version, deliveredAt }) => !deliveredAt && confirmedVersions.get(id) !== version)
-      .find((request) => !isSentToOthers(request) && canConfirm(request));
+  /** Resolves to false when `receipt` has to be sent again. */
+  const sendReceipt = async ({ request, deliveryKind }) => {
+    scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
+    try {
+      await postReceipt(session.httpClient, request.id, { deliveryKind });
+      return true;
+    } catch (error) {
+      logError(error, `Sending the receipt for request ${request.id} failed`);
+      return !error.isRetryable;
+    }
   };
 
   const flush = serializeTask(async () => {
-    for (let request = findUnconfirmedRequest(); request; request = findUnconfirmedRequest()) {
-      scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
-      try {
-        await postReceipt(session.httpClient, request.id);
-      } catch (error) {
-        if (error.isRetryable) {
-          if (!isStopped) retryTimer.start();
-          return;
-        }
+    for (let receipt = findUnsentReceipt(); receipt; receipt = findUnsentReceipt()) {
+      const isSettled = await sendReceipt(receipt);
+      if (!isSettled) {
+        if (dueReceipts.length > 0) retryTimer.start();
+        return;
       }
-      confirmedVersions.set(request.id, request.version);
-      retryTimer.reset();
+      sentKeys.add(getReceiptKey(receipt));
     }
+    retryTimer.reset();
   });
 
   const retryTimer = createRetryTimer(scheduler, flush);
 
-  const stop = () => {
-    isStopped = true;
-    retryTimer.reset();
+  /** Replaces the receipts to send. */
+  const setReceipts = (receipts) => {
+    dueReceipts = receipts;
+    sentKeys = new Set(receipts.map(getReceiptKey).filter((key) => sentKeys.has(key)));
+    flush();
   };
 
-  return { flush, stop };
+  return { setReceipts };
 };

@@ -1,72 +1,80 @@
-import { MINUTE_MS, ROW_MOVE_GUARD_MS } from "../constants/durations";
+import { MINUTE_MS } from "../constants/durations";
+import { isOutputBlocked } from "../domain/deliveryKind";
 import { startAlertRunner } from "./alertRunner";
+import { createButtonGuard } from "./buttonGuard";
+import { enqueueButtonPress } from "./buttonPresses";
 import { ENDED_REQUEST_NOTIFICATION } from "./planning/notifications";
+import { findRejectionReporter } from "./rejectionAlerts";
+import { createSessionNotifier } from "./sessionNotifier";
+import { describeRestrictions } from "./testAlerts";
 
 const RECENT_USE_MS = MINUTE_MS;
-const DEVICE_SOURCES = ["app", "notification"];
 
-/** One session's alerts on this phone or computer, with the rules for its buttons and its receipts. */
-export const startSessionAlerts = ({ session, watchRelay, adapters, restrictionMonitor }) => {
-  const { scheduler, notifier, appVisibility } = adapters;
+/** Whether the system hides notifications. The runner retries a failed post, so that is not counted. */
+const isHiddenBySystem = ({ restrictions }) =>
+  isOutputBlocked(
+    "display",
+    restrictions.filter((name) => name !== "notifierFailed"),
+  );
+
+/** Runs one session's alerts on this phone or computer, and handles the presses of their buttons. */
+export const startSessionAlerts = ({
+  session,
+  watchRelay,
+  adapters,
+  restrictionMonitor,
+  showUnattendedToast,
+}) => {
+  const { scheduler, appVisibility } = adapters;
+  const buttonGuard = createButtonGuard();
   let lastUseTime = -Infinity;
-  let lastPress = null;
 
-  const isRecentlyUsed = () => Math.abs(scheduler.getTime() - lastUseTime) < RECENT_USE_MS;
+  const isInUse = () =>
+    appVisibility.isForeground() && Math.abs(scheduler.getTime() - lastUseTime) < RECENT_USE_MS;
 
-  // Battery optimization delays an alert but does not silence one that has arrived.
-  const canAlertAudibly = () =>
-    session.device.kind === "phone" &&
-    restrictionMonitor.store.getState().restrictions.every((name) => name === "batteryOptimization");
-
-  const post = async (notification, prefs) => {
-    // Do Not Disturb can start while the phone is locked, and no event reports that.
-    if (notification.isAudible) await restrictionMonitor.refresh();
-    await notifier.post({ ...notification, memberId: session.memberId }, prefs);
+  const shouldReportRejection = (result) => {
+    const state = session.store.getState();
+    return (
+      findRejectionReporter(result, { state, watchRelay, adapters, restrictionMonitor }) === "notification"
+    );
   };
 
   const runner = startAlertRunner({
     session,
-    scheduler,
-    notifier: { post, dismiss: notifier.dismiss },
-    recordName: "alerts",
-    deviceId: session.device.id,
-    sources: DEVICE_SOURCES,
-    selectPrefs: (state) => state.devicePrefs,
-    isForeground: appVisibility.isForeground,
-    // The phone reports on the watch's taps while the watch cannot.
-    getPendingSources: () => (watchRelay.canNotify() ? DEVICE_SOURCES : [...DEVICE_SOURCES, "watch"]),
-    shouldReportRejection: (result) =>
-      result.source === "notification" || (watchRelay.isLateResult(result) && !watchRelay.canNotify()),
-    canConfirmDelivery: (wasAlerted) => isRecentlyUsed() || (wasAlerted && canAlertAudibly()),
+    adapters,
+    device: {
+      id: session.device.id,
+      kind: session.device.kind,
+      notifier: createSessionNotifier({ session, adapters, restrictionMonitor, buttonGuard }),
+      getStatus: () => ({ isReachable: true, isInUse: isInUse(), canWatchNotify: watchRelay.canNotify() }),
+      shouldReportRejection,
+      showUnattendedToast,
+    },
   });
 
-  // Whatever was posted without permission never appeared.
   const unsubscribeFromRestrictions = restrictionMonitor.store.subscribe((state, previousState) => {
-    if (previousState.restrictions.some((name) => !state.restrictions.includes(name))) runner.restore();
+    if (isHiddenBySystem(previousState) && !isHiddenBySystem(state)) runner.restore();
   });
 
   const unsubscribeFromWatch = watchRelay.store.subscribe(() => runner.refresh());
 
   const recordUse = () => {
-    const wasRecentlyUsed = isRecentlyUsed();
+    const wasInUse = isInUse();
     lastUseTime = scheduler.getTime();
-    if (!wasRecentlyUsed) runner.refresh();
+    if (!wasInUse) runner.refresh();
   };
 
-  /** Resolves once the answer is stored in the outbox. */
+  /** Resolves when the press has been stored in the outbox or ignored. */
   const handleButtonPress = async (press) => {
-    const { requestClientId, action, clientId, pressedAt } = press;
-    // After "On my way", Done takes its position, so the second tap of a double tap would finish the request.
-    const isDoubleTap =
-      lastPress?.requestClientId === requestClientId &&
-      Math.abs(pressedAt - lastPress.pressedAt) < ROW_MOVE_GUARD_MS;
-    if (isDoubleTap) return;
-    lastPress = press;
-    const enqueueAnswer = () =>
-      session.transitionRequest(requestClientId, action, { clientId, source: "notification" });
-    // A cache that could not be written or read lacks the request until a fetch.
-    const entryId = (await enqueueAnswer()) ?? (await session.refresh().then(enqueueAnswer));
-    if (entryId === null) await runner.postNotification(ENDED_REQUEST_NOTIFICATION);
+    if (!buttonGuard.acceptPress(press)) return;
+    const entryClientId = await enqueueButtonPress(press, { session, scheduler });
+    if (entryClientId === null) await runner.postNotification(ENDED_REQUEST_NOTIFICATION);
+  };
+
+  /** The test alert uses the routine channel, so the restrictions of the urgent channel are added. */
+  const runTestAlert = async () => {
+    const problems = await runner.runTestAlert();
+    return [...problems, ...describeRestrictions(restrictionMonitor.listUrgentOnlyRestrictions())];
   };
 
   const stop = () => {
@@ -75,5 +83,5 @@ export const startSessionAlerts = ({ session, watchRelay, adapters, restrictionM
     return runner.stop();
   };
 
-  return { refresh: runner.refresh, recordUse, handleButtonPress, stop };
+  return { refresh: runner.refresh, recordUse, handleButtonPress, runTestAlert, stop };
 };

@@ -19,4 +19,5 @@ export const createRequest = (httpClient, body) => httpClient.post("/requests", 
 export const postTransition = (httpClient, requestId, body) =>
   httpClient.post(`/requests/${requestId}/transition`, body);
 
-export const postReceipt = (httpClient, requestId) => httpClient.post(`/requests/${requestId}/receipt`);
+export const postReceipt = (httpClient, requestId, body) =>
+  httpClient.post(`/requests/${requestId}/receipt`, body);

@@ -1,5 +1,6 @@
 import { shallow } from "zustand/vanilla/shallow";
 import { startAlertRunner } from "../alerts/alertRunner";
+import { getRejectionReporter } from "../domain/rejectionReporter";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer } from "../sync/timers";
 import { getSessionStatus } from "./snapshot";
@@ -44,18 +45,34 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
 
   const retryTimer = createRetryTimer(scheduler, removeStaleNotifications);
 
+  const post = async (notification, prefs) => {
+    await notifier.post(notification, prefs);
+    const { areNotificationsEnabled, wasAlertAudible } = relayStore.getState();
+    if (!areNotificationsEnabled) return ["watchNotificationsOff"];
+    return wasAlertAudible ? [] : ["watchSilenced"];
+  };
+
+  const getStatus = () => ({
+    isReachable: getWatchState().isReachable,
+    isInUse: false,
+    canWatchNotify: canNotify(),
+  });
+
+  // The response to a tap reports every result that is not late.
+  const shouldReportRejection = (result) =>
+    isLateResult(result) && getRejectionReporter(result, { canWatchReport: canNotify() }) === "watch";
+
   const startRunner = (session) =>
     startAlertRunner({
       session,
-      scheduler,
-      notifier,
-      recordName: "watchAlerts",
-      deviceId: session.device.watchId,
-      sources: ["watch"],
-      selectPrefs: (state) => state.watchPrefs,
-      isPaused: () => !getWatchState().isReachable,
-      shouldReportRejection: (result) => isLateResult(result) && canNotify(),
-      canConfirmDelivery: (wasAlerted) => wasAlerted && canNotify() && relayStore.getState().wasAlertAudible,
+      adapters,
+      device: {
+        id: session.device.watchId,
+        kind: "watch",
+        notifier: { post, dismiss: notifier.dismiss },
+        getStatus,
+        shouldReportRejection,
+      },
     });
 
   const update = serializeTask(async () => {
@@ -74,5 +91,5 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
     runner?.restore();
   });
 
-  return { update, canNotify };
+  return { update, canNotify, runTestAlert: () => runner.runTestAlert() };
 };

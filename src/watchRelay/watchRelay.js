@@ -128,5 +128,14 @@ export const createWatchRelay = ({ client, adapters }) => {
     await updateWatch();
   };
 
-  return { store, canNotify: alerts.canNotify, isLateResult, markAppOpened, refreshPeerStatus, start, stop };
+  return {
+    store,
+    canNotify: alerts.canNotify,
+    runTestAlert: alerts.runTestAlert,
+    isLateResult,
+    markAppOpened,
+    refreshPeerStatus,
+    start,
+    stop,
+  };
 };

@@ -20,6 +20,7 @@ jest.mock("expo-battery", () => ({ isBatteryOptimizationEnabledAsync: jest.fn() 
 jest.mock("expo-haptics", () => ({}));
 
 const server = setUpRestartableServer();
+const logError = jest.fn();
 let nativeModule;
 let office;
 
@@ -47,14 +48,14 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
     phone = await startDevice(server, {
       member: office.providerB,
       scheduler,
-      notifier: createAndroidNotifier(scheduler),
-      notificationResponses: createAndroidResponses(nativeModule),
-      alertRestrictions: createAndroidRestrictions({ hasBackgroundService: true }),
+      notifier: createAndroidNotifier({ scheduler, logError }),
+      notificationResponses: createAndroidResponses(nativeModule, { scheduler, logError }),
+      alertRestrictions: createAndroidRestrictions(nativeModule),
     });
     phone.appVisibility.setForeground(false);
   });
 
-  test("posts a signal with two buttons that do not open the app", async () => {
+  test("posts a signal with three buttons that do not open the app", async () => {
     const notification = await waitForNotification(await office.createRequest());
 
     expect(notification).toMatchObject({
@@ -63,6 +64,7 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
       buttons: [
         { buttonTitle: "On my way", options: { opensAppToForeground: false } },
         { buttonTitle: "Done", options: { opensAppToForeground: false } },
+        { buttonTitle: "Busy 10 min", options: { opensAppToForeground: false } },
       ],
     });
   });
@@ -121,14 +123,14 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
       await phone.restart(() => androidSystem.sendResponse(notification, DEFAULT_ACTION_IDENTIFIER));
     });
 
-    test("opens its request", () => {
-      expect(phone.runtime.deviceAlerts.store.getState().openedRequestClientId).toBe(request.clientId);
+    test("navigates to its request", () => {
+      expect(phone.runtime.deviceAlerts.store.getState().destination.requestClientId).toBe(request.clientId);
     });
 
-    test("does not open it again after a restart", async () => {
+    test("does not navigate again after a restart", async () => {
       await phone.restart();
 
-      expect(phone.runtime.deviceAlerts.store.getState().openedRequestClientId).toBeNull();
+      expect(phone.runtime.deviceAlerts.store.getState().destination).toBeNull();
     });
   });
 
@@ -139,6 +141,30 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
 
     const { channel } = await waitForNotification(await office.createRequest());
     expect(channel.vibrationPattern).toEqual([0, 180, 140, 180, 140, 180, 140, 180]);
+  });
+
+  test("posts urgency 4 on a channel with its own tone and vibration", async () => {
+    const { channel } = await waitForNotification(await office.createRequest({ signal: "Urgent" }));
+
+    expect(channel).toMatchObject({
+      name: "Urgent signals",
+      sound: "urgent.wav",
+      vibrationPattern: [0, 700, 150, 150, 150, 700, 150, 150, 150, 700],
+    });
+  });
+
+  test.each([
+    [{ sound: false }, { name: "Urgent signals (No sound)", sound: null, enableVibrate: true }],
+    [
+      { vibration: "off" },
+      { name: "Urgent signals (No vibration)", sound: "urgent.wav", enableVibrate: false },
+    ],
+  ])("follows the preference %j for urgency 4", async (prefs, expectedChannel) => {
+    await phone.getSession().updateDevicePrefs(prefs);
+
+    const { channel } = await waitForNotification(await office.createRequest({ signal: "Urgent" }));
+
+    expect(channel).toMatchObject(expectedChannel);
   });
 
   test("vibrates with sound off", async () => {
@@ -154,7 +180,7 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
 test("without the local native modules, a notification's button still answers", async () => {
   office = await createOffice(server);
   const { scheduler, notifier, notificationResponses, alertRestrictions, backgroundService } =
-    createAndroidAdapters({ serverUrl: server.url });
+    createAndroidAdapters({ serverUrl: server.url, logError });
   await startDevice(server, {
     member: office.providerB,
     scheduler,

@@ -1,6 +1,7 @@
 import { isBatteryOptimizationEnabledAsync } from "expo-battery";
 import { createAndroidRestrictions } from "../../src/adapters/android/androidRestrictions";
 import { DEFAULT_DEVICE_PREFS } from "../../src/constants/prefs";
+import { createFakeBackgroundServiceModule } from "../fakes/fakeBackgroundServiceModule";
 import { AndroidImportance, androidSystem } from "../fakes/fakeExpoNotifications";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
@@ -8,7 +9,10 @@ jest.mock("expo-notifications", () => jest.requireActual("../fakes/fakeExpoNotif
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-battery", () => ({ isBatteryOptimizationEnabledAsync: jest.fn() }));
 
-const restrictions = createAndroidRestrictions({ hasBackgroundService: true });
+const RINGER_MODES = { silent: 0, vibrate: 1 };
+
+const nativeModule = createFakeBackgroundServiceModule();
+const restrictions = createAndroidRestrictions(nativeModule);
 
 beforeEach(() => {
   androidSystem.reset();
@@ -35,6 +39,12 @@ describe("restrictions", () => {
       { channels: createChannels({ importance: AndroidImportance.LOW }) },
       ["channelSilenced"],
     ],
+    [
+      "a channel whose sound and vibration were both switched off",
+      { channels: createChannels({ sound: null, enableVibrate: false }) },
+      ["channelSilenced"],
+    ],
+    ["a channel that only vibrates", { channels: createChannels({ sound: null, enableVibrate: true }) }, []],
     ["Do Not Disturb", { interruptionFilter: 2 }, ["doNotDisturb"]],
     [
       "Do Not Disturb with an exception for signals",
@@ -50,6 +60,22 @@ describe("restrictions", () => {
     Object.assign(androidSystem, systemState);
 
     expect(await restrictions.list(DEFAULT_DEVICE_PREFS)).toEqual(expectedRestrictions);
+  });
+
+  test.each([
+    ["silent", ["ringerSilent"]],
+    ["vibrate", []],
+  ])("for the ringer mode %s are %j", async (mode, expectedRestrictions) => {
+    nativeModule.getRingerMode.mockReturnValueOnce(RINGER_MODES[mode]);
+
+    expect(await restrictions.list(DEFAULT_DEVICE_PREFS)).toEqual(expectedRestrictions);
+  });
+
+  test("omit the silent ringer mode that Android reports during Do Not Disturb", async () => {
+    nativeModule.getRingerMode.mockReturnValueOnce(RINGER_MODES.silent);
+    androidSystem.interruptionFilter = 2;
+
+    expect(await restrictions.list(DEFAULT_DEVICE_PREFS)).toEqual(["doNotDisturb"]);
   });
 
   test("include battery optimization", async () => {

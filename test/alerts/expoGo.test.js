@@ -16,14 +16,16 @@ beforeEach(() => {
 });
 
 test("Expo Go posts a notification although its channel calls fail", async () => {
-  await createAndroidNotifier(createFakeScheduler()).post(TEST_NOTIFICATION, DEFAULT_DEVICE_PREFS);
+  const notifier = createAndroidNotifier({ scheduler: createFakeScheduler(), logError: jest.fn() });
+
+  await notifier.post(TEST_NOTIFICATION, DEFAULT_DEVICE_PREFS);
 
   expect(androidSystem.visibleNotifications.get("test").content.title).toBe("Test alert");
 });
 
 test("Expo Go reports a missing permission although its channel calls fail", async () => {
   androidSystem.permission = { status: "denied", granted: false, canAskAgain: true };
-  const restrictions = createAndroidRestrictions({ hasBackgroundService: false });
+  const restrictions = createAndroidRestrictions(null);
 
   expect(await restrictions.list(DEFAULT_DEVICE_PREFS)).toEqual(["permissionNeeded"]);
 });

@@ -22,7 +22,9 @@ export const createFakeRestrictions = () => {
   const { subscribe, emit } = createEmitter();
   const restrictions = {
     names: [],
-    list: async () => restrictions.names,
+    /** Restrictions of only the channel for urgency 4. */
+    urgentNames: [],
+    list: async ({ tone }) => [...restrictions.names, ...(tone === "urgent" ? restrictions.urgentNames : [])],
     resolve: async (resolvedName) => {
       restrictions.names = restrictions.names.filter((name) => name !== resolvedName);
     },
@@ -66,5 +68,5 @@ export const createFakeAlertAdapters = () => ({
   alertRestrictions: createFakeRestrictions(),
   alertPreview: { playTone: jest.fn(), playVibration: jest.fn() },
   backgroundService: createFakeBackgroundService(),
-  showWaitingCount: null,
+  setWindowTitle: jest.fn(),
 });

@@ -34,6 +34,8 @@ export const createFakeBackgroundServiceModule = () => {
     },
     acquireWakeLock: () => {},
     getElapsedTime: () => performance.now() + offsetMs,
+    // `AudioManager.RINGER_MODE_NORMAL`
+    getRingerMode: jest.fn(() => 2),
     setTimer: jest.fn(setTimer),
     cancelTimer,
     listButtonPresses: () => [...presses.values()],
@@ -49,10 +51,7 @@ export const createFakeBackgroundServiceModule = () => {
     /** As `ButtonPressReceiver` does. */
     storeButtonPress: ({ content }, action) => {
       const clientId = randomUUID();
-      presses.set(
-        clientId,
-        JSON.stringify({ clientId, action, pressedAt: performance.now(), data: content.data }),
-      );
+      presses.set(clientId, JSON.stringify({ clientId, action, pressedAt: Date.now(), data: content.data }));
       emitter.emit("onButtonPressesChange");
     },
   };

@@ -41,11 +41,11 @@ export const createAndroidAdapters = ({ serverUrl, logError }) => {
     links: androidLinks,
     appVisibility,
     instanceLock: uncontendedLock,
-    notifier: createAndroidNotifier(scheduler),
-    notificationResponses: createAndroidResponses(backgroundServiceModule),
-    alertRestrictions: createAndroidRestrictions({ hasBackgroundService }),
+    notifier: createAndroidNotifier({ scheduler, logError }),
+    notificationResponses: createAndroidResponses(backgroundServiceModule, { scheduler, logError }),
+    alertRestrictions: createAndroidRestrictions(backgroundServiceModule),
     alertPreview: createAndroidPreview(scheduler),
     backgroundService: backgroundServiceModule,
-    showWaitingCount: null,
+    setWindowTitle: null,
   };
 };

@@ -1,12 +1,11 @@
 import * as Notifications from "expo-notifications";
 import { serializeTask } from "../../sync/serializeTask";
 
-/** Taps, and also button presses where the background service is absent. */
+/** Reports taps on a notification, and also button presses when the background service is absent. */
 const subscribeToExpoResponses = (listener) => {
   const handleResponse = ({ actionIdentifier, notification }) => {
     Notifications.clearLastNotificationResponse();
-    const action = actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER ? "open" : actionIdentifier;
-    listener({ ...notification.request.content.data, action, pressedAt: Date.now() });
+    listener({ ...notification.request.content.data, action: actionIdentifier, pressedAt: Date.now() });
   };
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
@@ -15,7 +14,7 @@ const subscribeToExpoResponses = (listener) => {
   return subscription;
 };
 
-/** A press is removed only after `listener` has stored it, and its `clientId` makes a repeat harmless. */
+/** A press is removed only after `listener` has stored it, and its `clientId` makes a repetition idempotent. */
 const subscribeToStoredPresses = (nativeModule, listener) => {
   const drainPresses = serializeTask(async () => {
     const presses = nativeModule.listButtonPresses().map((text) => JSON.parse(text));
@@ -30,10 +29,21 @@ const subscribeToStoredPresses = (nativeModule, listener) => {
   return subscription;
 };
 
-export const createAndroidResponses = (nativeModule) => ({
+export const createAndroidResponses = (nativeModule, { scheduler, logError }) => ({
   subscribe: (listener) => {
-    const subscriptions = [subscribeToExpoResponses(listener)];
-    if (nativeModule) subscriptions.push(subscribeToStoredPresses(nativeModule, listener));
+    /** Never rejects, because a stored press that fails must not block the later ones. */
+    const reportResponse = async (response) => {
+      // `pressedAt` is read from the system clock, whose changes the scheduler's time does not follow.
+      const pressedAt = response.pressedAt + scheduler.getTime() - Date.now();
+      try {
+        await listener({ ...response, pressedAt });
+      } catch (error) {
+        logError(error, `Handling the notification action ${response.action} failed`);
+      }
+    };
+
+    const subscriptions = [subscribeToExpoResponses(reportResponse)];
+    if (nativeModule) subscriptions.push(subscribeToStoredPresses(nativeModule, reportResponse));
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 });

@@ -4,17 +4,16 @@ import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
 import application from "../../constants/application.json";
-import { getAlertChannel } from "../../domain/alertPrefs";
+import { getAlertChannel, isSilent } from "../../domain/alertPrefs";
 import { loadChannel, registerChannel } from "./androidChannels";
 
 // Android's `NotificationManager.INTERRUPTION_FILTER_PRIORITY`. Higher values allow no exceptions.
 const INTERRUPTION_FILTER_PRIORITY = 2;
+// Android's `AudioManager.RINGER_MODE_SILENT`, in which a notification neither sounds nor vibrates.
+const RINGER_MODE_SILENT = 0;
 
 const RESOLVERS = {
-  permissionNeeded: async (prefs) => {
-    await registerChannel(prefs);
-    await Notifications.requestPermissionsAsync();
-  },
+  permissionNeeded: () => Notifications.requestPermissionsAsync(),
   permissionDenied: () => openSettings(),
   channelSilenced: (prefs) =>
     startActivityAsync(ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, {
@@ -24,31 +23,59 @@ const RESOLVERS = {
       },
     }),
   doNotDisturb: () => startActivityAsync(ActivityAction.ZEN_MODE_PRIORITY_SETTINGS),
+  ringerSilent: () => startActivityAsync(ActivityAction.SOUND_SETTINGS),
   batteryOptimization: () =>
     startActivityAsync(ActivityAction.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS, {
       data: `package:${application.androidPackage}`,
     }),
 };
 
-/** @returns {import("../../alerts/restrictionMonitor").AlertRestrictions} */
-export const createAndroidRestrictions = ({ hasBackgroundService }) => ({
+const getPermissionRestriction = ({ status, granted, canAskAgain }) => {
+  if (status === "granted") return null;
+  return canAskAgain && !granted ? "permissionNeeded" : "permissionDenied";
+};
+
+const getChannelRestriction = (channel, prefs) => {
+  if (!channel) return null;
+  const hasLowImportance = channel.importance < Notifications.AndroidImportance.DEFAULT;
+  // The channel for silent `prefs` is created without sound and vibration, which is not a system setting.
+  const wasMuted = channel.sound === null && !channel.enableVibrate && !isSilent(prefs);
+  return hasLowImportance || wasMuted ? "channelSilenced" : null;
+};
+
+/** While Do Not Disturb is on, Android reports a silent `ringerMode` whatever the member has chosen. */
+const getSoundRestriction = ({ interruptionFilter, ringerMode, channel }) => {
+  if (interruptionFilter < INTERRUPTION_FILTER_PRIORITY) {
+    return ringerMode === RINGER_MODE_SILENT ? "ringerSilent" : null;
+  }
+  const isChannelExempt = interruptionFilter === INTERRUPTION_FILTER_PRIORITY && channel?.bypassDnd;
+  return isChannelExempt ? null : "doNotDisturb";
+};
+
+/**
+ * @param nativeModule The background service's module, or null in Expo Go.
+ * @returns {import("../../alerts/restrictionMonitor").AlertRestrictions}
+ */
+export const createAndroidRestrictions = (nativeModule) => ({
   list: async (prefs) => {
     const [permission, channel, isBatteryOptimized] = await Promise.all([
       Notifications.getPermissionsAsync(),
       loadChannel(prefs),
-      hasBackgroundService && isBatteryOptimizationEnabledAsync(),
+      nativeModule !== null && isBatteryOptimizationEnabledAsync(),
     ]);
     const { interruptionFilter } = permission.android;
-    const canAsk = permission.canAskAgain && !permission.granted;
-    const isExempt = interruptionFilter === INTERRUPTION_FILTER_PRIORITY && channel?.bypassDnd;
     return [
-      permission.status !== "granted" && (canAsk ? "permissionNeeded" : "permissionDenied"),
-      channel?.importance < Notifications.AndroidImportance.DEFAULT && "channelSilenced",
-      interruptionFilter >= INTERRUPTION_FILTER_PRIORITY && !isExempt && "doNotDisturb",
+      getPermissionRestriction(permission),
+      getChannelRestriction(channel, prefs),
+      getSoundRestriction({ interruptionFilter, ringerMode: nativeModule?.getRingerMode(), channel }),
       isBatteryOptimized && "batteryOptimization",
     ].filter(Boolean);
   },
-  resolve: (restriction, prefs) => RESOLVERS[restriction](prefs),
+  resolve: async (restriction, prefs) => {
+    // Android's permission dialog and its settings screens need the channel to exist.
+    await registerChannel(prefs);
+    await RESOLVERS[restriction](prefs);
+  },
   // The window regains focus when the notification shade closes, where Do Not Disturb is switched.
   subscribe: (listener) => {
     const subscription = AppState.addEventListener("focus", listener);

@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { z } from "zod";
-import application from "../../constants/application.json";
 import { timerScheduler } from "../../utils/timerScheduler";
 import { appVisibility } from "../appVisibility";
 import { network } from "../network";
@@ -15,13 +14,13 @@ import { createTabLock } from "./tabLock";
 // The server's content security policy forbids the `eval` with which Zod compiles its schemas.
 z.config({ jitless: true });
 
-const showWaitingCount = (count) => {
-  document.title = count > 0 ? `(${count}) ${application.name}` : application.name;
+const setWindowTitle = (title) => {
+  document.title = title;
 };
 
 /** A page always talks to the server that served it. */
 export const createBrowserAdapters = ({ logError }) => {
-  const sound = createBrowserSound();
+  const sound = createBrowserSound(logError);
   return {
     serverUrl: window.location.origin,
     logError,
@@ -43,6 +42,6 @@ export const createBrowserAdapters = ({ logError }) => {
     alertRestrictions: createBrowserRestrictions(sound),
     alertPreview: { playTone: sound.playTone, playVibration: () => {} },
     backgroundService: null,
-    showWaitingCount,
+    setWindowTitle,
   };
 };

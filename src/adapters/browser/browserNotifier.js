@@ -1,38 +1,51 @@
-import { ANSWER_LABELS } from "../../constants/answers";
+import { getButtonLabel } from "../../alerts/planning/buttons";
 
 const BASE_URL = process.env.EXPO_BASE_URL ?? "";
 
 /** Safari on an iPad has no `Notification` until the app is added to the home screen. */
 export const getNotificationPermission = () => window.Notification?.permission ?? "denied";
 
-/**
- * Only a service worker's notifications can have buttons and outlive a reload. A failure is logged and not
- * passed on, because the runner's retry would repeat the tone.
- */
+const isPageFocused = () => document.visibilityState === "visible" && document.hasFocus();
+
+/** Only a service worker's notifications can have buttons and remain after a reload. */
 const runWithRegistration = async (operation) => {
   if (getNotificationPermission() !== "granted") return;
-  try {
-    await navigator.serviceWorker.register(`${BASE_URL}/service-worker.js`);
-    await operation(await navigator.serviceWorker.ready);
-  } catch (error) {
-    console.error("Cannot update the browser's notifications:", error);
-  }
+  await navigator.serviceWorker.register(`${BASE_URL}/service-worker.js`);
+  await operation(await navigator.serviceWorker.ready);
 };
 
-const showNotification = ({ id, title, body, actions, isAudible, memberId, requestClientId }) =>
-  runWithRegistration((registration) =>
-    registration.showNotification(title, {
+/**
+ * Chrome displays three notifications and queues the rest, so three persistent ones would hide every later
+ * one. A Waiting request's is persistent only if no other is, or if it is urgent and only one other is.
+ */
+const shouldPersist = ({ id, actions, isUrgent }, displayedNotifications) => {
+  const persistentCount = displayedNotifications.filter(
+    ({ tag, requireInteraction }) => tag !== id && requireInteraction,
+  ).length;
+  return actions.includes("ack") && persistentCount < (isUrgent ? 2 : 1);
+};
+
+const showNotification = (notification, { hasPlayedTone, hasSystemSound }) =>
+  runWithRegistration(async (registration) => {
+    const { id, title, body, actions, isAudible, isInQueue, memberId, requestClientId, tabName } =
+      notification;
+    const displayedNotifications = await registration.getNotifications();
+    const isUpdate = displayedNotifications.some(({ tag }) => tag === id);
+    const isOnlyAlert = isAudible && !hasPlayedTone;
+    // The focused page shows the request's row, and a notification would cover its Send button.
+    if (isInQueue && isPageFocused() && !isUpdate && !isOnlyAlert) return;
+
+    await registration.showNotification(title, {
       tag: id,
       body,
       icon: `${BASE_URL}/icon-192.png`,
-      data: { memberId, requestClientId },
-      actions: actions.map((action) => ({ action, title: ANSWER_LABELS[action] })),
-      requireInteraction: actions.includes("ack"),
+      data: { memberId, requestClientId, tabName },
+      actions: actions.map((action) => ({ action, title: getButtonLabel(action) })),
+      requireInteraction: !isPageFocused() && shouldPersist(notification, displayedNotifications),
       renotify: isAudible,
-      // The page plays the member's tone instead of the system's sound.
-      silent: true,
-    }),
-  );
+      silent: !hasSystemSound,
+    });
+  });
 
 const closeNotifications = (filter) =>
   runWithRegistration(async (registration) => {
@@ -40,9 +53,11 @@ const closeNotifications = (filter) =>
   });
 
 export const createBrowserNotifier = (sound) => ({
-  post: (notification, prefs) => {
-    if (notification.isAudible && prefs.sound) sound.playTone(prefs.tone);
-    return showNotification(notification);
+  /** The page plays the member's tone. If the browser blocks it, the notification has the system's sound. */
+  post: async (notification, prefs) => {
+    const shouldSound = notification.isAudible && prefs.sound;
+    const hasPlayedTone = shouldSound && (await sound.playTone(prefs.tone));
+    await showNotification(notification, { hasPlayedTone, hasSystemSound: shouldSound && !hasPlayedTone });
   },
   dismiss: (id) => closeNotifications({ tag: id }),
   dismissAll: () => closeNotifications(),
@@ -52,7 +67,7 @@ export const browserResponses = {
   subscribe: (listener) => {
     const handleMessage = ({ data }) => listener(data);
     navigator.serviceWorker.addEventListener("message", handleMessage);
-    // The service worker answers with the click that opened this page, if one did.
+    // The service worker responds with the clicks that it received while no page was open.
     navigator.serviceWorker.controller?.postMessage("subscribed");
     return () => navigator.serviceWorker.removeEventListener("message", handleMessage);
   },

@@ -1,42 +1,55 @@
 import { z } from "zod";
 
-/** What one device has already shown. Times are the server's, in epoch milliseconds. */
-export const alertHistorySchema = z.object({
-  // The Waiting requests that were alerted, by `clientId`.
-  requests: z.record(
-    z.string(),
-    z.object({
-      releasedAt: z.string().nullable(),
-      isCandidate: z.boolean(),
-      alertedAt: z.number(),
-      soundedAt: z.number(),
-      repeatCount: z.number(),
-    }),
-  ),
-  remindedAt: z.number(),
-  unansweredIds: z.array(z.string()),
-  pendingIds: z.array(z.string()),
-  rejectedIds: z.array(z.string()),
-  // The content of each posted notification, by id. Null when the device may no longer show it.
-  contents: z.record(z.string(), z.string().nullable()),
+const clientIdsSchema = z.array(z.string()).default([]);
+
+const requestRecordSchema = z.object({
+  // A change of one of these three fields starts a new alert.
+  releasedAt: z.string().nullable(),
+  reassignedAt: z.string().nullable().default(null),
+  isCandidate: z.boolean(),
+  alertedAt: z.number(),
+  soundedAt: z.number(),
+  repeatCount: z.number(),
+  // The input of `getDeliveryKind`.
+  alertRestrictions: z.array(z.string()).nullable().default(null),
 });
 
-export const EMPTY_ALERT_HISTORY = {
-  requests: {},
-  remindedAt: 0,
-  unansweredIds: [],
-  pendingIds: [],
-  rejectedIds: [],
-  contents: {},
-};
+/**
+ * What one device has already posted. Times are the server's, in epoch milliseconds. A field that a stored
+ * record lacks gets its default.
+ */
+export const alertHistorySchema = z.object({
+  // The requests that wait for the member, by `clientId`.
+  requests: z.record(z.string(), requestRecordSchema).default({}),
+  remindedAt: z.number().default(0),
+  wasBusy: z.boolean().default(false),
+  unfinishedIds: clientIdsSchema,
+  unansweredIds: clientIdsSchema,
+  pendingIds: clientIdsSchema,
+  // How the sender was told that a request is unattended, by `getRoutingKey`.
+  unattendedReports: z.record(z.string(), z.enum(["toast", "notification"])).default({}),
+  outage: z.object({ startedAt: z.number(), isReported: z.boolean() }).nullable().default(null),
+  // The content of each posted notification, by id. Null when the device may no longer display it.
+  contents: z.record(z.string(), z.string().nullable()).default({}),
+});
+
+export const EMPTY_ALERT_HISTORY = alertHistorySchema.parse({});
 
 const mapValues = (object, mapValue) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]));
 
 /** The next plan then posts every current notification again, without sound. */
 export const invalidateContents = (history) => ({
   ...history,
   contents: mapValues(history.contents, () => null),
+});
+
+/** Records the `alertRestrictions` under which the alert for the requests `clientIds` was posted. */
+export const recordAlert = (history, clientIds, alertRestrictions) => ({
+  ...history,
+  requests: mapValues(history.requests, (record, clientId) =>
+    clientIds.includes(clientId) ? { ...record, alertRestrictions } : record,
+  ),
 });
 
 /** A time recorded while the clock was ahead would delay reminders by the clock error. */

@@ -1,52 +1,32 @@
-import { isOffDuty } from "../../domain/members";
-import { omitPrefsEntries } from "../../domain/pendingActions";
-import { getWaitingRequests } from "../../domain/requestRules";
-import { EMPTY_ALERT_HISTORY, clampTimes } from "./alertHistory";
-import { planPendingNotice, planRejectionNotice, planUnansweredNotice } from "./notices";
+import { getAlertPrefs } from "../../domain/alertPrefs";
+import { planAssigneeAlerts } from "./assigneeAlerts";
+import { planOutageAlert, planPendingAlert } from "./connectionAlerts";
+import { createPlanningContext } from "./planningContext";
 import { planReminder } from "./reminder";
 import { planRequestAlerts } from "./requestAlerts";
+import { planUnansweredAlert, planUnattendedAlert } from "./senderAlerts";
 
-/** Selects what the rules look at. */
-const createContext = ({ state, history, now, sources, pendingSources, isForeground }) => {
-  const { member, outboxEntries, outboxResults, connectionStatus } = state;
-  const isOwnAction = ({ source }) => sources.includes(source);
-  // A send has the same `clientId` as its request.
-  const ownActionIds = new Set(
-    [...outboxEntries, ...outboxResults].filter(isOwnAction).map(({ clientId }) => clientId),
-  );
-  const requests = isOffDuty(member, now) ? [] : state.openRequests;
-
-  return {
-    state,
-    history: clampTimes(history, now),
-    now,
-    isForeground,
-    // Offline, a request that looks Waiting may have been answered long ago.
-    isQueueCurrent: connectionStatus === "online" || connectionStatus === "polling",
-    waitingRequests: getWaitingRequests(requests, member.id).filter(
-      ({ clientId, releasedAt }) => releasedAt !== null || !ownActionIds.has(clientId),
-    ),
-    acknowledgedRequests: requests.filter(({ assigneeId }) => assigneeId === member.id),
-    sentRequests: requests.filter(
-      ({ senderId, status, isPending }) => senderId === member.id && status === "waiting" && !isPending,
-    ),
-    pendingEntries: omitPrefsEntries(outboxEntries).filter(({ source }) => pendingSources.includes(source)),
-  };
-};
+/**
+ * @typedef {object} AlertPlan
+ * @property {import("./notifications").AlertNotification[]} posts In order. At most the last one is audible.
+ * @property {string[]} dismissedIds
+ * @property {string[]} alertedClientIds The Waiting requests that the audible post announces.
+ * @property {string | null} unattendedClientId A request that nobody can answer, to report in a toast.
+ * @property {object} history The input of the next plan.
+ * @property {number} nextPlanTime Infinity when only a change of `state` can make anything due.
+ */
 
 const serializeContent = ({ title, body, actions, requestClientId }) =>
   JSON.stringify([title, body, actions, requestClientId]);
 
-/** Only the first audible notification sounds. It is posted last, which puts it on top. */
+/** Only the first audible notification sounds. It is posted last, so that the system displays it on top. */
 const selectPosts = (notifications, postedContents) => {
   const audibleNotifications = notifications.filter(({ isAudible }) => isAudible);
   const [audibleNotification] = audibleNotifications;
+  const hasChanged = (notification) => serializeContent(notification) !== postedContents[notification.id];
   const silentPosts = notifications
     .filter((notification) => notification !== audibleNotification)
-    .filter(
-      (notification) =>
-        notification.isAudible || serializeContent(notification) !== postedContents[notification.id],
-    )
+    .filter((notification) => notification.isAudible || hasChanged(notification))
     .map((notification) => ({ ...notification, isAudible: false }))
     .reverse();
   if (!audibleNotification) return silentPosts;
@@ -54,51 +34,55 @@ const selectPosts = (notifications, postedContents) => {
   return [...silentPosts, { ...audibleNotification, alertKey }];
 };
 
+const getNextPlanTime = (plans, { offDutyUntil, busyUntil }, now) => {
+  const statusEndTimes = [offDutyUntil, busyUntil].filter(Boolean).map((time) => Date.parse(time));
+  const dueTimes = [...plans.flatMap((plan) => plan.dueTimes), ...statusEndTimes];
+  return Math.min(...dueTimes.filter((time) => time > now));
+};
+
 /**
  * Decides which notifications one device posts and dismisses now. It is a pure function.
  * @param {object} input
  * @param {import("../../sync/sessionStore").SessionState} input.state
- * @param {typeof EMPTY_ALERT_HISTORY} input.history The `history` of the previous plan.
+ * @param {object} input.history The `history` of the previous plan.
  * @param {number} input.now The server's time in epoch milliseconds.
- * @param {string[]} input.sources The outbox `source` values that mean a tap on this device.
- * @param {string[]} input.pendingSources The `source` values whose Pending actions this device reports.
- * @param {boolean} input.isEnabled The device's `notify` preference.
- * @param {boolean} input.isForeground Whether the app is on the screen, where it reports rejections itself.
- * @returns {{ posts: import("./notifications").AlertNotification[], dismissedIds: string[], history: object,
- *   nextPlanTime: number }} `nextPlanTime` is Infinity when only a change of `state` can make anything due.
+ * @param {"phone" | "watch" | "desktop" | "web"} input.deviceKind
+ * @param {boolean} input.isForeground Whether the app is on the phone's or the computer's screen.
+ * @param {boolean} input.canWatchNotify Whether the watch would display a notification now.
+ * @returns {AlertPlan}
  */
-export const planAlerts = ({ isEnabled, ...input }) => {
-  const { state, history, now } = input;
-  const postedIds = Object.keys(history.contents);
-  if (!isEnabled)
-    return { posts: [], dismissedIds: postedIds, history: EMPTY_ALERT_HISTORY, nextPlanTime: Infinity };
-
-  const context = createContext(input);
+export const planAlerts = (input) => {
+  const { state, history, now, deviceKind } = input;
+  const context = createPlanningContext(input);
   const requestPlan = planRequestAlerts(context);
-  const reminderPlan = planReminder(context, requestPlan.records);
-  const pendingPlan = planPendingNotice(context);
-  const rejectionPlan = planRejectionNotice(context);
-  const unansweredPlan = planUnansweredNotice(context);
+  const unattendedPlan = planUnattendedAlert(context);
 
-  const plans = [requestPlan, rejectionPlan, pendingPlan, reminderPlan, unansweredPlan];
-  const notifications = plans.flatMap((plan) => plan.notifications);
+  // When several notifications are due together, the first in this order sounds and is displayed on top.
+  // Signals come first, because a patient is waiting. Failures follow, because the member does not know of
+  // them yet. Reminders come last, because they repeat what the member has already been told.
+  const plans = [
+    requestPlan,
+    planPendingAlert(context),
+    planOutageAlert(context),
+    unattendedPlan,
+    planReminder(context, requestPlan.history.requests),
+    planUnansweredAlert(context),
+    planAssigneeAlerts(context),
+  ];
+
+  // The history also advances while `notify` is off, so that switching it on repeats no sound.
+  const { notify } = getAlertPrefs(state, deviceKind);
+  const notifications = notify ? plans.flatMap((plan) => plan.notifications) : [];
   const contents = Object.fromEntries(
     notifications.map((notification) => [notification.id, serializeContent(notification)]),
   );
-  const dueTimes = plans.flatMap((plan) => plan.dueTimes);
-  if (isOffDuty(state.member, now)) dueTimes.push(Date.parse(state.member.offDutyUntil));
 
   return {
     posts: selectPosts(notifications, history.contents),
-    dismissedIds: postedIds.filter((id) => !(id in contents)),
-    history: {
-      requests: requestPlan.records,
-      remindedAt: reminderPlan.remindedAt,
-      unansweredIds: unansweredPlan.notifiedIds,
-      pendingIds: pendingPlan.notifiedIds,
-      rejectedIds: rejectionPlan.notifiedIds,
-      contents,
-    },
-    nextPlanTime: Math.min(...dueTimes.filter((time) => time > now)),
+    dismissedIds: Object.keys(history.contents).filter((id) => !(id in contents)),
+    alertedClientIds: plans.flatMap((plan) => plan.alertedClientIds ?? []),
+    unattendedClientId: unattendedPlan.unattendedClientId,
+    history: Object.assign({ contents }, ...plans.map((plan) => plan.history)),
+    nextPlanTime: getNextPlanTime(plans, state.member, now),
   };
 };

@@ -1,21 +1,18 @@
-import { useAlertRestrictions } from "../../hooks/alerts/useAlertRestrictions";
 import { useSession, useSessionState } from "../../hooks/useSession";
 import Banner from "../common/Banner";
+import AlertBanners from "./AlertBanners";
 import ConnectionBanner from "./ConnectionBanner";
-import RestrictionBanner from "./RestrictionBanner";
 
 /** The conditions that every signed-in screen reports. */
 const StatusBanners = () => {
   const session = useSession();
   const hasUnsavedData = useSessionState((state) => state.hasUnsavedData);
   const hasCorruptOutbox = useSessionState((state) => state.hasCorruptOutbox);
-  const isNotifying = useSessionState((state) => state.devicePrefs.notify);
-  const isMuted = useAlertRestrictions().includes("autoplay");
 
   return (
     <>
       <ConnectionBanner />
-      {isNotifying && isMuted && <RestrictionBanner restriction="autoplay" />}
+      <AlertBanners />
       {hasUnsavedData && (
         <Banner
           intent="error"

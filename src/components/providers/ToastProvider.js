@@ -1,8 +1,9 @@
 import { useCallback, useState } from "react";
 import { getRejectionLabels } from "../../domain/rejectionLabels";
-import { useIsForeground } from "../../hooks/useIsForeground";
-import { useDirectory, useSession, useSessionState } from "../../hooks/useSession";
+import { useToastRejection } from "../../hooks/alerts/useToastRejection";
+import { useDirectory, useSession } from "../../hooks/useSession";
 import { ToastContext } from "../../hooks/useToast";
+import UnattendedToast from "../alerts/UnattendedToast";
 import Toast from "../common/Toast";
 
 const RejectionToast = ({ result }) => {
@@ -16,10 +17,7 @@ const RejectionToast = ({ result }) => {
 /** Shows one toast at a time. Rejected actions go first, and each stays unreported until it was shown. */
 const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState(null);
-  const isForeground = useIsForeground();
-  const rejection = useSessionState(
-    ({ isLoaded, outboxResults }) => isLoaded && outboxResults.find(({ isReported }) => !isReported),
-  );
+  const rejection = useToastRejection();
 
   const showToast = useCallback(
     (content) => setToast((previousToast) => ({ content, id: (previousToast?.id ?? 0) + 1 })),
@@ -35,8 +33,9 @@ const ToastProvider = ({ children }) => {
   return (
     <ToastContext value={showToast}>
       {children}
-      {rejection && isForeground && <RejectionToast key={rejection.clientId} result={rejection} />}
+      {rejection && <RejectionToast key={rejection.clientId} result={rejection} />}
       {toast && <Toast key={toast.id} {...toast.content} onDismiss={dismissToast} />}
+      {!rejection && !toast && <UnattendedToast />}
     </ToastContext>
   );
 };

@@ -34,7 +34,9 @@ const SetupChecklist = () => {
   const { invites } = useInvites();
   const { hasTestedAlert, updateProgress } = useSetupProgress();
   const { answer, saveAnswer } = useProviderAnswer();
-  const { sendTestAlert } = useTestAlert(useSession().device.id);
+  const { sendTestAlert } = useTestAlert(useSession().device.id, {
+    onConfirmed: () => updateProgress({ hasTestedAlert: true }),
+  });
   const hasAnswer = answer !== null;
   const hasRooms = omitArchived(directory.rooms).length > 0;
   const hasTeam = invites.length > 0 || getTargetableMembers(directory).length > 1;
@@ -84,9 +86,7 @@ const SetupChecklist = () => {
         isDone={hasTestedAlert}
         title="Send a test alert"
         subtitle="Check that this device alerts you"
-        onPress={() =>
-          sendTestAlert(undefined, { onSuccess: () => updateProgress({ hasTestedAlert: true }) })
-        }
+        onPress={sendTestAlert}
       />
       <SetupStep
         isDone={getPlanUsage(directory).signalCount > 0}

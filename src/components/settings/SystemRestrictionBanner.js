@@ -1,10 +1,10 @@
 import { useAlertRestrictions } from "../../hooks/alerts/useAlertRestrictions";
+import { EVERY_SCREEN_RESTRICTIONS } from "../banners/AlertBanners";
 import RestrictionBanner from "../banners/RestrictionBanner";
 
-/** Shows the most serious restriction; the next one follows once it is lifted. */
+/** Shows the most serious restriction. The next one is shown when that one has been resolved. */
 const SystemRestrictionBanner = () => {
-  // Every screen already reports a muted browser.
-  const restriction = useAlertRestrictions().find((name) => name !== "autoplay");
+  const restriction = useAlertRestrictions().find((name) => !EVERY_SCREEN_RESTRICTIONS.includes(name));
   return restriction ? <RestrictionBanner restriction={restriction} /> : null;
 };
 

@@ -8,16 +8,18 @@ export const useAlertRestrictions = () =>
 
 /** Returns a function that shows the system's dialog or settings screen for a restriction. */
 export const useResolveRestriction = () => {
-  const { restrictionMonitor } = useRuntime().deviceAlerts;
+  const { deviceAlerts, adapters } = useRuntime();
   const showToast = useToast();
   return useCallback(
-    (restriction) =>
-      // Some makers of phones leave out a standard settings screen.
-      restrictionMonitor
-        .resolve(restriction)
-        .catch(() =>
-          showToast({ message: "Couldn’t open that setting. Change it in this device’s own settings" }),
-        ),
-    [restrictionMonitor, showToast],
+    async (restriction) => {
+      try {
+        await deviceAlerts.restrictionMonitor.resolve(restriction);
+      } catch (error) {
+        // Some manufacturers' Android builds lack a standard settings screen.
+        adapters.logError(error, `Showing the system's settings for ${restriction} failed`);
+        showToast({ message: "Couldn’t open that setting. Change it in this device’s own settings" });
+      }
+    },
+    [adapters, deviceAlerts, showToast],
   );
 };

@@ -2,14 +2,16 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useRuntime } from "../useRuntime";
 
-/** Opens the request of a tapped notification, also when the tap started the app. */
+/** Navigates to the request or the tab of a tapped notification, also when the tap started the app. */
 export const useNotificationNavigation = (navigationRef, isReady) => {
   const { store } = useRuntime().deviceAlerts;
-  const clientId = useStore(store, (state) => state.openedRequestClientId);
+  const destination = useStore(store, (state) => state.destination);
 
   useEffect(() => {
-    if (!isReady || !clientId) return;
-    store.setState({ openedRequestClientId: null });
-    navigationRef.navigate("RequestDetail", { clientId });
-  }, [clientId, isReady, navigationRef, store]);
+    if (!isReady || !destination) return;
+    store.setState({ destination: null });
+    const { requestClientId, tabName = "Received" } = destination;
+    if (requestClientId) navigationRef.navigate("RequestDetail", { clientId: requestClientId });
+    else navigationRef.navigate("Queue", { screen: tabName }, { pop: true });
+  }, [destination, isReady, navigationRef, store]);
 };

@@ -1,23 +1,31 @@
 import { useMutation } from "@tanstack/react-query";
 import { getErrorMessage } from "../../domain/errorMessages";
-import { sendTestAlert } from "../../services/prefsService";
+import { useRuntime } from "../useRuntime";
 import { useSession } from "../useSession";
 import { useToast } from "../useToast";
 
-const NO_SOCKET_MESSAGE =
-  "No live connection, so the test can’t arrive. Signals may be up to 30 seconds late";
-
-/** Asks the server to alert the device `deviceId`, and reports the outcome in a toast. */
-export const useTestAlert = (deviceId) => {
-  const session = useSession();
+/**
+ * Sends a test alert to the device `deviceId`, and shows the result in a toast. `onConfirmed` is called only
+ * if that device would have confirmed a signal.
+ */
+export const useTestAlert = (deviceId, { onConfirmed } = {}) => {
+  const { deviceAlerts, watchRelay } = useRuntime();
+  const { device } = useSession();
   const showToast = useToast();
+
+  const showResult = (problems) => {
+    if (problems.length > 0) {
+      showToast({ message: "You could miss signals", detail: problems.join(" ") });
+      return;
+    }
+    showToast({ message: "Test alert sent" });
+    onConfirmed?.();
+  };
+
   const { mutate, isPending } = useMutation({
-    mutationFn: () => sendTestAlert(session.httpClient, deviceId),
-    onSuccess: () => {
-      const hasSocket = session.store.getState().connectionStatus === "online";
-      showToast({ message: hasSocket ? "Test alert sent" : NO_SOCKET_MESSAGE });
-    },
+    mutationFn: deviceId === device.watchId ? watchRelay.runTestAlert : deviceAlerts.runTestAlert,
+    onSuccess: showResult,
     onError: (error) => showToast({ message: getErrorMessage(error) }),
   });
-  return { sendTestAlert: mutate, isSending: isPending };
+  return { sendTestAlert: () => mutate(), isSending: isPending };
 };

@@ -1,0 +1,49 @@
+import { getAlertPrefs } from "../domain/alertPrefs";
+import { isOutputBlocked } from "../domain/deliveryKind";
+import { getRejectionReporter } from "../domain/rejectionReporter";
+import { createRejectionNotification } from "./planning/notifications";
+
+// No plan dismisses these, so their ids are reused to stay below Android's limit on notifications.
+const MAX_REJECTION_NOTIFICATION_COUNT = 4;
+
+/** Calls `getRejectionReporter` with the current conditions of this device and its watch. */
+export const findRejectionReporter = (result, { state, watchRelay, adapters, restrictionMonitor }) => {
+  const { restrictions } = restrictionMonitor.store.getState();
+  return getRejectionReporter(result, {
+    isForeground: adapters.appVisibility.isForeground(),
+    canNotify: getAlertPrefs(state, adapters.deviceKind).notify && !isOutputBlocked("display", restrictions),
+    canWatchReport: !watchRelay.isLateResult(result) || watchRelay.canNotify(),
+  });
+};
+
+/** The first rejection for a request explains the later ones, such as a Done after a rejected On my way. */
+const omitRepeatedRequests = (results) => {
+  const getSubjectId = (result) => result.request?.clientId ?? result.clientId;
+  return results.filter(
+    (result) => result === results.find((other) => getSubjectId(other) === getSubjectId(result)),
+  );
+};
+
+/**
+ * Returns a function that posts one notification for the rejections that `device` reports, and marks them as
+ * reported.
+ */
+export const createRejectionAlerts = ({ session, device, postNotification }) => {
+  let notificationCount = 0;
+
+  return async () => {
+    const state = session.store.getState();
+    // The rejections of one replay of the outbox are collected, so that they make one sound.
+    const isReplaying = state.outboxEntries.length > 0 && state.connectionStatus !== "offline";
+    const results = state.outboxResults.filter(device.shouldReportRejection);
+    if (isReplaying || results.length === 0) return;
+
+    const id = `rejection.${notificationCount % MAX_REJECTION_NOTIFICATION_COUNT}`;
+    const clientIds = results.map(({ clientId }) => clientId);
+    const notification = createRejectionNotification(id, omitRepeatedRequests(results), state);
+    const restrictions = await postNotification({ ...notification, alertKey: clientIds.join() });
+    if (isOutputBlocked("display", restrictions)) return;
+    notificationCount += 1;
+    await Promise.all(clientIds.map((clientId) => session.markResultReported(clientId)));
+  };
+};
