@@ -51,6 +51,7 @@ ACCESS_BY_OPERATION = {
     "POST /requests/{id}/transition": "member",
     "POST /requests/{id}/receipt": "member",
     "GET /reports/wait-times": "admin",
+    "GET /reports/requests.csv": "admin",
 }
 
 
@@ -119,5 +120,5 @@ async def build_valid_body(harness, office, operation):
 async def build_valid_call(harness, office, operation):
     path_id = await create_path_id(office, operation) if "{id}" in operation else None
     method, path = operation.format(id=path_id, deviceId="phone").split()
-    query = "?days=30" if path == "/reports/wait-times" else ""
+    query = "?startDate=2026-01-01&endDate=2026-01-31" if path.startswith("/reports/") else ""
     return Call(method, path + query, await build_valid_body(harness, office, operation))
