@@ -69,9 +69,16 @@ async def test_archived_room_gets_no_computer(office, admin):
     assert get_error(response) == (422, "invalid_reference")
 
 
-async def test_refused_call_keeps_admin_session(office, admin):
+async def test_rejected_call_keeps_admin_session(office, admin):
     await admin.patch(f"/rooms/{office.room['id']}", archived=True)
 
     await admin.post(f"/rooms/{office.room['id']}/computer")
 
     assert (await admin.get("/office")).status_code == 200
+
+
+@pytest.mark.parametrize(("method", "body"), [("PATCH", {"archived": True}), ("DELETE", None)])
+async def test_archiving_room_signs_its_computer_out(office, admin, computer, method, body):
+    await admin.request(method, f"/rooms/{office.room['id']}", body)
+
+    assert get_error(await computer.get("/requests")) == (401, "session_expired")

@@ -148,6 +148,34 @@ async def test_deactivating_assignee_alerts_other_recipients(
     assert await harness.take_alerted_ids() == [office.second_provider.id]
 
 
+async def test_deactivation_that_leaves_only_off_duty_member_falls_back(office, admin, staff):
+    await office.set_group_members(office.first_provider, staff)
+    await staff.update_status(offDutyUntil="2026-01-13")
+    request = await office.send_request("group", sender=admin)
+    await office.first_provider.apply_transition(request, "ack")
+
+    await admin.update_member(office.first_provider, active=False)
+
+    request = await office.fetch_request(request)
+    assert set(request["recipientIds"]) == {staff.id, office.second_provider.id}
+    assert request["fallbackReason"] == "deactivation"
+
+
+async def test_request_for_off_duty_person_does_not_fall_back(office, admin, first_provider):
+    await first_provider.update_status(offDutyUntil="2026-01-13")
+    request = await office.send_request(sender=admin)
+
+    await admin.update_member(office.staff, active=False)
+
+    assert await office.fetch_recipient_ids(request) == {first_provider.id}
+
+
+async def test_fallback_of_emptied_group_gives_its_reason(office, group_request):
+    await office.set_group_members()
+
+    assert (await office.fetch_request(group_request))["fallbackReason"] == "empty_group"
+
+
 async def test_deactivation_racing_with_acknowledgements_leaves_no_assignee(office, admin):
     provider = office.first_provider
     requests = [await office.send_request() for _ in range(8)]
