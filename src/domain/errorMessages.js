@@ -38,6 +38,8 @@ const MESSAGE_FORMATTERS = {
   already_assigned: ({ assigneeName }) => `Already taken by ${assigneeName}`,
   request_cancelled: ({ cancelledByName }) =>
     cancelledByName ? `${cancelledByName} cancelled this request` : "This request has expired",
+  request_reassigned: ({ targetName }) => `This request was passed on to ${targetName ?? "all providers"}`,
+  action_obsolete: () => "A newer change has replaced yours",
   status_conflict: () => "This request has changed since you saw it",
   duplicate_name: ({ archived }) =>
     archived ? "An archived item has this name. Restore it instead" : "This name is already in use",

@@ -8,7 +8,7 @@ const UNKNOWN_EVENT = {
 };
 
 /** By the event's `reason`, or by its `kind` when it has no reason. */
-const EVENT_DESCRIPTIONS = {
+export const EVENT_DESCRIPTIONS = {
   created: {
     icon: "paper-plane",
     intent: "info",
@@ -46,8 +46,6 @@ const EVENT_DESCRIPTIONS = {
 };
 
 export const getEventName = ({ reason, kind }) => reason ?? kind;
-
-export const isKnownEvent = (event) => getEventName(event) in EVENT_DESCRIPTIONS;
 
 /** Returns the names of what `event` refers to. A name is null when the event has no such reference. */
 const getEventNames = (event, directory, viewerId) => {

@@ -1,5 +1,3 @@
-import { SECOND_MS } from "../constants/durations";
-
 /** A request that this device has finished or cancelled stays open until the server has accepted that. */
 export const isOpen = ({ status, isUnconfirmed = false }) =>
   status === "waiting" || status === "acknowledged" || isUnconfirmed;
@@ -41,12 +39,3 @@ export const getWaitingRequests = (requests, memberId) =>
   requests.filter((request) => request.status === "waiting" && isRecipient(request, memberId));
 
 export const isExpired = ({ status, cancelledById }) => status === "cancelled" && cancelledById === null;
-
-const DELIVERY_TIMEOUT_MS = 15 * SECOND_MS;
-
-/** @returns {"delivered" | "overdue" | null} Null while there is nothing to tell the sender. */
-export const getDeliveryStatus = ({ status, isPending, deliveredAt, createdAt }, now) => {
-  if (status !== "waiting" || isPending) return null;
-  if (deliveredAt) return "delivered";
-  return now - Date.parse(createdAt) >= DELIVERY_TIMEOUT_MS ? "overdue" : null;
-};

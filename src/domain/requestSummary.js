@@ -1,3 +1,4 @@
+import { MAX_URGENCY } from "../constants/signals";
 import { formatClockTime } from "../utils/time";
 import { describeDelivery, describeUnattended } from "./delivery";
 import { getUnattendedReason } from "./reachability";
@@ -101,6 +102,8 @@ export const summarizeRequest = (request, view, state, now) => {
   const facts = listProgressFacts(request, state, now);
   const unattended = describeUnattended(request, directory, now);
   if (view === "office") return createSummary([formatSender(request, directory), ...facts], unattended);
-  if (view === "detail" && request.senderId !== member.id) return createSummary(facts, unattended);
-  return createSummary(facts, describeDelivery(request, directory, now));
+  const delivery = describeDelivery(request, directory, now);
+  if (view !== "detail") return createSummary(facts, delivery);
+  const urgencyText = `Urgency ${request.urgency} of ${MAX_URGENCY}`;
+  return createSummary([...facts, urgencyText], request.senderId === member.id ? delivery : unattended);
 };

@@ -6,7 +6,10 @@ import { useActivationSignOutPrompt } from "../hooks/auth/useActivationLink";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import { useSessionState } from "../hooks/useSession";
 import FirstSyncScreen from "../screens/auth/FirstSyncScreen";
+import HandoverQuestionScreen from "../screens/queue/HandoverQuestionScreen";
+import HandoverScreen from "../screens/queue/HandoverScreen";
 import RequestDetailScreen from "../screens/queue/RequestDetailScreen";
+import RoomChangeScreen from "../screens/queue/RoomChangeScreen";
 import SendScreen from "../screens/send/SendScreen";
 import AccountScreen from "../screens/settings/AccountScreen";
 import DeviceAlertsScreen from "../screens/settings/DeviceAlertsScreen";
@@ -19,6 +22,9 @@ const SCREENS = {
   Queue: QueueTabNavigator,
   Send: SendScreen,
   RequestDetail: RequestDetailScreen,
+  Handover: HandoverScreen,
+  HandoverQuestion: HandoverQuestionScreen,
+  RoomChange: RoomChangeScreen,
   Account: AccountScreen,
   DeviceAlerts: DeviceAlertsScreen,
   WatchSettings: WatchSettingsScreen,

@@ -2,12 +2,10 @@ import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 import { PRESS_GUARD_MS } from "./pressGuard";
 
-/**
- * Returns the props of a `View` that is dimmed and blocks touches for `durationMs` after it mounts, and again
- * after each change of `positionKey`. A keyboard or a screen reader is not blocked, because its focus follows
- * the control.
- */
-export const usePressGuard = ({ scheduler, positionKey, durationMs = PRESS_GUARD_MS, style }) => {
+export const BLOCKED_OPACITY = 0.6;
+
+/** True for `durationMs` after the component mounts, and again after each change of `positionKey`. */
+export const useIsPressBlocked = ({ scheduler, positionKey, durationMs = PRESS_GUARD_MS }) => {
   const [guard, setGuard] = useState({ positionKey, isBlocking: true });
   // Set during the render, so that the commit which moves the control also blocks it.
   if (guard.positionKey !== positionKey) setGuard({ positionKey, isBlocking: true });
@@ -17,11 +15,20 @@ export const usePressGuard = ({ scheduler, positionKey, durationMs = PRESS_GUARD
     [durationMs, positionKey, scheduler],
   );
 
+  return guard.isBlocking;
+};
+
+/**
+ * Returns the props of a `View` that is dimmed and blocks touches while `useIsPressBlocked(options)`. A keyboard
+ * or a screen reader is not blocked, because its focus follows the control.
+ */
+export const usePressGuard = ({ style, ...options }) => {
+  const isPressBlocked = useIsPressBlocked(options);
   return {
-    "aria-disabled": guard.isBlocking,
+    "aria-disabled": isPressBlocked,
     // Android would otherwise flatten the view when it stops blocking, and reattach its children.
     collapsable: false,
-    style: [style, guard.isBlocking && styles.blocking],
+    style: [style, isPressBlocked && styles.blocking],
   };
 };
 
@@ -52,5 +59,5 @@ export const useRowPositions = (keys) => {
 const pickKeys = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));
 
 const styles = StyleSheet.create({
-  blocking: { opacity: 0.6, pointerEvents: "box-only" },
+  blocking: { opacity: BLOCKED_OPACITY, pointerEvents: "box-only" },
 });

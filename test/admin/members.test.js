@@ -89,7 +89,13 @@ test("a deactivated member can be reactivated", async () => {
 });
 
 test("an admin sets a member off duty", async () => {
-  const app = await openAdminSettings("Members", /^Provider B/, "Off duty until…", "Set off duty", "Back");
+  const app = await openAdminSettings(
+    "Members",
+    /^Provider B/,
+    "Off duty until…",
+    "Off duty until Tomorrow",
+    "Back",
+  );
 
   expect(await app.findByText("Provider · Off duty")).toBeOnTheScreen();
 });

@@ -14,7 +14,7 @@ test("On my way shows Acknowledged on every device, with the provider on the sen
   const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
   await sender.openTab("Sent");
 
-  await provider.pressRowButton(/^On my way/);
+  await provider.press(/^On my way/);
 
   expect(await sender.findByText("Provider B is on the way")).toBeOnTheScreen();
   expect(sender.getByText("Acknowledged")).toBeOnTheScreen();
@@ -25,7 +25,7 @@ test("Done finishes a Waiting request in one tap", async () => {
   const request = await office.createRequest();
   const [provider] = await openApps(server, [office.providerB]);
 
-  await provider.pressRowButton(/^Done/);
+  await provider.press(/^Done/);
   await provider.device.waitForEmptyOutbox();
 
   expect(await office.staff.getRequest(request)).toMatchObject({
@@ -34,24 +34,45 @@ test("Done finishes a Waiting request in one tap", async () => {
   });
 });
 
-test("a tap shows its result before the server answers", async () => {
+test("Done confirms what it finished, in a toast", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+
+  await provider.press(/^Done/);
+
+  expect(await provider.findByText("Done: Patient seated · Room 2")).toBeOnTheScreen();
+});
+
+test("On my way reads Sending until the server responds", async () => {
   await office.createRequest();
   const [provider] = await openApps(server, [office.providerB]);
   provider.device.proxy.setOnline(false);
 
-  await provider.pressRowButton(/^On my way/);
+  await provider.press(/^On my way/);
 
-  expect(provider.getByText("You’re on the way")).toBeOnTheScreen();
+  expect(provider.getByText("Sending…")).toBeOnTheScreen();
+  expect(provider.queryByText("You’re on the way")).toBeNull();
 });
 
-test("an offline Done, whose row leaves, is counted as Pending in the banner", async () => {
+test("an offline On my way reads You’re on the way after the server has accepted it", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  await provider.device.goOffline();
+  await provider.press(/^On my way/);
+
+  await provider.device.replayOutbox();
+
+  expect(await provider.findByText("You’re on the way")).toBeOnTheScreen();
+});
+
+test("an offline Done keeps its row, as Pending", async () => {
   await office.createRequest();
   const [provider] = await openApps(server, [office.providerB]);
   await provider.device.goOffline();
 
-  await provider.pressRowButton(/^Done/);
+  await provider.press(/^Done/);
 
-  expect(provider.getByText(/1 action is still Pending$/)).toBeOnTheScreen();
+  expect(provider.getByRole("button", { name: "Room 2" })).toHaveTextContent(/Pending/);
 });
 
 test("the loser of a simultaneous On my way reads the winner's name", async () => {
@@ -59,7 +80,7 @@ test("the loser of a simultaneous On my way reads the winner's name", async () =
   const providers = await openApps(server, [office.providerB, office.providerC]);
   for (const provider of providers) {
     await provider.device.goOffline();
-    await provider.pressRowButton(/^On my way/);
+    await provider.press(/^On my way/);
   }
 
   await Promise.all(providers.map(({ device }) => device.goOnline()));
@@ -77,7 +98,7 @@ test("a tap on a cancelled request names who cancelled it, the signal and the ro
   await provider.device.goOffline();
   await office.staff.postTransition(request, "cancel");
 
-  await provider.pressRowButton(/^Done/);
+  await provider.press(/^Done/);
   await provider.device.goOnline();
 
   expect(await provider.findByText("Staff A cancelled this request")).toBeOnTheScreen();

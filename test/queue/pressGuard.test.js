@@ -69,7 +69,7 @@ test("a row that moved up when a teammate took the request above it does not sho
   await provider.findByText("Acknowledged");
   setRowHeight("Room 2", 110);
 
-  await provider.pressImmediately(/^Patient seated.*Room 4/);
+  await provider.pressImmediately("Room 4");
 
   expect(provider.queryByRole("heading", { name: "Request" })).toBeNull();
 });

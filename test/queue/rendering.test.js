@@ -1,5 +1,5 @@
+import TitleBar from "../../src/components/layouts/TitleBar";
 import RequestCard from "../../src/components/queue/RequestCard";
-import SendButton from "../../src/components/queue/SendButton";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openApps } from "../support/renderApp";
@@ -9,8 +9,8 @@ import { waitUntil } from "../support/waitUntil";
 jest.mock("../../src/components/queue/RequestCard", () =>
   jest.fn(jest.requireActual("../../src/components/queue/RequestCard").default),
 );
-jest.mock("../../src/components/queue/SendButton", () =>
-  jest.fn(jest.requireActual("../../src/components/queue/SendButton").default),
+jest.mock("../../src/components/layouts/TitleBar", () =>
+  jest.fn(jest.requireActual("../../src/components/layouts/TitleBar").default),
 );
 
 const server = setUpTestServer();
@@ -25,7 +25,7 @@ beforeEach(async () => {
   [provider] = await openApps(server, [office.providerB]);
   await provider.findAllByText("Room 2");
   RequestCard.mockClear();
-  SendButton.mockClear();
+  TitleBar.mockClear();
 });
 
 const getRenderedRequestIds = () => [...new Set(RequestCard.mock.calls.map(([{ request }]) => request.id))];
@@ -51,7 +51,7 @@ test("an update does not render the screen around the list", async () => {
 
   await provider.findByText("Acknowledged");
 
-  expect(SendButton).not.toHaveBeenCalled();
+  expect(TitleBar).not.toHaveBeenCalled();
 });
 
 test("a new request at the top renders only its own row", async () => {

@@ -15,7 +15,7 @@ beforeEach(async () => {
   [provider] = await openApps(server, [office.providerB]);
   await provider.device.goOffline();
   await office.staff.postTransition(request, "cancel");
-  await provider.pressRowButton(/^Done/);
+  await provider.press(/^Done/);
   provider.device.appVisibility.setForeground(false);
   await provider.device.goOnline();
   await provider.device.waitForEmptyOutbox();
@@ -35,6 +35,8 @@ test.each([
 });
 
 test("OK dismisses the toast", async () => {
+  await advanceTime(500);
+
   await provider.press("OK");
 
   expect(provider.queryByText(REJECTION_TEXT)).toBeNull();

@@ -36,11 +36,7 @@ const MemberActions = ({ member, actions }) => {
         />
       </ListSection>
       {isDialogOpen && (
-        <OffDutyDialog
-          confirmLabel="Set off duty"
-          onConfirm={actions.startOffDuty}
-          onDismiss={() => setIsDialogOpen(false)}
-        />
+        <OffDutyDialog onConfirm={actions.startOffDuty} onDismiss={() => setIsDialogOpen(false)} />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
 import { useColors } from "../../hooks/useTheme";
 import Panel from "../common/Panel";
 import ThemedText from "../common/ThemedText";
@@ -12,12 +13,13 @@ const PlanMeter = ({ usage: { planName, usageText, signalCount, signalLimit, isA
         <ThemedText variant="heading">{planName}</ThemedText>
         <ThemedText color="mutedText">{usageText}</ThemedText>
       </View>
-      <View style={[styles.track, { backgroundColor: colors.track }]}>
-        <View
-          style={{
-            width: isAtLimit ? "100%" : `${(100 * signalCount) / signalLimit}%`,
-            backgroundColor: isAtLimit ? colors.warning : colors.info,
-          }}
+      {/* In a browser, `ProgressBar` takes the whole height of its parent. */}
+      <View>
+        <ProgressBar
+          aria-label={usageText}
+          progress={isAtLimit ? 1 : signalCount / signalLimit}
+          color={isAtLimit ? colors.warning : colors.info}
+          style={styles.track}
         />
       </View>
     </Panel>
@@ -32,7 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 12,
   },
-  track: { height: 6, flexDirection: "row", overflow: "hidden", borderRadius: 3 },
+  track: { height: 6, borderRadius: 3 },
 });
 
 export default PlanMeter;

@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { getSignalIcon, omitArchived } from "../../domain/directory";
 import { NEXT_AVAILABLE_TARGET } from "../../domain/targets";
 import { normalizeText } from "../../domain/validation";
-import { useRequestLabels } from "../../hooks/queue/useRequests";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useDirectory, useSession } from "../../hooks/useSession";
 import SectionHeading from "../common/SectionHeading";
@@ -19,7 +18,6 @@ const SignalPreview = ({ draft: { label, icon, colour, urgency, defaultTarget } 
     createdAt: new Date(useServerMinute()).toISOString(),
   };
   const labels = {
-    ...useRequestLabels(request),
     signalLabel: normalizeText(label) || "Your signal",
     signalColor: colour,
     signalIcon: getSignalIcon({ icon }),
@@ -28,11 +26,7 @@ const SignalPreview = ({ draft: { label, icon, colour, urgency, defaultTarget } 
   return (
     <View style={styles.preview}>
       <SectionHeading>Preview</SectionHeading>
-      <RequestCard
-        request={request}
-        labels={labels}
-        summary={`From ${labels.senderName} · ${labels.targetText}`}
-      />
+      <RequestCard request={request} labels={labels} />
     </View>
   );
 };

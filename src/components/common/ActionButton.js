@@ -9,6 +9,7 @@ const VARIANTS = {
   primary: { text: "onPrimary", fill: "primary" },
   success: { text: "onPrimary", fill: "confirm" },
   successTonal: { text: "success", fill: "successFill" },
+  successOutlined: { text: "success", fill: "surface", border: "success" },
   destructive: { text: "onPrimary", fill: "destructive" },
   destructiveTonal: { text: "error", fill: "errorFill" },
   outlined: { text: "info", fill: "surface", border: "info" },
@@ -35,8 +36,7 @@ const ActionButton = ({
       disabled={isDisabled || isLoading}
       style={[
         styles.button,
-        { backgroundColor: colors[fill] },
-        border && { borderWidth: 1, borderColor: colors[border] },
+        { backgroundColor: colors[fill], borderColor: colors[border] ?? "transparent" },
         style,
       ]}
       {...touchableProps}
@@ -57,8 +57,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     paddingVertical: 8,
+    // Every variant has a border, so that buttons side by side get equal widths.
+    borderWidth: 1,
     borderRadius: radius.control,
   },
   label: { flexShrink: 1, textAlign: "center" },

@@ -1,20 +1,25 @@
 import { StyleSheet } from "react-native";
+import { IconButton as PaperIconButton } from "react-native-paper";
 import { size } from "../../constants/theme";
-import Icon from "./Icon";
-import Touchable from "./Touchable";
+import { useColors } from "../../hooks/useTheme";
 
-const IconButton = ({ icon, label, color = "mutedText", onPress }) => (
-  <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-    <Icon name={icon} size={24} color={color} />
-  </Touchable>
+/** `color` names a theme colour. */
+const IconButton = ({ icon, label, color = "mutedText", isDisabled, onPress }) => (
+  <PaperIconButton
+    icon={icon}
+    iconColor={useColors()[color]}
+    accessibilityLabel={label}
+    disabled={isDisabled}
+    onPress={() => onPress()}
+    style={styles.button}
+  />
 );
 
 const styles = StyleSheet.create({
   button: {
     width: size.touchTarget,
     height: size.touchTarget,
-    alignItems: "center",
-    justifyContent: "center",
+    margin: 0,
     borderRadius: size.touchTarget / 2,
   },
 });

@@ -1,83 +1,47 @@
-import { useEffect, useEffectEvent, useState } from "react";
-import { Animated, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { HAS_NATIVE_DRIVER } from "../../constants/animation";
-import { SECOND_MS } from "../../constants/durations";
-import { radius, size } from "../../constants/theme";
-import { useIsWideLayout } from "../../hooks/useLayout";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
+import { maxFontScale, radius, size, typography } from "../../constants/theme";
 import { useRuntime } from "../../hooks/useRuntime";
-import { createStylesHook } from "../../hooks/useTheme";
-import InlineButton from "./InlineButton";
+import { useIsPressBlocked } from "../../utils/usePressGuard";
 import ThemedText from "./ThemedText";
 
-const TOAST_DURATION_MS = 6 * SECOND_MS;
-const FADE_DURATION_MS = 150;
-
-/** Calls `onDismiss` after `TOAST_DURATION_MS`, or when its button is pressed. */
+/** Calls `onDismiss` after the press of its button. `ToastProvider` has the timeout, which outlasts a screen. */
 const Toast = ({ message, detail, action = { label: "OK" }, onDismiss }) => {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isWideLayout = useIsWideLayout();
-  const { scheduler } = useRuntime().adapters;
-  const [opacity] = useState(() => new Animated.Value(0));
-
-  const handleTimeout = useEffectEvent(onDismiss);
-  useEffect(() => scheduler.schedule(() => handleTimeout(), TOAST_DURATION_MS), [scheduler]);
-
-  useEffect(() => {
-    Animated.timing(opacity, {
-      toValue: 1,
-      duration: FADE_DURATION_MS,
-      useNativeDriver: HAS_NATIVE_DRIVER,
-    }).start();
-  }, [opacity]);
-
-  const handleActionPress = () => {
-    action.onPress?.();
-    onDismiss();
-  };
-
+  const isPressBlocked = useIsPressBlocked({ scheduler: useRuntime().adapters.scheduler });
   return (
-    <View style={[styles.anchor, isWideLayout && styles.wideAnchor, { marginBottom: insets.bottom }]}>
-      <Animated.View role="alert" aria-live="polite" style={[styles.toast, { opacity }]}>
-        <View style={styles.texts}>
-          <ThemedText variant="label" color="onInverseSurface">
-            {message}
-          </ThemedText>
-          {detail && <ThemedText color="onInverseSurface">{detail}</ThemedText>}
-        </View>
-        <InlineButton label={action.label} color="inversePrimary" onPress={handleActionPress} />
-      </Animated.View>
-    </View>
+    <Snackbar
+      visible
+      role="alert"
+      // By default a touch on the padding reaches the control below.
+      pointerEvents="auto"
+      duration={Infinity}
+      onDismiss={onDismiss}
+      action={{
+        ...action,
+        disabled: isPressBlocked,
+        maxFontSizeMultiplier: maxFontScale.compact,
+        contentStyle: styles.button,
+        labelStyle: typography.label,
+      }}
+      wrapperStyle={styles.wrapper}
+      style={styles.toast}
+    >
+      <ThemedText variant="label" color="onInverseSurface" maxFontSizeMultiplier={maxFontScale.compact}>
+        {message}
+      </ThemedText>
+      {detail && (
+        <ThemedText color="onInverseSurface" maxFontSizeMultiplier={maxFontScale.compact}>
+          {detail}
+        </ThemedText>
+      )}
+    </Snackbar>
   );
 };
 
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    anchor: {
-      position: "absolute",
-      // Clears the tab bar and the Send button.
-      bottom: 148,
-      width: "100%",
-      maxWidth: size.maxContentWidth,
-      alignSelf: "center",
-      paddingHorizontal: 16,
-      pointerEvents: "box-none",
-    },
-    // Clears a footer's button.
-    wideAnchor: { bottom: 88, maxWidth: 440 },
-    toast: {
-      flexDirection: "row",
-      alignItems: "center",
-      gap: 8,
-      paddingLeft: 16,
-      paddingRight: 6,
-      borderRadius: radius.control,
-      backgroundColor: colors.inverseSurface,
-      boxShadow: `0 3px 8px ${colors.floatingShadow}`,
-    },
-    texts: { flex: 1, paddingVertical: 14 },
-  }),
-);
+const styles = StyleSheet.create({
+  wrapper: { position: "relative", paddingHorizontal: 8, paddingBottom: 0 },
+  toast: { borderRadius: radius.control },
+  button: { minHeight: size.touchTarget },
+});
 
 export default Toast;

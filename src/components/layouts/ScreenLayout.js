@@ -8,6 +8,7 @@ import { PositionKeyContext, usePositionKey } from "../../hooks/usePositionKey";
 import { createStylesHook } from "../../hooks/useTheme";
 import StatusBanners from "../banners/StatusBanners";
 import TitleBar from "./TitleBar";
+import ToastSlot from "./ToastSlot";
 
 /** The padding and width of a screen's content, for the screens that bring their own list. */
 export const contentStyle = {
@@ -19,15 +20,17 @@ export const contentStyle = {
 
 /**
  * The frame of every signed-in screen. `header` stays below the title bar and `footer` above the keyboard.
- * A screen with `onBack` is on the stack; one without is a tab.
+ * A screen with `onBack` is on the stack; one without is a tab. With `toastOffset`, a toast floats that far above
+ * the bottom of the content.
  */
-const ScreenLayout = ({ header, footer, isScrollable = true, children, ...titleBarProps }) => {
+const ScreenLayout = ({ header, footer, isScrollable = true, toastOffset, children, ...titleBarProps }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = !useIsWideLayout() && !titleBarProps.onBack;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [bannerHeight, setBannerHeight] = useState(0);
-  const positionKey = usePositionKey(`${useIsFocused()}/${bannerHeight}`);
+  const isFocused = useIsFocused();
+  const positionKey = usePositionKey(`${isFocused}/${bannerHeight}`);
 
   return (
     <PositionKeyContext value={positionKey}>
@@ -44,6 +47,7 @@ const ScreenLayout = ({ header, footer, isScrollable = true, children, ...titleB
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
+        {isFocused && <ToastSlot floatingOffset={toastOffset && toastOffset + bottomInset} />}
         <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
           {footer && <View style={styles.footerContent}>{footer}</View>}
         </View>

@@ -1,50 +1,27 @@
-import dayjs from "dayjs";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useServerMinute } from "../../hooks/useServerTime";
-import { useDirectory } from "../../hooks/useSession";
-import { getOfficeDate, getOfficeDayStart } from "../../utils/time";
-import ActionButton from "../common/ActionButton";
-import OptionRow from "../common/OptionRow";
-import DialogLayout from "../layouts/DialogLayout";
-
-const DAY_OFFSETS = Array.from({ length: 60 }, (_, index) => index + 1);
+import { StyleSheet } from "react-native";
+import ThemedText from "../common/ThemedText";
+import SheetLayout from "../layouts/SheetLayout";
+import OffDutyChoices from "./OffDutyChoices";
 
 /** Calls `onConfirm` with the time at which the chosen day begins at the office, then `onDismiss`. */
-const OffDutyDialog = ({ confirmLabel = "Go off duty", onConfirm, onDismiss }) => {
-  const { timeZone } = useDirectory().office;
-  const today = dayjs(getOfficeDate(useServerMinute(), timeZone));
-  const [selectedOffset, setSelectedOffset] = useState(1);
-
-  const confirmDay = () => {
-    onConfirm(getOfficeDayStart(today.add(selectedOffset, "day").format("YYYY-MM-DD"), timeZone));
+const OffDutyDialog = ({ onConfirm, onDismiss }) => {
+  const confirmTime = (offDutyUntil) => {
+    onConfirm(offDutyUntil);
     onDismiss();
   };
 
   return (
-    <DialogLayout
-      title="Off duty until"
-      message="Alerts and offers stop now, and start again by themselves on this day."
-      actions={<ActionButton label={confirmLabel} icon="moon" onPress={confirmDay} />}
-      onDismiss={onDismiss}
-    >
-      <View role="radiogroup" aria-label="First day back">
-        {DAY_OFFSETS.map((offset) => (
-          <OptionRow
-            key={offset}
-            title={offset === 1 ? "Tomorrow" : today.add(offset, "day").format("dddd, MMMM D")}
-            isSelected={offset === selectedOffset}
-            onPress={() => setSelectedOffset(offset)}
-            style={styles.row}
-          />
-        ))}
-      </View>
-    </DialogLayout>
+    <SheetLayout title="Off duty until" onDismiss={onDismiss}>
+      <ThemedText color="mutedText" style={styles.message}>
+        Alerts and offers stop now, and start again by themselves on this day.
+      </ThemedText>
+      <OffDutyChoices onSelect={confirmTime} />
+    </SheetLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 20 },
+  message: { marginBottom: 8 },
 });
 
 export default OffDutyDialog;

@@ -1,41 +1,43 @@
-import { useCallback, useState } from "react";
-import { getRejectionLabels } from "../../domain/rejectionLabels";
-import { useToastRejection } from "../../hooks/alerts/useToastRejection";
-import { useDirectory, useSession } from "../../hooks/useSession";
-import { ToastContext } from "../../hooks/useToast";
-import UnattendedToast from "../alerts/UnattendedToast";
-import Toast from "../common/Toast";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import { SECOND_MS } from "../../constants/durations";
+import { useUnattendedToast } from "../../hooks/alerts/useUnattendedToast";
+import { useRejectionToast } from "../../hooks/queue/useRejectionToast";
+import { useRuntime } from "../../hooks/useRuntime";
+import { ToastContext, VisibleToastContext } from "../../hooks/useToast";
 
-const RejectionToast = ({ result }) => {
-  const session = useSession();
-  const { title, reason } = getRejectionLabels(result, useDirectory());
-  return (
-    <Toast message={reason} detail={title} onDismiss={() => session.markResultReported(result.clientId)} />
-  );
-};
+const TOAST_DURATION_MS = 6 * SECOND_MS;
 
-/** Shows one toast at a time. Rejected actions go first, and each stays unreported until it was shown. */
+/** Holds the one toast that the focused screen shows. A rejected action has priority. */
 const ToastProvider = ({ children }) => {
+  const { scheduler, createId } = useRuntime().adapters;
   const [toast, setToast] = useState(null);
-  const rejection = useToastRejection();
+  const rejectionToast = useRejectionToast();
+  const unattendedToast = useUnattendedToast();
+  const visibleToast = rejectionToast ?? toast ?? unattendedToast;
+  const visibleToastId = visibleToast?.id;
 
   const showToast = useCallback(
-    (content) => setToast((previousToast) => ({ content, id: (previousToast?.id ?? 0) + 1 })),
-    [],
+    (content) => {
+      const id = createId();
+      // A toast's action can show the next toast before `onDismiss` is called.
+      const onDismiss = () => setToast((currentToast) => (currentToast?.id === id ? null : currentToast));
+      setToast(content && { ...content, id, onDismiss });
+    },
+    [createId],
   );
 
-  // A toast's action can show the next toast just before this one is dismissed.
-  const dismissToast = () => setToast((currentToast) => (currentToast === toast ? null : currentToast));
+  // The Pending toast of an action must not reappear after the toast of its rejection.
+  if (rejectionToast && toast) setToast(null);
 
-  // A confirmation must not come back after the rejection of the same action.
-  if (rejection && toast) setToast(null);
+  const dismissVisibleToast = useEffectEvent(() => visibleToast?.onDismiss());
+  useEffect(() => {
+    if (!visibleToastId) return undefined;
+    return scheduler.schedule(() => dismissVisibleToast(), TOAST_DURATION_MS);
+  }, [scheduler, visibleToastId]);
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {rejection && <RejectionToast key={rejection.clientId} result={rejection} />}
-      {toast && <Toast key={toast.id} {...toast.content} onDismiss={dismissToast} />}
-      {!rejection && !toast && <UnattendedToast />}
+      <VisibleToastContext value={visibleToast}>{children}</VisibleToastContext>
     </ToastContext>
   );
 };

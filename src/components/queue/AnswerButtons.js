@@ -1,47 +1,44 @@
 import { StyleSheet, View } from "react-native";
-import { ANSWER_LABELS } from "../../constants/answers";
 import { size } from "../../constants/theme";
+import { formatAssignee, formatUnconfirmedAction } from "../../domain/requestProgress";
+import { useLateness } from "../../hooks/queue/useLateness";
 import { useIsStackedLayout } from "../../hooks/useLayout";
-import { useSession } from "../../hooks/useSession";
-import ActionButton from "../common/ActionButton";
+import { useTimedSessionState } from "../../hooks/useServerTime";
 import ThemedText from "../common/ThemedText";
+import RequestActionButton from "./RequestActionButton";
 
-/** Done stays where it is after "On my way", so a double tap cannot finish the request. */
-const AnswerButtons = ({ request, labels }) => {
-  const session = useSession();
+/** The answer replaces "On my way" and Done keeps its position, so a double tap cannot finish the request. */
+const AnswerButtons = ({ request }) => {
   const isStacked = useIsStackedLayout();
   const isWaiting = request.status === "waiting";
-  const subject = `${labels.signalLabel}, ${labels.roomName}`;
   const itemStyle = !isStacked && styles.half;
+  // The tonal fill has too little contrast with the fill of a late card.
+  const waitingDoneVariant = useLateness(request) === "normal" ? "successTonal" : "successOutlined";
+  const answerText = useTimedSessionState(
+    ({ directory, member }, now) =>
+      formatUnconfirmedAction(request) ?? formatAssignee(request, directory, member.id, now),
+  );
 
   return (
     <View style={[styles.buttons, !isStacked && styles.row]}>
       {isWaiting ? (
-        <ActionButton
-          label={ANSWER_LABELS.ack}
-          aria-label={`${ANSWER_LABELS.ack}: ${subject}`}
-          icon="walk"
-          onPress={() => session.transitionRequest(request.clientId, "ack")}
-          style={itemStyle}
-        />
+        <RequestActionButton request={request} action="ack" style={itemStyle} />
       ) : (
-        <View style={[styles.assignee, itemStyle]}>
+        <View style={[styles.answer, itemStyle]}>
           <ThemedText
             variant={isStacked ? "heading" : "label"}
-            color="info"
+            color={request.isUnconfirmed ? "mutedText" : "info"}
             isLive
-            style={styles.assigneeText}
+            style={styles.answerText}
           >
-            {labels.assigneeText}
+            {answerText}
           </ThemedText>
         </View>
       )}
-      <ActionButton
-        label={ANSWER_LABELS.done}
-        aria-label={`${ANSWER_LABELS.done}: ${subject}`}
-        icon="checkmark"
-        variant={isWaiting ? "successTonal" : "success"}
-        onPress={() => session.transitionRequest(request.clientId, "done")}
+      <RequestActionButton
+        request={request}
+        action="done"
+        variant={isWaiting ? waitingDoneVariant : "success"}
         style={itemStyle}
       />
     </View>
@@ -52,9 +49,9 @@ const styles = StyleSheet.create({
   buttons: { gap: 10 },
   row: { flexDirection: "row", alignItems: "center" },
   half: { flex: 1 },
-  // As high as the button that it replaces.
-  assignee: { minHeight: size.button, justifyContent: "center", paddingHorizontal: 6, paddingVertical: 8 },
-  assigneeText: { textAlign: "center" },
+  // Has the height and the horizontal insets of the button that it replaces.
+  answer: { minHeight: size.button, justifyContent: "center", paddingHorizontal: 5 },
+  answerText: { textAlign: "center" },
 });
 
 export default AnswerButtons;

@@ -1,27 +1,26 @@
-import { useCallback } from "react";
-import { getReceivedRequests } from "../../domain/requestRules";
-import { useOpenRequest } from "../../hooks/queue/useOpenRequest";
-import { useIsWideLayout } from "../../hooks/useLayout";
+import { getReceivedRequests, isTimed } from "../../domain/requestRules";
+import { getTimedRequests } from "../../domain/requestSections";
 import { useSessionState } from "../../hooks/useSession";
-import ReceivedRow from "./ReceivedRow";
-import RequestGrid from "./RequestGrid";
-import RequestList from "./RequestList";
+import RequestCollection from "./RequestCollection";
+import RequestRow from "./RequestRow";
 
-/** It alone subscribes to the requests, so that an event does not render the screen around it. */
+/** Subscribes to the requests in place of `ReceivedScreen`, so that an event does not render that screen. */
 const ReceivedQueue = ({ filter, header, emptyState }) => {
   const requests = useSessionState(({ openRequests, member }) =>
     filter === "member" ? getReceivedRequests(openRequests, member.id) : openRequests,
   );
-  const openRequest = useOpenRequest();
-  const RequestCollection = useIsWideLayout() ? RequestGrid : RequestList;
-
-  const renderItem = useCallback(
-    ({ item }) => <ReceivedRow request={item} onOpen={openRequest} />,
-    [openRequest],
-  );
+  const view = filter === "member" ? "recipient" : "office";
+  const renderItem = (request) => <RequestRow request={request} view={view} />;
 
   return (
-    <RequestCollection items={requests} renderItem={renderItem} header={header} emptyState={emptyState} />
+    <RequestCollection
+      sections={[
+        { items: requests.filter((request) => !isTimed(request)), renderItem },
+        { title: "Timers", items: getTimedRequests(requests), renderItem },
+      ]}
+      header={header}
+      emptyState={emptyState}
+    />
   );
 };
 

@@ -1,38 +1,38 @@
-import { StyleSheet } from "react-native";
-import { useSession } from "../../hooks/useSession";
-import ActionButton from "../common/ActionButton";
-import PressGuard from "../common/PressGuard";
-import AnswerButtons from "./AnswerButtons";
+import { useNavigation } from "@react-navigation/native";
+import { REQUEST_ACTIONS } from "../../domain/requestActions";
+import { useRequestAction } from "../../hooks/queue/useRequestAction";
+import ListRow from "../common/ListRow";
+import ListSection from "../common/ListSection";
 
-/** The detail screen's buttons, for the allowed `actions`. */
-const RequestActions = ({ request, labels, actions }) => {
-  const session = useSession();
+/** The detail screen's list of those allowed `actions` that do not answer the request. */
+const RequestActions = ({ request, actions }) => {
+  const navigation = useNavigation();
+  const startAction = useRequestAction();
+
+  const renderAction = (action, rowProps) =>
+    actions.includes(action) && (
+      <ListRow
+        icon={REQUEST_ACTIONS[action].icon}
+        title={REQUEST_ACTIONS[action].label}
+        onPress={() => startAction(request, action)}
+        {...rowProps}
+      />
+    );
 
   return (
-    <PressGuard positionKey={request.status} style={styles.actions}>
-      {actions.includes("release") && (
-        <ActionButton
-          label="Return to queue"
-          icon="arrow-undo"
-          variant="outlined"
-          onPress={() => session.transitionRequest(request.clientId, "release")}
+    <ListSection>
+      {renderAction("reassign")}
+      {actions.includes("reassign") && (
+        <ListRow
+          icon="location"
+          title="Change room"
+          onPress={() => navigation.navigate("RoomChange", { clientId: request.clientId })}
         />
       )}
-      {actions.includes("cancel") && (
-        <ActionButton
-          label="Cancel request"
-          icon="close-circle"
-          variant="destructiveTonal"
-          onPress={() => session.transitionRequest(request.clientId, "cancel")}
-        />
-      )}
-      {actions.includes("done") && <AnswerButtons request={request} labels={labels} />}
-    </PressGuard>
+      {renderAction("release", { trailing: null })}
+      {renderAction("cancel", { trailing: null, isDestructive: true })}
+    </ListSection>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: { gap: 8 },
-});
 
 export default RequestActions;

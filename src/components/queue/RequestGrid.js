@@ -1,7 +1,5 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View, useWindowDimensions } from "react-native";
-import { useRowPositions } from "../../utils/usePressGuard";
-import PressGuard from "../common/PressGuard";
 import { SEND_BUTTON_CLEARANCE } from "./SendButton";
 
 const MIN_COLUMN_WIDTH = 360;
@@ -11,44 +9,45 @@ const OVERSCAN_ROW_COUNT = 1;
 const countRows = (height) => Math.ceil(height / MIN_ROW_HEIGHT);
 
 /**
- * The computer's layout. Cards wrap in one container, where a `FlatList` with columns would remount every
- * card that changes its row and drop the keyboard focus. Cards below the viewport are not rendered.
+ * The wide layout of a `RequestCollection`. Cards wrap in one container, because a `FlatList` with columns
+ * remounts every card that changes its row, which drops the keyboard focus. Cards below the viewport are not
+ * rendered.
  */
-const RequestGrid = ({ items, renderItem, header, emptyState }) => {
+const RequestGrid = ({ rows, renderRow, header, emptyState, scrollProps }) => {
   const { fontScale } = useWindowDimensions();
   const [columnCount, setColumnCount] = useState(2);
   const [viewportRowCount, setViewportRowCount] = useState(6);
   const [scrolledRowCount, setScrolledRowCount] = useState(0);
-  const { positionKeys, recordLayout } = useRowPositions(items.map(({ clientId }) => clientId));
   const renderedCount = columnCount * (scrolledRowCount + viewportRowCount + OVERSCAN_ROW_COUNT);
+  const cellStyle = [styles.cell, { width: `${100 / columnCount}%`, minHeight: MIN_ROW_HEIGHT }];
 
-  const handleLayout = ({ nativeEvent: { layout } }) => {
-    // A browser reports no size for a screen that another one covers.
-    if (layout.width === 0) return;
-    setColumnCount(Math.max(1, Math.floor(layout.width / fontScale / MIN_COLUMN_WIDTH)));
-    setViewportRowCount(countRows(layout.height));
+  const handleLayout = (event) => {
+    const { width, height } = event.nativeEvent.layout;
+    // A browser reports a width of 0 while another screen covers the grid.
+    if (width === 0) return;
+    setColumnCount(Math.max(1, Math.floor(width / fontScale / MIN_COLUMN_WIDTH)));
+    setViewportRowCount(countRows(height));
+    scrollProps.onLayout(event);
+  };
+
+  const handleScroll = (event) => {
+    setScrolledRowCount(countRows(event.nativeEvent.contentOffset.y));
+    scrollProps.onScroll(event);
   };
 
   return (
     <ScrollView
+      {...scrollProps}
       onLayout={handleLayout}
-      onScroll={({ nativeEvent }) => setScrolledRowCount(countRows(nativeEvent.contentOffset.y))}
-      scrollEventThrottle={50}
+      onScroll={handleScroll}
       contentContainerStyle={styles.content}
     >
-      <View style={styles.header}>{header}</View>
-      {items.length === 0 && emptyState}
+      <View style={styles.cell}>{header}</View>
+      {rows.length === 0 && emptyState}
       <View style={styles.grid}>
-        {items.slice(0, renderedCount).map((item, index) => (
-          <PressGuard
-            key={item.clientId}
-            positionKey={positionKeys[index]}
-            onLayout={(event) => recordLayout(item.clientId, event)}
-            style={[styles.cell, { width: `${100 / columnCount}%` }]}
-          >
-            {renderItem({ item })}
-          </PressGuard>
-        ))}
+        {rows
+          .slice(0, renderedCount)
+          .map((row, index) => renderRow(row, index, row.title ? styles.heading : cellStyle))}
       </View>
     </ScrollView>
   );
@@ -56,8 +55,8 @@ const RequestGrid = ({ items, renderItem, header, emptyState }) => {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: 16, paddingTop: 12, paddingBottom: SEND_BUTTON_CLEARANCE },
-  header: { width: 336, padding: 8 },
-  grid: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start" },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  heading: { width: "100%", paddingHorizontal: 8, paddingTop: 8 },
   cell: { padding: 8 },
 });
 

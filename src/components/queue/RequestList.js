@@ -1,43 +1,29 @@
-import { FlatList, StyleSheet, View } from "react-native";
-import { useRowPositions } from "../../utils/usePressGuard";
-import PressGuard from "../common/PressGuard";
+import { FlatList, StyleSheet } from "react-native";
+import { useIsCompactLayout } from "../../hooks/useLayout";
 import { contentStyle } from "../layouts/ScreenLayout";
 import { SEND_BUTTON_CLEARANCE } from "./SendButton";
 
-const getKey = ({ clientId, key }) => clientId ?? key;
-
-const Separator = () => <View style={styles.separator} />;
-
-/** One virtualized column. An item is a request, or any other object with a `key`. */
-const RequestList = ({ items, renderItem, header, emptyState }) => {
-  const { positionKeys, recordLayout } = useRowPositions(items.map(getKey));
-
-  const renderRow = ({ item, index }) => (
-    <PressGuard positionKey={positionKeys[index]} onLayout={(event) => recordLayout(getKey(item), event)}>
-      {renderItem({ item })}
-    </PressGuard>
-  );
-
+/** The phone's layout of a `RequestCollection`: one virtualized column. */
+const RequestList = ({ rows, renderRow, header, emptyState, scrollProps }) => {
+  const rowStyle = useIsCompactLayout() ? styles.compactRow : styles.row;
   return (
     <FlatList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderRow}
+      data={rows}
+      renderItem={({ item, index }) => renderRow(item, index, rowStyle)}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={header && styles.header}
       ListEmptyComponent={emptyState}
-      ItemSeparatorComponent={Separator}
       initialNumToRender={6}
       windowSize={5}
       contentContainerStyle={styles.content}
+      {...scrollProps}
     />
   );
 };
 
 const styles = StyleSheet.create({
   content: { ...contentStyle, flexGrow: 1, paddingTop: 12, paddingBottom: SEND_BUTTON_CLEARANCE },
-  header: { marginBottom: 12 },
-  separator: { height: 12 },
+  row: { marginTop: 12 },
+  compactRow: { marginTop: 8 },
 });
 
 export default RequestList;

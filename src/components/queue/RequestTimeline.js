@@ -1,7 +1,8 @@
-import { describeRequestEvent } from "../../domain/requestHistory";
+import { EVENT_DESCRIPTIONS, describeRequestEvent, getEventName } from "../../domain/requestHistory";
 import { useRequestEvents } from "../../hooks/queue/useRequestEvents";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
+import { useUnknownValueLog } from "../../hooks/useUnknownValueLog";
 import { formatClockTime } from "../../utils/time";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
@@ -13,16 +14,19 @@ const TimelineRow = ({ icon, intent, text, ...rowProps }) => (
   <ListRow leading={<Avatar icon={icon} intent={intent} diameter={32} />} title={text} {...rowProps} />
 );
 
-const EventRow = ({ time, ...rowProps }) =>
-  useIsStackedLayout() ? (
-    <TimelineRow subtitle={time} {...rowProps} />
+const EventRow = ({ event }) => {
+  const description = describeRequestEvent(event, useDirectory(), useCurrentMember().id);
+  const time = formatClockTime(event.at);
+  useUnknownValueLog("event", getEventName(event), EVENT_DESCRIPTIONS);
+
+  return useIsStackedLayout() ? (
+    <TimelineRow subtitle={time} {...description} />
   ) : (
-    <TimelineRow trailing={<ThemedText color="mutedText">{time}</ThemedText>} {...rowProps} />
+    <TimelineRow trailing={<ThemedText color="mutedText">{time}</ThemedText>} {...description} />
   );
+};
 
 const RequestTimeline = ({ request }) => {
-  const directory = useDirectory();
-  const member = useCurrentMember();
   const { data: events, isLoading, isError, refetch } = useRequestEvents(request);
   const isUnavailable = request.id !== null && !isLoading && (isError || !events);
 
@@ -30,11 +34,7 @@ const RequestTimeline = ({ request }) => {
     <ListSection title="History">
       {isLoading && <LoadingSpinner label="Loading the history…" />}
       {events?.map((event) => (
-        <EventRow
-          key={event.id}
-          {...describeRequestEvent(event, directory, member.id)}
-          time={formatClockTime(event.at)}
-        />
+        <EventRow key={event.id} event={event} />
       ))}
       {isUnavailable && (
         <TimelineRow

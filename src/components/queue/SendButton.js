@@ -1,49 +1,57 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
-import { maxFontScale, radius } from "../../constants/theme";
-import { createStylesHook } from "../../hooks/useTheme";
-import Icon from "../common/Icon";
-import ThemedText from "../common/ThemedText";
-import Touchable from "../common/Touchable";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { FAB } from "react-native-paper";
+import { maxFontScale, typography } from "../../constants/theme";
+import { createStylesHook, useColors } from "../../hooks/useTheme";
+import { useToast } from "../../hooks/useToast";
+
+export const SEND_BUTTON_MARGIN = 16;
+const SEND_BUTTON_HEIGHT = 56;
 
 /** The bottom padding with which a list's last row scrolls clear of the button. */
-export const SEND_BUTTON_CLEARANCE = 88;
+export const SEND_BUTTON_CLEARANCE = SEND_BUTTON_HEIGHT + 2 * SEND_BUTTON_MARGIN;
 
-const SendButton = () => {
+/** The `toastOffset` of a screen that has the button. */
+export const FLOATING_TOAST_OFFSET = SEND_BUTTON_HEIGHT + SEND_BUTTON_MARGIN;
+
+const LABEL_THEME = { fonts: { labelLarge: typography.heading } };
+
+const SendButton = ({ isCompact }) => {
   const navigation = useNavigation();
+  const showToast = useToast();
   const styles = useStyles();
+
+  const navigateToSend = () => {
+    // The previous signal's toast, with its Undo, does not belong on the next one's steps.
+    showToast(null);
+    navigation.navigate("Send");
+  };
+
   return (
-    <View style={styles.surface}>
-      <Touchable aria-label="Send a signal" onPress={() => navigation.navigate("Send")} style={styles.button}>
-        <Icon name="add" size={24} color="onPrimary" />
-        <ThemedText variant="heading" color="onPrimary" maxFontSizeMultiplier={maxFontScale.compact}>
-          Send
-        </ThemedText>
-      </Touchable>
-    </View>
+    <FAB
+      icon="add"
+      label={isCompact ? undefined : "Send"}
+      accessibilityLabel="Send a signal"
+      animated={false}
+      color={useColors().onPrimary}
+      labelMaxFontSizeMultiplier={maxFontScale.compact}
+      theme={LABEL_THEME}
+      onPress={navigateToSend}
+      style={styles.button}
+    />
   );
 };
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    surface: {
-      position: "absolute",
-      right: 16,
-      bottom: 16,
-      borderRadius: radius.badge,
-      backgroundColor: colors.primary,
-      boxShadow: `0 3px 8px ${colors.floatingShadow}`,
-    },
     button: {
-      height: 56,
-      flexDirection: "row",
-      alignItems: "center",
-      gap: 8,
-      paddingLeft: 16,
-      paddingRight: 22,
-      borderRadius: radius.badge,
+      position: "absolute",
+      right: SEND_BUTTON_MARGIN,
+      bottom: SEND_BUTTON_MARGIN,
+      backgroundColor: colors.primary,
     },
   }),
 );
 
-export default SendButton;
+export default memo(SendButton);

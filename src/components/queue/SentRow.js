@@ -1,21 +1,15 @@
 import { memo } from "react";
-import { useRequestLabels } from "../../hooks/queue/useRequests";
-import RequestCard from "./RequestCard";
-import SentSummary from "./SentSummary";
+import { useCancelRequest } from "../../hooks/queue/useCancelRequest";
+import { useAllowedActions } from "../../hooks/queue/useRequests";
+import RequestRow from "./RequestRow";
 import SwipeToCancel from "./SwipeToCancel";
 
-const SentRow = ({ request, onOpen, onCancel }) => {
-  const labels = useRequestLabels(request);
+const SentRow = ({ request }) => {
+  const cancelRequest = useCancelRequest();
+  const canCancel = useAllowedActions(request).includes("cancel");
   return (
-    <SwipeToCancel isEnabled={request.status === "waiting"} onCancel={() => onCancel(request)}>
-      {(isSwiping) => (
-        <RequestCard
-          request={request}
-          labels={labels}
-          summary={<SentSummary request={request} labels={labels} />}
-          onPress={() => !isSwiping && onOpen(request)}
-        />
-      )}
+    <SwipeToCancel isEnabled={canCancel} onCancel={() => cancelRequest(request)}>
+      {(isSwiping) => <RequestRow request={request} view="sender" isPressIgnored={isSwiping} />}
     </SwipeToCancel>
   );
 };

@@ -32,7 +32,7 @@ const SwipeToCancel = ({ isEnabled, onCancel, children }) => {
 
   const handleOpen = () => {
     onCancel();
-    // The row stays when someone took the request during the swipe.
+    // The row stays in the list until the server has accepted the cancellation.
     swipeableRef.current?.close();
   };
 
@@ -47,6 +47,7 @@ const SwipeToCancel = ({ isEnabled, onCancel, children }) => {
       onSwipeableOpen={handleOpen}
       onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={[styles.container, isSwiping && styles.swipingContainer]}
+      childrenContainerStyle={styles.content}
     >
       {children(isSwiping)}
     </ReanimatedSwipeable>
@@ -55,7 +56,8 @@ const SwipeToCancel = ({ isEnabled, onCancel, children }) => {
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    container: { borderRadius: radius.card, boxShadow: `0 1px 3px ${colors.shadow}` },
+    content: { flexGrow: 1 },
+    container: { flexGrow: 1, borderRadius: radius.card, boxShadow: `0 1px 3px ${colors.shadow}` },
     swipingContainer: { backgroundColor: colors.destructive },
     action: { width: ACTION_WIDTH, alignItems: "center", justifyContent: "center", gap: 4 },
   }),

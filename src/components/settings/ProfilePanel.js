@@ -19,7 +19,7 @@ const ProfilePanel = () => {
   const navigation = useNavigation();
   const member = useCurrentMember();
   const { office } = useDirectory();
-  const { availability, offDutyTitle, setAvailability, setOffDutyUntil } = useAvailability();
+  const { availability, offDutyTitle, setAvailable, setBusy, setOffDutyUntil } = useAvailability();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   return (
@@ -35,7 +35,7 @@ const ProfilePanel = () => {
         label="Your status"
         options={AVAILABILITY_OPTIONS}
         value={availability}
-        onValueChange={setAvailability}
+        onValueChange={(value) => (value === "available" ? setAvailable() : setBusy(null))}
         style={styles.availability}
       />
       <ListRow

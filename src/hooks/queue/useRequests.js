@@ -3,6 +3,10 @@ import { getRequestLabels } from "../../domain/requestLabels";
 import { getWaitingRequests } from "../../domain/requestRules";
 import { useSessionState } from "../useSession";
 
+/** Returns undefined when this device does not have the request. */
+export const useRequest = (requestClientId) =>
+  useSessionState(({ requests }) => requests.find(({ clientId }) => clientId === requestClientId));
+
 export const useRequestLabels = (request) =>
   useSessionState(({ directory, member }) => getRequestLabels(request, directory, member.id));
 

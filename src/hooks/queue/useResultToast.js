@@ -25,22 +25,26 @@ const formatPendingMessage = ({ kind, action, request }, directory) => {
 };
 
 /**
- * Returns a stable `showResultToast(entryId, toastAction)` for the outbox entry of a send or a transition. The
- * toast confirms the entry once the server has accepted it, or says that it is Pending. A rejection has its
- * own toast.
+ * Returns a stable `showResultToast(entryId, toastAction, acceptedDetail)` for the outbox entry of a send or a
+ * transition. The toast confirms the entry once the server has accepted it, or says that it is Pending. A
+ * rejection has its own toast.
  */
 export const useResultToast = () => {
   const session = useSession();
   const showToast = useToast();
 
   return useCallback(
-    async (entryId, toastAction) => {
+    async (entryId, toastAction, acceptedDetail) => {
       await session.waitForResult(entryId);
       const { outboxEntries, outboxResults, directory } = session.store.getState();
       const result = outboxResults.find(({ clientId }) => clientId === entryId);
       const entry = outboxEntries.find(({ clientId }) => clientId === entryId);
       if (result?.status === "accepted") {
-        showToast({ message: formatAcceptedMessage(result, directory), action: toastAction });
+        showToast({
+          message: formatAcceptedMessage(result, directory),
+          detail: acceptedDetail,
+          action: toastAction,
+        });
       } else if (entry) {
         showToast({ message: formatPendingMessage(entry, directory), action: toastAction });
       }

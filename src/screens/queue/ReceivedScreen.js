@@ -1,11 +1,13 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import EmptyState from "../../components/common/EmptyState";
 import SegmentedControl from "../../components/common/SegmentedControl";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
 import AvailabilityChip from "../../components/queue/AvailabilityChip";
 import ReceivedQueue from "../../components/queue/ReceivedQueue";
-import SendButton from "../../components/queue/SendButton";
+import { FLOATING_TOAST_OFFSET } from "../../components/queue/SendButton";
 import SetupPrompt from "../../components/settings/SetupPrompt";
+import { useIsWideLayout } from "../../hooks/useLayout";
 
 const FILTER_OPTIONS = [
   { value: "member", label: "For me" },
@@ -19,13 +21,25 @@ const EMPTY_MESSAGES = {
 
 const ReceivedScreen = () => {
   const [filter, setFilter] = useState("member");
+  const isWideLayout = useIsWideLayout();
 
   return (
-    <ScreenLayout title="Received" action={<AvailabilityChip />} isScrollable={false}>
+    <ScreenLayout
+      title="Received"
+      action={<AvailabilityChip />}
+      isScrollable={false}
+      toastOffset={FLOATING_TOAST_OFFSET}
+    >
       <ReceivedQueue
         filter={filter}
         header={
-          <SegmentedControl label="Show" options={FILTER_OPTIONS} value={filter} onValueChange={setFilter} />
+          <SegmentedControl
+            label="Show"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onValueChange={setFilter}
+            style={isWideLayout && styles.wideFilter}
+          />
         }
         emptyState={
           <EmptyState icon="checkmark-done" title="Nothing waiting" message={EMPTY_MESSAGES[filter]}>
@@ -33,9 +47,12 @@ const ReceivedScreen = () => {
           </EmptyState>
         }
       />
-      <SendButton />
     </ScreenLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  wideFilter: { width: 400 },
+});
 
 export default ReceivedScreen;

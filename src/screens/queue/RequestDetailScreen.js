@@ -1,51 +1,50 @@
+import { useState } from "react";
 import { View } from "react-native";
-import ActionButton from "../../components/common/ActionButton";
-import EmptyState from "../../components/common/EmptyState";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
-import ThemedText from "../../components/common/ThemedText";
+import PressGuard from "../../components/common/PressGuard";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
 import TargetAvatar from "../../components/members/TargetAvatar";
+import EndedRequestLayout from "../../components/queue/EndedRequestLayout";
 import RequestActions from "../../components/queue/RequestActions";
+import RequestButtons from "../../components/queue/RequestButtons";
 import RequestCard from "../../components/queue/RequestCard";
 import RequestTimeline from "../../components/queue/RequestTimeline";
-import { MAX_URGENCY } from "../../constants/signals";
-import { createPersonTarget, getTargetName } from "../../domain/targets";
-import { useAllowedActions, useRequestLabels } from "../../hooks/queue/useRequests";
-import { useDirectory, useSessionState } from "../../hooks/useSession";
+import { createPersonTarget } from "../../domain/targets";
+import { useAllowedActions, useRequest, useRequestLabels } from "../../hooks/queue/useRequests";
+
+const FOOTER_ACTIONS = ["done", "claim"];
+const LISTED_ACTIONS = ["reassign", "release", "cancel"];
 
 const RequestDetail = ({ request, onBack }) => {
-  const labels = useRequestLabels(request);
+  const { senderName, targetText } = useRequestLabels(request);
   const actions = useAllowedActions(request);
-  const targetName = getTargetName(request, useDirectory());
-  const urgencyText = `Urgency ${request.urgency} of ${MAX_URGENCY}`;
-  // The assignee reads this beside the Done button.
-  const assigneeText = !actions.includes("done") && labels.assigneeText;
+  const footerActions = actions.filter((action) => FOOTER_ACTIONS.includes(action));
+  const listedActions = actions.filter((action) => LISTED_ACTIONS.includes(action));
+  const [cardHeight, setCardHeight] = useState(0);
 
   return (
     <ScreenLayout
       title="Request"
       onBack={onBack}
-      footer={actions.length > 0 && <RequestActions request={request} labels={labels} actions={actions} />}
+      footer={footerActions.length > 0 && <RequestButtons request={request} actions={footerActions} />}
     >
-      <RequestCard
-        request={request}
-        labels={labels}
-        summary={assigneeText ? `${urgencyText} · ${assigneeText}` : urgencyText}
-      />
+      <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
+        <RequestCard request={request} view="detail" />
+      </View>
       <ListSection>
         <ListRow
-          leading={<TargetAvatar target={createPersonTarget(request.senderId)} />}
-          title={labels.senderName}
-          trailing={<ThemedText color="mutedText">From</ThemedText>}
+          leading={<TargetAvatar target={createPersonTarget(request.senderId)} diameter={32} />}
+          title={`From ${senderName}`}
         />
-        <ListRow
-          leading={<TargetAvatar target={request} />}
-          title={targetName}
-          trailing={<ThemedText color="mutedText">To</ThemedText>}
-        />
+        <ListRow leading={<TargetAvatar target={request} diameter={32} />} title={targetText} />
       </ListSection>
-      {/* The content has no control, so a keyboard can scroll it only through this focus target. */}
+      {listedActions.length > 0 && (
+        <PressGuard positionKey={`${cardHeight}/${listedActions.join()}`}>
+          <RequestActions request={request} actions={listedActions} />
+        </PressGuard>
+      )}
+      {/* The history has no control, so a keyboard can scroll to it only through this focus target. */}
       <View tabIndex={0}>
         <RequestTimeline request={request} />
       </View>
@@ -54,18 +53,11 @@ const RequestDetail = ({ request, onBack }) => {
 };
 
 const RequestDetailScreen = ({ navigation, route }) => {
-  const request = useSessionState(({ requests }) =>
-    requests.find(({ clientId }) => clientId === route.params.clientId),
-  );
-
+  const request = useRequest(route.params.clientId);
   return request ? (
     <RequestDetail key={request.clientId} request={request} onBack={navigation.goBack} />
   ) : (
-    <ScreenLayout title="Request" onBack={navigation.goBack}>
-      <EmptyState icon="checkmark-done" title="No longer in the queue" message="This request has ended.">
-        <ActionButton label="Back to the queue" variant="outlined" onPress={navigation.popToTop} />
-      </EmptyState>
-    </ScreenLayout>
+    <EndedRequestLayout title="Request" />
   );
 };
 
