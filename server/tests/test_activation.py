@@ -1,4 +1,5 @@
 import asyncio
+import re
 
 import pytest
 from sqlalchemy import select
@@ -70,7 +71,7 @@ async def test_invite_of_inactive_office_is_invalid(harness, office, invite):
     assert (await harness.post_activation(invite)).status_code == 410
 
 
-async def test_activation_refuses_other_email(harness, invite):
+async def test_activation_rejects_other_email(harness, invite):
     response = await harness.post_activation(invite, email="other@example.com")
 
     assert get_error(response) == (422, "email_not_invited")
@@ -116,20 +117,20 @@ async def test_concurrent_activations_create_one_member(harness, invite):
     assert sorted(response.status_code for response in responses) == [200, 410, 410]
 
 
-async def test_sixth_activation_code_in_an_hour_is_refused(harness, invite):
+async def test_sixth_activation_code_in_an_hour_is_rejected(harness, invite):
     for _ in range(5):
         await harness.post_activation(invite)
 
     assert get_error(await harness.post_activation(invite)) == (429, "code_limit")
 
 
-async def test_inviting_invited_address_is_refused(admin, invite):
+async def test_inviting_invited_address_is_rejected(admin, invite):
     response = await admin.post("/invites", email="SAM@example.com", role="staff")
 
     assert get_error(response) == (409, "already_invited")
 
 
-async def test_inviting_member_is_refused(admin, staff):
+async def test_inviting_member_is_rejected(admin, staff):
     response = await admin.post("/invites", email=staff.email, role="staff")
 
     assert get_error(response) == (409, "already_member")
@@ -165,3 +166,28 @@ async def test_code_is_not_stored_in_plain_text(harness, invite):
 
     [code] = await harness.read_codes()
     assert code not in await list_stored_values(harness)
+
+
+async def test_twenty_first_resend_is_rejected(admin, invite):
+    for _ in range(20):
+        await admin.create_item(f"/invites/{invite['id']}/resend")
+
+    response = await admin.post(f"/invites/{invite['id']}/resend")
+
+    assert (*get_error(response), response.json()["limit"]) == (429, "resend_limit", 20)
+
+
+async def test_invite_email_offers_android_app(harness, office, monkeypatch):
+    monkeypatch.setattr(harness.context.settings, "android_app_url", "https://example.com/app.apk")
+
+    await office.create_invite()
+
+    [message] = await harness.list_mail()
+    assert "\nhttps://example.com/app.apk\n" in message.text
+    assert re.search(r'href="https://example.com/app.apk"[^>]*>Get the Android app<', message.html)
+
+
+async def test_invite_email_offers_no_android_app_without_its_address(harness, invite):
+    [message] = await harness.list_mail()
+
+    assert "Android" not in message.text + message.html

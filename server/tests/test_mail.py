@@ -1,9 +1,13 @@
+import asyncio
 import socket
+from contextlib import suppress
 from email import message_from_bytes, policy
 
+import httpx
 import pytest
 
 from dev.mailbox import Mailbox
+from dev.server_process import run_server_process
 from dev.settings import LOOPBACK_HOST
 from dev.smtp_server import get_body_text
 from roomcue.mail.mailer import MailError
@@ -129,10 +133,74 @@ async def test_undelivered_code_with_failed_attempt_counts_against_limit(
     async def fail_after_wrong_attempt(message):
         wrong_code = "111111" if "000000" in message.text else "000000"
         await harness.post("/verify", email=message.to, code=wrong_code)
-        raise MailError("no reply")
+        raise MailError("no response")
 
     monkeypatch.setattr(harness.context.mailer, "send", fail_after_wrong_attempt)
     for _ in range(5):
         await harness.post_activation(invite)
 
     assert get_error(await harness.post_activation(invite)) == (429, "code_limit")
+
+
+async def test_failed_invite_email_is_listed(office, admin, unavailable_smtp_server):
+    await office.create_invite()
+
+    assert [invite["emailSent"] for invite in await admin.fetch_json("/invites")] == [False]
+
+
+async def test_successful_resend_clears_failure(harness, office, admin, unavailable_smtp_server):
+    invite = await office.create_invite()
+    harness.context.mailer = Mailbox()
+
+    await admin.post(f"/invites/{invite['id']}/resend")
+
+    assert [invite["emailSent"] for invite in await admin.fetch_json("/invites")] == [True]
+
+
+@pytest.fixture(params=["DATA", "QUIT"])
+def stalling_smtp_server(request, harness, smtp_server):
+    """Point the mailer at a server that stores the message and never answers one command."""
+    store_message = smtp_server.handle_DATA
+
+    async def stall_command(*arguments):
+        if request.param == "DATA":
+            await store_message(*arguments)
+        await asyncio.Future()
+
+    setattr(smtp_server, f"handle_{request.param}", stall_command)
+    use_smtp_mailer(harness, smtp_server.port, smtp_timeout_seconds=1.5)
+    return smtp_server
+
+
+async def test_unconfirmed_sign_in_code_works(harness, staff, stalling_smtp_server):
+    await harness.post("/sign-in", email=staff.email)
+    await harness.wait_for_background_tasks()
+
+    code = await stalling_smtp_server.wait_for_code(staff.email)
+
+    assert (await harness.post("/verify", email=staff.email, code=code)).status_code == 200
+
+
+async def test_unconfirmed_codes_count_against_limit(harness, invite, stalling_smtp_server):
+    await asyncio.gather(*(harness.post_activation(invite) for _ in range(5)))
+
+    assert get_error(await harness.post_activation(invite)) == (429, "code_limit")
+
+
+async def test_sigterm_waits_for_slow_sign_in_email(database_url, staff):
+    async with run_server_process(database_url) as server, httpx.AsyncClient() as client:
+
+        async def terminate_and_accept_slowly(smtp, session, envelope, address, options):
+            server.process.terminate()
+            # Returns early if the process exits without waiting for this response.
+            with suppress(TimeoutError):
+                await asyncio.wait_for(server.process.wait(), timeout=3.5)
+            envelope.rcpt_tos.append(address)
+            return "250 OK"
+
+        server.mail_server.handle_RCPT = terminate_and_accept_slowly
+
+        await client.post(f"{server.url}/sign-in", json={"email": staff.email})
+        await server.process.wait()
+
+    assert server.mail_server.messages.get_nowait()["To"] == staff.email

@@ -59,7 +59,7 @@ async def test_deactivated_member_gets_no_email(harness, admin, staff):
     assert await count_code_emails(harness, staff.email, 1) == 0
 
 
-async def test_code_of_member_deactivated_meanwhile_is_refused(harness, admin, staff):
+async def test_code_of_member_deactivated_meanwhile_is_rejected(harness, admin, staff):
     code = await harness.request_code(staff.email)
     await admin.update_member(staff, active=False)
 
@@ -143,3 +143,35 @@ async def test_person_in_two_offices_gets_one_email_with_code_for_each(
 
     office_ids = [response.json()["member"]["officeId"] for response in responses]
     assert office_ids == [str(office.id), str(other_office.id)]
+
+
+@pytest.mark.parametrize("is_member", [True, False])
+async def test_sixth_sign_in_gets_same_response_for_any_address(harness, staff, is_member):
+    email = staff.email if is_member else "nobody@example.com"
+
+    responses = [await harness.post("/sign-in", email=email) for _ in range(6)]
+
+    assert [response.status_code for response in responses] == [202, 202, 202, 202, 202, 429]
+    assert responses[-1].json() == {
+        "code": "code_limit",
+        "message": "email has reached its limit of 5 unused codes in 1 h",
+        "limit": 5,
+    }
+
+
+async def test_code_of_unknown_address_is_invalid(harness, fixed_code):
+    await harness.post("/sign-in", email="nobody@example.com")
+
+    response = await harness.post("/verify", email="nobody@example.com", code="004217")
+
+    assert get_error(response) == (401, "invalid_code")
+
+
+async def test_code_stays_cancelled_after_reactivation(harness, admin, staff):
+    code = await harness.request_code(staff.email)
+    await admin.update_member(staff, active=False)
+    await admin.update_member(staff, active=True)
+
+    response = await harness.post("/verify", email=staff.email, code=code)
+
+    assert get_error(response) == (401, "invalid_code")

@@ -61,7 +61,7 @@ async def test_message_is_delivered_encrypted(security, certificate):
     assert server.messages.get_nowait()["To"] == "sam@example.com"
 
 
-async def test_certificate_of_unknown_authority_is_refused(security, trusted_authority):
+async def test_certificate_of_unknown_authority_is_rejected(security, trusted_authority):
     certificate = trustme.CA().issue_cert(LOOPBACK_HOST)
 
     async with run_encrypted_server(security, certificate) as server:
@@ -69,7 +69,7 @@ async def test_certificate_of_unknown_authority_is_refused(security, trusted_aut
             await send_message(server, security)
 
 
-async def test_certificate_of_other_host_is_refused(security, trusted_authority):
+async def test_certificate_of_other_host_is_rejected(security, trusted_authority):
     certificate = trusted_authority.issue_cert("smtp.example.com")
 
     async with run_encrypted_server(security, certificate) as server:
@@ -103,10 +103,10 @@ async def test_mailer_authenticates_with_its_credentials(security, certificate, 
     assert logins == [(mechanism, LoginPassword(b"roomcue", "pass wörd".encode()))]
 
 
-async def test_refused_credentials_are_reported(security, certificate):
-    def refuse_login(*arguments):
+async def test_rejected_credentials_are_reported(security, certificate):
+    def reject_login(*arguments):
         return AuthResult(success=False, handled=False)
 
-    async with run_encrypted_server(security, certificate, authenticator=refuse_login) as server:
+    async with run_encrypted_server(security, certificate, authenticator=reject_login) as server:
         with pytest.raises(MailError, match="535"):
             await send_message(server, security, smtp_username="roomcue", smtp_password="wrong")

@@ -1,8 +1,18 @@
 from fastapi import APIRouter
 
-from roomcue.dependencies import AdminWrite, MemberRead, MemberWrite, PathId
+from roomcue.dependencies import (
+    AdminRead,
+    Claims,
+    Context,
+    MemberRead,
+    MemberWrite,
+    PathId,
+    begin_admin_write,
+)
 from roomcue.error_responses import describe_errors
-from roomcue.members import service
+from roomcue.members import issued_access, service
+from roomcue.members.administration import update_member_as_admin
+from roomcue.members.issued_access import IssuedAccessResponse
 from roomcue.members.models import Member
 from roomcue.members.schemas import MemberResponse, MemberUpdate, OwnMemberUpdate
 
@@ -27,6 +37,21 @@ async def update_own_member(body: OwnMemberUpdate, write: MemberWrite) -> Member
 @router.patch(
     "/{id}", response_model=MemberResponse, responses=describe_errors(403, 404, 409, 413, 422)
 )
-async def update_member(member_id: PathId, body: MemberUpdate, write: AdminWrite) -> Member:
-    """Deactivation also revokes the member's sessions and reroutes their open requests."""
-    return await service.update_member(write.transaction, member_id, body)
+async def update_member(
+    member_id: PathId, body: MemberUpdate, context: Context, claims: Claims
+) -> Member:
+    """Deactivation also ends the member's sessions and codes, and reroutes their requests."""
+    async with begin_admin_write(context, claims) as write:
+        member, message = await update_member_as_admin(
+            write.transaction, write.caller.member_id, member_id, body
+        )
+    if message is not None:
+        context.background.start_task("Address change email", context.mailer.send(message))
+    return member
+
+
+@router.get("/{id}/issued-access", responses=describe_errors(403, 404, 422))
+async def get_issued_access(member_id: PathId, read: AdminRead) -> IssuedAccessResponse:
+    """What deactivating or demoting this admin would cancel."""
+    member = await Member.get_in_office(read.session, read.caller.office_id, member_id)
+    return await issued_access.get_issued_access(read.session, member.id, read.now)

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AwareDatetime, Field, PlainValidator, StrictBool
 
 from roomcue.members.models import Role
-from roomcue.schemas import OMITTED, Name, PatchModel, ResponseModel
+from roomcue.schemas import OMITTED, Email, Name, PatchModel, ResponseModel
 from roomcue.taps import QueuedSeconds
 
 
@@ -42,6 +42,7 @@ class OwnMemberUpdate(_MemberUpdateBase):
 
 
 class MemberUpdate(_MemberUpdateBase):
+    email: Email = Field(default=OMITTED, description="Cannot be changed for another admin.")
     role: Role = OMITTED
     is_provider: StrictBool = Field(default=OMITTED, description="Applies to the admin role only.")
     active: StrictBool = OMITTED

@@ -22,6 +22,7 @@ ACCESS_BY_OPERATION = {
     "PATCH /members/me": "member",
     "PATCH /members/{id}": "admin",
     "POST /members/{id}/pairing-code": "admin",
+    "GET /members/{id}/issued-access": "admin",
     "GET /invites": "admin",
     "POST /invites": "admin",
     "POST /invites/{id}/resend": "admin",
