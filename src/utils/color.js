@@ -20,3 +20,11 @@ export const getReadableColor = (color, backgroundColor) => {
 };
 
 export const getTintColor = (color) => colord(color).alpha(TINT_ALPHA).toRgbString();
+
+/** Returns the opaque colour that `overlayColor` gives on `baseColor` at the opacity `alpha`. */
+export const blendColors = (baseColor, overlayColor, alpha) => {
+  const base = colord(baseColor).toRgb();
+  const overlay = colord(overlayColor).toRgb();
+  const blendChannel = (channel) => base[channel] + (overlay[channel] - base[channel]) * alpha;
+  return colord({ r: blendChannel("r"), g: blendChannel("g"), b: blendChannel("b") }).toHex();
+};

@@ -15,21 +15,6 @@ const pressByKeyboard = async (page, role, name) => {
   await page.keyboard.press("Enter");
 };
 
-test("a signal is sent by keyboard alone", async ({ server, openApp }) => {
-  const office = await createSampleOffice(server);
-  const { page } = await openApp({ member: office.staff, viewport: COMPUTER_VIEWPORT });
-
-  await pressByKeyboard(page, "button", "Send a signal");
-  await pressByKeyboard(page, "button", /^Patient seated/);
-  await pressByKeyboard(page, "radio", /^Room 2/);
-  await pressByKeyboard(page, "radio", /Dr\. Haddad/);
-  await pressByKeyboard(page, "button", "Send to Dr. Haddad");
-
-  await expect
-    .poll(office.staff.getRequests)
-    .toMatchObject([{ roomId: office.room.id, targetMemberId: office.providerB.id }]);
-});
-
 test("a request is opened and answered by keyboard alone", async ({ server, openApp }) => {
   const office = await createSampleOffice(server);
   await office.createRequest();

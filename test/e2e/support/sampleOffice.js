@@ -1,6 +1,6 @@
 import { createOffice } from "../../support/office";
 
-const MEMBERS = [
+export const SAMPLE_MEMBERS = [
   { displayName: "Dr. Okafor", role: "admin", isProvider: true },
   { displayName: "Jordan", role: "staff" },
   { displayName: "Dr. Haddad", role: "provider" },
@@ -17,7 +17,7 @@ export const LONG_NOTE =
 export const createSampleOffice = async (server, officeFields) => {
   const office = await createOffice(server, {
     name: "Maple Street Dental",
-    members: MEMBERS,
+    members: SAMPLE_MEMBERS,
     ...officeFields,
   });
   const { httpClient } = office.admin;
