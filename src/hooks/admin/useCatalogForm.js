@@ -2,13 +2,16 @@ import { useEditForm } from "../useEditForm";
 import { useServerAction } from "../useServerAction";
 import { useLastKnownItem } from "./useLastKnownItem";
 
+const REMOVAL_MESSAGE =
+  "Nobody will be able to choose it. If it has been used, it’s archived instead, and you can restore it.";
+
 const getName = ({ name, label }) => name ?? label;
 
 /**
  * What the forms of rooms, groups and custom signals share: add or save, delete or archive, and restore.
  * `item` is undefined for a new one, and once another admin has deleted it; saving then adds it again.
  * `getValues(item)` gives the form's values. `getCreateBody(values, deletedItem)` and `getUpdateBody(changes)`
- * turn them into API fields.
+ * turn them into API fields. `removalWarning` is appended to the confirmation of a deletion.
  */
 export const useCatalogForm = ({
   item,
@@ -18,6 +21,7 @@ export const useCatalogForm = ({
   createItem,
   updateItem,
   deleteItem,
+  removalWarning,
   ...formOptions
 }) => {
   const lastKnownItem = useLastKnownItem(item);
@@ -37,14 +41,15 @@ export const useCatalogForm = ({
     runAction({
       confirmation: {
         title: `Delete ${getName(item)}?`,
-        message:
-          "Nobody will be able to choose it. If it has been used, it’s archived instead, and you can restore it.",
+        message: removalWarning ? `${REMOVAL_MESSAGE} ${removalWarning}` : REMOVAL_MESSAGE,
         confirmLabel: "Delete",
         isDestructive: true,
       },
       callServer: async (httpClient) => {
-        const reply = await deleteItem(httpClient, item.id);
-        return reply ? `Archived ${getName(item)}, because it has been used` : `Deleted ${getName(item)}`;
+        const archivedItem = await deleteItem(httpClient, item.id);
+        return archivedItem
+          ? `Archived ${getName(item)}, because it has been used`
+          : `Deleted ${getName(item)}`;
       },
       onSuccess: editForm.closeScreen,
     });

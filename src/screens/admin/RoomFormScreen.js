@@ -1,10 +1,23 @@
+import { Controller } from "react-hook-form";
 import ItemActions from "../../components/admin/ItemActions";
 import ItemNotice from "../../components/admin/ItemNotice";
 import ListRow from "../../components/common/ListRow";
+import ListSection from "../../components/common/ListSection";
+import SwitchRow from "../../components/common/SwitchRow";
 import TextField from "../../components/common/TextField";
 import FormLayout from "../../components/layouts/FormLayout";
 import { useRoomComputer } from "../../hooks/admin/useRoomComputer";
 import { useRoomForm } from "../../hooks/admin/useRoomForm";
+
+const renderAnswersSwitch = ({ field }) => (
+  <SwitchRow
+    icon="hand-left-outline"
+    title="Teammates can answer here"
+    subtitle="Anyone at this room’s computer can acknowledge and finish its requests for them"
+    value={field.value}
+    onValueChange={field.onChange}
+  />
+);
 
 const RoomFormScreen = ({ route }) => {
   const roomId = route.params?.roomId;
@@ -30,6 +43,9 @@ const RoomFormScreen = ({ route }) => {
         hint="Shown beside the name, such as Back hall"
         onSubmitEditing={form.submitForm}
       />
+      <ListSection title="This room’s computer">
+        <Controller control={form.control} name="allowsAnswers" render={renderAnswersSwitch} />
+      </ListSection>
       <ItemActions form={form} typeLabel="room">
         <ListRow
           icon="desktop-outline"
