@@ -7,6 +7,7 @@ from uuid import UUID
 import click
 
 from dev.app import add_dev_features
+from dev.confirming_push_gateway import ConfirmingPushGateway
 from dev.context import open_dev_context
 from dev.databases import create_database, exit_on_database_error, get_database_url
 from dev.logins import create_login_router
@@ -53,6 +54,8 @@ def main(host: str, port: int) -> None:
 
     mailbox = Mailbox(prints_messages=True)
     app = create_app(settings, mailer=mailbox, clock=get_system_time)
+    context: AppContext = app.state.context
+    context.push_gateway = ConfirmingPushGateway(context, context.push_gateway)
     add_dev_features(app, mailbox)
     app.include_router(create_login_router(office_id))
     click.echo(f"Roomcue dev server: http://localhost:{port} (emails are printed here)")

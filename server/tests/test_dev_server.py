@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 
 from dev.__main__ import main
 from dev.accounts import MemberSeed, add_signed_in_members
+from dev.confirming_push_gateway import ConfirmingPushGateway
 from dev.logins import create_login_router
 from dev.ports import find_free_port
 from dev.seed import seed_database
@@ -67,6 +68,18 @@ async def test_login_signs_listed_member_in(seeded_harness):
 
 async def test_login_is_limited_to_seeded_office(seeded_harness, other_office):
     assert (await seeded_harness.post(f"/dev/logins/{other_office.admin.id}")).status_code == 404
+
+
+async def test_only_stand_in_device_confirms_push(harness, office):
+    await harness.disconnect_member(office.second_provider)
+    context = harness.context
+    context.push_gateway = ConfirmingPushGateway(context, context.push_gateway)
+
+    request = await office.send_request("group")
+    await harness.wait_for_background_tasks()
+
+    [receipt] = (await office.fetch_request(request))["receipts"]
+    assert receipt["memberId"] == office.first_provider.id
 
 
 async def test_fixture_emails_derive_from_names(harness, office):

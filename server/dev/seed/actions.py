@@ -53,7 +53,7 @@ class SampleOffice:
         self, member: str, request_id: UUID, delivery_kind: DeliveryKind = "attended"
     ) -> None:
         async with self._begin_write(member) as (transaction, caller):
-            await record_receipt(transaction, caller, request_id, delivery_kind)
+            await record_receipt(transaction, caller.member_id, request_id, delivery_kind)
 
     async def update_status(self, member: str, **changes: Any) -> None:
         async with self._begin_write(member) as (transaction, caller):

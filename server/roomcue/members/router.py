@@ -14,14 +14,15 @@ from roomcue.members import issued_access, service
 from roomcue.members.administration import update_member_as_admin
 from roomcue.members.issued_access import IssuedAccessResponse
 from roomcue.members.models import Member
+from roomcue.members.queries import list_visible_members
 from roomcue.members.schemas import MemberResponse, MemberUpdate, OwnMemberUpdate
 
 router = APIRouter(prefix="/members", tags=["members"], responses=describe_errors(401))
 
 
-@router.get("", response_model=list[MemberResponse])
-async def list_members(read: MemberRead) -> list[Member]:
-    return await service.list_members(read.session, read.caller.office_id)
+@router.get("")
+async def list_members(read: MemberRead) -> list[MemberResponse]:
+    return await list_visible_members(read.session, read.caller)
 
 
 @router.get("/me", response_model=MemberResponse)

@@ -4,7 +4,7 @@ from roomcue.catalog import list_items
 from roomcue.dependencies import MemberRead
 from roomcue.error_responses import describe_errors
 from roomcue.groups.models import Group
-from roomcue.members.service import list_members
+from roomcue.members.queries import list_visible_members
 from roomcue.offices import service
 from roomcue.offices.models import Office
 from roomcue.offices.schemas import DirectoryResponse, OfficeResponse
@@ -26,7 +26,7 @@ async def get_directory(read: MemberRead) -> DirectoryResponse:
     return DirectoryResponse(
         version=office.directory_version,
         office=office,
-        members=await list_members(read.session, office.id),
+        members=await list_visible_members(read.session, read.caller),
         rooms=await list_items(read.session, Room, office.id),
         groups=await list_items(read.session, Group, office.id),
         signals=await list_signal_types(read.session, office.id),

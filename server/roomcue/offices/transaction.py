@@ -7,6 +7,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
@@ -14,7 +15,13 @@ from roomcue.context import AppContext
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.offices.models import Office
 from roomcue.push.gateway import MemberPush
-from roomcue.realtime.channel import ChannelMessage, get_office_socket_room, publish_messages
+from roomcue.realtime.channel import (
+    ChannelMessage,
+    get_computer_socket_room,
+    get_office_socket_room,
+    publish_messages,
+)
+from roomcue.redaction import redact_model
 
 Resource = Literal["office", "rooms", "groups", "signals", "invites"]
 
@@ -42,15 +49,25 @@ class OfficeTransaction:
     pushes: list[MemberPush] = field(default_factory=list)
 
     def emit_event(self, event: str, data: object) -> None:
-        socket_rooms = [get_office_socket_room(self.office_id)]
-        self.messages.append(
-            {"kind": "emit", "event": event, "socket_rooms": socket_rooms, "data": data}
-        )
+        """Emit `event` to the office's people, and in redacted form to its rooms' computers."""
+        people = get_office_socket_room(self.office_id)
+        computers = get_computer_socket_room(self.office_id)
+        redacted_data = redact_model(data) if isinstance(data, BaseModel) else data
+        if redacted_data is data:
+            self._add_emit_message(event, data, [people, computers])
+        else:
+            self._add_emit_message(event, data, [people])
+            self._add_emit_message(event, redacted_data, [computers])
 
     def emit_resource_update(self, resource: Resource) -> None:
         self.emit_event("office:updated", {"resource": resource})
         if resource != "invites":
             self.is_directory_changed = True
+
+    def _add_emit_message(self, event: str, data: object, socket_rooms: list[str]) -> None:
+        self.messages.append(
+            {"kind": "emit", "event": event, "socket_rooms": socket_rooms, "data": data}
+        )
 
 
 @asynccontextmanager

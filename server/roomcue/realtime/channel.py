@@ -42,7 +42,12 @@ ChannelMessage = EmitMessage | DisconnectMessage | ProbeMessage
 
 
 def get_office_socket_room(office_id: UUID) -> str:
+    """Return the socket room of the office's people, without its rooms' computers."""
     return f"office:{office_id}"
+
+
+def get_computer_socket_room(office_id: UUID) -> str:
+    return f"computers:{office_id}"
 
 
 def get_member_socket_room(member_id: UUID) -> str:

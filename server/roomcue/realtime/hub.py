@@ -6,7 +6,7 @@ from uuid import UUID
 
 import socketio
 
-from roomcue.auth.caller import authenticate_caller
+from roomcue.auth.caller import Caller, authenticate_caller
 from roomcue.auth.tokens import SessionClaims, decode_session_token
 from roomcue.context import AppContext
 from roomcue.database import DATABASE_UNAVAILABLE_ERRORS
@@ -14,7 +14,12 @@ from roomcue.deadline import enforce_deadline
 from roomcue.error_responses import convert_exception
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.limits import MAX_BODY_BYTES
-from roomcue.realtime.channel import ChannelMessage, get_member_socket_room, get_office_socket_room
+from roomcue.realtime.channel import (
+    ChannelMessage,
+    get_computer_socket_room,
+    get_member_socket_room,
+    get_office_socket_room,
+)
 from roomcue.realtime.session_sockets import SessionSockets
 from roomcue.realtime.transport import SocketTransport, SocketTransportMiddleware
 
@@ -71,7 +76,7 @@ class SocketHub:
         try:
             claims = decode_session_token(str(token), self._context.token_key)
             async with enforce_deadline():
-                await self._authenticate_socket(sid, claims)
+                caller = await self._authenticate_socket(sid, claims)
         except (ApiError, *DATABASE_UNAVAILABLE_ERRORS) as exception:
             transport.schedule_close(CLOSE_DELAY_SECONDS)
             error = convert_exception(exception)
@@ -81,9 +86,12 @@ class SocketHub:
         self._sockets_by_sid[sid] = _AuthenticatedSocket(claims.member_id, transport)
         self._context.presence.add_socket(claims.member_id)
         await self.server.enter_room(sid, get_member_socket_room(claims.member_id))
-        await self.server.enter_room(sid, get_office_socket_room(claims.office_id))
+        if caller.room_id is None:
+            await self.server.enter_room(sid, get_office_socket_room(claims.office_id))
+        else:
+            await self.server.enter_room(sid, get_computer_socket_room(claims.office_id))
 
-    async def _authenticate_socket(self, sid: str, claims: SessionClaims) -> None:
+    async def _authenticate_socket(self, sid: str, claims: SessionClaims) -> Caller:
         # Socket.IO cannot disconnect a socket during its handshake. A revocation that arrives
         # while the query runs only removes `sid`, which makes the loop check the session again.
         while sid not in self._session_sockets:
@@ -92,10 +100,11 @@ class SocketHub:
             self._session_sockets.add_sid(sid, str(claims.session_id))
             try:
                 async with self._context.connect_for_sync() as connection:
-                    await authenticate_caller(connection, claims, self._context.clock())
+                    caller = await authenticate_caller(connection, claims, self._context.clock())
             except BaseException:
                 self._session_sockets.discard_sid(sid)
                 raise
+        return caller
 
     async def _handle_disconnect(self, sid: str, reason: str) -> None:
         self._session_sockets.discard_sid(sid)

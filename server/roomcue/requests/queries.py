@@ -14,6 +14,7 @@ from roomcue.clock import get_day_start, get_local_date
 from roomcue.database import AnyRow
 from roomcue.limits import MAX_SNAPSHOT_REQUEST_COUNT
 from roomcue.offices.models import Office
+from roomcue.redaction import redact_model
 from roomcue.requests.cursor import EPOCH_COLUMNS, build_epoch, decode_cursor, encode_cursor
 from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, RequestEvent, SignalRequest
 from roomcue.requests.schemas import (
@@ -52,7 +53,7 @@ _SELECT_CHANGES = _SELECT_REQUESTS.where(
 async def fetch_queue(
     connection: AsyncConnection, claims: SessionClaims, cursor: str, now: datetime
 ) -> QueueResponse:
-    """Authenticate and fetch. A current cursor costs one query, for mass reconnections."""
+    """Authenticate and fetch. A current `cursor` costs one query, as after a restart."""
     # The version is read before the rows, so a concurrent write is fetched twice, never skipped.
     result = await connection.execute(_SELECT_OFFICE_STATE, claims._asdict())
     office = await check_caller_rows(connection, claims, result.all(), now)
@@ -66,7 +67,7 @@ async def fetch_queue(
             {"office_id": claims.office_id, "since_version": since_version, "day_start": day_start},
         )
         rows = result.all()
-    return QueueResponse(
+    queue = QueueResponse(
         # Pydantic reads a dict twice as fast as a row's attributes.
         requests=[row._asdict() for row in rows],
         cursor=encode_cursor(epoch, office.version),
@@ -74,6 +75,10 @@ async def fetch_queue(
         server_time=now,
         directory_version=office.directory_version,
     )
+    is_room_computer = office.room_id is not None
+    if is_room_computer:
+        queue.requests = [redact_model(request) for request in queue.requests]
+    return queue
 
 
 async def fetch_request_detail(

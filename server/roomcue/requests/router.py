@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query, Response
 
 from roomcue.dependencies import Claims, Context, MemberRead, MemberWrite, PathId
 from roomcue.error_responses import describe_errors
+from roomcue.redaction import redact_for_caller
 from roomcue.requests import queries, sending, service
 from roomcue.requests.schemas import (
     QueueResponse,
@@ -32,7 +33,7 @@ async def create_request(
     result = await sending.create_request(write.transaction, write.caller, body)
     if not result.is_created:
         response.status_code = 200
-    return result.request
+    return redact_for_caller(result.request, write.caller)
 
 
 @router.get("")
@@ -59,7 +60,8 @@ async def list_recent_sends(read: MemberRead) -> list[RecentSendResponse]:
 
 @router.get("/{id}", responses=describe_errors(404))
 async def get_request(request_id: PathId, read: MemberRead) -> RequestDetailResponse:
-    return await queries.fetch_request_detail(read.session, read.caller.office_id, request_id)
+    request = await queries.fetch_request_detail(read.session, read.caller.office_id, request_id)
+    return redact_for_caller(request, read.caller)
 
 
 @router.post("/{id}/transition", responses=describe_errors(403, 404, 409, 413))
@@ -67,7 +69,8 @@ async def create_transition(
     request_id: PathId, body: TransitionCreate, write: MemberWrite
 ) -> RequestResponse:
     """A repeated `clientId` changes nothing and returns the request as it is now."""
-    return await service.apply_transition(write.transaction, write.caller, request_id, body)
+    request = await service.apply_transition(write.transaction, write.caller, request_id, body)
+    return redact_for_caller(request, write.caller)
 
 
 @router.post("/{id}/receipt", status_code=204, responses=describe_errors(404, 413))
@@ -76,4 +79,6 @@ async def create_receipt(
 ) -> None:
     """Confirm that one of the caller's devices has the request. A redundant receipt is ignored."""
     delivery_kind = (body or ReceiptCreate()).delivery_kind
-    await service.record_receipt(write.transaction, write.caller, request_id, delivery_kind)
+    await service.record_receipt(
+        write.transaction, write.caller.member_id, request_id, delivery_kind
+    )

@@ -50,11 +50,13 @@ async def apply_transition(
 
 
 async def record_receipt(
-    transaction: OfficeTransaction, caller: Caller, request_id: UUID, delivery_kind: DeliveryKind
+    transaction: OfficeTransaction, member_id: UUID, request_id: UUID, delivery_kind: DeliveryKind
 ) -> None:
-    request = await SignalRequest.get_in_office(transaction.session, caller.office_id, request_id)
+    request = await SignalRequest.get_in_office(
+        transaction.session, transaction.office_id, request_id
+    )
     change = RequestChange(request, transaction.now)
-    add_receipt(change, caller.member_id, delivery_kind)
+    add_receipt(change, member_id, delivery_kind)
     await save_change(transaction, change)
 
 
