@@ -51,6 +51,7 @@ module.exports = {
       },
     ],
     "./plugins/withBackgroundService",
+    ["./plugins/withBundleInputs", { repositoryPath: "." }],
     "./plugins/withReleaseSigning",
     ["./modules/watch-bridge/plugins/withWatchBridge", { device: "phone" }],
   ],

@@ -1,4 +1,4 @@
-// Checks all of the Android builds that needs no Android SDK: each app's bundle and its generated project.
+// Checks each app's bundle, generated project and linked modules. It needs no Android SDK and compiles no Kotlin.
 const assert = require("node:assert/strict");
 const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
@@ -27,12 +27,37 @@ const readManifest = async (projectDirectory, sourceSet) => {
   return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
 };
 
+/** Returns the Kotlin class of each Expo module that autolinking adds to the app. */
+const resolveModuleClasses = (projectDirectory) => {
+  const autolinkingArguments = ["expo-modules-autolinking", "resolve", "--platform", "android", "--json"];
+  const { modules } = JSON.parse(execFileSync("npx", autolinkingArguments, { cwd: projectDirectory }));
+  return modules
+    .flatMap(({ projects }) => projects)
+    .flatMap((project) => project.modules)
+    .map(({ classifier }) => classifier);
+};
+
+const listKotlinClasses = () => {
+  const modulesDirectory = path.join(PHONE_DIRECTORY, "modules");
+  return fs
+    .readdirSync(modulesDirectory, { recursive: true })
+    .filter((fileName) => fileName.endsWith(".kt"))
+    .flatMap((fileName) => {
+      const source = fs.readFileSync(path.join(modulesDirectory, fileName), "utf8");
+      const packageName = source.match(/^package (.+)/)[1];
+      return [...source.matchAll(/^class (\w+)/gm)].map((match) => `${packageName}.${match[1]}`);
+    });
+};
+
+const isOwnClass = (className) => className.startsWith("app.roomcue.");
+
 const buildApp = async (projectDirectory) => {
   const sources = exportBundle(projectDirectory);
   runExpo(projectDirectory, "prebuild", "--no-install");
   const manifest = await readManifest(projectDirectory, "main");
   const applicationId = await AndroidConfig.Package.getApplicationIdAsync(projectDirectory);
-  return { sources, manifest, application: manifest.application[0], applicationId };
+  const moduleClasses = resolveModuleClasses(projectDirectory);
+  return { sources, manifest, application: manifest.application[0], applicationId, moduleClasses };
 };
 
 const findAttributes = (elements, name) => elements.find(({ $ }) => $["android:name"].endsWith(name)).$;
@@ -65,6 +90,18 @@ for (const name of ["phone", "watch"]) {
       assert.equal(apps[name].applicationId, "app.roomcue");
     });
 
+    test("names in its manifest only classes that exist", () => {
+      const { service, receiver = [] } = apps[name].application;
+      const classNames = [...service, ...receiver].map(({ $ }) => $["android:name"]).filter(isOwnClass);
+      const kotlinClasses = listKotlinClasses();
+
+      assert.notDeepEqual(classNames, []);
+      assert.deepEqual(
+        classNames.filter((className) => !kotlinClasses.includes(className)),
+        [],
+      );
+    });
+
     test("is excluded from backups", () => {
       assert.equal(apps[name].application.$["android:allowBackup"], "false");
     });
@@ -79,6 +116,20 @@ for (const name of ["phone", "watch"]) {
 }
 
 describe("only the phone app", () => {
+  test("links both local modules", () => {
+    assert.deepEqual(apps.phone.moduleClasses.filter(isOwnClass), [
+      "app.roomcue.backgroundservice.BackgroundServiceModule",
+      "app.roomcue.watchbridge.WatchBridgeModule",
+    ]);
+  });
+
+  test("links expo-notifications", () => {
+    const linksNotifications = ({ moduleClasses }) =>
+      moduleClasses.some((className) => className.startsWith("expo.modules.notifications."));
+
+    assert.deepEqual([apps.phone, apps.watch].map(linksNotifications), [true, false]);
+  });
+
   test("declares the foreground service", () => {
     const service = findAttributes(apps.phone.application.service, ".ConnectionService");
 
@@ -101,6 +152,12 @@ describe("only the phone app", () => {
 });
 
 describe("only the watch app", () => {
+  test("links the bridge without the background service", () => {
+    assert.deepEqual(apps.watch.moduleClasses.filter(isOwnClass), [
+      "app.roomcue.watchbridge.WatchBridgeModule",
+    ]);
+  });
+
   test("bundles no network client", () => {
     assert.deepEqual(
       apps.watch.sources.filter((source) => /\/(axios|socket\.io-client)\//.test(source)),

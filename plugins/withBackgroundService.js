@@ -24,7 +24,7 @@ const COMPONENTS = [
   },
   {
     tagName: "receiver",
-    attributes: { name: `${KOTLIN_PACKAGE}.BootReceiver`, exported: "false" },
+    attributes: { name: `${KOTLIN_PACKAGE}.WakeUpReceiver`, exported: "false" },
     children: createIntentFilter(
       "android.intent.action.BOOT_COMPLETED",
       "android.intent.action.MY_PACKAGE_REPLACED",

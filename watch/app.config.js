@@ -21,6 +21,7 @@ module.exports = {
     // API level 30 is Wear OS 3. Many watches run 32-bit code, and Google Play requires 64-bit beside it.
     ["expo-build-properties", { android: { minSdkVersion: 30, buildArchs: ["armeabi-v7a", "arm64-v8a"] } }],
     ["../modules/watch-bridge/plugins/withWatchBridge", { device: "watch" }],
+    ["../plugins/withBundleInputs", { repositoryPath: ".." }],
     "../plugins/withReleaseSigning",
     "./plugins/withWearManifest",
     "./plugins/withWearTheme",

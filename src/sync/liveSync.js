@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { MINUTE_MS, NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
+import { MINUTE_MS, SECOND_MS } from "../constants/durations";
 import { ApiError } from "../services/httpClient";
 import { serializeTask } from "./serializeTask";
 import { SIGN_OUT_REASONS } from "./signOutReasons";
@@ -56,13 +56,12 @@ export const createLiveSync = ({
 
   const handleFetchFailure = () => {
     if (socketState === "open") retryTimer.start();
-    pollTimer.start(POLL_INTERVAL_MS);
+    pollTimer.start(POLL_INTERVAL_MS, "deferredAlarm");
     store.setState({ status: "offline" });
   };
 
   const handleSocketOpen = () => {
     socketState = "open";
-    scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
     refresh();
   };
 

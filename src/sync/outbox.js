@@ -1,5 +1,5 @@
 import { createStore } from "zustand/vanilla";
-import { NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
+import { SECOND_MS } from "../constants/durations";
 import { getErrorMessage } from "../domain/errorMessages";
 import { isExpired } from "../domain/requestRules";
 import { ApiError } from "../services/httpClient";
@@ -53,7 +53,6 @@ export const createOutbox = ({ memberStorage, scheduler, deliverEntry, onRejecte
 
   /** Resolves to false when the entry has to be tried again. */
   const settleEntry = async (entry) => {
-    scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
     try {
       const response = await deliverEntry(entry, { isCancelled: isSendCancelled(getOutbox(), entry) });
       const isExpiredSend = entry.kind === "send" && isExpired(response);

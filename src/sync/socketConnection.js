@@ -4,7 +4,9 @@ import { createRetryTimer, createTimer, getReconnectDelayMs } from "./timers";
 
 // The server pings every 25 seconds.
 const HEARTBEAT_TIMEOUT_MS = 25 * SECOND_MS + NETWORK_TIMEOUT_MS;
-const EVENT_WAKE_LOCK_MS = 2 * SECOND_MS;
+const EVENT_WAKE_LOCK_MS = SECOND_MS;
+// Lasts until the pong is sent and the tasks that became due during sleep have started.
+const PING_WAKE_LOCK_MS = 100;
 
 /**
  * Keeps one socket open. It reconnects and detects a dead connection itself: Socket.IO stops retrying
@@ -41,7 +43,7 @@ export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onO
       reconnection: false,
       timeout: false,
     });
-    heartbeatTimer.start(NETWORK_TIMEOUT_MS);
+    heartbeatTimer.start(NETWORK_TIMEOUT_MS, "wakeLock");
 
     socket.on("connect", () => {
       recordMessage();
@@ -50,7 +52,10 @@ export const createSocketConnection = ({ serverUrl, sessionToken, scheduler, onO
     });
     socket.on("connect_error", (error) => handleFailure(error.data?.code));
     socket.on("disconnect", () => handleFailure());
-    socket.io.on("ping", recordMessage);
+    socket.io.on("ping", () => {
+      scheduler.acquireWakeLock(PING_WAKE_LOCK_MS);
+      recordMessage();
+    });
     socket.onAny((name, payload) => {
       scheduler.acquireWakeLock(EVENT_WAKE_LOCK_MS);
       recordMessage();

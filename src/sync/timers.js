@@ -1,25 +1,33 @@
-import { NETWORK_TIMEOUT_MS, SECOND_MS } from "../constants/durations";
+import { MINUTE_MS, SECOND_MS } from "../constants/durations";
+
+/**
+ * How a task runs on a phone whose CPU sleeps: "wakeLock" keeps the CPU running until the task is due,
+ * "alarm" wakes it after a minute at the earliest, and "deferredAlarm" after three.
+ * @typedef {"wakeLock" | "alarm" | "deferredAlarm"} WakeMode
+ */
 
 /**
  * JavaScript's own timers stop on a locked phone, so code that must run there uses a scheduler.
  * @typedef {object} Scheduler
  * @property {() => number} getTime The device's time in epoch milliseconds.
- * @property {(callback: () => void, delayMs: number) => () => void} schedule Returns a cancel function.
- * @property {(durationMs: number) => void} acquireWakeLock Keeps the CPU running for at least `durationMs`.
+ * @property {(callback: () => void, delayMs: number, wakeMode?: WakeMode) => () => void} schedule Returns a
+ *   function that cancels the task. `wakeMode` is "alarm" by default.
+ * @property {(timeoutMs: number) => () => void} acquireWakeLock Keeps the CPU running until shortly after
+ *   `timeoutMs`, or after the returned function is called.
  */
 
 const INITIAL_BACKOFF_MS = SECOND_MS;
 const MAX_BACKOFF_MS = 15 * SECOND_MS;
-// About five minutes of attempts. A phone that stays offline for hours must be allowed to sleep.
-const MAX_WAKE_LOCK_ATTEMPT_COUNT = 35;
+// A phone that is offline for hours must be allowed to sleep between attempts.
+const MAX_RETRY_WAKE_LOCK_MS = 5 * MINUTE_MS;
 
 /** A timer with at most one pending run: `start` replaces the previous one. */
 export const createTimer = (scheduler, callback) => {
   let cancelPendingRun = null;
   const cancel = () => cancelPendingRun?.();
-  const start = (delayMs) => {
+  const start = (delayMs, wakeMode) => {
     cancel();
-    cancelPendingRun = scheduler.schedule(callback, delayMs);
+    cancelPendingRun = scheduler.schedule(callback, delayMs, wakeMode);
   };
   return { start, cancel };
 };
@@ -43,12 +51,13 @@ export const getReconnectDelayMs = (attemptCount) =>
 export const createRetryTimer = (scheduler, callback, getDelayMs = getBackoffDelayMs) => {
   const timer = createTimer(scheduler, callback);
   let attemptCount = 0;
+  let firstFailureTime = null;
 
   const start = () => {
-    const delayMs = getDelayMs(attemptCount);
-    if (attemptCount < MAX_WAKE_LOCK_ATTEMPT_COUNT) scheduler.acquireWakeLock(delayMs + NETWORK_TIMEOUT_MS);
+    if (attemptCount === 0) firstFailureTime = scheduler.getTime();
+    const isRecentFailure = scheduler.getTime() - firstFailureTime < MAX_RETRY_WAKE_LOCK_MS;
+    timer.start(getDelayMs(attemptCount), isRecentFailure ? "wakeLock" : "deferredAlarm");
     attemptCount += 1;
-    timer.start(delayMs);
   };
 
   const reset = () => {

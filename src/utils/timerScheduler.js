@@ -8,5 +8,5 @@ export const timerScheduler = {
     const timeoutId = setTimeout(callback, delayMs);
     return () => clearTimeout(timeoutId);
   },
-  acquireWakeLock: () => {},
+  acquireWakeLock: () => () => {},
 };

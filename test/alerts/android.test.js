@@ -78,7 +78,7 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
   test("acknowledges a request from its button", async () => {
     const request = await office.createRequest();
 
-    nativeModule.storeButtonPress(await waitForNotification(request), "ack");
+    nativeModule.system.storeButtonPress(await waitForNotification(request), "ack");
 
     expect(await waitForAnswer(request)).toMatchObject({
       status: "acknowledged",
@@ -90,10 +90,10 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
     await server.kill();
     await server.start();
     // The maximum reconnection delay.
-    nativeModule.advanceTime(15 * SECOND_MS);
+    nativeModule.system.advanceTime(15 * SECOND_MS);
     const request = await office.createRequest();
 
-    nativeModule.storeButtonPress(await waitForNotification(request), "ack");
+    nativeModule.system.storeButtonPress(await waitForNotification(request), "ack");
 
     expect(await waitForAnswer(request)).toMatchObject({ status: "acknowledged" });
   });
@@ -103,8 +103,8 @@ describe("a locked phone, with no React tree and frozen global timers,", () => {
     const notifications = await Promise.all(requests.map(waitForNotification));
 
     await phone.restart(() => {
-      nativeModule.storeButtonPress(notifications[0], "ack");
-      nativeModule.storeButtonPress(notifications[1], "done");
+      nativeModule.system.storeButtonPress(notifications[0], "ack");
+      nativeModule.system.storeButtonPress(notifications[1], "done");
     });
 
     expect(await Promise.all(requests.map(waitForAnswer))).toMatchObject([

@@ -52,5 +52,5 @@ export const createFakeScheduler = ({ clockErrorMs = 0 } = {}) => {
     tasks.forEach(startTimeout);
   };
 
-  return { getTime, schedule, acquireWakeLock: () => {}, advanceTime, pauseTime };
+  return { getTime, schedule, acquireWakeLock: () => () => {}, advanceTime, pauseTime };
 };
