@@ -5,7 +5,7 @@ import { timerScheduler } from "../../utils/timerScheduler";
 import { appVisibility } from "../appVisibility";
 import { network } from "../network";
 import { browserLinks } from "./browserLinks";
-import { browserResponses, createBrowserNotifier } from "./browserNotifier";
+import { createBrowserNotifier, createBrowserResponses } from "./browserNotifier";
 import { createBrowserRestrictions } from "./browserRestrictions";
 import { createBrowserSound } from "./browserSound";
 import { downloadFile } from "./downloadFile";
@@ -38,7 +38,7 @@ export const createBrowserAdapters = ({ logError }) => {
     appVisibility,
     instanceLock: createTabLock(),
     notifier: createBrowserNotifier(sound),
-    notificationResponses: browserResponses,
+    notificationResponses: createBrowserResponses(logError),
     alertRestrictions: createBrowserRestrictions(sound),
     alertPreview: { playTone: sound.playTone, playVibration: () => {} },
     backgroundService: null,

@@ -8,9 +8,11 @@ export const getNotificationPermission = () => window.Notification?.permission ?
 const isPageFocused = () => document.visibilityState === "visible" && document.hasFocus();
 
 /** Only a service worker's notifications can have buttons and remain after a reload. */
+const registerServiceWorker = () => navigator.serviceWorker.register(`${BASE_URL}/service-worker.js`);
+
 const runWithRegistration = async (operation) => {
   if (getNotificationPermission() !== "granted") return;
-  await navigator.serviceWorker.register(`${BASE_URL}/service-worker.js`);
+  await registerServiceWorker();
   await operation(await navigator.serviceWorker.ready);
 };
 
@@ -63,12 +65,15 @@ export const createBrowserNotifier = (sound) => ({
   dismissAll: () => closeNotifications(),
 });
 
-export const browserResponses = {
+export const createBrowserResponses = (logError) => ({
   subscribe: (listener) => {
+    // The first registration needs the server, and "Not receiving signals" is posted without it.
+    registerServiceWorker().catch((error) => logError(error, "Registering the service worker failed"));
+
     const handleMessage = ({ data }) => listener(data);
     navigator.serviceWorker.addEventListener("message", handleMessage);
     // The service worker responds with the clicks that it received while no page was open.
     navigator.serviceWorker.controller?.postMessage("subscribed");
     return () => navigator.serviceWorker.removeEventListener("message", handleMessage);
   },
-};
+});
