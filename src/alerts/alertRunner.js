@@ -32,7 +32,7 @@ import { startTestAlerts } from "./testAlerts";
  *   `isReachable` is false nothing is planned, so the device is alerted for what it missed when it returns.
  * @property {(result: object) => boolean} shouldReportRejection Whether `getRejectionReporter` assigns the
  *   `OutboxResult` to this device's notifications.
- * @property {(requestClientId: string) => void} [showUnattendedToast]
+ * @property {(requestClientIds: string[]) => void} [showUnattendedToast]
  */
 
 const POST_WAKE_LOCK_MS = 2 * SECOND_MS;
@@ -71,7 +71,7 @@ export const startAlertRunner = ({ session, adapters, device }) => {
       const restrictions = await postNotification(notification);
       if (notification.isAudible) nextHistory = recordAlert(nextHistory, plan.alertedClientIds, restrictions);
     }
-    if (plan.unattendedClientId) device.showUnattendedToast?.(plan.unattendedClientId);
+    if (plan.unattendedClientIds.length > 0) device.showUnattendedToast?.(plan.unattendedClientIds);
 
     const hasChanged = JSON.stringify(nextHistory) !== JSON.stringify(history);
     history = nextHistory;

@@ -19,12 +19,12 @@ import { createStatusReporter } from "./statusReporter";
  * @property {string} [clientId] Identifies a press that the platform may report more than once.
  */
 
-const EMPTY_STATE = { isSetupDue: false, destination: null, unattendedClientId: null };
+const EMPTY_STATE = { isSetupDue: false, destination: null, unattendedClientIds: [] };
 
 /**
  * Alerts the signed-in member on this device. Its store holds what the screens have yet to do: ask for
  * permissions (`isSetupDue`), navigate to the `destination` of a tapped notification, and show a toast for the
- * request `unattendedClientId`.
+ * requests `unattendedClientIds`.
  */
 export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
   const { notifier, notificationResponses, alertRestrictions, appVisibility, logError } = adapters;
@@ -52,7 +52,8 @@ export const createDeviceAlerts = ({ client, watchRelay, adapters }) => {
     restrictions: restrictionMonitor.store.getState().restrictions,
   }));
 
-  const showUnattendedToast = (unattendedClientId) => store.setState({ unattendedClientId });
+  const showUnattendedToast = (clientIds) =>
+    store.setState((state) => ({ unattendedClientIds: [...state.unattendedClientIds, ...clientIds] }));
 
   const handleStateChange = (state, previousState) => {
     statusReporter.reportStatus();

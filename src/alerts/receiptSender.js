@@ -23,8 +23,10 @@ export const createReceiptSender = ({ session, adapters: { scheduler, logError }
       await postReceipt(session.httpClient, request.id, { deliveryKind });
       return true;
     } catch (error) {
-      logError(error, `Sending the receipt for request ${request.id} failed`);
-      return !error.isRetryable;
+      if (error.isRetryable) return false;
+      // The client handles a 401 by ending the session.
+      if (error.status !== 401) logError(error, `The server rejected the receipt for request ${request.id}`);
+      return true;
     }
   };
 

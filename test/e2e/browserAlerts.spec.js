@@ -1,7 +1,17 @@
-import { waitUntil } from "../support/waitUntil";
+import { randomUUID } from "node:crypto";
+import {
+  blockAutoplay,
+  clickNotification,
+  hideTab,
+  listNotifications,
+  recordTones,
+  waitForNotification,
+} from "./support/browserNotifications";
 import { expect, test } from "./support/fixtures";
 import { goOnline } from "./support/goOnline";
 import { createSampleOffice } from "./support/sampleOffice";
+
+const SIGNAL_TITLE = "Patient seated · Room 2";
 
 let office;
 
@@ -9,43 +19,21 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-const listNotifications = (page) =>
-  page.evaluate(async () => {
-    const registration = await navigator.serviceWorker.ready;
-    return (await registration.getNotifications()).map(({ title, body, actions }) => ({
-      title,
-      body,
-      buttons: actions.map((action) => action.title),
-    }));
-  });
-
-/** A test cannot click the operating system's notification, so it dispatches the browser's event. */
-const pressNotificationButton = async (context, buttonAction) => {
-  const serviceWorker = await waitUntil(() => context.serviceWorkers()[0]);
-  await serviceWorker.evaluate(async (action) => {
-    // Only a real click may open a window.
-    self.clients.openWindow = async () => null;
-    const [notification] = await self.registration.getNotifications();
-    const event = new self.NotificationEvent("notificationclick", { notification, action });
-    await new Promise((resolve) => self.dispatchEvent(Object.assign(event, { waitUntil: resolve })));
-  }, buttonAction);
+/** Resolves when the app has loaded the queue, with the permission for notifications. */
+const openNotifyingApp = async (openApp, member = office.providerB) => {
+  const app = await openApp({ member, permissions: ["notifications"] });
+  await app.page.getByText("Nothing waiting").waitFor();
+  return app;
 };
 
-/** Resolves to a function that lists the addresses of the sounds that have started since. */
-const recordSounds = async (page) => {
-  await page.evaluate(() => {
-    const { play } = HTMLMediaElement.prototype;
-    window.playedSounds = [];
-    HTMLMediaElement.prototype.play = async function playAndRecord() {
-      await play.call(this);
-      window.playedSounds.push(this.src);
-    };
-  });
-  return () => page.evaluate(() => window.playedSounds);
+const openHiddenApp = async (openApp) => {
+  const app = await openNotifyingApp(openApp);
+  await hideTab(app.page);
+  return app;
 };
 
 const openSecondTab = async (page) => {
-  await page.getByText("Nothing waiting").waitFor();
+  await page.getByRole("tab", { name: "Settings" }).waitFor();
   const secondPage = await page.context().newPage();
   await secondPage.goto(page.url());
   await secondPage.getByText("Already open in another tab").waitFor();
@@ -68,54 +56,170 @@ test("a page that nobody clicked counts signals in its title", async ({ openApp 
   await expect(page).toHaveTitle("(1) Roomcue");
 });
 
-test("after Turn on sound a signal plays the tone", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
-  await page.getByRole("button", { name: "Turn on sound" }).click();
-  await page.getByRole("button", { name: "Turn on sound" }).waitFor({ state: "hidden" });
-  const listSounds = await recordSounds(page);
+for (const [signal, expectedTone] of [
+  ["Patient seated", "chime"],
+  ["Urgent", "urgent"],
+]) {
+  test(`after Turn on sound, ${signal} plays the tone ${expectedTone}`, async ({ openApp }) => {
+    const { page } = await openApp({ member: office.providerB });
+    await page.getByRole("button", { name: "Turn on sound" }).click();
+    await page.getByRole("button", { name: "Turn on sound" }).waitFor({ state: "hidden" });
+    const listTones = await recordTones(page);
 
-  await office.createRequest();
+    await office.createRequest({ signal });
 
-  await expect.poll(listSounds).toEqual([expect.stringMatching(/chime.*\.wav$/)]);
+    await expect.poll(listTones).toEqual([expectedTone]);
+  });
+}
+
+test("a signal to a hidden tab shows a notification without the note", async ({ openApp }) => {
+  const { page } = await openHiddenApp(openApp);
+
+  await office.createRequest({ note: "Private" });
+
+  expect(await waitForNotification(page, SIGNAL_TITLE)).toEqual({
+    title: "Patient seated · Room 2",
+    body: "From Jordan · To you",
+    buttons: ["On my way", "Done"],
+    silent: true,
+    requireInteraction: true,
+  });
 });
 
-test("a signal shows a browser notification until it is cancelled", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB, permissions: ["notifications"] });
-
-  const request = await office.createRequest({ note: "Private" });
-  await expect
-    .poll(() => listNotifications(page))
-    .toEqual([
-      { title: "Patient seated · Room 2", body: "From Jordan · To you", buttons: ["On my way", "Done"] },
-    ]);
+test("cancelling a request closes its notification", async ({ openApp }) => {
+  const { page } = await openHiddenApp(openApp);
+  const request = await office.createRequest();
+  await waitForNotification(page, SIGNAL_TITLE);
 
   await office.staff.postTransition(request, "cancel");
+
   await expect.poll(() => listNotifications(page)).toEqual([]);
 });
 
-test("On my way on a browser notification acknowledges the request", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB, permissions: ["notifications"] });
-  const request = await office.createRequest();
-  await expect.poll(() => listNotifications(page)).toHaveLength(1);
+test("a notification has the system's sound when the tone is blocked", async ({ openApp }) => {
+  const { page } = await openHiddenApp(openApp);
+  await blockAutoplay(page);
 
-  await pressNotificationButton(page.context(), "ack");
+  await office.createRequest({ signal: "Urgent" });
+
+  expect(await waitForNotification(page, "Urgent · Room 2")).toMatchObject({ silent: false });
+});
+
+test("three routine signals leave room on the screen for an urgent one", async ({ openApp }) => {
+  const { page } = await openHiddenApp(openApp);
+
+  for (const signal of ["Patient seated", "Ready for check", "Step out first", "Urgent"]) {
+    await office.createRequest({ signal });
+    await waitForNotification(page, `${signal} · Room 2`);
+  }
+
+  const persistentNotifications = (await listNotifications(page)).filter((item) => item.requireInteraction);
+  expect(persistentNotifications.map(({ title }) => title).sort()).toEqual([
+    "Patient seated · Room 2",
+    "Urgent · Room 2",
+  ]);
+});
+
+test("a signal to the focused page plays the tone and shows no notification", async ({ openApp }) => {
+  const { page } = await openNotifyingApp(openApp);
+  const listTones = await recordTones(page);
+
+  await office.createRequest();
+  await expect.poll(listTones).toEqual(["chime"]);
+  // Posts are sequential, so the first one has ended when the second tone starts.
+  await office.createRequest({ signal: "Ready for check" });
+  await expect.poll(listTones).toEqual(["chime", "chime"]);
+
+  expect(await listNotifications(page)).toEqual([]);
+});
+
+test("a click on the reminder leaves Settings for Received", async ({ openApp }) => {
+  await office.providerB.httpClient.patch("/members/me", { available: false });
+  const { page } = await openNotifyingApp(openApp);
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: /^This browser/ }).click();
+  await hideTab(page);
+  await office.createRequest();
+  await waitForNotification(page, SIGNAL_TITLE);
+  // The end of Busy posts the reminder at once.
+  await office.providerB.httpClient.patch("/members/me", { available: true });
+  await waitForNotification(page, "1 waiting");
+
+  await clickNotification(page.context(), "1 waiting");
+
+  await expect(page.getByRole("tab", { name: /^Received/, selected: true })).toBeVisible();
+});
+
+test("switching Notifications off and on repeats no sound", async ({ openApp }) => {
+  const { page } = await openNotifyingApp(openApp, office.staff);
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: /^This browser/ }).click();
+  const listTones = await recordTones(page);
+  const overdueSend = { ...office.createDraft(), clientId: randomUUID(), queuedSeconds: 360 };
+  await office.staff.httpClient.post("/requests", overdueSend);
+  await waitForNotification(page, "Nobody has answered yet");
+
+  await page.getByRole("switch", { name: "Notifications" }).click();
+  await expect.poll(() => listNotifications(page)).toEqual([]);
+  await page.getByRole("switch", { name: "Notifications" }).click();
+  await waitForNotification(page, "Nobody has answered yet");
+
+  expect(await listTones()).toEqual(["chime"]);
+});
+
+test("the title of an offline tab starts with Offline", async ({ openApp }) => {
+  const { page, proxy } = await openHiddenApp(openApp);
+
+  proxy.setOnline(false);
+
+  await expect(page).toHaveTitle("Offline · Roomcue");
+});
+
+test("a hidden tab that has had no server for 2 minutes shows Not receiving signals", async ({ openApp }) => {
+  const { page, proxy } = await openHiddenApp(openApp);
+  await page.clock.install();
+  proxy.setOnline(false);
+  await expect(page).toHaveTitle(/^Offline/);
+
+  await page.clock.fastForward("02:00");
+
+  await expect.poll(() => listNotifications(page)).toMatchObject([{ title: "Not receiving signals" }]);
+});
+
+test("On my way on a browser notification acknowledges the request", async ({ openApp }) => {
+  const { page } = await openHiddenApp(openApp);
+  const request = await office.createRequest();
+  await waitForNotification(page, SIGNAL_TITLE);
+
+  await clickNotification(page.context(), SIGNAL_TITLE, "ack");
 
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });
 
-test("On my way after every tab has closed acknowledges the request once the app opens", async ({
+test("On my way after every tab has closed acknowledges the request when the app starts", async ({
   openApp,
 }) => {
-  const { page } = await openApp({ member: office.providerB, permissions: ["notifications"] });
+  const { page } = await openHiddenApp(openApp);
   const request = await office.createRequest();
-  await expect.poll(() => listNotifications(page)).toHaveLength(1);
+  await waitForNotification(page, SIGNAL_TITLE);
   const appUrl = page.url();
   await page.goto("about:blank");
 
-  await pressNotificationButton(page.context(), "ack");
+  await clickNotification(page.context(), SIGNAL_TITLE, "ack");
   await page.goto(appUrl);
 
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
+});
+
+test("Use here removes the count from the first tab's title", async ({ openApp }) => {
+  await office.createRequest();
+  const { page } = await openApp({ member: office.providerB });
+  await expect(page).toHaveTitle("(1) Roomcue");
+  const secondPage = await openSecondTab(page);
+
+  await secondPage.getByRole("button", { name: "Use here" }).click();
+
+  await expect(page).toHaveTitle("Roomcue");
 });
 
 test("Use here moves the app, with its Pending answer, to the second tab", async ({ openApp }) => {

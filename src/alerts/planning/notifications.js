@@ -2,6 +2,7 @@ import { MINUTE_MS } from "../../constants/durations";
 import { MAX_URGENCY } from "../../constants/signals";
 import { getWaitMs } from "../../domain/lateness";
 import { getRejectionLabels } from "../../domain/rejectionLabels";
+import { REQUEST_ACTIONS } from "../../domain/requestActions";
 import { formatRequestTitle, getRequestLabels } from "../../domain/requestLabels";
 import { formatLastHandover } from "../../domain/requestProgress";
 import { formatUnattendedTitle } from "../../domain/unattendedLabels";
@@ -42,7 +43,7 @@ const appendOtherCount = (text, otherCount) => (otherCount > 0 ? `${text}, and $
 const formatRequestBody = (request, labels, { directory, member }) => {
   const senderText = `From ${labels.senderName}`;
   if (request.isUnconfirmed) return `${senderText} · Pending`;
-  if (request.status === "acknowledged") return `${senderText} · ${labels.assigneeText}`;
+  if (request.status === "acknowledged") return `${senderText} · ${REQUEST_ACTIONS.ack.confirmation}`;
   const handoverText = formatLastHandover(request, directory, member.id);
   return [handoverText, senderText, labels.targetText].filter(Boolean).join(" · ");
 };

@@ -11,7 +11,7 @@ import { planUnansweredAlert, planUnattendedAlert } from "./senderAlerts";
  * @property {import("./notifications").AlertNotification[]} posts In order. At most the last one is audible.
  * @property {string[]} dismissedIds
  * @property {string[]} alertedClientIds The Waiting requests that the audible post announces.
- * @property {string | null} unattendedClientId A request that nobody can answer, to report in a toast.
+ * @property {string[]} unattendedClientIds The requests that nobody can answer, to report in a toast.
  * @property {object} history The input of the next plan.
  * @property {number} nextPlanTime Infinity when only a change of `state` can make anything due.
  */
@@ -81,7 +81,7 @@ export const planAlerts = (input) => {
     posts: selectPosts(notifications, history.contents),
     dismissedIds: Object.keys(history.contents).filter((id) => !(id in contents)),
     alertedClientIds: plans.flatMap((plan) => plan.alertedClientIds ?? []),
-    unattendedClientId: unattendedPlan.unattendedClientId,
+    unattendedClientIds: unattendedPlan.unattendedClientIds,
     history: Object.assign({ contents }, ...plans.map((plan) => plan.history)),
     nextPlanTime: getNextPlanTime(plans, state.member, now),
   };

@@ -33,7 +33,7 @@ const getRoutingKey = (request) => {
 
 /**
  * Tells a sender that nobody can answer a request, once for each `getRoutingKey`. In the foreground the plan
- * has the request's `unattendedClientId`, for a toast, instead of a notification.
+ * lists the request in `unattendedClientIds`, for a toast, instead of having a notification.
  */
 export const planUnattendedAlert = ({ state, history, now, isQueueCurrent, isForeground, sentRequests }) => {
   const getPreviousReport = (request) => history.unattendedReports[getRoutingKey(request)];
@@ -60,6 +60,6 @@ export const planUnattendedAlert = ({ state, history, now, isQueueCurrent, isFor
       requests.length > 0 ? [{ ...createUnattendedNotification(requests, state, now), isAudible }] : [],
     history: { unattendedReports: reports },
     dueTimes: [],
-    unattendedClientId: isForeground && newRequests.length > 0 ? newRequests[0].clientId : null,
+    unattendedClientIds: isForeground ? newRequests.map(({ clientId }) => clientId) : [],
   };
 };

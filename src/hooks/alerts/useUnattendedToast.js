@@ -1,28 +1,32 @@
 import { useStore } from "zustand";
-import { formatRequestTitle } from "../../domain/requestLabels";
-import { formatUnattendedTitle } from "../../domain/unattendedLabels";
+import { createUnattendedNotification } from "../../alerts/planning/notifications";
+import { getUnattendedReason } from "../../domain/reachability";
 import { useIsForeground } from "../useIsForeground";
 import { useRuntime } from "../useRuntime";
-import { useDirectory, useSession, useSessionState } from "../useSession";
+import { useSession, useSessionState } from "../useSession";
 
-/** Returns the toast for the request that `planUnattendedAlert` selected while nobody can answer it, or null. */
+/** Returns the toast for the requests that `planUnattendedAlert` selected, or null if none is still unattended. */
 export const useUnattendedToast = () => {
   const { store } = useRuntime().deviceAlerts;
   const { getServerTime } = useSession();
-  const directory = useDirectory();
   const isForeground = useIsForeground();
-  const clientId = useStore(store, (state) => state.unattendedClientId);
-  const request = useSessionState(({ openRequests }) =>
-    openRequests.find((item) => item.clientId === clientId),
-  );
+  const clientIds = useStore(store, ({ unattendedClientIds }) => unattendedClientIds);
+  // With nothing to report, a change of the session's state causes no render.
+  const state = useSessionState((sessionState) => (clientIds.length > 0 ? sessionState : null));
+  if (!state || !isForeground) return null;
 
-  const title = request && formatUnattendedTitle(request, directory, getServerTime());
-  if (!title || !isForeground) return null;
+  const now = getServerTime();
+  const requests = state.openRequests
+    .filter(({ clientId }) => clientIds.includes(clientId))
+    .filter((request) => getUnattendedReason(request, state.directory, now));
+  if (requests.length === 0) return null;
+
+  const { title, body, requestClientId } = createUnattendedNotification(requests, state, now);
   return {
-    id: `unattended/${clientId}`,
+    id: `unattended/${clientIds.join()}`,
     message: title,
-    detail: formatRequestTitle(request, directory),
-    action: { label: "View", onPress: () => store.setState({ destination: { requestClientId: clientId } }) },
-    onDismiss: () => store.setState({ unattendedClientId: null }),
+    detail: body,
+    action: { label: "View", onPress: () => store.setState({ destination: { requestClientId } }) },
+    onDismiss: () => store.setState({ unattendedClientIds: [] }),
   };
 };

@@ -106,13 +106,13 @@ describe("a request that nobody can answer", () => {
   test("has a toast instead of a notification in the foreground", () => {
     const planAlertsAt = createPlanner({ requests: [request], ...DISCONNECTED, isForeground: true });
 
-    expect(planAlertsAt(0)).toMatchObject({ posts: [], unattendedClientId: "first" });
+    expect(planAlertsAt(0)).toMatchObject({ posts: [], unattendedClientIds: ["first"] });
   });
 
   test("is not reported again after its toast", () => {
     const planAlertsAt = startPlanner({ requests: [request], ...DISCONNECTED, isForeground: true });
 
-    expect(planAlertsAt(1, { isForeground: false })).toMatchObject({ posts: [], unattendedClientId: null });
+    expect(planAlertsAt(1, { isForeground: false })).toMatchObject({ posts: [], unattendedClientIds: [] });
   });
 
   test("is not reported from the cache of an offline device", () => {

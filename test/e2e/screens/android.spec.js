@@ -9,6 +9,7 @@ const RESTRICTION_CASES = [
   { name: "permissionDenied", screenName: "phone-denied", expectedText: "Notifications are off for Roomcue" },
   { name: "channelSilenced", screenName: "phone-silenced", expectedText: "Signals are silenced" },
   { name: "doNotDisturb", screenName: "phone-do-not-disturb", expectedText: "Do Not Disturb is silencing" },
+  { name: "ringerSilent", screenName: "phone-ringer-silent", expectedText: "This phone is set to silent" },
   { name: "batteryOptimization", screenName: "phone-battery", expectedText: "Battery saving can delay" },
 ];
 
