@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, union_all
+from sqlalchemy import Select, Text, cast, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
 from roomcue.database import AnyRow
@@ -46,6 +46,15 @@ _TIME_COLUMNS = (
     SignalRequest.first_answered_at,
     SignalRequest.done_at,
 )
+_ID_COLUMNS = (
+    SignalRequest.signal_type_id,
+    SignalRequest.room_id,
+    SignalRequest.sender_id,
+    SignalRequest.target_member_id,
+    SignalRequest.target_group_id,
+    SignalRequest.first_answered_by_id,
+    SignalRequest.cancelled_by_id,
+)
 # The event loop serves other calls between two batches, and is blocked during one.
 _BATCH_ROW_COUNT = 200
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
@@ -69,7 +78,7 @@ async def export_requests(
     return output.getvalue().encode("utf-8-sig")
 
 
-async def _load_names(connection: AsyncConnection, office_id: UUID) -> dict[UUID, str]:
+async def _load_names(connection: AsyncConnection, office_id: UUID) -> dict[str, str]:
     """Return the cell text for each member, group, room and signal type, by its id."""
     statement = union_all(
         select(Member.id, Member.display_name).where(Member.office_id == office_id),
@@ -77,7 +86,8 @@ async def _load_names(connection: AsyncConnection, office_id: UUID) -> dict[UUID
         select(Room.id, Room.name).where(Room.office_id == office_id),
         select(SignalType.id, SignalType.label).where(SignalType.office_id == office_id),
     )
-    return {item_id: _escape_formula(name) for item_id, name in await connection.execute(statement)}
+    rows = await connection.execute(statement)
+    return {str(item_id): _escape_formula(name) for item_id, name in rows}
 
 
 def _escape_formula(name: str) -> str:
@@ -92,19 +102,14 @@ def _build_statement(office_id: UUID, period: Period, now: datetime) -> Select[*
         )
         for column in _TIME_COLUMNS
     ]
+    # The ids are only used as keys of `names`, and text is cheaper to load than a `UUID`.
+    ids = [cast(column, Text).label(column.key) for column in _ID_COLUMNS]
     return (
         select(
             *local_times,
-            SignalRequest.signal_type_id,
+            *ids,
             SignalRequest.urgency,
-            SignalRequest.room_id,
-            SignalRequest.sender_id,
-            func.coalesce(SignalRequest.target_member_id, SignalRequest.target_group_id).label(
-                "target_id"
-            ),
             SignalRequest.status,
-            SignalRequest.cancelled_by_id,
-            SignalRequest.first_answered_by_id,
             WAIT_SECONDS.label("wait_seconds"),
             DONE_SECONDS.label("done_seconds"),
             build_late_condition(now).label("is_late"),
@@ -114,8 +119,9 @@ def _build_statement(office_id: UUID, period: Period, now: datetime) -> Select[*
     )
 
 
-def _format_row(row: AnyRow, names: Mapping[UUID, str]) -> list[str | int | None]:
+def _format_row(row: AnyRow, names: Mapping[str, str]) -> list[str | int | None]:
     """Return the cells in the order of `_HEADER`. None is written as an empty cell."""
+    target_id = row.target_member_id or row.target_group_id
     is_expired = row.status == "cancelled" and row.cancelled_by_id is None
     return [
         row.local_sent_at,
@@ -124,7 +130,7 @@ def _format_row(row: AnyRow, names: Mapping[UUID, str]) -> list[str | int | None
         row.urgency,
         names[row.room_id],
         names[row.sender_id],
-        names[row.target_id] if row.target_id else "Next available",
+        names[target_id] if target_id else "Next available",
         "Expired" if is_expired else row.status.capitalize(),
         names.get(row.first_answered_by_id),
         row.local_first_answered_at,
