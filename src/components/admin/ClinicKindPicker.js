@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { CLINIC_KINDS } from "../../constants/readyMadeSignals";
 import { useIsStackedLayout } from "../../hooks/useLayout";
 import Icon from "../common/Icon";
+import RadioTile from "../common/RadioTile";
 import SectionHeading from "../common/SectionHeading";
 import ThemedText from "../common/ThemedText";
-import RadioTile from "./RadioTile";
 
 const QUESTION = "What kind of clinic is yours?";
 

@@ -1,4 +1,3 @@
-import { URGENCY_NAMES } from "../../constants/signals";
 import { getDefaultTarget, getTargetMembers, getTargetName } from "../../domain/targets";
 import { useDirectory } from "../../hooks/useSession";
 import Icon from "../common/Icon";
@@ -17,21 +16,19 @@ const getTargetProblem = (target, directory) => {
     : `${name} has no active members`;
 };
 
-const formatTimers = ({ alertDelayMinutes, lateAfterMinutes }) =>
-  alertDelayMinutes > 0
-    ? `${alertDelayMinutes} min timer · Late after ${lateAfterMinutes} min`
-    : `Late after ${lateAfterMinutes} min`;
-
 const SignalRow = ({ signal, onPress }) => {
   const directory = useDirectory();
   const target = getDefaultTarget(signal);
   const targetProblem = target && getTargetProblem(target, directory);
+  const routingDetails = [
+    signal.alertDelayMinutes > 0 && `${signal.alertDelayMinutes} min timer`,
+    target && !targetProblem && getTargetName(target, directory),
+  ].filter(Boolean);
 
   const subtitle = (
     <>
-      {URGENCY_NAMES[signal.urgency]}
-      {target && !targetProblem && ` · ${getTargetName(target, directory)}`}
-      {`\n${formatTimers(signal)}`}
+      Urgency {signal.urgency} · Late after {signal.lateAfterMinutes} min
+      {routingDetails.length > 0 && `\n${routingDetails.join(" · ")}`}
       {targetProblem && (
         <ThemedText variant="label" color="warning">
           {"\n"}

@@ -91,7 +91,7 @@ const SetupChecklist = () => {
       <SetupStep
         isDone={getPlanUsage(directory).signalCount > 0}
         title="Add ready-made signals"
-        subtitle="Optional. Three for your kind of clinic"
+        subtitle="Optional, for your kind of clinic"
         onPress={() => navigation.navigate("ReadyMadeSignals")}
       />
     </Panel>

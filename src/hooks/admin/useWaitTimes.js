@@ -3,12 +3,20 @@ import { getWaitTimes } from "../../services/reportService";
 import { useIsOffline } from "../useConnection";
 import { useSession } from "../useSession";
 
-/** Fetches the report whenever it is opened, and when the connection returns. */
-export const useWaitTimes = (dayCount) => {
+const fetchReports = async (httpClient, period) => {
+  const [report, previousReport] = await Promise.all([
+    getWaitTimes(httpClient, period),
+    getWaitTimes(httpClient, period.previous),
+  ]);
+  return { report, previousReport };
+};
+
+/** Fetches `{ report, previousReport }` on mount, when `period` changes, and when the connection returns. */
+export const useWaitTimes = (period) => {
   const { httpClient } = useSession();
   return useQuery({
-    queryKey: ["waitTimes", dayCount],
-    queryFn: () => getWaitTimes(httpClient, dayCount),
+    queryKey: ["waitTimes", period],
+    queryFn: () => fetchReports(httpClient, period),
     enabled: !useIsOffline(),
     gcTime: 0,
   });

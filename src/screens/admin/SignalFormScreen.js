@@ -21,7 +21,7 @@ const SignalFormScreen = ({ route }) => {
         control={form.control}
         name="lateAfterMinutes"
         label="Late after (minutes)"
-        hint="A Waiting card turns amber at half of this time, and red at all of it"
+        hint="A Waiting card turns amber halfway, and then red"
         inputMode="numeric"
         selectTextOnFocus
       />

@@ -1,35 +1,43 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import WaitReport from "../../components/admin/WaitReport";
+import { RefreshControl, ScrollView, StyleSheet } from "react-native";
 import ActionButton from "../../components/common/ActionButton";
+import Banner from "../../components/common/Banner";
 import EmptyState from "../../components/common/EmptyState";
 import LoadingSpinner from "../../components/common/LoadingSpinner";
-import SegmentedControl from "../../components/common/SegmentedControl";
 import ScreenLayout, { contentStyle } from "../../components/layouts/ScreenLayout";
+import ExportButton from "../../components/reports/ExportButton";
+import PeriodPicker from "../../components/reports/PeriodPicker";
+import WaitReport from "../../components/reports/WaitReport";
 import { getErrorMessage } from "../../domain/errorMessages";
+import { REPORT_FIGURES } from "../../domain/reportFigures";
+import { useReportPeriod } from "../../hooks/admin/useReportPeriod";
 import { useWaitTimes } from "../../hooks/admin/useWaitTimes";
 import { useIsOffline } from "../../hooks/useConnection";
+import { useColors } from "../../hooks/useTheme";
 
-const PERIOD_OPTIONS = [
-  { value: 1, label: "Today" },
-  { value: 7, label: "7 days" },
-  { value: 30, label: "30 days" },
-];
+const MAX_REPORT_WIDTH = 1440;
+
+const formatEmptyTitle = ({ span, period }) => {
+  if (span === "month") return `No signals in ${period.label}`;
+  return span === 1 ? "No signals today" : `No signals in the last ${span} days`;
+};
 
 const WaitTimesScreen = ({ navigation }) => {
-  const [dayCount, setDayCount] = useState(7);
+  const colors = useColors();
   const isOffline = useIsOffline();
-  const { data: report, error, refetch } = useWaitTimes(dayCount);
-  const hasSignals = report?.count > 0;
+  const periodState = useReportPeriod();
+  const [figure, setFigure] = useState(REPORT_FIGURES[0]);
+  const { data: reports, error, refetch, isRefetching } = useWaitTimes(periodState.period);
+  const hasRequests = reports?.report.count > 0;
 
   const renderContent = () => {
-    if (hasSignals) return <WaitReport report={report} />;
-    if (report) {
+    if (hasRequests) return <WaitReport {...reports} figure={figure} onFigureChange={setFigure} />;
+    if (reports) {
       return (
         <EmptyState
           icon="stats-chart"
-          title={dayCount === 1 ? "No signals today" : `No signals in the last ${dayCount} days`}
-          message="Once your team sends signals, you’ll see how long they wait for an answer."
+          title={formatEmptyTitle(periodState)}
+          message="Choose another period, or come back when your team has sent some."
         />
       );
     }
@@ -60,25 +68,39 @@ const WaitTimesScreen = ({ navigation }) => {
     <ScreenLayout
       title="Wait times"
       onBack={navigation.goBack}
-      isScrollable={!hasSignals}
-      header={
-        <View style={styles.period}>
-          <SegmentedControl
-            label="Period"
-            options={PERIOD_OPTIONS}
-            value={dayCount}
-            onValueChange={setDayCount}
-          />
-        </View>
-      }
+      action={hasRequests && <ExportButton period={periodState.period} />}
+      isScrollable={false}
     >
-      {renderContent()}
+      <ScrollView
+        testID="wait-times"
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefetching}
+            onRefresh={refetch}
+            colors={[colors.info]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+      >
+        <PeriodPicker {...periodState} />
+        {reports && error && (
+          <Banner
+            isInline
+            icon="alert-circle"
+            message="Couldn’t refresh these figures"
+            actionLabel="Try again"
+            onActionPress={refetch}
+          />
+        )}
+        {renderContent()}
+      </ScrollView>
     </ScreenLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  period: { ...contentStyle, paddingTop: 12, paddingBottom: 4 },
+  content: { ...contentStyle, maxWidth: MAX_REPORT_WIDTH, flexGrow: 1, gap: 12 },
 });
 
 export default WaitTimesScreen;

@@ -1,8 +1,96 @@
+import { readFile } from "node:fs/promises";
 import { expect, test } from "../../support/adminFixtures";
 import { checkScreen } from "../../support/checkScreen";
 import { clickButtons } from "../../support/clickButtons";
+import { LONG_NAME } from "../../support/sampleOffice";
+import { createSampleReport } from "../../support/sampleReport";
+import { COMPUTER_VIEWPORT } from "../../support/viewports";
 
 const REPORT_URL_PATTERN = "**/reports/wait-times?*";
+
+/** The app asks for the chosen period first, and then for the previous one. */
+const serveSampleReports = (page, office) => {
+  const totals = [
+    { count: 412, medianSeconds: 108 },
+    { count: 388, medianSeconds: 127 },
+  ];
+  let callCount = 0;
+  return page.route(REPORT_URL_PATTERN, (route) => {
+    const dates = Object.fromEntries(new URL(route.request().url()).searchParams);
+    const report = createSampleReport(office, { ...dates, ...totals[callCount % totals.length] });
+    callCount += 1;
+    return route.fulfill({ json: report });
+  });
+};
+
+test("the headline figures and the chart", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin);
+  await serveSampleReports(page, office);
+
+  await clickButtons(page, "Wait times");
+
+  await expect(page.getByText("Slowest hour: 11 AM, 3 min 40 s")).toBeVisible();
+  await checkScreen(page, "wait-times");
+});
+
+test("the breakdowns with a long name", async ({ office, showSettings }) => {
+  await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { displayName: LONG_NAME });
+  const { page } = await showSettings(office.admin);
+  await serveSampleReports(page, office);
+  await clickButtons(page, "Wait times");
+
+  await page.getByText(/^A wait runs from/).scrollIntoViewIfNeeded();
+
+  await expect(page.getByText(LONG_NAME)).toBeInViewport();
+  await checkScreen(page, "wait-times-breakdowns");
+});
+
+test("a month's report uses a computer's width", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin, { viewport: COMPUTER_VIEWPORT });
+  await serveSampleReports(page, office);
+  await clickButtons(page, "Wait times");
+
+  await page.getByRole("radio", { name: "Month" }).click();
+  await clickButtons(page, "Previous month");
+
+  await expect(page.getByRole("img", { name: /^Typical wait, by weekday/ })).toBeInViewport({ ratio: 1 });
+  await checkScreen(page, "wait-times-month");
+});
+
+test("the chart's hours follow the browser's locale", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin, { locale: "en-GB" });
+  await serveSampleReports(page, office);
+
+  await clickButtons(page, "Wait times");
+
+  await expect(page.getByRole("img", { name: /; 14:00, 2 min 18 s;/ })).toBeVisible();
+});
+
+test("a browser downloads the export with its byte order mark and accents", async ({
+  office,
+  showSettings,
+}) => {
+  await office.admin.httpClient.patch(`/members/${office.staff.id}`, { displayName: "Tomás" });
+  await office.createRequest();
+  const { page } = await showSettings(office.admin);
+  const downloadPromise = page.waitForEvent("download");
+
+  await clickButtons(page, "Wait times", "Export as CSV");
+
+  const download = await downloadPromise;
+  expect(await readFile(await download.path(), "utf8")).toMatch(/^\ufeffSent at,.*\r\n.*,Tomás,/);
+});
+
+test("Wait times when no request has been answered", async ({ office, showSettings }) => {
+  await office.createRequest();
+  const { page } = await showSettings(office.admin);
+  await clickButtons(page, "Wait times");
+
+  await page.getByRole("radio", { name: "Today" }).click();
+
+  await expect(page.getByText("None in this period")).toHaveCount(1);
+  await checkScreen(page, "wait-times-unanswered");
+});
 
 test("Wait times in a new office", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);

@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import { radius, size } from "../../constants/theme";
 import { createStylesHook } from "../../hooks/useTheme";
-import Panel from "../common/Panel";
-import Touchable from "../common/Touchable";
+import Panel from "./Panel";
+import Touchable from "./Touchable";
 
 /** One choice in a wrapping row that has `columnCount` tiles on each line. It is outlined when selected. */
 const RadioTile = ({ columnCount, isSelected, style, ...touchableProps }) => {

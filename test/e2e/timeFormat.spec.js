@@ -1,0 +1,16 @@
+import { expect, test } from "./support/adminFixtures";
+import { clickButtons } from "./support/clickButtons";
+
+test("a request's history shows 24-hour times in the locale en-GB", async ({ office, openApp }) => {
+  const request = await office.createRequest({ target: office.admin.target });
+  const { page } = await openApp({ member: office.admin, locale: "en-GB", timezoneId: "UTC" });
+  await page.route(`**/requests/${request.id}`, async (route) => {
+    const detail = await office.admin.getRequest(request);
+    const events = detail.events.map((event) => ({ ...event, at: `${event.at.slice(0, 10)}T14:19:00Z` }));
+    await route.fulfill({ json: { ...detail, events } });
+  });
+
+  await clickButtons(page, /^Patient seated/);
+
+  await expect(page.getByText("14:19", { exact: true })).toBeVisible();
+});
