@@ -16,8 +16,8 @@ export const getWaitSeverity = (status, waitMs) => {
   return waitMs < CRITICAL_WAIT_MS ? "warning" : "critical";
 };
 
-/** Returns the time, in epoch milliseconds, from which a Waiting request is late. */
-export const getLateTime = ({ createdAt, lateAt }) =>
+/** Returns `lateAt` in epoch milliseconds. A request without one, such as a preview, gets the default. */
+const getLateTime = ({ createdAt, lateAt }) =>
   lateAt ? Date.parse(lateAt) : Date.parse(createdAt) + DEFAULT_LATE_AFTER_MINUTES * MINUTE_MS;
 
 /** Returns the time, in epoch milliseconds, halfway between `createdAt` and `lateAt`. */
