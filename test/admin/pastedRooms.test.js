@@ -4,20 +4,18 @@ import { openSettings } from "../support/openSettings";
 
 const server = setUpTestServer();
 let office;
-let adminClient;
 
 beforeEach(async () => {
   office = await createOffice(server);
-  adminClient = office.admin.httpClient;
 });
 
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showForm = () => openSettings(server, office.admin, "Rooms", "Add several");
 
-const getRoomNames = async () => (await adminClient.get("/rooms")).map(({ name }) => name);
+const getRoomNames = async () => (await office.admin.httpClient.get("/rooms")).map(({ name }) => name);
 
 describe("a pasted list of rooms", () => {
   test("adds each new room once", async () => {
-    const app = await openAdminSettings("Rooms", "Add several");
+    const app = await showForm();
 
     await app.enterText("Room names", "Room 1\r\n\r\nroom 2, Lab; Room 10\r\nROOM 1\r\n");
     await app.press("Add 3 rooms");
@@ -27,8 +25,8 @@ describe("a pasted list of rooms", () => {
   });
 
   test("keeps and names the room that the server rejects", async () => {
-    await adminClient.patch(`/rooms/${office.room.id}`, { archived: true });
-    const app = await openAdminSettings("Rooms", "Add several");
+    await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { archived: true });
+    const app = await showForm();
 
     await app.enterText("Room names", "Room 1\nRoom 2\nRoom 3");
     await app.press("Add 3 rooms");
@@ -40,7 +38,7 @@ describe("a pasted list of rooms", () => {
   });
 
   test("is rejected when it is longer than an office can have", async () => {
-    const app = await openAdminSettings("Rooms", "Add several");
+    const app = await showForm();
 
     await app.enterText("Room names", Array.from({ length: 501 }, (_, index) => `Exam ${index}`).join("\n"));
     await app.press("Add 501 rooms");
@@ -49,7 +47,7 @@ describe("a pasted list of rooms", () => {
   });
 
   test("stops when the form is discarded during the save", async () => {
-    const app = await openAdminSettings("Rooms", "Add several");
+    const app = await showForm();
     const firstResponse = app.device.proxy.holdNextReply(/^POST \/rooms$/);
     await app.enterText("Room names", "Lab, Consult, Surgery");
     await app.press("Add 3 rooms");
@@ -63,7 +61,7 @@ describe("a pasted list of rooms", () => {
   });
 
   test("keeps the unconfirmed rooms when the connection breaks", async () => {
-    const app = await openAdminSettings("Rooms", "Add several");
+    const app = await showForm();
     app.device.proxy.holdNextReply(/^POST \/rooms$/).then(({ deliver }) => deliver());
     app.device.proxy.dropNextReply(/^POST \/rooms$/);
 
@@ -75,7 +73,7 @@ describe("a pasted list of rooms", () => {
   });
 
   test("skips its first line when that is marked as a heading", async () => {
-    const app = await openAdminSettings("Rooms", "Add several");
+    const app = await showForm();
     await app.enterText("Room names", "Our rooms\nLab");
 
     await app.press("First line is a heading", "switch");
@@ -90,7 +88,7 @@ describe("a pasted table of rooms", () => {
   let app;
 
   beforeEach(async () => {
-    app = await openAdminSettings("Rooms", "Add several");
+    app = await showForm();
     await app.enterText("Room names", "Name\tRoom\tLocation\nDr. Lee\tExam 1\tEast");
   });
 
@@ -105,6 +103,9 @@ describe("a pasted table of rooms", () => {
     await app.press("Add 1 room");
     await app.findByText("Added 1 room");
 
-    expect((await adminClient.get("/rooms"))[0]).toMatchObject({ name: "Exam 1", locationHint: "East" });
+    expect((await office.admin.httpClient.get("/rooms"))[0]).toMatchObject({
+      name: "Exam 1",
+      locationHint: "East",
+    });
   });
 });

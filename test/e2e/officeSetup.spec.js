@@ -19,6 +19,7 @@ test("a new office gets from its activation email to an answered signal", async 
   await test.step("adds rooms", async () => {
     await clickButtons(adminPage, /Add your rooms/);
     await adminPage.getByLabel("Room names").fill("Room 1\tFront hall\r\nRoom 2\tBack hall\r\n");
+    await adminPage.getByRole("radio", { name: "Room 1" }).click();
     await clickButtons(adminPage, "Add 2 rooms");
   });
 

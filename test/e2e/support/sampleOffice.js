@@ -25,7 +25,7 @@ export const createSampleOffice = async (server, officeFields) => {
   await httpClient.post("/rooms", { name: "Consult", locationHint: "Upstairs" });
   await httpClient.post("/rooms", { name: "Room 10", locationHint: "Upstairs" });
   await httpClient.patch(`/rooms/${office.otherRoom.id}`, { locationHint: "Back hall" });
-  await httpClient.post("/signals", { label: "X-rays ready", colour: "#6A35B8", urgency: 2 });
+  await httpClient.post("/signals", { label: "X-rays ready", icon: "scan", colour: "#5E35B1", urgency: 2 });
 
   /** Jordan sends three requests that reach Dr. Okafor, who acknowledges the last. */
   const fillQueue = async () => {
