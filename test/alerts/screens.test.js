@@ -85,6 +85,25 @@ describe("This phone", () => {
     expect(app.device.alertPreview.playTone).toHaveBeenCalledWith("marimba");
   });
 
+  test("previews the tone of urgency 4", async () => {
+    const app = await openPhoneSettings();
+
+    await app.press(/^Hear an urgent signal/);
+
+    expect(app.device.alertPreview.playTone).toHaveBeenCalledWith("urgent");
+  });
+
+  test.each([
+    [{ sound: false }, "Plays only when Sound is on"],
+    [{ sound: false, vibration: "off" }, "With sound and vibration both off, you could miss signals."],
+  ])("with the preferences %j reads: %s", async (prefs, expectedText) => {
+    const app = await openPhoneSettings();
+
+    await app.device.getSession().updateDevicePrefs(prefs);
+
+    expect(await app.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test("previews a vibration when it is pressed", async () => {
     const app = await openPhoneSettings();
 

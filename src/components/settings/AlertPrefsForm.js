@@ -1,11 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { TONE_LABELS, VIBRATION_LABELS } from "../../constants/prefs";
+import { VIBRATION_LABELS } from "../../constants/prefs";
+import { isSilent } from "../../domain/alertPrefs";
 import { useRuntime } from "../../hooks/useRuntime";
+import Banner from "../common/Banner";
 import ListSection from "../common/ListSection";
-import OptionRow from "../common/OptionRow";
 import SectionHeading from "../common/SectionHeading";
 import SegmentedControl from "../common/SegmentedControl";
 import SwitchRow from "../common/SwitchRow";
+import AlertToneSections from "./AlertToneSections";
 
 const VIBRATION_OPTIONS = Object.entries(VIBRATION_LABELS).map(([value, label]) => ({ value, label }));
 
@@ -16,11 +18,6 @@ const AlertPrefsForm = ({ prefs, onChange, hasVibration = true }) => {
   const selectVibration = (vibration) => {
     alertPreview.playVibration(vibration);
     if (vibration !== prefs.vibration) onChange({ vibration });
-  };
-
-  const selectTone = (tone) => {
-    alertPreview.playTone(tone);
-    if (tone !== prefs.tone) onChange({ tone });
   };
 
   return (
@@ -51,21 +48,16 @@ const AlertPrefsForm = ({ prefs, onChange, hasVibration = true }) => {
             value={prefs.vibration}
             onValueChange={selectVibration}
           />
+          {isSilent(prefs) && (
+            <Banner
+              isInline
+              icon="warning"
+              message="With sound and vibration both off, you could miss signals."
+            />
+          )}
         </View>
       )}
-      {prefs.notify && (
-        <ListSection title="Tone" role="radiogroup">
-          {Object.entries(TONE_LABELS).map(([tone, label]) => (
-            <OptionRow
-              key={tone}
-              icon="play-circle-outline"
-              title={label}
-              isSelected={tone === prefs.tone}
-              onPress={() => selectTone(tone)}
-            />
-          ))}
-        </ListSection>
-      )}
+      {prefs.notify && <AlertToneSections prefs={prefs} onChange={onChange} hasVibration={hasVibration} />}
     </>
   );
 };
