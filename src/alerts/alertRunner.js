@@ -56,9 +56,9 @@ export const startAlertRunner = ({ session, adapters, device }) => {
     const prefs = getAlertPrefs(session.store.getState(), device.kind);
     const prefsRestrictions = listPrefsRestrictions(prefs, device.kind);
     if (isStopped || !prefs.notify) return prefsRestrictions;
-    scheduler.acquireWakeLock(POST_WAKE_LOCK_MS);
+    const releaseWakeLock = scheduler.acquireWakeLock(POST_WAKE_LOCK_MS);
     const postPrefs = notification.isUrgent ? getUrgentPrefs(prefs) : prefs;
-    const systemRestrictions = await device.notifier.post(notification, postPrefs);
+    const systemRestrictions = await device.notifier.post(notification, postPrefs).finally(releaseWakeLock);
     return [...systemRestrictions, ...prefsRestrictions];
   };
 

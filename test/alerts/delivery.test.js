@@ -4,20 +4,15 @@ import { SECOND_MS } from "../../src/constants/durations";
 import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
-import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 import { startLockedPhone, waitForNotification, waitForRequestVersion } from "./deviceHelpers";
 
 const server = setUpTestServer();
-let office;
-let phone;
+let office, phone, receiveRequest;
 
 beforeEach(async () => {
-  office = await createOffice(server);
-  phone = await startLockedPhone(server, office.providerB);
+  ({ office, phone, receiveRequest } = await startLockedPhone(server));
 });
-
-const receiveRequest = async (fields) => waitForRequestVersion(phone, await office.createRequest(fields));
 
 /** Restarts the phone with a socket that passes each event on only if `shouldPass(eventName)` is true. */
 const restartWithEventFilter = async (shouldPass) => {

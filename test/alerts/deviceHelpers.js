@@ -1,14 +1,9 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { startDevice } from "../support/device";
+import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 
 // The fake adapters do no I/O, so `flushPromises` completes every post for the device's current state.
-
-export const startLockedPhone = async (server, member) => {
-  const phone = await startDevice(server, { member });
-  phone.appVisibility.setForeground(false);
-  return phone;
-};
 
 export const findNotification = (device, id) =>
   device.notifier.listVisible().find((notification) => notification.id === id);
@@ -20,6 +15,15 @@ export const waitForRequestVersion = async (device, request) => {
   await waitUntil(() => device.findRequest(request)?.version >= request.version);
   await flushPromises();
   return request;
+};
+
+/** Creates an office and Provider B's phone. `receiveRequest` sends a request and waits for the phone to have it. */
+export const startLockedPhone = async (server) => {
+  const office = await createOffice(server);
+  const phone = await startDevice(server, { member: office.providerB });
+  phone.appVisibility.setForeground(false);
+  const receiveRequest = async (fields) => waitForRequestVersion(phone, await office.createRequest(fields));
+  return { office, phone, receiveRequest };
 };
 
 export const pressButton = (device, { clientId }, action, fields) =>

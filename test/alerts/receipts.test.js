@@ -3,20 +3,15 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { HOUR_MS } from "../../src/constants/durations";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
-import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 import { recordReceipts, startLockedPhone, waitForRequestVersion } from "./deviceHelpers";
 
 const server = setUpTestServer();
-let office;
-let phone;
+let office, phone, receiveRequest;
 
 beforeEach(async () => {
-  office = await createOffice(server);
-  phone = await startLockedPhone(server, office.providerB);
+  ({ office, phone, receiveRequest } = await startLockedPhone(server));
 });
-
-const receiveRequest = async (fields) => waitForRequestVersion(phone, await office.createRequest(fields));
 
 /** Resolves to the server's copy of `request` when it has a receipt. */
 const waitForReceipt = (request) =>

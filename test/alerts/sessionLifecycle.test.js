@@ -1,20 +1,15 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { revokeOtherSessions } from "../../src/services/sessionService";
 import { setUpTestServer } from "../support/jestServer";
-import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
 import { findNotification, startLockedPhone, waitForRequestVersion } from "./deviceHelpers";
 
 const server = setUpTestServer();
-let office;
-let phone;
+let office, phone, receiveRequest;
 
 beforeEach(async () => {
-  office = await createOffice(server);
-  phone = await startLockedPhone(server, office.providerB);
+  ({ office, phone, receiveRequest } = await startLockedPhone(server));
 });
-
-const receiveRequest = async (fields) => waitForRequestVersion(phone, await office.createRequest(fields));
 
 const waitForSignOut = async () => {
   await waitUntil(() => phone.getSession() === null);

@@ -1,7 +1,6 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 import { MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
-import { createOffice } from "../support/office";
 import {
   findNotification,
   startLockedPhone,
@@ -12,15 +11,11 @@ import {
 // The tests in planning/ cover when each alert is due. These check that the runner's timer posts it then.
 
 const server = setUpTestServer();
-let office;
-let phone;
+let office, phone, receiveRequest;
 
 beforeEach(async () => {
-  office = await createOffice(server);
-  phone = await startLockedPhone(server, office.providerB);
+  ({ office, phone, receiveRequest } = await startLockedPhone(server));
 });
-
-const receiveRequest = async (fields) => waitForRequestVersion(phone, await office.createRequest(fields));
 
 const advanceTime = (durationMs) => {
   phone.scheduler.advanceTime(durationMs);

@@ -105,7 +105,7 @@ test("a notification has the system's sound when the tone is blocked", async ({ 
   expect(await waitForNotification(page, "Urgent · Room 2")).toMatchObject({ silent: false });
 });
 
-test("three routine signals leave room on the screen for an urgent one", async ({ openApp }) => {
+test("after three routine signals, only the first and an urgent one are persistent", async ({ openApp }) => {
   const { page } = await openHiddenApp(openApp);
 
   for (const signal of ["Patient seated", "Ready for check", "Step out first", "Urgent"]) {

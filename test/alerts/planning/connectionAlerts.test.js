@@ -39,7 +39,7 @@ describe("Not sent yet", () => {
     expect(planAlertsAt(30 * SECOND_MS, { canWatchNotify: false }).audibleIds).toEqual(["pending"]);
   });
 
-  test("leaves an action from the watch to the watch", () => {
+  test("does not report an action from a watch that can notify", () => {
     expect(startOfflinePlanner(createEntry({ source: "watch" }))(30 * SECOND_MS).posts).toEqual([]);
   });
 });

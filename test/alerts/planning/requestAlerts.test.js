@@ -91,7 +91,7 @@ describe("a request", () => {
     expect(planAlertsAt(1, { requests: [createRequest({ candidateId: "other" })] }).posts).toEqual([]);
   });
 
-  test("leaves its assignee a silent notification with Done", () => {
+  test("has a silent notification with Done for its assignee", () => {
     const planAlertsAt = startPlanner({ requests: [createRequest()] });
 
     const { posts } = planAlertsAt(1, {
