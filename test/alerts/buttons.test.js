@@ -2,13 +2,7 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { waitUntil } from "../support/waitUntil";
-import {
-  findNotification,
-  pressButton,
-  startLockedPhone,
-  waitForNotification,
-  waitForRequestVersion,
-} from "./deviceHelpers";
+import { findNotification, pressButton, startLockedPhone, waitForNotification } from "./deviceHelpers";
 
 const server = setUpTestServer();
 let office, phone, receiveRequest;

@@ -5,7 +5,7 @@ import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { waitUntil } from "../support/waitUntil";
-import { startLockedPhone, waitForNotification, waitForRequestVersion } from "./deviceHelpers";
+import { startLockedPhone, waitForNotification } from "./deviceHelpers";
 
 const server = setUpTestServer();
 let office, phone, receiveRequest;

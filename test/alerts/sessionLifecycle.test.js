@@ -2,7 +2,7 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 import { revokeOtherSessions } from "../../src/services/sessionService";
 import { setUpTestServer } from "../support/jestServer";
 import { waitUntil } from "../support/waitUntil";
-import { findNotification, startLockedPhone, waitForRequestVersion } from "./deviceHelpers";
+import { findNotification, startLockedPhone } from "./deviceHelpers";
 
 const server = setUpTestServer();
 let office, phone, receiveRequest;

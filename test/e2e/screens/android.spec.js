@@ -30,9 +30,26 @@ const openSettings = async (openApp) => {
 const setRestrictions = (page, names) =>
   page.evaluate((value) => window.phone.alertRestrictions.setNames(value), names);
 
+test("Settings summarizes the phone's tone and vibration", async ({ openApp }) => {
+  const page = await openSettings(openApp);
+
+  await expect(page.getByText("Chime · Short vibration")).toBeVisible();
+  await checkScreen(page, "phone-settings");
+});
+
+test("switching off sound and vibration shows a warning", async ({ openApp }) => {
+  const page = await openSettings(openApp);
+  await clickButtons(page, /^This phone/);
+
+  await page.getByRole("switch", { name: "Sound" }).click();
+  await page.getByRole("radio", { name: "Off" }).click();
+
+  await expect(page.getByText("With sound and vibration both off")).toBeVisible();
+  await checkScreen(page, "phone-alerts-silent");
+});
+
 test("a phone's alert preferences include the vibration", async ({ openApp }) => {
   const page = await openSettings(openApp);
-  await checkScreen(page, "phone-settings");
 
   await clickButtons(page, /^This phone/);
 
