@@ -79,6 +79,6 @@ export const formatEnd = (request, directory, viewerId) => {
   if (request.status === "done") return `Finished at ${formatClockTime(request.doneAt)}`;
   if (request.status !== "cancelled") return null;
   const time = formatClockTime(request.cancelledAt);
-  if (isExpired(request)) return `Still open after 12 hours, at ${time}`;
+  if (isExpired(request)) return `Nobody finished it by ${time}`;
   return `Cancelled by ${getNameForViewer(request.cancelledById, directory, viewerId)} at ${time}`;
 };

@@ -8,8 +8,7 @@ import OptionRow from "../common/OptionRow";
 import SectionHeading from "../common/SectionHeading";
 import StatusDot from "../common/StatusDot";
 import ThemedText from "../common/ThemedText";
-import SheetLayout from "../layouts/SheetLayout";
-import OffDutyChoices from "./OffDutyChoices";
+import OffDutyDialog from "./OffDutyDialog";
 
 /** One press sets the member's status and calls `onDismiss`. */
 const StatusSheet = ({ onDismiss }) => {
@@ -44,7 +43,7 @@ const StatusSheet = ({ onDismiss }) => {
   }));
 
   return (
-    <SheetLayout title="Your status" onDismiss={onDismiss}>
+    <OffDutyDialog title="Your status" onConfirm={setOffDutyUntil} onDismiss={onDismiss}>
       <View role="radiogroup" aria-label="Status" style={styles.statuses}>
         {availability !== "available" && renderStatus(availability, onDismiss)}
         {renderStatus("available", () => applyChoice(setAvailable))}
@@ -53,8 +52,7 @@ const StatusSheet = ({ onDismiss }) => {
       <ButtonGrid buttons={busyButtons} />
       <ThemedText color="mutedText">Senders see when you’ll be free. New signals still alert you.</ThemedText>
       <SectionHeading style={styles.heading}>Off duty until</SectionHeading>
-      <OffDutyChoices onSelect={(offDutyUntil) => applyChoice(setOffDutyUntil, offDutyUntil)} />
-    </SheetLayout>
+    </OffDutyDialog>
   );
 };
 
