@@ -1,10 +1,11 @@
+import { StyleSheet } from "react-native";
 import { MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
 import { createFakeScheduler } from "../fakes/fakeScheduler";
 import { startDevice } from "../support/device";
 import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps, renderApps } from "../support/renderApp";
+import { findAncestor, openApps, renderApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -75,4 +76,29 @@ test("the list stays readable after a restart without a connection", async () =>
 
   expect(await provider.findByText(/^Offline. Last synced at \d+:\d\d [AP]M/)).toBeOnTheScreen();
   expect(provider.getByText("Room 2")).toBeOnTheScreen();
+});
+
+test("a row that came by a deactivation says so", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerC]);
+
+  await office.admin.httpClient.patch(`/members/${office.providerB.id}`, { active: false });
+
+  expect(
+    await provider.findByText("From Staff A · To Provider B · Shown to all providers after a deactivation"),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  { signal: "Patient seated", queuedSeconds: 0, expectedColor: "#FFFFFF" },
+  { signal: "Patient seated", queuedSeconds: 301, expectedColor: "#FFF5E5" },
+  { signal: "Patient seated", queuedSeconds: 601, expectedColor: "#FFEBEE" },
+  { signal: "Urgent", queuedSeconds: 0, expectedColor: "#c62828" },
+])("after $queuedSeconds s, $signal is on the fill $expectedColor", async ({ expectedColor, ...fields }) => {
+  await office.createRequest(fields);
+
+  const [provider] = await openApps(server, [office.providerB]);
+
+  const getFill = ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor;
+  expect(getFill(findAncestor(provider.getByText(fields.signal), getFill))).toBe(expectedColor);
 });

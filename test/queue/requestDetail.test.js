@@ -58,3 +58,30 @@ test("a double tap on a row does not answer on the screen that it opens", async 
 
   expect((await office.staff.getRequest(request)).status).toBe("waiting");
 });
+
+test("the detail names the sender after From", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+
+  await provider.press(/From Staff A/);
+
+  expect(await provider.findByText("From Staff A")).toBeOnTheScreen();
+});
+
+test("an event with an unknown reason is shown generically and logged", async () => {
+  await office.createRequest();
+  const [provider] = await openApps(server, [office.providerB]);
+  provider.device
+    .getSession()
+    .httpClient.interceptors.response.use((body) =>
+      body?.events ? { ...body, events: [{ ...body.events[0], reason: "future_reason" }] } : body,
+    );
+
+  await provider.press(/From Staff A/);
+
+  expect(await provider.findByText("Changed by Staff A")).toBeOnTheScreen();
+  expect(provider.device.logError).toHaveBeenCalledWith(
+    new Error("Unknown event: future_reason"),
+    "Describing a request failed",
+  );
+});

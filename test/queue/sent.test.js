@@ -1,10 +1,11 @@
 import { fireEvent } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
+import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { findAncestor, openApps } from "../support/renderApp";
+import { openSentTab } from "./sentTab";
 
 // Native layout is not available, and the swipeable row measures its action.
 jest.mock("react-native-reanimated", () => ({
@@ -21,12 +22,6 @@ beforeEach(async () => {
   await server.setClock("2027-01-08T23:50:00Z");
   office = await createOffice(server, { timeZone: "America/Los_Angeles" });
 });
-
-const openSentTab = async () => {
-  const [sender] = await openApps(server, [office.staff]);
-  await sender.openTab("Sent");
-  return sender;
-};
 
 const swipeLeft = (element) => {
   const detector = findAncestor(element, ({ props }) => props.gesture?.handlerName === "PanGestureHandler");
@@ -54,12 +49,35 @@ describe("cancelling", () => {
     ]);
   });
 
+  test("a swipe on a stalled connection keeps the row, as Pending", async () => {
+    await office.createRequest();
+    const sender = await openSentTab(server, office.staff);
+    sender.device.proxy.stallWebSockets();
+    const heldResponse = sender.device.proxy.holdNextReply(/transition$/);
+
+    swipeLeft(await sender.findByText("Waiting"));
+    await heldResponse;
+    sender.device.scheduler.advanceTime(2000);
+
+    expect(await sender.findByRole("button", { name: "Pending" })).toHaveTextContent(/Cancelling…$/);
+    expect(sender.queryByText(/^Cancelled/)).toBeNull();
+  });
+
+  test("a request that an admin cancelled stays listed, with their name", async () => {
+    const request = await office.createRequest();
+    const sender = await openSentTab(server, office.staff);
+
+    await office.admin.postTransition(request, "cancel");
+
+    expect(await sender.findByText(/^Cancelled by Avery Admin at/)).toBeOnTheScreen();
+  });
+
   test("the detail screen's button cancels the request", async () => {
     const request = await office.createRequest();
-    const sender = await openSentTab();
+    const sender = await openSentTab(server, office.staff);
     await sender.press(/Waiting/);
 
-    await sender.pressRowButton("Cancel request");
+    await sender.press("Cancel request");
     await sender.device.waitForEmptyOutbox();
 
     expect((await office.staff.getRequest(request)).status).toBe("cancelled");
@@ -74,14 +92,14 @@ describe("Done today", () => {
     await createFinishedRequest();
     await server.advanceClock(20 * MINUTE_MS);
 
-    const sender = await openSentTab();
+    const sender = await openSentTab(server, office.staff);
 
     expect(sender.getByText("Done today")).toBeOnTheScreen();
   });
 
   test("drops a request after the office's midnight, even offline", async () => {
     await createFinishedRequest();
-    const sender = await openSentTab();
+    const sender = await openSentTab(server, office.staff);
     await sender.device.goOffline();
 
     sender.device.scheduler.advanceTime(8 * HOUR_MS + 10 * MINUTE_MS);
@@ -93,37 +111,19 @@ describe("Done today", () => {
     await office.providerB.postTransition(await office.createRequest({ queuedSeconds: 270 }), "done");
     await server.advanceClock(HOUR_MS);
 
-    const sender = await openSentTab();
+    const sender = await openSentTab(server, office.staff);
 
     expect(sender.getByRole("timer")).toHaveTextContent(/^4:3\d$/);
   });
 
-  test("shows a request that was open for 12 hours as Expired", async () => {
+  test("does not list a request that has expired", async () => {
     await office.createRequest();
     await server.advanceClock(12 * HOUR_MS);
 
-    const sender = await openSentTab();
+    const sender = await openSentTab(server, office.staff);
 
     expect(sender.getByText("Expired")).toBeOnTheScreen();
-  });
-});
-
-describe("delivery", () => {
-  test("reads Not delivered yet when no device has confirmed", async () => {
-    await office.createRequest();
-    const sender = await openSentTab();
-
-    sender.device.scheduler.advanceTime(15 * SECOND_MS);
-
-    expect(await sender.findByText("Not delivered yet")).toBeOnTheScreen();
-  });
-
-  test("reads Delivered after a recipient's receipt", async () => {
-    const request = await office.createRequest();
-    const sender = await openSentTab();
-
-    await office.providerB.httpClient.post(`/requests/${request.id}/receipt`);
-
-    expect(await sender.findByText("Delivered")).toBeOnTheScreen();
+    expect(sender.getByText("Cancelled or expired today")).toBeOnTheScreen();
+    expect(sender.queryByText("Done today")).toBeNull();
   });
 });

@@ -25,8 +25,8 @@ export const createApiMember = (server, { sessionToken, member }) => {
     disconnect: () => setPresence(false),
     getRequests: async () => (await httpClient.get("/requests")).requests,
     getRequest: ({ id }) => httpClient.get(`/requests/${id}`),
-    postTransition: ({ id }, action) =>
-      httpClient.post(`/requests/${id}/transition`, { clientId: randomUUID(), action }),
+    postTransition: ({ id }, action, payload) =>
+      httpClient.post(`/requests/${id}/transition`, { clientId: randomUUID(), action, ...payload }),
   };
 };
 

@@ -1,4 +1,3 @@
-import { ROW_MOVE_GUARD_MS } from "../../../src/constants/durations";
 import { checkScreen } from "../support/checkScreen";
 import { test } from "../support/devStack";
 import { expect } from "../support/fixtures";
@@ -22,7 +21,6 @@ test("a signal reaches another member's phone and watch preview, whose answer ch
   // One on the phone's screen and one on the watch.
   await expect(provider.getByRole("button", ANSWER_BUTTON)).toHaveCount(2);
   await checkScreen(provider, "dev-watch-preview");
-  await provider.waitForTimeout(ROW_MOVE_GUARD_MS);
   await watchButton.click();
 
   await expect(sender.getByText("Dr. Lindqvist is on the way")).toBeVisible();

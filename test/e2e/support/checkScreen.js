@@ -1,11 +1,10 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { SMALL_PHONE_VIEWPORT } from "./viewports";
+import { waitForTransitions } from "./waitForTransitions";
 
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 const PHONE_WIDTH = 360;
-// React Native drives its transitions from JavaScript, so the browser cannot report their end.
-const TRANSITION_DURATION_MS = 450;
 
 const scanAccessibility = async (page, name) => {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -17,7 +16,7 @@ const scanAccessibility = async (page, name) => {
 
 const saveScreenshots = async (page, name) => {
   const saveScreenshot = async (variant) => {
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await waitForTransitions(page);
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}.${variant}.png` });
   };
   const viewport = page.viewportSize();
@@ -38,7 +37,7 @@ const saveScreenshots = async (page, name) => {
  */
 export const checkScreen = async (page, name) => {
   await page.mouse.move(0, 0);
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await waitForTransitions(page);
   await scanAccessibility(page, name);
   if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
 };

@@ -1,0 +1,135 @@
+import { createNewOfficeAdmin } from "../../support/newOffice";
+import { checkScreen } from "../support/checkScreen";
+import { expect, test } from "../support/fixtures";
+import { LONG_NOTE, createSampleOffice } from "../support/sampleOffice";
+import { createLongRequest, createOfficeRequests, createProviderRequests } from "../support/sampleRequests";
+import { COMPUTER_VIEWPORT } from "../support/viewports";
+
+let office;
+
+test.beforeEach(async ({ server }) => {
+  office = await createSampleOffice(server);
+});
+
+test("Received with a late, a passed-on and a new request", async ({ openApp }) => {
+  await createProviderRequests(office);
+  const { page } = await openApp({ member: office.providerB });
+  await page.getByRole("radio", { name: "For me" }).click();
+
+  await expect(page.getByText("From Jordan · Passed on by Dr. Okafor")).toBeVisible();
+  await checkScreen(page, "received-lateness");
+});
+
+test("Received with an urgent and an acknowledged request", async ({ openApp }) => {
+  await office.fillQueue();
+  const { page } = await openApp({ member: office.admin });
+  await page.getByRole("radio", { name: "For me" }).click();
+
+  await expect(page.getByText("You’re on the way")).toBeVisible();
+  await checkScreen(page, "received");
+});
+
+test("Whole office", async ({ openApp }) => {
+  await createOfficeRequests(office);
+  const { page } = await openApp({ member: office.admin });
+
+  await page.getByRole("radio", { name: "Whole office" }).click();
+
+  await expect(page.getByText("No device connected")).toBeVisible();
+  await checkScreen(page, "received-whole-office");
+});
+
+test("Whole office on a computer has cards of one height in a row", async ({ openApp }) => {
+  await createOfficeRequests(office);
+  await office.fillQueue();
+  const { page } = await openApp({ member: office.admin, viewport: COMPUTER_VIEWPORT });
+
+  await page.getByRole("radio", { name: "Whole office" }).click();
+
+  await checkScreen(page, "computer-whole-office");
+  const cardHeights = await page
+    .getByRole("button", { name: /From / })
+    .evaluateAll((buttons) => buttons.map((button) => button.parentElement.offsetHeight));
+  expect(new Set(cardHeights.slice(0, 3)).size).toBe(1);
+});
+
+test("a small window shows three requests with their buttons", async ({ openApp }) => {
+  await createProviderRequests(office);
+  await office.createRequest({ signal: "Urgent" });
+  const { page } = await openApp({ member: office.providerB, viewport: { width: 400, height: 600 } });
+
+  await page.getByRole("radio", { name: "For me" }).click();
+
+  await checkScreen(page, "received-small-window");
+  await expect(page.getByRole("button", { name: /^On my way/ }).nth(2)).toBeInViewport({ ratio: 1 });
+});
+
+test("Received without requests or a connection", async ({ openApp }) => {
+  const { page, proxy } = await openApp({ member: office.staff });
+  await expect(page.getByText("Nothing waiting")).toBeVisible();
+  await page.evaluate(() => document.fonts.ready);
+
+  proxy.setOnline(false);
+
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+  await checkScreen(page, "received-empty-offline");
+});
+
+test("Received in a new office", async ({ server, openApp }) => {
+  const { page } = await openApp({ member: await createNewOfficeAdmin(server) });
+
+  await expect(page.getByText("Set up your office")).toBeVisible();
+  await checkScreen(page, "received-new-office");
+});
+
+test("Received with a Pending Done and its toast", async ({ openApp }) => {
+  await createProviderRequests(office);
+  const { page, proxy } = await openApp({ member: office.providerB });
+  await page.getByRole("radio", { name: "For me" }).click();
+  proxy.setOnline(false);
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+
+  await page.getByRole("button", { name: /^Done/ }).first().click();
+
+  await expect(
+    page.getByText("Pending: Ready for check · Room 4 will be finished when you’re online"),
+  ).toBeVisible();
+  await checkScreen(page, "received-pending");
+});
+
+test("Received with long names and a long note", async ({ openApp }) => {
+  await createLongRequest(office);
+
+  const { page } = await openApp({ member: office.providerB });
+
+  await expect(page.getByText(LONG_NOTE)).toBeVisible();
+  await checkScreen(page, "received-long-text");
+});
+
+test("Received with full device storage", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.providerB });
+  await expect(page.getByText("Nothing waiting")).toBeVisible();
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException("The quota has been exceeded", "QuotaExceededError");
+    };
+  });
+
+  await office.createRequest();
+
+  await expect(page.getByText("This device’s storage is full")).toBeVisible();
+  await checkScreen(page, "received-storage-full");
+});
+
+test("Received with a corrupt outbox", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.providerB });
+  await page.evaluate(
+    (key) => localStorage.setItem(key, "{"),
+    `roomcue.member.${office.providerB.id}.outbox`,
+  );
+
+  await page.reload();
+
+  await expect(page.getByText("Pending actions saved on this device couldn’t be read")).toBeVisible();
+  await checkScreen(page, "received-corrupt-outbox");
+});

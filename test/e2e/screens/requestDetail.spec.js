@@ -1,0 +1,122 @@
+import { checkScreen } from "../support/checkScreen";
+import { clickButtons } from "../support/clickButtons";
+import { expect, test } from "../support/fixtures";
+import { goOnline } from "../support/goOnline";
+import { createSampleOffice } from "../support/sampleOffice";
+import { createLongRequest } from "../support/sampleRequests";
+
+let office;
+
+test.beforeEach(async ({ server }) => {
+  office = await createSampleOffice(server);
+});
+
+/** Shows the detail of Dr. Haddad's only request. */
+const showDetail = async (openApp) => {
+  const app = await openApp({ member: office.providerB });
+  await clickButtons(app.page, /From /);
+  await expect(app.page.getByText(/^Sent by/)).toBeVisible();
+  return app;
+};
+
+test("the detail of a request that was passed on", async ({ openApp }) => {
+  const note = "Polish finished, one question for you";
+  const request = await office.createRequest({ target: office.admin.target, note, queuedSeconds: 95 });
+  await office.admin.postTransition(request, "reassign", office.providerB.target);
+
+  const { page } = await showDetail(openApp);
+
+  await expect(page.getByText("Passed on by Dr. Okafor to you")).toBeVisible();
+  await checkScreen(page, "request-detail");
+});
+
+test("the detail while its history loads", async ({ openApp }) => {
+  const { id } = await office.createRequest();
+  // A later receipt would change the request's version, which fetches its history a second time.
+  await office.providerB.httpClient.post(`/requests/${id}/receipt`);
+  const { page, proxy } = await openApp({ member: office.providerB });
+  proxy.holdNextReply(new RegExp(`^GET /requests/${id}`));
+
+  await clickButtons(page, /From Jordan/);
+
+  await expect(page.getByText("Loading the history…")).toBeVisible();
+  await checkScreen(page, "request-detail-loading");
+});
+
+test("the detail without a connection", async ({ openApp }) => {
+  await office.createRequest();
+  const { page, proxy } = await openApp({ member: office.providerB });
+  await expect(page.getByText("Room 2")).toBeVisible();
+  proxy.setOnline(false);
+  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+
+  await clickButtons(page, /From Jordan/);
+
+  await expect(page.getByText("The history needs a connection")).toBeVisible();
+  await checkScreen(page, "request-detail-offline");
+});
+
+test("the detail with a Pending answer", async ({ openApp }) => {
+  await office.createRequest();
+  const { page, proxy } = await showDetail(openApp);
+  proxy.setOnline(false);
+
+  await clickButtons(page, /^On my way/);
+
+  await expect(page.getByText("Your last tap isn’t sent yet")).toBeVisible();
+  await checkScreen(page, "request-detail-pending");
+});
+
+test("the detail after an answer has lost the race", async ({ openApp }) => {
+  const request = await office.createRequest({ target: office.groupTarget });
+  const { page, proxy } = await showDetail(openApp);
+  proxy.setOnline(false);
+  await clickButtons(page, /^On my way/);
+  await office.providerC.postTransition(request, "ack");
+
+  await goOnline(page, proxy);
+
+  await expect(page.getByText("Already taken by Dr. Lindqvist")).toBeVisible();
+  await checkScreen(page, "request-detail-conflict");
+});
+
+test("the detail with long names and a long note", async ({ openApp }) => {
+  await createLongRequest(office);
+
+  const { page } = await showDetail(openApp);
+
+  await checkScreen(page, "request-detail-long-text");
+});
+
+test("the detail of a notification's request that the device no longer has", async ({ openApp }) => {
+  const { page } = await openApp({ member: office.providerB });
+  await expect(page.getByText("Nothing waiting")).toBeVisible();
+
+  await page.evaluate(
+    (data) => navigator.serviceWorker.dispatchEvent(new MessageEvent("message", { data })),
+    { action: "open", memberId: office.providerB.id, requestClientId: "unknown" },
+  );
+
+  await expect(page.getByText("No longer in the queue")).toBeVisible();
+  await checkScreen(page, "request-detail-ended");
+});
+
+test("Send to someone else", async ({ openApp }) => {
+  await office.createRequest();
+  const { page } = await showDetail(openApp);
+
+  await clickButtons(page, "Send to someone else");
+
+  await expect(page.getByText("Who should get it?")).toBeVisible();
+  await checkScreen(page, "handover");
+});
+
+test("Change room", async ({ openApp }) => {
+  await office.createRequest();
+  const { page } = await showDetail(openApp);
+
+  await clickButtons(page, "Change room");
+
+  await expect(page.getByRole("radio", { name: /^Room 2/ })).toBeChecked();
+  await checkScreen(page, "handover-room");
+});
