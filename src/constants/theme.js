@@ -100,6 +100,7 @@ export const size = {
   touchTarget: 48,
   button: 52,
   titleBar: 56,
+  rail: 104,
   maxContentWidth: 640,
   wideLayoutWidth: 900,
 };

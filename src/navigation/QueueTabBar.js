@@ -4,27 +4,35 @@ import Icon from "../components/common/Icon";
 import Logo from "../components/common/Logo";
 import ThemedText from "../components/common/ThemedText";
 import Touchable from "../components/common/Touchable";
-import { maxFontScale, radius } from "../constants/theme";
+import { maxFontScale, radius, size } from "../constants/theme";
 import { useWaitingCount } from "../hooks/queue/useRequests";
 import { useIsWideLayout } from "../hooks/useLayout";
+import { useSessionState } from "../hooks/useSession";
 import { createStylesHook } from "../hooks/useTheme";
 
-const TAB_ICONS = { Received: "file-tray", Sent: "paper-plane", Settings: "settings" };
+/** By route name. The label of "Room" is the name of the room. */
+const TABS = {
+  Received: { label: "Received", icon: "file-tray" },
+  Sent: { label: "Sent", icon: "paper-plane" },
+  Room: { icon: "location" },
+  RoomBoard: { label: "Rooms", icon: "grid" },
+  Settings: { label: "Settings", icon: "settings" },
+};
 const BADGE_SIZE = 18;
 
-const TabButton = ({ name, badgeCount, isSelected, onPress, style }) => {
+const TabButton = ({ label, icon, badgeCount, isSelected, onPress, style }) => {
   const styles = useStyles();
   const color = isSelected ? "info" : "mutedText";
   return (
     <Touchable
       role="tab"
-      aria-label={badgeCount > 0 ? `${name}, ${badgeCount} waiting` : name}
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} waiting` : label}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.tab, style]}
     >
       <View>
-        <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={24} color={color} />
+        <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
         {badgeCount > 0 && (
           <View style={styles.badgeAnchor}>
             <Badge size={BADGE_SIZE} allowFontScaling={false} style={styles.badge}>
@@ -33,8 +41,13 @@ const TabButton = ({ name, badgeCount, isSelected, onPress, style }) => {
           </View>
         )}
       </View>
-      <ThemedText variant="caption" color={color} maxFontSizeMultiplier={maxFontScale.compact}>
-        {name}
+      <ThemedText
+        variant="caption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale.compact}
+      >
+        {label}
       </ThemedText>
     </Touchable>
   );
@@ -45,6 +58,9 @@ const QueueTabBar = ({ state, navigation, insets }) => {
   const styles = useStyles();
   const isRail = useIsWideLayout();
   const waitingCount = useWaitingCount();
+  const ownRoomName = useSessionState(
+    ({ directory, member }) => directory.roomsById[member.roomId]?.shortName,
+  );
 
   return (
     <View
@@ -63,7 +79,8 @@ const QueueTabBar = ({ state, navigation, insets }) => {
         {state.routes.map(({ key, name }, index) => (
           <TabButton
             key={key}
-            name={name}
+            label={TABS[name].label ?? ownRoomName}
+            icon={TABS[name].icon}
             badgeCount={name === "Received" ? waitingCount : 0}
             isSelected={index === state.index}
             onPress={() => navigation.navigate(name)}
@@ -79,7 +96,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
     // The top border lies behind the status bar, whose icons are white.
-    rail: { width: 104, borderTopColor: colors.titleBar, backgroundColor: colors.surface },
+    rail: { width: size.rail, borderTopColor: colors.titleBar, backgroundColor: colors.surface },
     logo: { alignItems: "center", paddingVertical: 12 },
     barTabs: { flexDirection: "row" },
     tab: { minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2 },

@@ -10,29 +10,43 @@ import HandoverQuestionScreen from "../screens/queue/HandoverQuestionScreen";
 import HandoverScreen from "../screens/queue/HandoverScreen";
 import RequestDetailScreen from "../screens/queue/RequestDetailScreen";
 import RoomChangeScreen from "../screens/queue/RoomChangeScreen";
+import RoomScreen from "../screens/rooms/RoomScreen";
 import SendScreen from "../screens/send/SendScreen";
 import AccountScreen from "../screens/settings/AccountScreen";
 import DeviceAlertsScreen from "../screens/settings/DeviceAlertsScreen";
 import WatchSettingsScreen from "../screens/settings/WatchSettingsScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
 import QueueTabNavigator from "./QueueTabNavigator";
+import RoomTabNavigator from "./RoomTabNavigator";
 import ScreenStack from "./ScreenStack";
 
-const SCREENS = {
-  Queue: QueueTabNavigator,
+const REQUEST_SCREENS = {
   Send: SendScreen,
   RequestDetail: RequestDetailScreen,
   Handover: HandoverScreen,
-  HandoverQuestion: HandoverQuestionScreen,
   RoomChange: RoomChangeScreen,
+};
+
+const ROOM_COMPUTER_SCREENS = { Queue: RoomTabNavigator, ...REQUEST_SCREENS };
+
+const MEMBER_SCREENS = {
+  Queue: QueueTabNavigator,
+  ...REQUEST_SCREENS,
+  Room: RoomScreen,
+  HandoverQuestion: HandoverQuestionScreen,
   Account: AccountScreen,
   DeviceAlerts: DeviceAlertsScreen,
   WatchSettings: WatchSettingsScreen,
 };
 
+const getScreens = ({ member }) => {
+  if (member?.roomId) return ROOM_COMPUTER_SCREENS;
+  return member?.role === "admin" ? { ...MEMBER_SCREENS, ...ADMIN_SCREENS } : MEMBER_SCREENS;
+};
+
 const SignedInNavigator = ({ activationLink }) => {
   const isLoaded = useSessionState((state) => state.isLoaded);
-  const isAdmin = useSessionState((state) => state.member?.role === "admin");
+  const screens = useSessionState(getScreens);
   const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
@@ -41,11 +55,11 @@ const SignedInNavigator = ({ activationLink }) => {
   useNotificationNavigation(navigationRef, isReady);
 
   if (!isLoaded) return <FirstSyncScreen />;
-  // An open admin screen closes by itself when the member stops being an admin.
+  // React Navigation removes the admin routes from the stack when the member stops being an admin.
   return (
     <ScreenStack
       ref={navigationRef}
-      screens={isAdmin ? { ...SCREENS, ...ADMIN_SCREENS } : SCREENS}
+      screens={screens}
       isMotionReduced={isMotionReduced}
       onReady={() => setIsReady(true)}
     />

@@ -72,9 +72,7 @@ test("a room’s computer replaces the admin’s session", async () => {
     "Use for this room",
   );
 
-  await app.openTab("Settings");
-
-  expect(await app.findByText("Room computer · Test Clinic")).toBeOnTheScreen();
+  expect(await app.findByRole("tab", { name: "Room 2", selected: true })).toBeOnTheScreen();
 });
 
 test("becoming a room’s computer warns of Pending actions", async () => {

@@ -5,8 +5,8 @@ import { useTimedSessionState } from "../../hooks/useServerTime";
 import RequestButtons from "./RequestButtons";
 import RequestCard from "./RequestCard";
 
-/** A card with its buttons. A press on it shows the request's own screen, unless `isPressIgnored`. */
-const RequestRow = ({ request, view, isPressIgnored }) => {
+/** A card with its buttons, below any in `children`. A press on it shows the request's own screen, unless `isPressIgnored`. */
+const RequestRow = ({ request, view, isPressIgnored, children }) => {
   const navigation = useNavigation();
   const actions = useTimedSessionState((state, now) => getRowActions(request, view, state, now));
 
@@ -14,9 +14,16 @@ const RequestRow = ({ request, view, isPressIgnored }) => {
     if (!isPressIgnored) navigation.navigate("RequestDetail", { clientId: request.clientId });
   };
 
+  const buttons = actions.length > 0 && <RequestButtons request={request} actions={actions} />;
+
   return (
     <RequestCard request={request} view={view} onPress={showDetail}>
-      {actions.length > 0 && <RequestButtons request={request} actions={actions} />}
+      {(children || buttons) && (
+        <>
+          {children}
+          {buttons}
+        </>
+      )}
     </RequestCard>
   );
 };

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
 import EmptyState from "../../components/common/EmptyState";
 import SegmentedControl from "../../components/common/SegmentedControl";
@@ -6,12 +5,15 @@ import ScreenLayout from "../../components/layouts/ScreenLayout";
 import AvailabilityChip from "../../components/queue/AvailabilityChip";
 import ReceivedQueue from "../../components/queue/ReceivedQueue";
 import { FLOATING_TOAST_OFFSET } from "../../components/queue/SendButton";
+import RoomBoard, { BOARD_TOAST_OFFSET } from "../../components/rooms/RoomBoard";
 import SetupPrompt from "../../components/settings/SetupPrompt";
+import { useReceivedView } from "../../hooks/queue/useReceivedView";
 import { useIsWideLayout } from "../../hooks/useLayout";
 
-const FILTER_OPTIONS = [
+const VIEW_OPTIONS = [
   { value: "member", label: "For me" },
   { value: "office", label: "Whole office" },
+  { value: "rooms", label: "Rooms" },
 ];
 
 const EMPTY_MESSAGES = {
@@ -20,39 +22,45 @@ const EMPTY_MESSAGES = {
 };
 
 const ReceivedScreen = () => {
-  const [filter, setFilter] = useState("member");
+  const [view, setView] = useReceivedView();
   const isWideLayout = useIsWideLayout();
+
+  const viewSelector = (
+    <SegmentedControl
+      label="Show"
+      options={VIEW_OPTIONS}
+      value={view}
+      onValueChange={setView}
+      style={isWideLayout && styles.wideSelector}
+    />
+  );
 
   return (
     <ScreenLayout
       title="Received"
       action={<AvailabilityChip />}
       isScrollable={false}
-      toastOffset={FLOATING_TOAST_OFFSET}
+      toastOffset={view === "rooms" ? BOARD_TOAST_OFFSET : FLOATING_TOAST_OFFSET}
     >
-      <ReceivedQueue
-        filter={filter}
-        header={
-          <SegmentedControl
-            label="Show"
-            options={FILTER_OPTIONS}
-            value={filter}
-            onValueChange={setFilter}
-            style={isWideLayout && styles.wideFilter}
-          />
-        }
-        emptyState={
-          <EmptyState icon="checkmark-done" title="Nothing waiting" message={EMPTY_MESSAGES[filter]}>
-            <SetupPrompt />
-          </EmptyState>
-        }
-      />
+      {view === "rooms" ? (
+        <RoomBoard header={viewSelector} />
+      ) : (
+        <ReceivedQueue
+          filter={view}
+          header={viewSelector}
+          emptyState={
+            <EmptyState icon="checkmark-done" title="Nothing waiting" message={EMPTY_MESSAGES[view]}>
+              <SetupPrompt />
+            </EmptyState>
+          }
+        />
+      )}
     </ScreenLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  wideFilter: { width: 400 },
+  wideSelector: { width: 400 },
 });
 
 export default ReceivedScreen;

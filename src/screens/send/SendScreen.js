@@ -14,7 +14,7 @@ import TargetStepFooter from "../../components/send/TargetStepFooter";
 import { omitArchived } from "../../domain/directory";
 import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/send/useSendForm";
 import { useConfirm } from "../../hooks/useConfirm";
-import { useDirectory, useSession } from "../../hooks/useSession";
+import { useDirectory, useSession, useSessionState } from "../../hooks/useSession";
 import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 
 const REMOVED_CHOICE_MESSAGES = {
@@ -33,11 +33,13 @@ const DISCARD_CONFIRMATION = {
 
 /**
  * Each of `route.params` is optional. `initialDraft` is as for `useSendForm`, and `rejectedClientId` names the
- * rejected send that this one replaces. With `isFromRoom`, a send returns to the room screen instead of Sent.
+ * rejected send that this one replaces.
  */
 const SendScreen = ({ navigation, route }) => {
-  const { initialDraft, rejectedClientId, isFromRoom } = route.params ?? {};
+  const { initialDraft, rejectedClientId } = route.params ?? {};
   const session = useSession();
+  const isRoomComputer = useSessionState(({ member }) => Boolean(member.roomId));
+  const isFromRoom = isRoomComputer || navigation.getState().routes.some(({ name }) => name === "Room");
   const hasRooms = omitArchived(useDirectory().rooms).length > 0;
   const confirmAction = useConfirm();
 

@@ -1,0 +1,77 @@
+import { FlatList, StyleSheet } from "react-native";
+import { useSessionState } from "../../hooks/useSession";
+import { useRowPositions } from "../../utils/usePressGuard";
+import Avatar from "../common/Avatar";
+import ListRow from "../common/ListRow";
+import Panel from "../common/Panel";
+import PressGuard from "../common/PressGuard";
+import SectionHeading from "../common/SectionHeading";
+import RejectedSendCard from "../queue/RejectedSendCard";
+import RoomRequestRow from "./RoomRequestRow";
+
+/** A room's computer has no Sent tab, so its screen also lists what it sent for another room. */
+const getListedItems = ({ rejectedSends, openRequests, member }, roomId) => {
+  const isRoomComputer = Boolean(member.roomId);
+  return [
+    ...rejectedSends.filter(({ draft }) => draft.roomId === roomId || isRoomComputer),
+    ...openRequests.filter(
+      (request) => request.roomId === roomId || (isRoomComputer && request.senderId === member.id),
+    ),
+  ];
+};
+
+const NoRequests = () => (
+  <Panel style={styles.row}>
+    <ListRow
+      leading={<Avatar icon="notifications-outline" intent="neutral" />}
+      title="No signal"
+      subtitle="What is sent for this room shows up here."
+    />
+  </Panel>
+);
+
+/** The rejected sends and the open requests of the room `roomId`, between `header` and `footer`. */
+const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
+  const items = useSessionState((state) => getListedItems(state, roomId));
+  const { positionKeys, recordLayout } = useRowPositions(items.map(({ clientId }) => clientId));
+
+  const renderItem = ({ item, index }) => (
+    <PressGuard
+      positionKey={positionKeys[index]}
+      onLayout={(event) => recordLayout(item.clientId, event)}
+      style={styles.row}
+    >
+      {item.draft ? (
+        <RejectedSendCard rejectedSend={item} />
+      ) : (
+        <RoomRequestRow request={item} roomId={roomId} />
+      )}
+    </PressGuard>
+  );
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={({ clientId }) => clientId}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <>
+          {header}
+          <SectionHeading style={styles.heading}>In this room</SectionHeading>
+        </>
+      }
+      ListEmptyComponent={NoRequests}
+      ListFooterComponent={footer}
+      initialNumToRender={3}
+      windowSize={5}
+      {...listProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { marginBottom: 6 },
+  row: { marginBottom: 12 },
+});
+
+export default RoomRequestList;

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View, useWindowDimensions } from "react-native";
+import { omitArchived } from "../../domain/directory";
+import { getSignalTarget } from "../../domain/targets";
+import { useRoomTarget } from "../../hooks/rooms/useRoomTarget";
+import { useSendSignal } from "../../hooks/send/useSendSignal";
+import { useHasKeyboard, useShortcutKeys } from "../../hooks/useKeyboard";
+import { useIsStackedLayout, useIsWideLayout } from "../../hooks/useLayout";
+import { useDirectory } from "../../hooks/useSession";
+import ActionButton from "../common/ActionButton";
+import SectionHeading from "../common/SectionHeading";
+import Columns from "./Columns";
+import SignalButton from "./SignalButton";
+import TargetChips from "./TargetChips";
+
+const SHORTCUT_KEYS = [..."123456789"];
+/** The share of a wide window's height that the signal buttons fill. */
+const BUTTON_AREA_RATIO = 0.58;
+const MAX_TWO_COLUMN_SIGNAL_COUNT = 6;
+
+/** A room's targets, and one button for each signal. */
+const RoomSendPanel = ({ roomId }) => {
+  const navigation = useNavigation();
+  const directory = useDirectory();
+  const sendSignal = useSendSignal();
+  const { targets, selectedTarget, selectTarget } = useRoomTarget(roomId);
+  const { height: windowHeight } = useWindowDimensions();
+  const isWideLayout = useIsWideLayout();
+  const phoneColumnCount = useIsStackedLayout() ? 1 : 2;
+  const areKeysShown = useHasKeyboard() && isWideLayout;
+  const [chipsHeight, setChipsHeight] = useState(0);
+
+  const signals = omitArchived(directory.signals);
+  const hasThreeColumns = isWideLayout && signals.length > MAX_TWO_COLUMN_SIGNAL_COUNT;
+  const columnCount = hasThreeColumns ? 3 : phoneColumnCount;
+  const rowCount = Math.ceil(signals.length / columnCount);
+
+  const getButtonTarget = (signal) => getSignalTarget(signal, selectedTarget, directory);
+
+  const sendToRoom = (signal) =>
+    sendSignal({ signalTypeId: signal.id, roomId, note: null, ...getButtonTarget(signal) });
+
+  useShortcutKeys((keyName) => {
+    const signal = signals[SHORTCUT_KEYS.indexOf(keyName)];
+    if (signal && selectedTarget) sendToRoom(signal);
+  });
+
+  if (!selectedTarget) return null;
+
+  const renderButton = (signal, index) => (
+    <SignalButton
+      key={signal.id}
+      signal={signal}
+      target={getButtonTarget(signal)}
+      shortcutKey={areKeysShown ? SHORTCUT_KEYS[index] : undefined}
+      isLarge={isWideLayout && !hasThreeColumns}
+      minHeight={isWideLayout ? (windowHeight * BUTTON_AREA_RATIO) / rowCount : undefined}
+      positionKey={`${index}/${chipsHeight}`}
+      onSend={() => sendToRoom(signal)}
+    />
+  );
+
+  return (
+    <View style={styles.panel}>
+      <View onLayout={({ nativeEvent }) => setChipsHeight(nativeEvent.layout.height)} style={styles.targets}>
+        <SectionHeading>Send to</SectionHeading>
+        <TargetChips
+          targets={targets}
+          selectedTarget={selectedTarget}
+          columnCount={isWideLayout ? 4 : phoneColumnCount}
+          onSelect={selectTarget}
+        />
+      </View>
+      <Columns columnCount={columnCount}>{signals.map(renderButton)}</Columns>
+      <ActionButton
+        label="Add a note or choose someone else"
+        variant="text"
+        onPress={() => navigation.navigate("Send", { initialDraft: { roomId, ...selectedTarget } })}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: { gap: 8 },
+  targets: { gap: 6, paddingBottom: 6 },
+});
+
+export default RoomSendPanel;

@@ -1,0 +1,15 @@
+import { useKeepDisplayOn } from "../hooks/rooms/useKeepDisplayOn";
+import RoomBoardScreen from "../screens/rooms/RoomBoardScreen";
+import RoomScreen from "../screens/rooms/RoomScreen";
+import RoomSettingsScreen from "../screens/rooms/RoomSettingsScreen";
+import TabNavigator from "./TabNavigator";
+
+const SCREENS = { Room: RoomScreen, RoomBoard: RoomBoardScreen, Settings: RoomSettingsScreen };
+
+/** The tabs of a room's computer. */
+const RoomTabNavigator = () => {
+  useKeepDisplayOn();
+  return <TabNavigator screens={SCREENS} />;
+};
+
+export default RoomTabNavigator;

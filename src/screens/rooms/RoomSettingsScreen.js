@@ -1,0 +1,46 @@
+import Disclaimer from "../../components/banners/Disclaimer";
+import ListRow from "../../components/common/ListRow";
+import ListSection from "../../components/common/ListSection";
+import ScreenLayout from "../../components/layouts/ScreenLayout";
+import MemberSummary from "../../components/members/MemberSummary";
+import ReducedMotionRow from "../../components/settings/ReducedMotionRow";
+import { useSignOut } from "../../hooks/auth/useSignOut";
+import { useCurrentMember, useDirectory } from "../../hooks/useSession";
+
+/** The Settings of a room's computer, which has no availability, alerts or watch. */
+const RoomSettingsScreen = () => {
+  const member = useCurrentMember();
+  const allowsAnswers = useDirectory().roomsById[member.roomId]?.allowsAnswers;
+  const signOut = useSignOut();
+
+  const signOutConfirmation = {
+    title: `Sign out ${member.displayName}?`,
+    message: "Nobody can send from this device until an admin sets it up again.",
+  };
+
+  return (
+    <ScreenLayout title="Settings">
+      <MemberSummary member={member} />
+      <Disclaimer />
+      <ListSection title="This device">
+        <ListRow
+          icon="hand-left-outline"
+          title={allowsAnswers ? "Teammates can answer here" : "Sends only"}
+          subtitle="An admin can change this in Settings, under Rooms"
+        />
+        <ReducedMotionRow />
+      </ListSection>
+      <ListSection>
+        <ListRow
+          icon="log-out-outline"
+          title="Sign out"
+          isDestructive
+          trailing={null}
+          onPress={() => signOut(signOutConfirmation)}
+        />
+      </ListSection>
+    </ScreenLayout>
+  );
+};
+
+export default RoomSettingsScreen;

@@ -1,0 +1,89 @@
+import { createNewOfficeAdmin } from "../../support/newOffice";
+import { checkScreen } from "../support/checkScreen";
+import { clickButtons } from "../support/clickButtons";
+import { expect, test } from "../support/roomFixtures";
+import { LONG_NAME, LONG_NOTE, LONG_ROOM_NAME } from "../support/sampleOffice";
+import { COMPUTER_VIEWPORT } from "../support/viewports";
+
+const showRoomStep = (page) => clickButtons(page, "Send a signal", /^Numbing/);
+
+const showTargetStep = async (page) => {
+  await showRoomStep(page);
+  await page.getByRole("radio", { name: "Op 2" }).click();
+};
+
+const STEPS = [
+  { name: "signal", question: "What’s ready?", showStep: (page) => clickButtons(page, "Send a signal") },
+  { name: "room", question: "Which room?", showStep: showRoomStep },
+  { name: "target", question: "Who is it for?", showStep: showTargetStep },
+];
+
+for (const [layout, contextOptions] of Object.entries({
+  phone: {},
+  computer: { viewport: COMPUTER_VIEWPORT },
+})) {
+  for (const { name, question, showStep } of STEPS) {
+    test(`the ${name} step on a ${layout}`, async ({ office, openApp }) => {
+      await office.fillRooms();
+      const { page } = await openApp({ member: office.staff, ...contextOptions });
+
+      await showStep(page);
+
+      await expect(page.getByRole("heading", { name: question })).toBeVisible();
+      await checkScreen(page, `send-${name}-${layout}`);
+    });
+  }
+}
+
+test("Send in an office without rooms", async ({ server, openApp }) => {
+  const { page } = await openApp({ member: await createNewOfficeAdmin(server) });
+
+  await clickButtons(page, "Send a signal");
+
+  await expect(page.getByText("No rooms yet")).toBeVisible();
+  await checkScreen(page, "send-no-rooms");
+});
+
+test("Send when the chosen room is archived", async ({ office, openApp }) => {
+  const { page } = await openApp({ member: office.staff });
+  await showTargetStep(page);
+
+  await office.admin.httpClient.patch(`/rooms/${office.otherRoom.id}`, { archived: true });
+
+  await expect(page.getByText("The room you chose was just removed")).toBeVisible();
+  await checkScreen(page, "send-room-removed");
+});
+
+test("the room step with a long name and a note that is too long", async ({ office, openApp }) => {
+  await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { locationHint: LONG_ROOM_NAME });
+  await office.admin.httpClient.patch(`/rooms/${office.otherRoom.id}`, { name: LONG_ROOM_NAME });
+  const { page } = await openApp({ member: office.staff });
+  await showRoomStep(page);
+
+  await page.getByLabel("Add a note (optional)").fill(`${LONG_NOTE} More`);
+
+  await expect(page.getByText("Use 140 characters or fewer")).toBeVisible();
+  await checkScreen(page, "send-room-long-text");
+});
+
+test("the target step with an unreachable person who has a long name", async ({ office, openApp }) => {
+  await office.admin.httpClient.patch(`/members/${office.providerB.id}`, { displayName: LONG_NAME });
+  await office.providerB.disconnect();
+  const { page } = await openApp({ member: office.staff });
+  await showTargetStep(page);
+
+  await page.getByRole("radio", { name: LONG_NAME }).click();
+
+  await expect(page.getByText("This may wait unseen")).toBeVisible();
+  await checkScreen(page, "send-target-unreachable");
+});
+
+test("the duplicate question", async ({ office, openApp }) => {
+  await office.createRequest();
+  const { page } = await openApp({ member: office.staff });
+
+  await clickButtons(page, "Send a signal", /^Send again/);
+
+  await expect(page.getByText("Already waiting")).toBeVisible();
+  await checkScreen(page, "send-duplicate-confirmation");
+});

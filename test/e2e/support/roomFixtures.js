@@ -1,0 +1,31 @@
+import { createRoomComputer } from "../../support/roomComputer";
+import { createDentalOffice } from "./dentalOffice";
+import { test as baseTest } from "./fixtures";
+import { COMPUTER_VIEWPORT } from "./viewports";
+
+export { expect } from "./fixtures";
+
+export const test = baseTest.extend({
+  office: async ({ server }, provide) => {
+    await provide(await createDentalOffice(server));
+  },
+
+  /** As `openApp`, by default for Jordan, with Received's Rooms view selected. */
+  showRoomBoard: async ({ office, openApp }, provide) => {
+    await provide(async (options) => {
+      const app = await openApp({ member: office.staff, ...options });
+      await app.page.getByRole("radio", { name: "Rooms" }).click();
+      return app;
+    });
+  },
+
+  /** As `openApp`, for the computer of Op 7. */
+  startRoomComputer: async ({ server, office, openApp }, provide) => {
+    await provide(async () => {
+      const member = await createRoomComputer(server, office, office.roomsByName["Op 7"]);
+      const app = await openApp({ member, viewport: COMPUTER_VIEWPORT, permissions: ["screen-wake-lock"] });
+      await app.page.getByRole("radiogroup", { name: "Send to" }).waitFor();
+      return app;
+    });
+  },
+});
