@@ -61,3 +61,15 @@ test("at the end of the list the Send button has its label, below the last Done"
   const doneBox = await page.getByRole("button", { name: /^Done/ }).last().boundingBox();
   expect(doneBox.y + doneBox.height).toBeLessThan((await sendButton.boundingBox()).y);
 });
+
+test("the toast of the previous signal does not cover Urgent in Send", async () => {
+  await clickButtons(page, "Send a signal", /^Patient seated/);
+  await page.getByRole("radio", { name: /^Room 4/ }).click();
+  await clickButtons(page, "Send to next available");
+  await expect(page.getByRole("button", { name: "Undo" })).toBeVisible();
+
+  await clickButtons(page, "Send a signal");
+
+  await expect(page.getByRole("button", { name: /^Urgent/ })).toBeInViewport({ ratio: 1 });
+  expect(await page.getByRole("alert").count()).toBe(0);
+});

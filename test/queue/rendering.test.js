@@ -69,3 +69,15 @@ test("a teammate's change of availability renders no row", async () => {
 
   expect(getRenderedRequestIds()).toEqual([]);
 });
+
+test("a change of queue position under Whole office renders no other row", async () => {
+  await provider.press("Whole office", "radio");
+  await provider.findByText(/3rd in line$/);
+  RequestCard.mockClear();
+
+  await office.providerB.postTransition(requests[0], "ack");
+  await provider.findByText("Acknowledged");
+
+  expect(provider.queryByText(/3rd in line$/)).toBeNull();
+  expect(getRenderedRequestIds()).toEqual([requests[0].id]);
+});

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Avatar from "./Avatar";
 import ThemedText from "./ThemedText";
 
-/** `children` are the buttons that say what to do next. */
+/** `children` are the buttons below the message. */
 const EmptyState = ({ icon, intent, title, message, children }) => (
   <View style={styles.container}>
     <Avatar icon={icon} intent={intent} diameter={80} />

@@ -5,7 +5,7 @@ import { getTintColor } from "../../utils/color";
 import ThemedText from "./ThemedText";
 import Touchable from "./Touchable";
 
-/** The text button beside the message of a banner or toast. `color` names a theme colour. */
+/** The text button beside the message of a banner. `color` names a theme colour. */
 const InlineButton = ({ label, color, onPress }) => (
   <Touchable rippleColor={getTintColor(useColors()[color])} onPress={onPress} style={styles.button}>
     <ThemedText variant="label" color={color} maxFontSizeMultiplier={maxFontScale.compact}>

@@ -14,7 +14,7 @@ const PanelSlice = ({ isFirst, isLast, children }) => (
   </View>
 );
 
-// A joined edge extends past the clip, so that the shadow runs on unbroken beside the next row.
+// A joined edge extends past the clip, so that the shadow has no gap between adjacent rows.
 const styles = StyleSheet.create({
   shadowClip: { overflow: "hidden", marginHorizontal: -SHADOW_SIZE, paddingHorizontal: SHADOW_SIZE },
   firstShadowClip: { paddingTop: SHADOW_SIZE },

@@ -10,7 +10,7 @@ import ThemedTextInput from "./ThemedTextInput";
 
 /**
  * A react-hook-form field with its label above, and its error or `hint` below. `countLimit` shows a counter;
- * text past it is flagged by the form's schema and never cut off.
+ * longer text fails the form's schema and is not truncated.
  */
 const TextField = ({ control, name, label, hint, countLimit, style, ...inputProps }) => {
   const styles = useStyles();

@@ -5,7 +5,7 @@ import { useRuntime } from "../../hooks/useRuntime";
 import { useIsPressBlocked } from "../../utils/usePressGuard";
 import ThemedText from "./ThemedText";
 
-/** Calls `onDismiss` after the press of its button. `ToastProvider` has the timeout, which outlasts a screen. */
+/** Calls `onDismiss` after the press of its button. Its timeout is in `ToastProvider`. */
 const Toast = ({ message, detail, action = { label: "OK" }, onDismiss }) => {
   const isPressBlocked = useIsPressBlocked({ scheduler: useRuntime().adapters.scheduler });
   return (

@@ -10,7 +10,7 @@ import StatusBanners from "../banners/StatusBanners";
 import TitleBar from "./TitleBar";
 import ToastSlot from "./ToastSlot";
 
-/** The padding and width of a screen's content, for the screens that bring their own list. */
+/** The padding and width of a screen's content, for the screens that render their own list. */
 export const contentStyle = {
   width: "100%",
   maxWidth: size.maxContentWidth,

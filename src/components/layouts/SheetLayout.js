@@ -7,7 +7,7 @@ import ModalFrame from "./ModalFrame";
 
 const SHEET_RADIUS = 20;
 
-/** Choices within reach of the thumb: a bottom sheet on a phone, and a dialog on a wide screen. */
+/** A bottom sheet on a phone, and a dialog on a wide screen. */
 const SheetLayout = ({ title, onDismiss, children }) => {
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();

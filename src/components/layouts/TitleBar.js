@@ -9,7 +9,7 @@ import ThemedText from "../common/ThemedText";
 const TitleBar = ({ title, onBack, isCloseButton, action }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // A tab's button already speaks its title.
+  // A screen reader has already announced a tab's title from its button.
   useAnnouncement(onBack && title);
 
   return (

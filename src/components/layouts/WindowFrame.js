@@ -13,8 +13,7 @@ const WindowFrame = ({ children, ...viewProps }) => {
     <View style={[styles.window, { paddingLeft: insets.left, paddingRight: insets.right }]} {...viewProps}>
       {/* Every screen ends in the bottom inset, which the keyboard may cover. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.content}>
-        {/* A toast is positioned within this view, and so stays above the keyboard. */}
-        <View style={styles.content}>{children}</View>
+        {children}
       </KeyboardAvoidingView>
     </View>
   );

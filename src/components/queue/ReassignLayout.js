@@ -4,7 +4,6 @@ import { formatRequestTitle, getNameForViewer } from "../../domain/requestLabels
 import { useRequest } from "../../hooks/queue/useRequests";
 import { useTransitionRequest } from "../../hooks/queue/useTransitionRequest";
 import { useDirectory, useSession } from "../../hooks/useSession";
-import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 import PressGuard from "../common/PressGuard";
 import ScreenLayout from "../layouts/ScreenLayout";
 import EndedRequestLayout from "./EndedRequestLayout";
@@ -37,9 +36,7 @@ const ReassignLayout = ({ clientId, title, question, children }) => {
 
   return (
     <ScreenLayout title={title} onBack={navigation.goBack} isScrollable={false}>
-      <PressGuard durationMs={DOUBLE_TAP_GUARD_MS} style={styles.choices}>
-        {children({ request, header, reassignRequest })}
-      </PressGuard>
+      <PressGuard style={styles.choices}>{children({ request, header, reassignRequest })}</PressGuard>
     </ScreenLayout>
   );
 };

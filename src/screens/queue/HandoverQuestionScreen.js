@@ -11,7 +11,6 @@ import { formatInlineTarget } from "../../domain/sendLabels";
 import { NEXT_AVAILABLE_TARGET } from "../../domain/targets";
 import { useHandOverRequests } from "../../hooks/queue/useHandOverRequests";
 import { useCurrentMember, useDirectory, useSessionState } from "../../hooks/useSession";
-import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 
 /**
  * Asks who gets the requests that are addressed to the member alone: the request `route.params.clientId` after
@@ -37,8 +36,10 @@ const HandoverQuestionScreen = ({ navigation, route }) => {
   };
 
   const footer = (
-    <PressGuard durationMs={DOUBLE_TAP_GUARD_MS} style={styles.buttons}>
-      {requests.length === 0 && <FooterNote>Nothing is left to pass on.</FooterNote>}
+    <PressGuard style={styles.buttons}>
+      {requests.length === 0 && navigation.isFocused() && (
+        <FooterNote>Nothing is left to pass on.</FooterNote>
+      )}
       <ActionButton
         label={target ? `Send to ${formatInlineTarget(target, directory)}` : "Choose who"}
         icon="arrow-redo"
@@ -57,7 +58,7 @@ const HandoverQuestionScreen = ({ navigation, route }) => {
       isScrollable={false}
       footer={footer}
     >
-      <PressGuard positionKey={requests.length} durationMs={DOUBLE_TAP_GUARD_MS} style={styles.choices}>
+      <PressGuard positionKey={requests.length} style={styles.choices}>
         <TargetList
           header={
             <HandoverHeading

@@ -107,7 +107,7 @@ test("Received with long names and a long note", async ({ openApp }) => {
 });
 
 test("Received with full device storage", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await openApp({ member: office.providerB, expectedError: "QuotaExceededError" });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -122,7 +122,10 @@ test("Received with full device storage", async ({ openApp }) => {
 });
 
 test("Received with a corrupt outbox", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await openApp({
+    member: office.providerB,
+    expectedError: "Loading the record outbox failed",
+  });
   await page.evaluate(
     (key) => localStorage.setItem(key, "{"),
     `roomcue.member.${office.providerB.id}.outbox`,

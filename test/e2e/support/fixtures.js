@@ -3,10 +3,10 @@ import { startNetworkProxy } from "../../support/networkProxy";
 import { createTestServer } from "../../support/testServer";
 import { WEB_DIRECTORY } from "./exportWebApp";
 
-// Chromium logs every failed call and socket, also the ones that the app handles. Paper's animations
+// Chromium and the app log each call and socket that fails while a test is offline. Paper's animations
 // set `useNativeDriver`, which only a browser lacks.
 const EXPECTED_LOG_PATTERN =
-  /Failed to load resource|WebSocket connection to|`useNativeDriver` is not supported/;
+  /Failed to load resource|WebSocket connection to|ApiError: Network Error|`useNativeDriver` is not supported/;
 
 export const test = baseTest.extend({
   webDirectory: [WEB_DIRECTORY, { scope: "worker" }],
@@ -21,17 +21,22 @@ export const test = baseTest.extend({
     { scope: "worker" },
   ],
 
-  /** Creates a blank page in a browser context of its own. The test fails if the page prints a warning. */
+  /**
+   * Creates a blank page in a browser context of its own. The test fails if the page logs a warning or an error,
+   * other than one that contains the option `expectedError`.
+   */
   createPage: async ({ browser }, provide) => {
     const contexts = [];
     const warnings = [];
-    await provide(async (contextOptions) => {
+    await provide(async ({ expectedError, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on("weberror", (webError) => warnings.push(webError.error().stack));
       context.on("console", (message) => {
         const isWarning = ["warning", "error"].includes(message.type());
-        if (isWarning && !EXPECTED_LOG_PATTERN.test(message.text())) warnings.push(message.text());
+        const text = message.text();
+        const isExpected = EXPECTED_LOG_PATTERN.test(text) || (expectedError && text.includes(expectedError));
+        if (isWarning && !isExpected) warnings.push(text);
       });
       return context.newPage();
     });
