@@ -33,7 +33,8 @@ def route_request(change: RequestChange, roster: Roster) -> None:
     if request.status == "waiting":
         new_ids = recipient_ids - previous_ids
         change.alerted_member_ids |= roster.get_on_duty_ids(new_ids, change.now)
-        update_delivery_time(change)
+        if change.is_modified:
+            update_delivery_time(change)
 
 
 def _get_recipient_ids(request: SignalRequest, roster: Roster) -> set[UUID]:
