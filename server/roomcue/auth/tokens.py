@@ -1,5 +1,6 @@
 """Session tokens. A token only names a session; the `AuthSession` row decides if it is valid."""
 
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -28,6 +29,8 @@ def get_key_fingerprint(token_key: jwt.Key) -> str:
     return jwt.encode({}, token_key).rpartition(".")[2]
 
 
+# The claims of a token never change, and verifying its signature costs as much as a query.
+@lru_cache(maxsize=10_000)
 def decode_session_token(token: str, token_key: jwt.Key) -> SessionClaims:
     try:
         payload = jwt.decode(token, token_key)

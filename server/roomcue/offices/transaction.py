@@ -40,13 +40,24 @@ class OfficeTransaction:
     office_id: UUID
     version: int
     now: datetime
-    session: AsyncSession
-    # The session's connection. A statement that runs on it does not flush the session first.
+    # A statement that runs directly on `connection` does not flush `session` first.
     connection: AsyncConnection
     is_directory_changed: bool = False
     # Both are published only if the transaction commits.
     messages: list[ChannelMessage] = field(default_factory=list)
     pushes: list[MemberPush] = field(default_factory=list)
+    _session: AsyncSession | None = None
+
+    @property
+    def session(self) -> AsyncSession:
+        """The ORM session on `connection`. It is created on first use, which a send never makes."""
+        if self._session is None:
+            self._session = AsyncSession(self.connection, expire_on_commit=False)
+        return self._session
+
+    async def flush_session(self) -> None:
+        if self._session is not None:
+            await self._session.flush()
 
     def emit_event(self, event: str, data: object) -> None:
         """Emit `event` to the office's people, and in redacted form to its rooms' computers."""
@@ -80,22 +91,15 @@ async def begin_office_transaction(
         if version is None:
             # Offices are never deleted, so only a token from before a restore can name one.
             raise ApiError(ErrorCode.SESSION_EXPIRED, f"office {office_id} does not exist")
-        session = context.session_factory(bind=connection)
         transaction = OfficeTransaction(
-            office_id=office_id,
-            version=version,
-            now=context.clock(),
-            session=session,
-            connection=connection,
+            office_id=office_id, version=version, now=context.clock(), connection=connection
         )
         yield transaction
         if transaction.is_directory_changed:
-            await session.execute(
+            await connection.execute(
                 update(Office).where(Office.id == office_id).values(directory_version=version)
             )
-        if session.in_transaction():
-            # Flushes the session. The connection's transaction stays open.
-            await session.commit()
+        await transaction.flush_session()
         await publish_messages(connection, transaction.messages)
     for member_id, payload in transaction.pushes:
         context.background.start_task("Push", context.push_gateway.send(member_id, payload))

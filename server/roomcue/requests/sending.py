@@ -4,20 +4,48 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select, true
 
 from roomcue.auth.caller import Caller
+from roomcue.database import AnyRow
 from roomcue.errors import build_count_error, build_reference_error
 from roomcue.limits import MAX_ITEM_COUNT, MAX_SENDER_REQUEST_COUNT
 from roomcue.offices.transaction import OfficeTransaction
 from roomcue.requests.change import Actor, RequestChange
+from roomcue.requests.loading import load_request, load_roster
 from roomcue.requests.models import IS_OPEN, SignalRequest, Target
-from roomcue.requests.persistence import load_roster, save_change
 from roomcue.requests.references import build_target, check_references, check_target_has_member
+from roomcue.requests.saving import save_changes
 from roomcue.requests.schemas import RequestCreate, RequestResponse
 from roomcue.requests.transitions import start_request
 from roomcue.signals.models import SignalType
 from roomcue.taps import build_tap
+
+_IS_IN_OFFICE = SignalRequest.office_id == bindparam("office_id")
+_STORED_REQUEST_ID = (
+    select(SignalRequest.id)
+    .where(_IS_IN_OFFICE, SignalRequest.client_id == bindparam("client_id"))
+    .label("stored_request_id")
+)
+_OPEN_COUNTS = (
+    select(
+        func.count().label("office_count"),
+        func.count()
+        .filter(SignalRequest.sender_id == bindparam("sender_id"))
+        .label("sender_count"),
+    )
+    .where(_IS_IN_OFFICE, IS_OPEN)
+    .subquery()
+)
+_SIGNAL_TYPE = (
+    select(SignalType.urgency, SignalType.alert_delay_minutes, SignalType.late_after_minutes)
+    .filter_by(office_id=bindparam("office_id"), id=bindparam("signal_type_id"), archived=False)
+    .subquery()
+)
+# Always one row. The columns of `_SIGNAL_TYPE` are NULL if the signal type cannot be sent.
+_SELECT_SEND_STATE = select(_STORED_REQUEST_ID, _OPEN_COUNTS, _SIGNAL_TYPE).outerjoin_from(
+    _OPEN_COUNTS, _SIGNAL_TYPE, true()
+)
 
 
 class SendResult(NamedTuple):
@@ -29,17 +57,18 @@ async def create_request(
     transaction: OfficeTransaction, caller: Caller, body: RequestCreate
 ) -> SendResult:
     """Store and route a new request, or return the one that already has `body.client_id`."""
-    session, office_id = transaction.session, transaction.office_id
-    stored_request = await session.scalar(
-        select(SignalRequest).filter_by(office_id=office_id, client_id=body.client_id)
-    )
-    if stored_request is not None:
+    parameters = {
+        "office_id": caller.office_id,
+        "sender_id": caller.member_id,
+        "client_id": body.client_id,
+        "signal_type_id": body.signal_type_id,
+    }
+    state = (await transaction.connection.execute(_SELECT_SEND_STATE, parameters)).one()
+    if state.stored_request_id is not None:
+        stored_request, _ = await load_request(transaction, state.stored_request_id)
         return SendResult(RequestResponse.model_validate(stored_request), is_created=False)
 
-    signal_type = await session.scalar(
-        select(SignalType).filter_by(office_id=office_id, id=body.signal_type_id, archived=False)
-    )
-    if signal_type is None:
+    if state.urgency is None:
         raise build_reference_error("signalTypeId", body.signal_type_id)
     target = build_target(body.target_kind, body.target_member_id, body.target_group_id)
     await check_references(transaction, body.room_id, target)
@@ -48,21 +77,18 @@ async def create_request(
 
     tap = build_tap(caller.session_id, transaction.now, body.queued_seconds)
     sender = Actor(caller.member_id, tap)
-    request = _build_request(transaction, body, sender, signal_type, target)
+    request = _build_request(transaction, body, sender, state, target)
     change = RequestChange(request, transaction.now, is_new=True)
     start_request(change, roster, sender, is_cancelled=body.is_cancelled)
     if request.ended_at is None:
-        await _check_open_request_limits(transaction, caller)
+        _check_open_request_limits(state.office_count, state.sender_count)
     else:
         await _check_unrouted_request_limit(transaction, caller)
-    return SendResult(await save_change(transaction, change), is_created=True)
+    [response] = await save_changes(transaction, [change])
+    return SendResult(response, is_created=True)
 
 
-async def _check_open_request_limits(transaction: OfficeTransaction, caller: Caller) -> None:
-    statement = select(
-        func.count(), func.count().filter(SignalRequest.sender_id == caller.member_id)
-    ).where(SignalRequest.office_id == caller.office_id, IS_OPEN)
-    office_count, sender_count = (await transaction.connection.execute(statement)).one()
+def _check_open_request_limits(office_count: int, sender_count: int) -> None:
     if office_count >= MAX_ITEM_COUNT:
         raise build_count_error("open_requests", MAX_ITEM_COUNT)
     if sender_count >= MAX_SENDER_REQUEST_COUNT:
@@ -85,7 +111,7 @@ def _build_request(
     transaction: OfficeTransaction,
     body: RequestCreate,
     sender: Actor,
-    signal_type: SignalType,
+    signal_type: AnyRow,
     target: Target,
 ) -> SignalRequest:
     created_at = sender.tap.at + timedelta(minutes=signal_type.alert_delay_minutes)
