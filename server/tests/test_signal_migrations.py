@@ -26,9 +26,9 @@ INSERT_RETURNED_REQUEST = text(
     WITH member AS (
         INSERT INTO members (id, office_id, email, display_name, role, is_provider, available,
             active, is_signed_in, last_active_at, version)
-        SELECT gen_random_uuid(), id, name || '@example.com', name, 'provider', true, true,
+        SELECT gen_random_uuid(), id, person || '@example.com', person, 'provider', true, true,
             true, true, now(), 1
-        FROM offices, unnest(ARRAY['Ana', 'Ben']) AS name RETURNING id, display_name
+        FROM offices, unnest(ARRAY['Ana', 'Ben']) AS person RETURNING id, display_name
     ), room AS (
         INSERT INTO rooms (id, office_id, name, name_key, archived)
         SELECT gen_random_uuid(), id, 'Lab', 'lab', false FROM offices RETURNING id
