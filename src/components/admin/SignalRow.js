@@ -27,7 +27,7 @@ const SignalRow = ({ signal, onPress }) => {
 
   const subtitle = (
     <>
-      Urgency {signal.urgency} · Late after {signal.lateAfterMinutes} min
+      Urgency {signal.urgency} · Late&nbsp;after&nbsp;{signal.lateAfterMinutes}&nbsp;min
       {routingDetails.length > 0 && `\n${routingDetails.join(" · ")}`}
       {targetProblem && (
         <ThemedText variant="label" color="warning">
