@@ -5,6 +5,7 @@ import App from "../../../App";
 import { createMemoryWatch } from "../../../dev/watch/memoryWatch";
 import { createPlatformAdapters } from "../../../src/adapters/platformAdapters";
 import { createRuntime } from "../../../src/runtime";
+import { createEmitter } from "../../../src/utils/emitter";
 import { logToConsole } from "../../../src/utils/logToConsole";
 import { createFakeNotifier, createFakeRestrictions } from "../../fakes/fakeAlertAdapters";
 
@@ -17,6 +18,7 @@ const runtime = createRuntime({
   ...adapters,
   deviceKind: "phone",
   notifier: createFakeNotifier(),
+  notificationResponses: createEmitter(),
   alertRestrictions,
   watchBridge: watch.watchBridge,
 });
