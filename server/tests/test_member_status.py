@@ -1,6 +1,7 @@
 """Available, Busy and Off duty. The clock starts at 16:00 UTC, 14 hours before the next day."""
 
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -127,6 +128,16 @@ async def test_status_tapped_before_admin_set_off_duty_is_obsolete(admin, staff)
     response = await staff.patch("/members/me", available=False, queuedSeconds=1)
 
     assert get_error(response) == (409, "action_obsolete")
+
+
+async def test_replayed_status_does_not_undo_later_one(staff):
+    client_id = str(uuid4())
+    await staff.update_status(available=False, clientId=client_id)
+    await staff.update_status(available=True)
+
+    await staff.update_status(available=False, clientId=client_id)
+
+    assert await fetch_status(staff) == AVAILABLE
 
 
 async def test_earlier_status_that_equals_current_one_succeeds(staff):

@@ -35,7 +35,7 @@ export const deliverEntry = async (entry, { httpClient, cacheUpdater, isCancelle
       return cacheUpdater.applyRequest(checkResponse(request, "clientId"));
     }
     case "member": {
-      const member = await updateCurrentMember(httpClient, { ...entry.changes, queuedSeconds });
+      const member = await updateCurrentMember(httpClient, { ...entry.changes, clientId, queuedSeconds });
       return cacheUpdater.applyMember(checkResponse(member, "displayName"));
     }
     case "prefs": {

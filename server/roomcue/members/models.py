@@ -38,5 +38,7 @@ class Member(OfficeEntity):
     # The `Tap` that last set `available`, `busy_until` or `off_duty_until`.
     status_tapped_at: Mapped[datetime | None]
     status_session_id: Mapped[UUID | None]
+    # The `clientId` of the latest statuses, oldest first.
+    status_client_ids: Mapped[list[UUID]] = mapped_column(server_default="{}")
     last_active_at: Mapped[datetime]
     version: Mapped[int] = mapped_column(BigInteger)

@@ -39,6 +39,7 @@ class OwnMemberUpdate(_MemberUpdateBase):
         default=None, description="Beside `available: false`: the end of Busy, within 12 hours."
     )
     queued_seconds: QueuedSeconds = None
+    client_id: UUID | None = Field(default=None, description="A repeated one changes no status.")
 
 
 class MemberUpdate(_MemberUpdateBase):

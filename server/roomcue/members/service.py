@@ -19,7 +19,7 @@ from roomcue.limits import MAX_ITEM_COUNT
 from roomcue.members.events import emit_member_update
 from roomcue.members.models import Member, Role
 from roomcue.members.schemas import MemberUpdate, OwnMemberUpdate
-from roomcue.members.status import STATUS_FIELDS, update_status
+from roomcue.members.status import STATUS_CLIENT_ID_COUNT, STATUS_FIELDS, update_status
 from roomcue.names import build_sort_key
 from roomcue.offices.transaction import OfficeTransaction
 from roomcue.requests.service import reroute_open_requests
@@ -67,7 +67,11 @@ async def update_own_member(
     member = await transaction.session.get_one(Member, caller.member_id)
     changes = body.get_changes()
     member.display_name = changes.get("display_name", member.display_name)
-    if status_changes := {name: changes[name] for name in STATUS_FIELDS if name in changes}:
+    status_changes = {name: changes[name] for name in STATUS_FIELDS if name in changes}
+    if status_changes and body.client_id not in member.status_client_ids:
+        if body.client_id is not None:
+            client_ids = [*member.status_client_ids, body.client_id]
+            member.status_client_ids = client_ids[-STATUS_CLIENT_ID_COUNT:]
         tap = build_tap(caller.session_id, transaction.now, body.queued_seconds)
         await update_status(transaction, member, status_changes, tap)
         await reroute_open_requests(transaction)

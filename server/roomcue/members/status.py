@@ -17,6 +17,8 @@ from roomcue.taps import Tap
 
 MAX_BUSY_HOURS = 12
 STATUS_FIELDS = ("available", "busy_until", "off_duty_until")
+# A call that has timed out can still arrive, after its retry and after later statuses.
+STATUS_CLIENT_ID_COUNT = 20
 
 
 @dataclass(frozen=True)
