@@ -1,5 +1,5 @@
 import ItemActions from "../../components/admin/ItemActions";
-import ItemNotice from "../../components/admin/ItemNotice";
+import ItemBanner from "../../components/admin/ItemBanner";
 import TextField from "../../components/common/TextField";
 import FormLayout from "../../components/layouts/FormLayout";
 import SearchableList from "../../components/layouts/SearchableList";
@@ -36,7 +36,7 @@ const GroupFormScreen = ({ route }) => {
         searchLabel="Search members"
         header={
           <>
-            <ItemNotice form={form} typeLabel="group" />
+            <ItemBanner form={form} typeLabel="group" />
             <TextField
               control={form.control}
               name="name"

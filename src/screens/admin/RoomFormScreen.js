@@ -1,6 +1,6 @@
 import { Controller } from "react-hook-form";
 import ItemActions from "../../components/admin/ItemActions";
-import ItemNotice from "../../components/admin/ItemNotice";
+import ItemBanner from "../../components/admin/ItemBanner";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import SwitchRow from "../../components/common/SwitchRow";
@@ -26,7 +26,7 @@ const RoomFormScreen = ({ route }) => {
 
   return (
     <FormLayout title={roomId ? "Edit room" : "New room"} form={form} submitLabel="Save">
-      <ItemNotice form={form} typeLabel="room" />
+      <ItemBanner form={form} typeLabel="room" />
       <TextField
         control={form.control}
         name="name"

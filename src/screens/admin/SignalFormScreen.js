@@ -1,6 +1,6 @@
 import CustomSignalFields from "../../components/admin/CustomSignalFields";
 import ItemActions from "../../components/admin/ItemActions";
-import ItemNotice from "../../components/admin/ItemNotice";
+import ItemBanner from "../../components/admin/ItemBanner";
 import SignalPreview from "../../components/admin/SignalPreview";
 import Banner from "../../components/common/Banner";
 import TextField from "../../components/common/TextField";
@@ -14,7 +14,7 @@ const SignalFormScreen = ({ route }) => {
 
   return (
     <FormLayout title={signalId ? "Edit signal" : "New signal"} form={form} submitLabel="Save">
-      <ItemNotice form={form} typeLabel="signal" />
+      <ItemBanner form={form} typeLabel="signal" />
       <SignalPreview draft={form.draft} />
       {!isBuiltIn && <CustomSignalFields form={form} isNew={!signalId} />}
       <TextField

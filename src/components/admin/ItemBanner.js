@@ -1,7 +1,7 @@
 import Banner from "../common/Banner";
 
 /** Says that the item of a `form` from `useCatalogForm` is archived or was deleted. `typeLabel` names its kind. */
-const ItemNotice = ({ form, typeLabel }) => {
+const ItemBanner = ({ form, typeLabel }) => {
   if (form.wasDeletedElsewhere) {
     return (
       <Banner
@@ -24,4 +24,4 @@ const ItemNotice = ({ form, typeLabel }) => {
   );
 };
 
-export default ItemNotice;
+export default ItemBanner;
