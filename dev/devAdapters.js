@@ -18,7 +18,9 @@ const getServerUrl = (host) => `http://${host}:${process.env.EXPO_PUBLIC_DEV_SER
 export const createDevAdapters = () => {
   if (Platform.OS !== "web") {
     const [host] = Constants.expoConfig.hostUri.split(":");
-    return createPlatformAdapters({ serverUrl: getServerUrl(host), logError: logToConsole });
+    const adapters = createPlatformAdapters({ serverUrl: getServerUrl(host), logError: logToConsole });
+    // The dev server's links name Expo's port, which does not serve the API.
+    return { ...adapters, canChangeServer: false };
   }
   return {
     ...createPlatformAdapters({ logError: logToConsole }),

@@ -21,14 +21,24 @@ export const formatPlanLimit = (signalLimit, signalCount = signalLimit) => {
 
 const MESSAGE_FORMATTERS = {
   network_error: () => "Can’t reach Roomcue. Check your connection and try again",
+  bad_certificate: () =>
+    "This device doesn’t trust the server’s certificate. Check its date and time, or ask whoever looks after your office’s computers",
+  https_required: () => "Roomcue needs a secure address that starts with https://. Ask your office for it",
+  not_roomcue_server: ({ host }) => `${host} isn’t a Roomcue server. Check the address with your office`,
+  server_unreachable: ({ host }) => `Can’t reach ${host}. Check the address and your connection`,
+  server_unknown: () =>
+    "Roomcue was updated and needs your office’s address. Sign in again, and anything Pending will be sent",
   database_unavailable: () => "Roomcue isn’t responding. Try again in a moment",
   mail_unavailable: () => "We couldn’t send the email. Try again in a moment",
   session_expired: () => "You were signed out. Sign in again to keep getting signals",
   member_deactivated: () => "Your office has deactivated your account. Ask an admin if this is a mistake",
   office_inactive: () => "Your office’s Roomcue account isn’t active. Ask your office manager",
   invalid_code: () => "That code is wrong or has expired. Check it, or ask for a new one",
-  code_limit: ({ limit }) =>
-    `This address has reached its limit of ${limit} codes. Use the last one, or try again later`,
+  code_limit: ({ limit }) => `No new code was sent. This address has reached its limit of ${limit} for now`,
+  pairing_code_invalid: () =>
+    "That code is wrong, used or expired. Check it, or ask your admin for a new one",
+  resend_limit: ({ limit }) =>
+    `An invite can be resent ${limit} times. Revoke it, check the address and invite again`,
   invite_invalid: () => "Ask your office for a new link",
   email_not_invited: () => "Use the email address that this link was sent to",
   forbidden: () => "You’re not allowed to do that",

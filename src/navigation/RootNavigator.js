@@ -1,29 +1,36 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import WindowFrame from "../components/layouts/WindowFrame";
+import OpenedLinkDialog from "../components/links/OpenedLinkDialog";
 import SessionProviders from "../components/providers/SessionProviders";
-import { useActivationLink } from "../hooks/auth/useActivationLink";
+import { useOpenedLink } from "../hooks/auth/useOpenedLink";
 import { useMarkAppOpened } from "../hooks/useMarkAppOpened";
 import { useClientState, useRuntime } from "../hooks/useRuntime";
 import { createStylesHook } from "../hooks/useTheme";
 import InactiveTabScreen from "../screens/auth/InactiveTabScreen";
 import SignedInNavigator from "./SignedInNavigator";
 import SignedOutNavigator from "./SignedOutNavigator";
+import UpdateGate from "./UpdateGate";
 
 const CurrentNavigator = () => {
   const styles = useStyles();
   const lockStatus = useStore(useRuntime().store, (state) => state.lockStatus);
   const isStarted = useClientState((state) => state.isStarted);
   const session = useClientState((state) => state.session);
-  const activationLink = useActivationLink();
+  const { link, clearLink } = useOpenedLink();
 
   if (lockStatus === "waiting" || lockStatus === "unavailable")
     return <InactiveTabScreen lockStatus={lockStatus} />;
   if (!isStarted) return <View style={styles.splash} />;
-  if (!session) return <SignedOutNavigator activationLink={activationLink} />;
+  if (!session) return <SignedOutNavigator link={link} onLinkShown={clearLink} />;
   return (
-    <SessionProviders key={session.memberId} session={session}>
-      <SignedInNavigator activationLink={activationLink} />
+    <SessionProviders key={session.id} session={session}>
+      <UpdateGate>
+        <SignedInNavigator />
+      </UpdateGate>
+      {link && (
+        <OpenedLinkDialog key={`${link.serverUrl} ${link.secret}`} link={link} onDismiss={clearLink} />
+      )}
     </SessionProviders>
   );
 };

@@ -2,7 +2,6 @@ import { useNavigationContainerRef } from "@react-navigation/native";
 import { useState } from "react";
 import { useAlertSetup } from "../hooks/alerts/useAlertSetup";
 import { useNotificationNavigation } from "../hooks/alerts/useNotificationNavigation";
-import { useActivationSignOutPrompt } from "../hooks/auth/useActivationLink";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import { useSessionState } from "../hooks/useSession";
 import FirstSyncScreen from "../screens/auth/FirstSyncScreen";
@@ -44,13 +43,12 @@ const getScreens = ({ member }) => {
   return member?.role === "admin" ? { ...MEMBER_SCREENS, ...ADMIN_SCREENS } : MEMBER_SCREENS;
 };
 
-const SignedInNavigator = ({ activationLink }) => {
+const SignedInNavigator = () => {
   const isLoaded = useSessionState((state) => state.isLoaded);
   const screens = useSessionState(getScreens);
   const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
-  useActivationSignOutPrompt(activationLink);
   useAlertSetup(isReady);
   useNotificationNavigation(navigationRef, isReady);
 

@@ -2,17 +2,27 @@ import { create as createAxiosInstance } from "axios";
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
 import { isKnownErrorCode } from "../domain/errorMessages";
 
+// The messages of Android's and Node's TLS errors. A browser does not reveal why a call failed.
+const CERTIFICATE_ERROR_PATTERN = /CertPathValidator|Chain validation failed|\scertificate\b|^certificate\s/i;
+
+/** React Native puts the message of a native network error in `responseText`. */
+const getTransportErrorCode = ({ message, request, response }) => {
+  const cause = request?.responseText || message;
+  return !response && CERTIFICATE_ERROR_PATTERN.test(cause) ? "bad_certificate" : "network_error";
+};
+
 /**
  * Every failed call rejects with this. Only a response with an error `code` comes from the server; `status` is
  * null after a timeout, a network error or a proxy's own page.
  */
 export class ApiError extends Error {
-  constructor({ message, response }) {
+  constructor(axiosError) {
+    const { message, response } = axiosError;
     const serverError = response?.data?.code ? response.data : null;
     super(serverError?.message ?? message);
     this.name = "ApiError";
     this.status = serverError ? response.status : null;
-    this.code = serverError?.code ?? "network_error";
+    this.code = serverError?.code ?? getTransportErrorCode(axiosError);
     this.details = serverError ?? {};
   }
 

@@ -9,7 +9,8 @@ export const requestActivationCode = (httpClient, { token, email, displayName })
 export const requestSignInCode = (httpClient, { email }) => httpClient.post("/sign-in", { email });
 
 /** @returns {Promise<Schemas["SessionResponse"]>} */
-export const verifyCode = (httpClient, { email, code }) => httpClient.post("/verify", { email, code });
+export const verifyCode = (httpClient, { email, code, clientId, deviceId }) =>
+  httpClient.post("/verify", { email, code, clientId, deviceId });
 
 export const revokeSession = (httpClient) => httpClient.post("/sign-out");
 

@@ -1,28 +1,18 @@
 import { z } from "zod";
-import { credentialsSchema } from "./recordSchemas";
+import { createStoredValue } from "./storedValue";
 
-const CREDENTIALS_KEY = "roomcue.credentials";
-const UNREVOKED_TOKENS_KEY = "roomcue.unrevokedTokens";
-
-/** @param secureStorage `getItem`, `setItem` and `removeItem`; the Android Keystore on a phone. */
-export const createCredentialStorage = (secureStorage) => {
-  const readValue = async (key, schema) => {
-    try {
-      return schema.parse(JSON.parse(await secureStorage.getItem(key)));
-    } catch {
-      // Missing, corrupt, or encrypted with a key that Android has discarded.
-      return null;
-    }
-  };
-
-  // With full storage the session goes on from memory, and the app's storage banner tells the member.
-  const writeValue = (key, value) => secureStorage.setItem(key, JSON.stringify(value)).catch(() => {});
+/**
+ * Every token is stored with the `serverUrl` of the server that issued it. Version 1.0.0 stored none, so its
+ * tokens get `presetServerUrl`, which can be null.
+ * @param secureStorage Encrypted with the Android Keystore on a phone.
+ */
+export const createCredentialStorage = ({ secureStorage, presetServerUrl, logError }) => {
+  const tokenSchema = z.object({ sessionToken: z.string(), serverUrl: z.url().default(presetServerUrl) });
+  const bareTokenSchema = z.string().transform((sessionToken) => tokenSchema.parse({ sessionToken }));
+  const createValue = (key, schema) => createStoredValue({ storage: secureStorage, key, schema, logError });
 
   return {
-    loadCredentials: () => readValue(CREDENTIALS_KEY, credentialsSchema),
-    saveCredentials: (credentials) => writeValue(CREDENTIALS_KEY, credentials),
-    removeCredentials: () => secureStorage.removeItem(CREDENTIALS_KEY),
-    loadUnrevokedTokens: async () => (await readValue(UNREVOKED_TOKENS_KEY, z.array(z.string()))) ?? [],
-    saveUnrevokedTokens: (sessionTokens) => writeValue(UNREVOKED_TOKENS_KEY, sessionTokens),
+    credentials: createValue("roomcue.credentials", tokenSchema.extend({ memberId: z.string() })),
+    unrevokedTokens: createValue("roomcue.unrevokedTokens", z.array(tokenSchema.or(bareTokenSchema))),
   };
 };

@@ -41,5 +41,3 @@ export const outboxSchema = z.object({
   results: createListSchema({ clientId: z.string(), status: z.enum(["accepted", "rejected"]) }),
   rejectedSends: createListSchema({ clientId: z.string(), draft: z.looseObject(signalAndRoomShape) }),
 });
-
-export const credentialsSchema = z.object({ sessionToken: z.string(), memberId: z.string() });

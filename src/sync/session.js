@@ -8,6 +8,7 @@ import { createOutbox } from "./outbox";
 import { createServerCache } from "./serverCache";
 import { createSessionActions } from "./sessionActions";
 import { createSessionStore } from "./sessionStore";
+import { createUpdateGuard } from "./updateGuard";
 
 export const INVITES_QUERY_KEY = ["invites"];
 
@@ -16,8 +17,8 @@ export const INVITES_QUERY_KEY = ["invites"];
  * a late response cannot reach the next member's screen.
  */
 export const createSession = ({ credentials, device, adapters, onUnauthorized }) => {
-  const { sessionToken, memberId } = credentials;
-  const { serverUrl, storage, scheduler, createId, logError } = adapters;
+  const { sessionToken, memberId, serverUrl } = credentials;
+  const { appVersion, storage, scheduler, createId, logError } = adapters;
   const testAlerts = createEmitter();
 
   const httpClient = createHttpClient({ serverUrl, sessionToken, onUnauthorized, logError });
@@ -25,10 +26,12 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
   const cache = createServerCache({ memberStorage, memberId });
   const cacheUpdater = createCacheUpdater({ cache, httpClient, scheduler });
   const { getServerTime } = cacheUpdater;
+  const guardUpdate = createUpdateGuard({ httpClient, appVersion, logError });
   const outbox = createOutbox({
     memberStorage,
     scheduler,
-    deliverEntry: (entry, { isCancelled }) => deliverEntry(entry, { httpClient, cacheUpdater, isCancelled }),
+    deliverEntry: (entry, { isCancelled }) =>
+      deliverEntry(entry, { httpClient, cacheUpdater, isCancelled }).catch(guardUpdate),
     // A rejection shows that the cache was behind the server.
     onRejected: () => liveSync.refresh(),
   });
@@ -55,6 +58,7 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
   };
 
   return {
+    id: createId(),
     memberId,
     device,
     store,

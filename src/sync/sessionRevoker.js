@@ -4,42 +4,46 @@ import { serializeTask } from "./serializeTask";
 import { createRetryTimer } from "./timers";
 
 /**
- * Tells the server of a sign-out, however long the device stays offline. Until it knows, the server
- * counts the member as signed in and keeps offering them requests.
+ * Revokes each signed-out session on its own server, and retries until that server responds. Until then the
+ * server counts the member as signed in. A `token` is `{ sessionToken, serverUrl }`.
  */
-export const createSessionRevoker = ({ serverUrl, scheduler, credentialStorage }) => {
-  let sessionTokens = [];
+export const createSessionRevoker = ({ storedTokens, scheduler, logError }) => {
+  let tokens = [];
   let isRunning = false;
 
-  const setSessionTokens = (newSessionTokens) => {
-    sessionTokens = newSessionTokens;
-    return credentialStorage.saveUnrevokedTokens(sessionTokens);
+  const setTokens = (newTokens) => {
+    tokens = newTokens;
+    return storedTokens.save(tokens);
   };
 
-  const flush = serializeTask(async () => {
-    while (isRunning && sessionTokens.length > 0) {
-      try {
-        await revokeSession(createHttpClient({ serverUrl, sessionToken: sessionTokens[0] }));
-      } catch (error) {
-        if (error.isRetryable) {
-          if (isRunning) retryTimer.start();
-          return;
-        }
-      }
-      retryTimer.reset();
-      await setSessionTokens(sessionTokens.slice(1));
+  const revokeToken = async (token) => {
+    try {
+      await revokeSession(createHttpClient(token));
+    } catch (error) {
+      logError(error, `Revoking a session on ${token.serverUrl} failed`);
+      if (error.isRetryable) return;
     }
+    await setTokens(tokens.filter((otherToken) => otherToken !== token));
+  };
+
+  // The calls run in parallel, so that an unreachable server does not delay the others.
+  const flush = serializeTask(async () => {
+    if (!isRunning) return;
+    await Promise.all(tokens.map(revokeToken));
+    if (isRunning && tokens.length > 0) retryTimer.start();
+    else retryTimer.reset();
   });
 
   const retryTimer = createRetryTimer(scheduler, flush);
 
-  const revoke = async (sessionToken) => {
-    await setSessionTokens([...sessionTokens, sessionToken]);
+  const revoke = async ({ sessionToken, serverUrl }) => {
+    await setTokens([...tokens, { sessionToken, serverUrl }]);
     flush();
   };
 
   const start = async () => {
-    sessionTokens = await credentialStorage.loadUnrevokedTokens();
+    const loadedTokens = (await storedTokens.load()) ?? [];
+    tokens = loadedTokens.filter(({ serverUrl }) => serverUrl !== null);
     isRunning = true;
     flush();
   };

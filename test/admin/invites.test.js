@@ -1,5 +1,5 @@
 import { setStringAsync } from "expo-clipboard";
-import { parseActivationToken } from "../../src/domain/activationInput";
+import { findSignInLink } from "../../src/domain/signInLinks";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openSettings } from "../support/openSettings";
@@ -19,7 +19,8 @@ const openAdminSettings = (...names) => openSettings(server, office.admin, ...na
 
 const getInvitedEmails = async () => (await adminClient.get("/invites")).map(({ email }) => email);
 
-const lookUpLink = (link) => server.httpClient.post("/invites/lookup", { token: parseActivationToken(link) });
+const lookUpLink = (link) =>
+  server.httpClient.post("/invites/lookup", { token: findSignInLink(link).secret });
 
 test("a new invite has the chosen role", async () => {
   const app = await openAdminSettings("Members", "Invite by email");

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import packageJson from "../../package.json";
 import { createRuntime } from "../../src/runtime";
 import { createEmitter } from "../../src/utils/emitter";
 import { createFakeAlertAdapters } from "../fakes/fakeAlertAdapters";
@@ -17,6 +18,7 @@ export const startDevice = async (server, { member, ...adapterOverrides } = {}) 
   const proxy = await startNetworkProxy(server.port);
   const adapters = {
     serverUrl: proxy.url,
+    appVersion: packageJson.version,
     deviceKind: "phone",
     storage: createFakeStorage(),
     secureStorage: createFakeStorage(),

@@ -32,3 +32,15 @@ test("an empty reply with status 200 counts as a network error", async () => {
 test("calls time out after 10 seconds", () => {
   expect(createHttpClient({ serverUrl: "http://127.0.0.1" }).defaults.timeout).toBe(10000);
 });
+
+test.each([
+  [
+    "java.security.cert.CertPathValidatorException: Trust anchor for certification path not found.",
+    "bad_certificate",
+  ],
+  ["Hostname clinic.example.com not verified:\n    certificate: sha256/abc", "bad_certificate"],
+  ["Chain validation failed", "bad_certificate"],
+  ['Unable to resolve host "certificate.example.com"', "network_error"],
+])("Android's error %j has the code %s", (responseText, expectedCode) => {
+  expect(new ApiError({ message: "Network Error", request: { responseText } }).code).toBe(expectedCode);
+});

@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getAndroidId } from "expo-application";
 import { randomUUID } from "expo-crypto";
 import * as SecureStore from "expo-secure-store";
 import { backgroundServiceModule } from "../../../modules/background-service";
+import packageJson from "../../../package.json";
 import { timerScheduler } from "../../utils/timerScheduler";
 import { appVisibility } from "../appVisibility";
 import { network } from "../network";
@@ -22,12 +24,18 @@ const secureStorage = {
   removeItem: SecureStore.deleteItemAsync,
 };
 
+/** The optional `serverUrl` presets the address that the member can change before signing in. */
 export const createAndroidAdapters = ({ serverUrl, logError }) => {
-  if (!serverUrl) throw new Error("serverUrl is empty: set EXPO_PUBLIC_SERVER_URL when building for Android");
   const hasBackgroundService = backgroundServiceModule !== null;
   const scheduler = hasBackgroundService ? createNativeScheduler(backgroundServiceModule) : timerScheduler;
   return {
     serverUrl,
+    canChangeServer: true,
+    // `plugins/withNetworkSecurity.js` blocks plain HTTP in a release build.
+    isHttpAllowed: __DEV__,
+    appVersion: packageJson.version,
+    // Unlike a stored id, it is the same after a reinstallation.
+    systemDeviceId: getAndroidId(),
     logError,
     deviceKind: "phone",
     storage: AsyncStorage,

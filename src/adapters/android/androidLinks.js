@@ -7,5 +7,4 @@ export const androidLinks = {
     const subscription = Linking.addEventListener("url", ({ url }) => listener(url));
     return () => subscription.remove();
   },
-  openActivationInApp: null,
 };

@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { z } from "zod";
+import packageJson from "../../../package.json";
 import { timerScheduler } from "../../utils/timerScheduler";
 import { appVisibility } from "../appVisibility";
 import { network } from "../network";
 import { browserLinks } from "./browserLinks";
 import { createBrowserNotifier, createBrowserResponses } from "./browserNotifier";
+import { getBrowserPlatform } from "./browserPlatform";
 import { createBrowserRestrictions } from "./browserRestrictions";
 import { createBrowserSound } from "./browserSound";
 import { downloadFile } from "./downloadFile";
@@ -23,6 +25,9 @@ export const createBrowserAdapters = ({ logError }) => {
   const sound = createBrowserSound(logError);
   return {
     serverUrl: window.location.origin,
+    canChangeServer: false,
+    appVersion: packageJson.version,
+    browserPlatform: getBrowserPlatform(navigator),
     logError,
     deviceKind: window.matchMedia("(display-mode: standalone)").matches ? "desktop" : "web",
     storage: AsyncStorage,

@@ -1,11 +1,12 @@
 import application from "../../constants/application.json";
+import { formatSignInLink } from "../../domain/signInLinks";
 
-/** Chrome opens the Android app, or stays on this activation link when the app is not installed. */
-const openActivationInApp = (token) => {
+/** Chrome passes `link` to the Android app, or loads it again when the app is not installed. */
+const launchAndroidApp = (link) => {
   const { scheme, androidPackage } = application;
-  const fallbackUrl = encodeURIComponent(new URL(`activate#token=${token}`, window.location.href));
+  const { appPath, webUrl } = formatSignInLink({ ...link, serverUrl: window.location.origin });
   window.location.assign(
-    `intent://activate?token=${token}#Intent;scheme=${scheme};package=${androidPackage};S.browser_fallback_url=${fallbackUrl};end`,
+    `intent://${appPath}#Intent;scheme=${scheme};package=${androidPackage};S.browser_fallback_url=${encodeURIComponent(webUrl)};end`,
   );
 };
 
@@ -18,5 +19,5 @@ export const browserLinks = {
     window.addEventListener("hashchange", handleHashChange);
     return () => window.removeEventListener("hashchange", handleHashChange);
   },
-  openActivationInApp: navigator.userAgent.includes("Android") ? openActivationInApp : null,
+  launchAndroidApp,
 };

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { CODE_LENGTH } from "../../constants/limits";
 import { maxFontScale, radius, size } from "../../constants/theme";
-import { parseCode } from "../../domain/activationInput";
+import { parseCode } from "../../domain/codes";
 import { createStylesHook } from "../../hooks/useTheme";
 import ThemedText from "../common/ThemedText";
 

@@ -1,22 +1,18 @@
 import { useEffect, useState } from "react";
 import { SECOND_MS } from "../../constants/durations";
 
-/** Counts against a deadline, because timers pause while the member is in their mail app. */
-export const useCountdown = (durationMs) => {
-  const [deadline, setDeadline] = useState(() => Date.now() + durationMs);
-  const [remainingMs, setRemainingMs] = useState(durationMs);
+/**
+ * Returns how much of `durationMs` since `startTime` is left, in milliseconds, rounded to whole seconds.
+ * It reads the clock on each tick, because timers pause while the member is in their mail app.
+ */
+export const useCountdown = (startTime, durationMs) => {
+  const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const updateRemainingTime = () =>
-      setRemainingMs(Math.max(0, Math.round((deadline - Date.now()) / SECOND_MS) * SECOND_MS));
-    const intervalId = setInterval(updateRemainingTime, SECOND_MS);
+    const intervalId = setInterval(() => setNow(Date.now()), SECOND_MS);
     return () => clearInterval(intervalId);
-  }, [deadline]);
+  }, []);
 
-  const restart = () => {
-    setDeadline(Date.now() + durationMs);
-    setRemainingMs(durationMs);
-  };
-
-  return { remainingMs, restart };
+  const elapsedMs = Math.round(Math.max(0, now - startTime) / SECOND_MS) * SECOND_MS;
+  return Math.max(0, durationMs - elapsedMs);
 };

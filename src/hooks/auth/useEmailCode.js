@@ -1,5 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { getErrorMessage } from "../../domain/errorMessages";
@@ -10,42 +12,66 @@ import { useRuntime } from "../useRuntime";
 const signInSchema = z.object({ email: emailSchema });
 const activationSchema = signInSchema.extend({ displayName: createNameSchema("Enter your name") });
 
-/** An `identity` is `{ email }` for a sign-in, and `{ token, email, displayName }` for an activation. */
-const requestCode = (httpClient, identity) =>
-  identity.token ? requestActivationCode(httpClient, identity) : requestSignInCode(httpClient, identity);
+/**
+ * Resolves to the `codeRequest` for the code screen, also past the limit, because an earlier code may still
+ * be valid. An `identity` is `{ email }` for a sign-in, and `{ token, email, displayName }` for an activation.
+ */
+const requestCode = async (httpClient, identity) => {
+  const postRequest = identity.token ? requestActivationCode : requestSignInCode;
+  let exceededLimit = null;
+  try {
+    await postRequest(httpClient, identity);
+  } catch (error) {
+    if (error.code !== "code_limit") throw error;
+    exceededLimit = error.details.limit;
+  }
+  return { identity, requestedAt: Date.now(), exceededLimit };
+};
 
-/** The activation form when `token` is given, and otherwise the sign-in form. */
-export const useIdentityForm = ({ token, onCodeSent }) => {
-  const { httpClient } = useRuntime().client;
+/** The activation form when `token` is given, and otherwise the sign-in form. Both lead to the code screen. */
+export const useIdentityForm = (token) => {
+  const navigation = useNavigation();
+  const { client } = useRuntime();
   const form = useForm({
     defaultValues: { displayName: "", email: "" },
     resolver: zodResolver(token ? activationSchema : signInSchema),
   });
 
   const submitForm = form.handleSubmit(async (values) => {
-    const identity = { ...values, token };
     try {
-      await requestCode(httpClient, identity);
+      const codeRequest = await requestCode(client.httpClient, { ...values, token });
+      // The member may have gone back and selected another server during the call.
+      if (navigation.isFocused()) navigation.navigate("CodeEntry", codeRequest);
     } catch (error) {
-      const fieldName = error.code === "email_not_invited" ? "email" : error.details.field;
-      form.setError(fieldName in values ? fieldName : "root", {
-        type: error.code,
-        message: getErrorMessage(error),
-      });
-      return;
+      const { field } = error.details;
+      form.setError(field in values ? field : "root", { type: error.code, message: getErrorMessage(error) });
     }
-    onCodeSent(identity);
   });
 
   return { form, submitForm };
 };
 
-export const useCodeVerification = (identity) => {
+/** For the code screen. It keeps `codeRequest` stored until the member signs in or leaves the screen. */
+export const useCodeVerification = (codeRequest) => {
+  const navigation = useNavigation();
   const { client } = useRuntime();
+  const { identity } = codeRequest;
+
+  useEffect(() => {
+    client.signInState.update({ codeRequest });
+    return navigation.addListener("beforeRemove", () => client.signInState.update({ codeRequest: null }));
+  }, [client, codeRequest, navigation]);
+
   const verification = useMutation({
-    mutationFn: (code) => verifyCode(client.httpClient, { email: identity.email, code }),
-    onSuccess: (reply) => client.signIn(reply),
+    mutationFn: (code) => {
+      const { httpClient } = client;
+      return client.replaceSession((deviceIds) =>
+        verifyCode(httpClient, { email: identity.email, code, ...deviceIds }),
+      );
+    },
   });
-  const resend = useMutation({ mutationFn: () => requestCode(client.httpClient, identity) });
+  const resend = useMutation({
+    mutationFn: () => requestCode(client.httpClient, identity),
+  });
   return { verification, resend };
 };

@@ -1,8 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
+import { createHttpClient } from "../../services/httpClient";
 import { lookUpInvite } from "../../services/sessionService";
-import { useRuntime } from "../useRuntime";
 
-export const useInviteLookup = (token) => {
-  const { httpClient } = useRuntime().client;
-  return useQuery({ queryKey: ["inviteLookup", token], queryFn: () => lookUpInvite(httpClient, token) });
-};
+export const useInviteLookup = (serverUrl, token) =>
+  useQuery({
+    queryKey: ["inviteLookup", serverUrl, token],
+    queryFn: () => lookUpInvite(createHttpClient({ serverUrl }), token),
+    gcTime: 0,
+  });

@@ -1,29 +1,26 @@
-import { useCallback } from "react";
 import { appendPendingWarning } from "../../domain/pendingActions";
 import { useConfirm } from "../useConfirm";
 import { useRuntime } from "../useRuntime";
 import { useSession } from "../useSession";
 
-const DEFAULT_CONFIRMATION = { title: "Sign out?", message: "This device will stop getting your signals." };
-
-/** Returns a function that requests confirmation, warns of Pending actions, signs out, and resolves to whether it did. */
+/** Returns a function that asks for confirmation, warns of Pending actions, and signs out. */
 export const useSignOut = () => {
   const { client } = useRuntime();
   const session = useSession();
   const confirmAction = useConfirm();
 
-  return useCallback(
-    async ({ title, message } = DEFAULT_CONFIRMATION) => {
-      const isConfirmed = await confirmAction({
-        title,
-        message: appendPendingWarning(message, session.store.getState().outboxEntries),
-        confirmLabel: "Sign out",
-        cancelLabel: "Stay signed in",
-        isDestructive: true,
-      });
-      if (isConfirmed) await client.signOut();
-      return isConfirmed;
-    },
-    [client, confirmAction, session],
-  );
+  return async () => {
+    const { member, outboxEntries } = session.store.getState();
+    const message = member?.roomId
+      ? "Nobody can send signals from this computer until an admin pairs it again."
+      : "This device will stop getting your signals.";
+    const isConfirmed = await confirmAction({
+      title: "Sign out?",
+      message: appendPendingWarning(message, outboxEntries),
+      confirmLabel: "Sign out",
+      cancelLabel: "Stay signed in",
+      isDestructive: true,
+    });
+    if (isConfirmed) await client.signOut();
+  };
 };

@@ -2,8 +2,10 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import AuthLayout from "../../components/auth/AuthLayout";
 import CodeInput from "../../components/auth/CodeInput";
-import InvalidLinkNotice from "../../components/auth/InvalidLinkNotice";
+import LinkError from "../../components/auth/LinkError";
+import MissingEmailHelp from "../../components/auth/MissingEmailHelp";
 import ActionButton from "../../components/common/ActionButton";
+import Banner from "../../components/common/Banner";
 import ErrorNotice from "../../components/common/ErrorNotice";
 import ThemedText from "../../components/common/ThemedText";
 import { SECOND_MS } from "../../constants/durations";
@@ -15,11 +17,19 @@ import { formatWaitTime } from "../../utils/time";
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
+const formatInstruction = ({ identity: { email, token }, exceededLimit }) => {
+  if (exceededLimit) return `Enter the last code that reached ${email}. A code lasts 10 minutes.`;
+  // The server does not reveal whether the address is a member's, or whether its email was accepted.
+  return token
+    ? `Look for a 6-digit code at ${email}.`
+    : `If ${email} has joined an office, look for a 6-digit code there.`;
+};
+
 const CodeEntryScreen = ({ navigation, route }) => {
-  const { identity } = route.params;
+  const codeRequest = route.params;
   const [code, setCode] = useState("");
-  const { verification, resend } = useCodeVerification(identity);
-  const countdown = useCountdown(RESEND_DELAY_MS);
+  const { verification, resend } = useCodeVerification(codeRequest);
+  const resendDelayMs = useCountdown(codeRequest.requestedAt, RESEND_DELAY_MS);
   const error = verification.error ?? resend.error;
 
   const submitCode = (enteredCode) => {
@@ -38,21 +48,20 @@ const CodeEntryScreen = ({ navigation, route }) => {
   const resendCode = () => {
     verification.reset();
     setCode("");
-    resend.mutate(undefined, { onSuccess: countdown.restart });
+    resend.mutate(undefined, { onSuccess: (newCodeRequest) => navigation.setParams(newCodeRequest) });
   };
 
-  if (error?.code === "invite_invalid") return <InvalidLinkNotice />;
+  if (error?.code === "invite_invalid") return <LinkError error={error} />;
 
   return (
-    <AuthLayout
-      title="Check your email"
-      message={
-        identity.token
-          ? `We sent a 6-digit code to ${identity.email}`
-          : `If ${identity.email} has joined an office, we sent it a 6-digit code`
-      }
-      onBack={navigation.goBack}
-    >
+    <AuthLayout title="Check your email" message={formatInstruction(codeRequest)} onBack={navigation.goBack}>
+      {codeRequest.exceededLimit && (
+        <Banner
+          isInline
+          icon="warning"
+          message={getErrorMessage({ code: "code_limit", details: { limit: codeRequest.exceededLimit } })}
+        />
+      )}
       <CodeInput
         code={code}
         hasError={verification.isError && code === ""}
@@ -66,9 +75,9 @@ const CodeEntryScreen = ({ navigation, route }) => {
         isLoading={verification.isPending}
         onPress={() => submitCode(code)}
       />
-      {countdown.remainingMs > 0 ? (
+      {resendDelayMs > 0 ? (
         <ThemedText color="mutedText" style={styles.countdown}>
-          Send a new code in {formatWaitTime(countdown.remainingMs)}
+          Send a new code in {formatWaitTime(resendDelayMs)}
         </ThemedText>
       ) : (
         <ActionButton
@@ -78,6 +87,7 @@ const CodeEntryScreen = ({ navigation, route }) => {
           onPress={resendCode}
         />
       )}
+      <MissingEmailHelp isActivation={Boolean(codeRequest.identity.token)} />
     </AuthLayout>
   );
 };

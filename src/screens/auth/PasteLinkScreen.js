@@ -4,7 +4,7 @@ import TextField from "../../components/common/TextField";
 import { useLinkForm } from "../../hooks/auth/useLinkForm";
 
 const PasteLinkScreen = ({ navigation }) => {
-  const { form, submitForm } = useLinkForm((token) => navigation.navigate("Activation", { token }));
+  const { form, submitForm } = useLinkForm();
   return (
     <AuthLayout
       title="Paste your link"

@@ -4,9 +4,7 @@ import EmailField from "../../components/auth/EmailField";
 import { useIdentityForm } from "../../hooks/auth/useEmailCode";
 
 const SignInScreen = ({ navigation }) => {
-  const { form, submitForm } = useIdentityForm({
-    onCodeSent: (identity) => navigation.navigate("CodeEntry", { identity }),
-  });
+  const { form, submitForm } = useIdentityForm();
   return (
     <AuthLayout
       title="Sign in"

@@ -1,19 +1,35 @@
+import AppleDeviceBanner from "../../components/auth/AppleDeviceBanner";
 import AuthLayout from "../../components/auth/AuthLayout";
+import ServerHost from "../../components/auth/ServerHost";
+import SignOutReport from "../../components/auth/SignOutReport";
 import ActionButton from "../../components/common/ActionButton";
-import Banner from "../../components/common/Banner";
-import { getErrorMessage } from "../../domain/errorMessages";
-import { useClientState } from "../../hooks/useRuntime";
+import { useSignInNavigation } from "../../hooks/auth/useSignInRoutes";
+import { useSignInState } from "../../hooks/auth/useSignInState";
+import { useRuntime } from "../../hooks/useRuntime";
 
 const WelcomeScreen = ({ navigation }) => {
-  const signOutReason = useClientState((state) => state.signOutReason);
+  const { canChangeServer } = useRuntime().adapters;
+  const serverUrl = useSignInState((state) => state.serverUrl);
+  const { showScreen } = useSignInNavigation();
+
   return (
     <AuthLayout title="Welcome" message="New here? Open the activation link that your office emailed you.">
-      {signOutReason && <Banner isInline icon="log-out" message={getErrorMessage({ code: signOutReason })} />}
-      <ActionButton label="Already joined? Sign in" onPress={() => navigation.navigate("SignIn")} />
+      <SignOutReport />
+      <AppleDeviceBanner />
+      {canChangeServer && serverUrl && (
+        <ServerHost serverUrl={serverUrl} onChangePress={() => navigation.navigate("ServerAddress")} />
+      )}
+      <ActionButton label="Already joined? Sign in" onPress={() => showScreen("SignIn")} />
       <ActionButton
         label="Paste my activation link"
         variant="outlined"
         onPress={() => navigation.navigate("PasteLink")}
+      />
+      <ActionButton
+        label="Use a pairing code"
+        icon="key-outline"
+        variant="text"
+        onPress={() => showScreen("Pairing")}
       />
     </AuthLayout>
   );

@@ -1,12 +1,15 @@
+import AppleDeviceBanner from "../../components/auth/AppleDeviceBanner";
 import Disclaimer from "../../components/banners/Disclaimer";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
+import AboutSection from "../../components/settings/AboutSection";
 import AlertsSection from "../../components/settings/AlertsSection";
 import OfficeSection from "../../components/settings/OfficeSection";
 import ProfilePanel from "../../components/settings/ProfilePanel";
 import SetupChecklist from "../../components/settings/SetupChecklist";
 import SystemRestrictionBanner from "../../components/settings/SystemRestrictionBanner";
+import UpdateBanner from "../../components/settings/UpdateBanner";
 import { useSignOut } from "../../hooks/auth/useSignOut";
 import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 
@@ -15,11 +18,14 @@ const SettingsScreen = () => {
   const { isOpen: isChecklistOpen } = useSetupProgress();
   return (
     <ScreenLayout title="Settings" header={<SystemRestrictionBanner />}>
+      <UpdateBanner />
+      <AppleDeviceBanner />
       {isChecklistOpen && <SetupChecklist />}
       <ProfilePanel />
       <Disclaimer />
       <AlertsSection />
       <OfficeSection />
+      <AboutSection />
       <ListSection>
         <ListRow icon="log-out-outline" title="Sign out" isDestructive trailing={null} onPress={signOut} />
       </ListSection>

@@ -1,0 +1,13 @@
+import { z } from "zod";
+import { CODE_LENGTH } from "../constants/limits";
+
+const PAIRING_CODE_LENGTH = 12;
+
+/** Returns the digits of a typed or pasted emailed code. It stays text, because it can start with a zero. */
+export const parseCode = (text) => text.normalize("NFKC").replace(/\D/g, "").slice(0, CODE_LENGTH);
+
+export const pairingCodeSchema = z
+  .string()
+  .overwrite((text) => text.normalize("NFKC").replace(/[^a-z\d]/gi, ""))
+  .min(1, "Enter the code that your admin is showing you")
+  .length(PAIRING_CODE_LENGTH, `A pairing code has ${PAIRING_CODE_LENGTH} letters and digits`);

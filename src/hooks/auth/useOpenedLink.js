@@ -1,0 +1,21 @@
+import { useCallback, useEffect, useState } from "react";
+import { parseOpenedUrl } from "../../domain/signInLinks";
+import { useRuntime } from "../useRuntime";
+
+/** Returns the `SignInLink` that opened the app, until `clearLink` is called. */
+export const useOpenedLink = () => {
+  const { links } = useRuntime().adapters;
+  const [link, setLink] = useState(() => parseOpenedUrl(links.getInitialUrl()));
+
+  useEffect(
+    () => links.subscribe((url) => setLink((previousLink) => parseOpenedUrl(url) ?? previousLink)),
+    [links],
+  );
+
+  const clearLink = useCallback(() => {
+    links.clearInitialUrl();
+    setLink(null);
+  }, [links]);
+
+  return { link, clearLink };
+};

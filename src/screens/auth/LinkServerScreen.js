@@ -1,0 +1,25 @@
+import AuthLayout from "../../components/auth/AuthLayout";
+import ServerHost from "../../components/auth/ServerHost";
+import ActionButton from "../../components/common/ActionButton";
+import ErrorNotice from "../../components/common/ErrorNotice";
+import { getErrorMessage } from "../../domain/errorMessages";
+import { useServerSelection } from "../../hooks/auth/useServerSelection";
+
+/** Any web page can open a link in the app, so its server is contacted only after the member confirms it. */
+const LinkServerScreen = ({ navigation, route }) => {
+  const { serverUrl, nextRoute } = route.params;
+  const { selectServer, isChecking, error } = useServerSelection(nextRoute);
+  return (
+    <AuthLayout
+      title="Is this your office’s address?"
+      message="Your link leads here. Continue only if it came from your office."
+      onBack={navigation.goBack}
+    >
+      <ServerHost serverUrl={serverUrl} />
+      <ErrorNotice message={error && getErrorMessage(error)} />
+      <ActionButton label="Continue" isLoading={isChecking} onPress={() => selectServer(serverUrl)} />
+    </AuthLayout>
+  );
+};
+
+export default LinkServerScreen;
