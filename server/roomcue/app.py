@@ -33,9 +33,10 @@ from roomcue.settings import Settings
 from roomcue.signals.router import router as signals_router
 from roomcue.web import mount_web_app
 
-# Routes are matched in this order, so the busiest router is first.
+# Routes are matched in this order, so the most frequently called routers are first.
 _ROUTERS = (
     requests_router,
+    server_info_router,
     offices_router,
     members_router,
     prefs_router,
@@ -47,7 +48,6 @@ _ROUTERS = (
     signals_router,
     reports_router,
     health_router,
-    server_info_router,
 )
 
 

@@ -1,4 +1,4 @@
-"""What one server process or command shares between calls."""
+"""The settings, adapters and connection pool that the calls of one process share."""
 
 import asyncio
 import math
@@ -55,8 +55,8 @@ class AppContext:
     async def connect_for_sync(self) -> AsyncIterator[AsyncConnection]:
         """Get a connection for a handshake or a queue fetch, of which a restart causes thousands.
 
-        The semaphore serves them in order of arrival, which the pool does not, and leaves part
-        of the pool to sends and transitions.
+        Unlike the pool, the semaphore is FIFO. It also reserves 30% of the pool for sends and
+        transitions.
         """
         async with self._sync_semaphore, self.autocommit_engine.connect() as connection:
             yield connection

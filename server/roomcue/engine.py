@@ -10,7 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from roomcue.database import DRIVER_URL
 
-CANCEL_TIMEOUT_SECONDS = 0.2
+# Adds to `DEADLINE_SECONDS` when the server is frozen.
+CANCEL_TIMEOUT_SECONDS = 0.1
 
 # A parameter in DATABASE_URL overrides these.
 _DEFAULT_CONNECTION_PARAMETERS: dict[str, Any] = {

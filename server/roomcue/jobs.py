@@ -28,7 +28,7 @@ NOTE_RETENTION = timedelta(days=30)
 # Keeps one run far below the statement timeout, however many notes are overdue.
 NOTE_BATCH_SIZE = 20_000
 # The longest that a locked office delays the due work of the other offices.
-OFFICE_LOCK_TIMEOUT_SECONDS = 1
+OFFICE_LOCK_TIMEOUT_SECONDS = 2
 
 Job = Callable[[AppContext], Awaitable[None]]
 

@@ -52,7 +52,7 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_from: str
-    # A call that waits for the mail server has to answer within the app's 10 s timeout.
+    # A call that waits for the mail server has to respond within the app's 10 s timeout.
     smtp_timeout_seconds: float = Field(default=6, gt=0, lt=10)
     web_directory: Path | None = None
     android_app_url: HttpUrl | None = None

@@ -31,7 +31,7 @@ _SECURITY_HEADERS = {
 
 
 class SinglePageApp(StaticFiles):
-    """Answers a path without a file extension, which is a route of the app, with index.html."""
+    """Serves index.html for a path without a file extension, which is a route of the app."""
 
     async def get_response(self, path: str, scope: Scope) -> Response:
         file_path = PurePath(path if PurePath(path).suffix else "index.html")

@@ -57,6 +57,15 @@ async def test_logins_include_room_computer(seeded_harness):
     assert [member["displayName"] for member in members if member["roomId"]] == ["Room 2"]
 
 
+async def test_all_sample_teammates_but_one_stay_connected(seeded_harness):
+    await seeded_harness.advance_time(minutes=10)
+
+    members = (await seeded_harness.http_client.get("/dev/logins")).json()
+
+    people = [member for member in members if member["roomId"] is None]
+    assert [person["displayName"] for person in people if not person["isConnected"]] == ["Tomás"]
+
+
 async def test_login_signs_listed_member_in(seeded_harness):
     member_id = (await seeded_harness.http_client.get("/dev/logins")).json()[0]["id"]
 

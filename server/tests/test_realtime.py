@@ -150,7 +150,7 @@ async def test_client_that_stops_reading_delays_nobody(harness, office, live_ser
         assert not stalled_socket.closed
 
 
-async def test_client_that_answers_no_ping_is_removed(office, live_server):
+async def test_client_that_sends_no_pong_is_removed(office, live_server):
     server = live_server.hub.server
     server.eio.ping_interval = server.eio.ping_timeout = 0.5
 

@@ -1,4 +1,4 @@
-"""Schemathesis against openapi.json: no server error, and no reply outside the schema."""
+"""Schemathesis against openapi.json: no server error, and no response outside the schema."""
 
 import asyncio
 
@@ -33,7 +33,7 @@ async def server_url(database_url):
 
 
 @pytest.mark.parametrize("operation_name", ACCESS_BY_OPERATION)
-async def test_replies_conform_to_schema(harness, office, server_url, operation_name):
+async def test_responses_conform_to_schema(harness, office, server_url, operation_name):
     method, path = operation_name.split()
     operation = SCHEMA[path][method]
     path_id = await create_path_id(office, operation_name) if "{id}" in path else None

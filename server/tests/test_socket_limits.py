@@ -50,6 +50,17 @@ async def test_websocket_without_handshake_is_closed(live_server, connect_websoc
     assert await wait_for_close(websocket) == 1000
 
 
+async def test_handshake_cancels_its_timeout(live_server, office, connect_websocket, monkeypatch):
+    monkeypatch.setattr("roomcue.realtime.transport.HANDSHAKE_TIMEOUT_SECONDS", 1)
+    socket = await live_server.connect_socket(office.staff)
+    # The timeout of this later WebSocket expires after that of `socket` would have.
+    await wait_for_close(await connect_websocket(live_server))
+
+    request = await office.send_request()
+
+    assert await socket.wait_for_event("request:created") == request
+
+
 async def test_rejected_handshake_closes_websocket(live_server, connect_websocket):
     websocket = await connect_websocket(live_server)
 
