@@ -52,6 +52,7 @@ module.exports = {
     ],
     "./plugins/withBackgroundService",
     ["./plugins/withBundleInputs", { repositoryPath: "." }],
+    "./plugins/withNetworkSecurity",
     "./plugins/withReleaseSigning",
     ["./modules/watch-bridge/plugins/withWatchBridge", { device: "phone" }],
   ],

@@ -151,6 +151,25 @@ describe("only the phone app", () => {
   });
 });
 
+describe("the phone app's network security configuration", () => {
+  const readConfiguration = (sourceSet) => {
+    const resourceName = apps.phone.application.$["android:networkSecurityConfig"].replace("@", "");
+    return fs.readFileSync(
+      path.join(PHONE_DIRECTORY, "android/app/src", sourceSet, "res", `${resourceName}.xml`),
+      "utf8",
+    );
+  };
+
+  test("trusts a certificate authority that the user has installed", () => {
+    assert.match(readConfiguration("main"), /<certificates src="user"/);
+  });
+
+  test("allows HTTP in a debug build only", () => {
+    assert.match(readConfiguration("main"), /cleartextTrafficPermitted="false"/);
+    assert.match(readConfiguration("debug"), /cleartextTrafficPermitted="true"/);
+  });
+});
+
 describe("only the watch app", () => {
   test("links the bridge without the background service", () => {
     assert.deepEqual(apps.watch.moduleClasses.filter(isOwnClass), [
