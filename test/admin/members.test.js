@@ -108,3 +108,64 @@ test("an admin puts a member back on duty", async () => {
 
   expect((await getMember(office.providerB)).offDutyUntil).toBeNull();
 });
+
+test("an admin changes a member's email address", async () => {
+  const app = await openAdminSettings("Members", /^Staff A/);
+
+  await app.enterText("Email", " New@Example.com ");
+  await app.press("Save");
+  await app.findByText("Saved Staff A");
+
+  expect((await getMember(office.staff)).email).toBe("new@example.com");
+});
+
+test("another member's address is rejected beside the field", async () => {
+  const app = await openAdminSettings("Members", /^Staff A/);
+
+  await app.enterText("Email", office.providerB.email);
+  await app.press("Save");
+
+  expect(await app.findByText(/^Already in your office/)).toBeOnTheScreen();
+});
+
+test("Members marks an invite whose email failed", async () => {
+  const invite = await adminClient.post("/invites", { email: "sam@example.com", role: "staff" });
+  const app = await openAdminSettings();
+  app.device.proxy.stubResponse(/^GET \/invites$/, [{ ...invite, emailSent: false }]);
+
+  await app.press("Members");
+
+  expect(await app.findByText("Staff · Email not sent")).toBeOnTheScreen();
+});
+
+describe("another admin", () => {
+  beforeEach(() => adminClient.patch(`/members/${office.staff.id}`, { role: "admin" }));
+
+  test("has no email field and no pairing code", async () => {
+    const app = await openAdminSettings("Members", /^Staff A/);
+
+    await app.findByLabelText("Name");
+
+    expect(app.queryByLabelText("Email")).toBeNull();
+    expect(app.queryByText("Show a pairing code")).toBeNull();
+  });
+
+  test("has their invites named before a deactivation", async () => {
+    await office.staff.httpClient.post("/invites", { email: "sam@example.com", role: "admin" });
+
+    const app = await openAdminSettings("Members", /^Staff A/, "Deactivate member");
+
+    expect(await app.findByText(/Unused invites are cancelled: sam@example\.com\./)).toBeOnTheScreen();
+  });
+
+  test("has their paired devices named before a demotion", async () => {
+    const { code } = await office.staff.httpClient.post(`/rooms/${office.room.id}/pairing-code`);
+    await server.httpClient.post("/pair", { code });
+    const app = await openAdminSettings("Members", /^Staff A/);
+
+    await app.press(/^Provider/, "radio");
+    await app.press("Save");
+
+    expect(await app.findByText(/Devices that this admin paired are signed out: Room 2\./)).toBeOnTheScreen();
+  });
+});

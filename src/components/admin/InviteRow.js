@@ -1,23 +1,22 @@
-import { formatInviteExpiry, isInviteExpired } from "../../domain/invites";
+import { formatInviteStatus, isInviteExpired } from "../../domain/invites";
 import { formatRole } from "../../domain/members";
 import { useServerMinute } from "../../hooks/useServerTime";
 import Avatar from "../common/Avatar";
 import Icon from "../common/Icon";
 import ListRow from "../common/ListRow";
 
+const getAvatarProps = (invite, now) => {
+  if (isInviteExpired(invite, now)) return { icon: "time-outline", intent: "warning" };
+  return invite.emailSent ? { icon: "mail-outline" } : { icon: "warning-outline", intent: "warning" };
+};
+
 const InviteRow = ({ invite, onPress }) => {
   const now = useServerMinute();
   return (
     <ListRow
-      leading={
-        isInviteExpired(invite, now) ? (
-          <Avatar icon="time-outline" intent="warning" />
-        ) : (
-          <Avatar icon="mail-outline" />
-        )
-      }
+      leading={<Avatar {...getAvatarProps(invite, now)} />}
       title={invite.email}
-      subtitle={`${formatRole(invite)} · ${formatInviteExpiry(invite, now)}`}
+      subtitle={`${formatRole(invite)} · ${formatInviteStatus(invite, now)}`}
       trailing={<Icon name="ellipsis-vertical" color="mutedText" />}
       accessibilityHint="Resend or revoke the invite"
       onPress={onPress}

@@ -5,9 +5,9 @@ import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 import InviteLinkDialog from "./InviteLinkDialog";
 
-/** The invites that were just created. A row opens its link. */
+/** The invites that were just created. A row shows its link. */
 const IssuedInvites = ({ invites }) => {
-  const [openInvite, setOpenInvite] = useState(null);
+  const [selectedInvite, setSelectedInvite] = useState(null);
   return (
     <>
       <ListSection title="Invited just now">
@@ -25,11 +25,13 @@ const IssuedInvites = ({ invites }) => {
             subtitle={invite.emailSent ? "Email sent" : "Email not sent. Share the link yourself"}
             trailing={<Icon name="qr-code-outline" color="info" />}
             accessibilityHint="Shows the activation link"
-            onPress={() => setOpenInvite(invite)}
+            onPress={() => setSelectedInvite(invite)}
           />
         ))}
       </ListSection>
-      {openInvite && <InviteLinkDialog invite={openInvite} onDismiss={() => setOpenInvite(null)} />}
+      {selectedInvite && (
+        <InviteLinkDialog invite={selectedInvite} onDismiss={() => setSelectedInvite(null)} />
+      )}
     </>
   );
 };

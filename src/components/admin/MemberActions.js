@@ -1,23 +1,33 @@
 import { useState } from "react";
+import { canAccessAccount } from "../../domain/memberAdministration";
 import { formatOffDutyTitle, isOffDuty } from "../../domain/members";
 import { useServerTime } from "../../hooks/useServerTime";
-import { useDirectory } from "../../hooks/useSession";
+import { useDirectory, useSession } from "../../hooks/useSession";
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 import OffDutyDialog from "../members/OffDutyDialog";
+import PairingCodeRow from "./PairingCodeRow";
 
-/** Time off duty and deactivation for an active member. `actions` comes from `useMemberActions`. */
+/** Pairing, time off duty and deactivation for an active member. `actions` comes from `useMemberActions`. */
 const MemberActions = ({ member, actions }) => {
   const { timeZone } = useDirectory().office;
+  const adminId = useSession().memberId;
   const isMemberOffDuty = useServerTime((now) => isOffDuty(member, now));
   const offDutyTitle = useServerTime((now) => formatOffDutyTitle(member, timeZone, now));
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   return (
     <>
       <ListSection>
+        {canAccessAccount(adminId, member) && (
+          <PairingCodeRow
+            name={member.displayName}
+            memberId={member.id}
+            subtitle="Signs a device in without email"
+          />
+        )}
         {!member.roomId && (
-          <ListRow icon="moon-outline" title={offDutyTitle} onPress={() => setIsDialogOpen(true)} />
+          <ListRow icon="moon-outline" title={offDutyTitle} onPress={() => setIsDialogVisible(true)} />
         )}
         {isMemberOffDuty && (
           <ListRow
@@ -35,8 +45,8 @@ const MemberActions = ({ member, actions }) => {
           onPress={actions.deactivateMember}
         />
       </ListSection>
-      {isDialogOpen && (
-        <OffDutyDialog onConfirm={actions.startOffDuty} onDismiss={() => setIsDialogOpen(false)} />
+      {isDialogVisible && (
+        <OffDutyDialog onConfirm={actions.startOffDuty} onDismiss={() => setIsDialogVisible(false)} />
       )}
     </>
   );

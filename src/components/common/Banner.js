@@ -26,7 +26,8 @@ const Banner = ({ intent = "warning", icon, message, actionLabel, onActionPress,
 const styles = StyleSheet.create({
   banner: { flexDirection: "row", alignItems: "center", paddingLeft: 16, paddingRight: 6 },
   inline: { borderRadius: radius.control },
-  message: { flex: 1, paddingHorizontal: 10, paddingVertical: 12 },
+  // Without `minWidth`, a browser does not wrap a long word such as an email address.
+  message: { flex: 1, minWidth: 0, paddingHorizontal: 10, paddingVertical: 12 },
 });
 
 export default Banner;

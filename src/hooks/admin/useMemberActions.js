@@ -1,6 +1,7 @@
 import { updateMember } from "../../services/memberService";
 import { useServerAction } from "../useServerAction";
 import { useSession } from "../useSession";
+import { useRemovalConfirmation } from "./useRemovalConfirmation";
 
 const getDeactivationMessage = (member, isSelf) => {
   if (member.roomId) return "The room’s computer is signed out now. Signals that it sent stay in the queue.";
@@ -10,35 +11,35 @@ const getDeactivationMessage = (member, isSelf) => {
 };
 
 /** The changes to `member` that take effect at once, without the form's Save button. */
-export const useMemberActions = (member, { onDeactivated }) => {
+export const useMemberActions = (member, { onDeactivated, onReactivated }) => {
   const isSelf = useSession().memberId === member.id;
   const { runAction, isRunning } = useServerAction();
+  const confirmRemoval = useRemovalConfirmation(member);
   const { displayName } = member;
 
-  const applyChanges = (changes, message, actionOptions) =>
+  const applyChanges = (changes, message, onSuccess) =>
     runAction({
-      ...actionOptions,
+      onSuccess,
       callServer: async (httpClient) => {
         await updateMember(httpClient, member.id, changes);
         return message;
       },
     });
 
-  const deactivateMember = () =>
-    applyChanges({ active: false }, `Deactivated ${displayName}`, {
-      confirmation: {
-        title: `Deactivate ${displayName}?`,
-        message: getDeactivationMessage(member, isSelf),
-        confirmLabel: "Deactivate",
-        isDestructive: true,
-      },
-      onSuccess: onDeactivated,
+  const deactivateMember = async () => {
+    const isConfirmed = await confirmRemoval({
+      title: `Deactivate ${displayName}?`,
+      message: getDeactivationMessage(member, isSelf),
+      confirmLabel: "Deactivate",
+      isDestructive: true,
     });
+    if (isConfirmed) applyChanges({ active: false }, `Deactivated ${displayName}`, onDeactivated);
+  };
 
   return {
     isRunning,
     deactivateMember,
-    reactivateMember: () => applyChanges({ active: true }, `Reactivated ${displayName}`),
+    reactivateMember: () => applyChanges({ active: true }, `Reactivated ${displayName}`, onReactivated),
     startOffDuty: (offDutyUntil) => applyChanges({ offDutyUntil }, `${displayName} is off duty`),
     endOffDuty: () => applyChanges({ offDutyUntil: null }, `${displayName} is back on duty`),
   };

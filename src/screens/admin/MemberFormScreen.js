@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { Controller } from "react-hook-form";
 import MemberActions from "../../components/admin/MemberActions";
+import PairingCodeDialog from "../../components/admin/PairingCodeDialog";
 import RoleField, { ROLE_DESCRIPTIONS } from "../../components/admin/RoleField";
 import Banner from "../../components/common/Banner";
 import Panel from "../../components/common/Panel";
@@ -26,7 +28,12 @@ const renderProviderSwitch = ({ field: { value, onChange } }) => (
 const MemberFormScreen = ({ route }) => {
   const member = useLastKnownItem(useDirectory().membersById[route.params.memberId]);
   const form = useMemberForm(member);
-  const actions = useMemberActions(member, { onDeactivated: form.closeScreen });
+  const [isPairingVisible, setIsPairingVisible] = useState(false);
+  const actions = useMemberActions(member, {
+    onDeactivated: form.closeScreen,
+    // A room's computer has no email address, so it needs a code to sign in again.
+    onReactivated: () => setIsPairingVisible(member.roomId !== null),
+  });
 
   return (
     <FormLayout
@@ -46,11 +53,29 @@ const MemberFormScreen = ({ route }) => {
       )}
       <MemberSummary member={member} />
       <TextField control={form.control} name="displayName" label="Name" autoCapitalize="words" />
+      {form.canChangeEmail && (
+        <TextField
+          control={form.control}
+          name="email"
+          label="Email"
+          hint="Sign-in codes go here. If you change it, we tell the old address."
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
       {!member.roomId && <RoleField control={form.control} />}
       {form.draft.role === "admin" && (
         <Controller control={form.control} name="isProvider" render={renderProviderSwitch} />
       )}
       {member.active && <MemberActions member={member} actions={actions} />}
+      {isPairingVisible && (
+        <PairingCodeDialog
+          name={member.displayName}
+          roomId={member.roomId}
+          onDismiss={() => setIsPairingVisible(false)}
+        />
+      )}
     </FormLayout>
   );
 };

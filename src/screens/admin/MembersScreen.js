@@ -21,11 +21,11 @@ const MembersScreen = ({ navigation }) => {
   const { members } = useDirectory();
   const { invites, isError, refetch } = useInvites();
   const revokeInvite = useRevokeInvite();
-  const [openInvite, setOpenInvite] = useState(null);
+  const [selectedInvite, setSelectedInvite] = useState(null);
   const activeMembers = members.filter(({ active }) => active);
   const deactivatedMembers = members.filter(({ active }) => !active);
 
-  const renderInvite = (invite) => <InviteRow invite={invite} onPress={() => setOpenInvite(invite)} />;
+  const renderInvite = (invite) => <InviteRow invite={invite} onPress={() => setSelectedInvite(invite)} />;
 
   return (
     <ScreenLayout
@@ -58,8 +58,12 @@ const MembersScreen = ({ navigation }) => {
           createSection("Deactivated", deactivatedMembers, renderMember),
         ]}
       />
-      {openInvite && (
-        <InviteDialog invite={openInvite} onRevoke={revokeInvite} onDismiss={() => setOpenInvite(null)} />
+      {selectedInvite && (
+        <InviteDialog
+          invite={selectedInvite}
+          onRevoke={revokeInvite}
+          onDismiss={() => setSelectedInvite(null)}
+        />
       )}
     </ScreenLayout>
   );

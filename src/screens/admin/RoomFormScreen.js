@@ -1,6 +1,7 @@
 import { Controller } from "react-hook-form";
 import ItemActions from "../../components/admin/ItemActions";
 import ItemBanner from "../../components/admin/ItemBanner";
+import PairingCodeRow from "../../components/admin/PairingCodeRow";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import SwitchRow from "../../components/common/SwitchRow";
@@ -23,6 +24,7 @@ const RoomFormScreen = ({ route }) => {
   const roomId = route.params?.roomId;
   const form = useRoomForm(roomId);
   const assignDeviceToRoom = useRoomComputer();
+  const canHaveComputer = Boolean(form.item) && !form.item.archived;
 
   return (
     <FormLayout title={roomId ? "Edit room" : "New room"} form={form} submitLabel="Save">
@@ -44,16 +46,24 @@ const RoomFormScreen = ({ route }) => {
         onSubmitEditing={form.submitForm}
       />
       <ListSection title="This room’s computer">
+        {canHaveComputer && (
+          <PairingCodeRow
+            name={form.item.name}
+            roomId={form.item.id}
+            subtitle="Sets up the computer or tablet that stays in the room"
+          />
+        )}
+        {canHaveComputer && (
+          <ListRow
+            icon="desktop-outline"
+            title="Use as this room’s computer"
+            subtitle="Signs you out on this device, and signs the room in"
+            onPress={() => assignDeviceToRoom(form.item)}
+          />
+        )}
         <Controller control={form.control} name="allowsAnswers" render={renderAnswersSwitch} />
       </ListSection>
-      <ItemActions form={form} typeLabel="room">
-        <ListRow
-          icon="desktop-outline"
-          title="Use as this room’s computer"
-          subtitle="For a shared computer or tablet that stays in the room"
-          onPress={() => assignDeviceToRoom(form.item)}
-        />
-      </ItemActions>
+      <ItemActions form={form} typeLabel="room" />
     </FormLayout>
   );
 };

@@ -1,3 +1,4 @@
+import PairingCodeRow from "../../components/admin/PairingCodeRow";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import TextField from "../../components/common/TextField";
@@ -28,6 +29,13 @@ const AccountScreen = () => {
       )}
       <PlanDetails />
       <ListSection>
+        {member.role === "admin" && (
+          <PairingCodeRow
+            name={member.displayName}
+            memberId={member.id}
+            subtitle="Signs you in on another device without email"
+          />
+        )}
         <ListRow
           icon="phone-portrait-outline"
           title="Sign out my other devices"
