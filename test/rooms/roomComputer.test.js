@@ -116,7 +116,7 @@ describe("its Settings", () => {
   test("ask before signing out", async () => {
     await app.press("Sign out");
 
-    expect(await app.findByText("Sign out Room 2?")).toBeOnTheScreen();
+    expect(await app.findByText("Sign out?")).toBeOnTheScreen();
   });
 });
 

@@ -5,6 +5,7 @@ import packageJson from "../../../package.json";
 import { timerScheduler } from "../../utils/timerScheduler";
 import { appVisibility } from "../appVisibility";
 import { network } from "../network";
+import { browserKeyboard } from "./browserKeyboard";
 import { browserLinks } from "./browserLinks";
 import { createBrowserNotifier, createBrowserResponses } from "./browserNotifier";
 import { getBrowserPlatform } from "./browserPlatform";
@@ -40,6 +41,7 @@ export const createBrowserAdapters = ({ logError }) => {
     exportFile: downloadFile,
     watchBridge: null,
     links: browserLinks,
+    keyboard: browserKeyboard,
     appVisibility,
     instanceLock: createTabLock(),
     notifier: createBrowserNotifier(sound),

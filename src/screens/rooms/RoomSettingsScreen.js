@@ -3,7 +3,9 @@ import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
 import MemberSummary from "../../components/members/MemberSummary";
+import AboutSection from "../../components/settings/AboutSection";
 import ReducedMotionRow from "../../components/settings/ReducedMotionRow";
+import UpdateBanner from "../../components/settings/UpdateBanner";
 import { useSignOut } from "../../hooks/auth/useSignOut";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 
@@ -13,13 +15,9 @@ const RoomSettingsScreen = () => {
   const allowsAnswers = useDirectory().roomsById[member.roomId]?.allowsAnswers;
   const signOut = useSignOut();
 
-  const signOutConfirmation = {
-    title: `Sign out ${member.displayName}?`,
-    message: "Nobody can send from this device until an admin sets it up again.",
-  };
-
   return (
     <ScreenLayout title="Settings">
+      <UpdateBanner />
       <MemberSummary member={member} />
       <Disclaimer />
       <ListSection title="This device">
@@ -30,14 +28,9 @@ const RoomSettingsScreen = () => {
         />
         <ReducedMotionRow />
       </ListSection>
+      <AboutSection />
       <ListSection>
-        <ListRow
-          icon="log-out-outline"
-          title="Sign out"
-          isDestructive
-          trailing={null}
-          onPress={() => signOut(signOutConfirmation)}
-        />
+        <ListRow icon="log-out-outline" title="Sign out" isDestructive trailing={null} onPress={signOut} />
       </ListSection>
     </ScreenLayout>
   );
