@@ -34,6 +34,7 @@ export const omitArchived = (items) => items.filter(({ archived }) => !archived)
 
 export const getRoomSearchText = ({ name, locationHint }) => [name, locationHint].join(" ");
 
+export const isKnownSignalIcon = (icon) => SIGNAL_ICONS.some(({ value }) => value === icon);
+
 /** Returns an Ionicons name. An `icon` that this version does not know is shown as the default icon. */
-export const getSignalIcon = ({ icon }) =>
-  SIGNAL_ICONS.some(({ value }) => value === icon) ? icon : DEFAULT_SIGNAL_ICON;
+export const getSignalIcon = ({ icon }) => (isKnownSignalIcon(icon) ? icon : DEFAULT_SIGNAL_ICON);

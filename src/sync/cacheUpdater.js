@@ -1,3 +1,4 @@
+import { isKnownSignalIcon } from "../domain/directory";
 import { getDirectory } from "../services/directoryService";
 import { listPrefs } from "../services/prefsService";
 import { getRequests, getSendHistory } from "../services/requestService";
@@ -5,7 +6,7 @@ import { getOfficeDate } from "../utils/time";
 import { mergeByVersion } from "./mergeByVersion";
 
 /** Writes fetches, socket events and the responses to this device's own actions into `cache`. */
-export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
+export const createCacheUpdater = ({ cache, httpClient, scheduler, logError }) => {
   // Null until this process has fetched a snapshot, so a cold start always fetches one.
   let snapshotDate = null;
   // A fetched list replaces the cached one, so what arrived during the fetch is merged into it again.
@@ -60,6 +61,12 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
     return { queueResponse, clock, directory, sendHistory, prefsList };
   };
 
+  const logUnknownIcons = (signals) => {
+    for (const { icon } of signals.filter((signal) => !isKnownSignalIcon(signal.icon))) {
+      logError(new Error(`Unknown signal icon: ${icon}`), "Reading a signal failed");
+    }
+  };
+
   const applyResponses = ({ queueResponse, clock, directory, sendHistory, prefsList }) => {
     const cached = cache.getState();
     const requests = queueResponse.isSnapshot
@@ -68,6 +75,7 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler }) => {
     const changes = { clock, queue: { requests, cursor: queueResponse.cursor } };
 
     if (directory) {
+      logUnknownIcons(directory.signals);
       changes.directory = {
         ...directory,
         members: mergeByVersion(directory.members, concurrentUpdates.members),
