@@ -1,4 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
+import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createNewOfficeAdmin } from "../support/newOffice";
 import { createOffice } from "../support/office";
@@ -45,4 +46,16 @@ test("an office with rooms and a team has no checklist", async () => {
   await app.findByText("Wait times");
 
   expect(app.queryByText("Set up your office")).toBeNull();
+});
+
+test("progress that was stored in format version 1 is read", async () => {
+  const admin = await createNewOfficeAdmin(server);
+  const device = await startDevice(server, { member: admin });
+  const record = { formatVersion: 1, data: { isOpen: true, hasProviderAnswer: false, hasTestedAlert: true } };
+  await device.storage.setItem(`roomcue.member.${admin.id}.setupProgress`, JSON.stringify(record));
+
+  const [app] = renderApps([device]);
+  await app.openTab("Settings");
+
+  expect(await app.findByText("1 of 4 done")).toBeOnTheScreen();
 });

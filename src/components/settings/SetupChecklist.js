@@ -55,7 +55,7 @@ const SetupChecklist = () => {
         <IconButton
           icon="close"
           label="Hide the checklist"
-          onPress={() => updateProgress({ isOpen: false })}
+          onPress={() => updateProgress({ isVisible: false })}
         />
       </View>
       <SetupStep

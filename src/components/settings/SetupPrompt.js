@@ -5,7 +5,7 @@ import ActionButton from "../common/ActionButton";
 /** Leads a new office's admin to the setup checklist. Renders nothing for anyone else. */
 const SetupPrompt = () => {
   const navigation = useNavigation();
-  if (!useSetupProgress().isOpen) return null;
+  if (!useSetupProgress().isVisible) return null;
   return (
     <ActionButton label="Set up your office" icon="list" onPress={() => navigation.navigate("Settings")} />
   );

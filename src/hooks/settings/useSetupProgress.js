@@ -7,29 +7,34 @@ import { useSession, useSessionState } from "../useSession";
 const QUERY_KEY = ["setupProgress"];
 
 const progressSchema = z.object({
-  isOpen: z.boolean(),
+  isVisible: z.boolean(),
   hasProviderAnswer: z.boolean(),
   hasTestedAlert: z.boolean(),
 });
+
+const PROGRESS_MIGRATIONS = [({ isOpen, ...progress }) => ({ ...progress, isVisible: isOpen })];
 
 const isNewOffice = (directory) =>
   directory.rooms.length === 0 || getTargetableMembers(directory).length === 1;
 
 /**
  * The steps of the setup checklist that the office's lists do not show, stored on this device. The checklist
- * opens for an admin of a new office, and stays until it is closed.
+ * is visible to an admin of a new office, until they hide it.
  */
 export const useSetupProgress = () => {
   const { memberStorage, queryClient, store } = useSession();
   const isAdmin = useSessionState(({ member }) => member.role === "admin");
-  const record = useMemo(() => memberStorage.createRecord("setupProgress", progressSchema), [memberStorage]);
+  const record = useMemo(
+    () => memberStorage.createRecord("setupProgress", progressSchema, PROGRESS_MIGRATIONS),
+    [memberStorage],
+  );
 
   const loadProgress = async () => {
     const storedProgress = await record.load();
     if (storedProgress) return storedProgress;
-    const isOpen = isNewOffice(store.getState().directory);
-    const initialProgress = { isOpen, hasProviderAnswer: false, hasTestedAlert: false };
-    if (isOpen) await record.save(initialProgress);
+    const isVisible = isNewOffice(store.getState().directory);
+    const initialProgress = { isVisible, hasProviderAnswer: false, hasTestedAlert: false };
+    if (isVisible) await record.save(initialProgress);
     return initialProgress;
   };
 
@@ -48,5 +53,5 @@ export const useSetupProgress = () => {
     [queryClient, record],
   );
 
-  return { ...progress, isOpen: isAdmin && Boolean(progress?.isOpen), updateProgress };
+  return { ...progress, isVisible: isAdmin && Boolean(progress?.isVisible), updateProgress };
 };

@@ -15,12 +15,12 @@ import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 
 const SettingsScreen = () => {
   const signOut = useSignOut();
-  const { isOpen: isChecklistOpen } = useSetupProgress();
+  const { isVisible: isChecklistVisible } = useSetupProgress();
   return (
     <ScreenLayout title="Settings" header={<SystemRestrictionBanner />}>
       <UpdateBanner />
       <AppleDeviceBanner />
-      {isChecklistOpen && <SetupChecklist />}
+      {isChecklistVisible && <SetupChecklist />}
       <ProfilePanel />
       <Disclaimer />
       <AlertsSection />
