@@ -79,7 +79,7 @@ STATUS_BY_CODE = {code: status for status, codes in CODES_BY_STATUS.items() for 
 
 
 class ApiError(Exception):
-    """A refused call. `details` are the optional fields of `ErrorResponse`."""
+    """A rejected call. `details` are the optional fields of `ErrorResponse`."""
 
     def __init__(self, code: ErrorCode, message: str, **details: str | int | None) -> None:
         super().__init__(message)

@@ -30,7 +30,7 @@ class ApiModel(BaseModel):
 
 
 class ResponseModel(ApiModel):
-    """A reply or an event payload, which can be built from a database row."""
+    """A response or an event payload, which can be built from a database row."""
 
     model_config = ConfigDict(from_attributes=True, validate_by_alias=False)
 

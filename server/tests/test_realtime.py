@@ -1,8 +1,11 @@
 import asyncio
+from uuid import UUID
 
 import pytest
 
 from benchmarks.client import open_client
+from roomcue.members.schemas import MemberUpdate
+from roomcue.members.service import update_member
 from roomcue.offices.transaction import begin_office_transaction
 from roomcue.realtime import hub
 from roomcue.realtime.channel import get_office_socket_room
@@ -43,6 +46,16 @@ async def test_merged_events_equal_fresh_fetch(harness, office, admin, socket):
 
     cached = {data["id"]: data for name, data in socket.events if name.startswith("request:")}
     assert cached == {item["id"]: item for item in (await office.fetch_queue())["requests"]}
+
+
+async def test_request_changed_twice_in_one_transaction_emits_last_state(
+    harness, office, group_request, socket
+):
+    async with begin_office_transaction(harness.context, office.id) as transaction:
+        for provider in (office.first_provider, office.second_provider):
+            await update_member(transaction, UUID(provider.id), MemberUpdate(active=False))
+
+    assert (await socket.wait_for_event("request:updated"))["recipientIds"] == [office.admin.id]
 
 
 async def test_events_stay_within_office(office, other_office, socket):

@@ -9,6 +9,7 @@ from sqlalchemy import text
 
 from roomcue.offices.transaction import OfficeTransaction
 from roomcue.push.gateway import RequestPush
+from roomcue.realtime.channel import ChannelMessage
 from roomcue.requests.change import EventDraft, RequestChange
 from roomcue.requests.models import RequestEvent, SignalRequest
 from roomcue.requests.schemas import RequestResponse
@@ -52,7 +53,7 @@ async def save_changes(
     for change in changes:
         request = change.request
         if change.is_modified:
-            request.version = transaction.version
+            _set_version(transaction, request)
         row = {name: getattr(request, name) for name in _REQUEST_COLUMN_NAMES}
         request_rows.append(row)
         event_rows += [_build_event_row(request.id, *event) for event in change.events]
@@ -68,6 +69,20 @@ async def save_changes(
     }
     await transaction.connection.execute(_SAVE_CHANGES, parameters)
     return responses
+
+
+def _set_version(transaction: OfficeTransaction, request: SignalRequest) -> None:
+    if request.version == transaction.version:
+        # A client ignores a second event with the same version, so only the last one is emitted.
+        transaction.messages = [
+            message for message in transaction.messages if not _is_event_of(message, request.id)
+        ]
+    request.version = transaction.version
+
+
+def _is_event_of(message: ChannelMessage, request_id: UUID) -> bool:
+    data = message.get("data")
+    return isinstance(data, RequestResponse) and data.id == request_id
 
 
 def _announce_change(

@@ -10,6 +10,7 @@ from roomcue.requests.models import ReassignReason, SignalRequest, Target
 from roomcue.requests.offers import stop_offers
 from roomcue.requests.roster import Roster
 from roomcue.requests.routing import route_request
+from roomcue.taps import Tap
 
 REQUEST_LIFETIME = timedelta(hours=12)
 
@@ -22,11 +23,10 @@ def start_request(
     request.expires_at = request.created_at + REQUEST_LIFETIME
     has_ended = is_cancelled or request.expires_at <= change.now
     if not has_ended:
-        last_event_at = request.sent_at if change.now < request.created_at else request.created_at
         route_request(change, roster)
         # The first routing is not a reassignment: the "created" event names its candidate.
         change.events.clear()
-        request.last_event_at = last_event_at
+        request.last_event_at = request.sent_at if request.is_timed else request.created_at
     created_event = EventDraft(
         "created",
         sender,
@@ -38,7 +38,7 @@ def start_request(
     change.is_modified = True
     if has_ended:
         # The body has no time for the cancellation, which is therefore dated from its arrival.
-        canceller = sender._replace(tap=sender.tap._replace(at=change.now))
+        canceller = Actor(sender.member_id, Tap(change.now, sender.tap.session_id))
         cancel_request(change, canceller if is_cancelled else None)
 
 
