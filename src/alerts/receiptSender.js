@@ -18,7 +18,7 @@ export const createReceiptSender = ({ session, adapters: { scheduler, logError }
 
   /** Resolves to false when `receipt` has to be sent again. */
   const sendReceipt = async ({ request, deliveryKind }) => {
-    scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
+    const releaseWakeLock = scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
     try {
       await postReceipt(session.httpClient, request.id, { deliveryKind });
       return true;
@@ -27,6 +27,8 @@ export const createReceiptSender = ({ session, adapters: { scheduler, logError }
       // The client handles a 401 by ending the session.
       if (error.status !== 401) logError(error, `The server rejected the receipt for request ${request.id}`);
       return true;
+    } finally {
+      releaseWakeLock();
     }
   };
 
