@@ -2,6 +2,8 @@ const phoneConfig = require("../app.config");
 
 const { name, version, android } = phoneConfig;
 const ICON_PATH = "../src/assets/adaptive-icon.png";
+// Many watches run 32-bit code, Google Play requires 64-bit beside it, and an emulator needs x86_64.
+const ARCHITECTURES = ["armeabi-v7a", "arm64-v8a", "x86_64"];
 
 module.exports = {
   name,
@@ -18,8 +20,8 @@ module.exports = {
     blockedPermissions: android.blockedPermissions,
   },
   plugins: [
-    // API level 30 is Wear OS 3. Many watches run 32-bit code, and Google Play requires 64-bit beside it.
-    ["expo-build-properties", { android: { minSdkVersion: 30, buildArchs: ["armeabi-v7a", "arm64-v8a"] } }],
+    // API level 30 is Wear OS 3.
+    ["expo-build-properties", { android: { minSdkVersion: 30, buildArchs: ARCHITECTURES } }],
     ["../modules/watch-bridge/plugins/withWatchBridge", { device: "watch" }],
     ["../plugins/withBundleInputs", { repositoryPath: ".." }],
     "../plugins/withReleaseSigning",
