@@ -1,4 +1,4 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-// The watch app also imports the phone app's constants and utilities, and the bridge module.
+// The watch app also imports parts of the phone app's `src/`, and the bridge module.
 module.exports = { ...getDefaultConfig(__dirname), watchFolders: [require("node:path").dirname(__dirname)] };

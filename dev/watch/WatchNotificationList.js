@@ -8,7 +8,7 @@ const WatchNotificationList = ({ tray }) => {
   const { notifications, toastText } = useStore(tray.store);
   return (
     <ListSection title="Watch notifications">
-      {toastText && <ListRow icon="chatbox-outline" title={toastText} subtitle="The last button’s reply" />}
+      {toastText && <ListRow icon="chatbox-outline" title={toastText} subtitle="The last button’s result" />}
       {notifications.map((notification) => (
         <View key={notification.tag}>
           <ListRow title={notification.title} subtitle={notification.body} />
@@ -30,7 +30,7 @@ const WatchNotificationList = ({ tray }) => {
 };
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: 8, paddingHorizontal: 10 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, paddingHorizontal: 10 },
 });
 
 export default WatchNotificationList;

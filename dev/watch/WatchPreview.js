@@ -4,7 +4,7 @@ import ListSection from "../../src/components/common/ListSection";
 import SwitchRow from "../../src/components/common/SwitchRow";
 import WatchFrame from "./WatchFrame";
 
-// Outside React, because the dev panel unmounts when it is folded away.
+// Outside React, because the dev panel unmounts when it is collapsed.
 const settingsStore = createStore(() => ({ isRound: true, isSmall: false, isInRange: true }));
 
 export const WatchPreview = ({ watch }) => {
@@ -16,6 +16,7 @@ export const WatchPreview = ({ watch }) => {
 
 export const WatchPreviewSettings = ({ watch }) => {
   const settings = useStore(settingsStore);
+  const isCharging = useStore(watch.tray.store, (state) => state.isCharging);
 
   const setInRange = (isInRange) => {
     settingsStore.setState({ isInRange });
@@ -25,6 +26,11 @@ export const WatchPreviewSettings = ({ watch }) => {
   return (
     <ListSection title="Watch preview">
       <SwitchRow title="In range of the phone" value={settings.isInRange} onValueChange={setInRange} />
+      <SwitchRow
+        title="On its charger"
+        value={isCharging}
+        onValueChange={(value) => watch.tray.store.setState({ isCharging: value })}
+      />
       <SwitchRow
         title="Round face"
         value={settings.isRound}

@@ -11,12 +11,12 @@ const createEventSource = () => {
 /**
  * Stands in for the Wear OS data layer and for the messaging half of `modules/watch-bridge` on both devices.
  * @param options.scheduler Times the requests out.
- * @param {(text: string) => string} options.answerPhoneRequest The watch's listener service.
- * @param {(text: string, deliver: () => void) => void} [options.transmit] Carries one message or reply.
+ * @param {(text: string) => string} options.handlePhoneRequest The watch's listener service.
+ * @param {(text: string, deliver: () => void) => void} [options.transmit] Delivers one message or response.
  */
 export const createMemoryDataLayer = ({
   scheduler,
-  answerPhoneRequest,
+  handlePhoneRequest,
   transmit = (_, deliver) => deliver(),
 }) => {
   const phoneEvents = createEventSource();
@@ -25,25 +25,27 @@ export const createMemoryDataLayer = ({
   let requestCount = 0;
   let peerStatus = "reachable";
 
-  const carryText = async (text, receive) => {
+  const sendText = async (text, receive) => {
     if (peerStatus !== "reachable") throw new Error(`No reachable node: peerStatus is ${peerStatus}`);
     await Promise.resolve();
     transmit(text, () => receive(text));
   };
 
-  const carryRequest = (text, timeoutMs, receive) =>
+  const sendRequest = (text, timeoutMs, receive) =>
     new Promise((resolve, reject) => {
       const cancelTimeout = scheduler.schedule(
-        () => reject(new Error(`No reply in ${timeoutMs} ms`)),
+        () => reject(new Error(`No response in ${timeoutMs} ms`)),
         timeoutMs,
       );
-      const receiveReply = (replyText) => {
+      const receiveResponse = (responseText) => {
         cancelTimeout();
-        resolve(replyText);
+        resolve(responseText);
       };
-      // A reply that cannot be carried leaves the request to time out.
-      const sendReply = (replyText) => carryText(replyText, receiveReply).catch(() => {});
-      carryText(text, () => receive(sendReply)).catch(reject);
+      const sendResponse = (responseText) => {
+        // Out of range, the response is lost and the request times out.
+        if (peerStatus === "reachable") sendText(responseText, receiveResponse);
+      };
+      sendText(text, () => receive(sendResponse)).catch(reject);
     });
 
   const countNodes = async () => ({
@@ -54,12 +56,12 @@ export const createMemoryDataLayer = ({
   const phoneModule = {
     addListener: phoneEvents.addListener,
     countNodes,
-    sendMessage: (_, text) => carryText(text, () => watchEvents.emit("onMessage", { text })),
+    sendMessage: (_, text) => sendText(text, () => watchEvents.emit("onMessage", { text })),
     sendRequest: (_, text, timeoutMs) =>
-      carryRequest(text, timeoutMs, (sendReply) => sendReply(answerPhoneRequest(text))),
+      sendRequest(text, timeoutMs, (sendResponse) => sendResponse(handlePhoneRequest(text))),
     getStoredRequests: () => [...storedRequests].map(([id, { text }]) => ({ id, text })),
-    replyToRequest: (id, text) => {
-      storedRequests.get(id)?.sendReply(text);
+    respondToRequest: (id, text) => {
+      storedRequests.get(id)?.sendResponse(text);
       storedRequests.delete(id);
     },
   };
@@ -68,9 +70,9 @@ export const createMemoryDataLayer = ({
     addListener: watchEvents.addListener,
     countNodes,
     sendRequest: (_, text, timeoutMs) =>
-      carryRequest(text, timeoutMs, (sendReply) => {
+      sendRequest(text, timeoutMs, (sendResponse) => {
         requestCount += 1;
-        storedRequests.set(String(requestCount), { text, sendReply });
+        storedRequests.set(String(requestCount), { text, sendResponse });
         phoneEvents.emit("onRequestStored");
       }),
   };

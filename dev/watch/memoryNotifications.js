@@ -1,34 +1,53 @@
 import { createStore } from "zustand/vanilla";
 import { CHANNEL_IMPORTANCE } from "../../src/watchProtocol/notifications";
-
-const hasAlertChannel = ({ channel }) => channel.importance === CHANNEL_IMPORTANCE.high;
+import { INTERRUPTION_FILTERS, RINGER_MODES } from "../../src/watchRelay/systemState";
 
 /**
- * Stands in for the watch's notification tray, `WatchNotifications.kt` and `NotificationButtonReceiver.kt`.
- * In its store, `alerts` lists every notification that vibrated or sounded, oldest first, and
- * `isSilenced` stands for Do Not Disturb.
+ * Stands in for the watch's notification tray and system settings. It is a JavaScript copy of the logic of
+ * `WatchNotifications.kt`, `NotificationButtonService.kt` and `SystemState.kt`, and has to change with them.
+ * In its store, `alerts` lists every new notification of a high-importance channel, oldest first.
  */
-export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }) => {
+export const createMemoryNotifications = ({ scheduler, sendRequest, logError, areNotificationsEnabled }) => {
   const store = createStore(() => ({
-    areEnabled,
-    isSilenced: false,
+    areNotificationsEnabled,
+    isCharging: false,
+    isLocked: false,
+    interruptionFilter: INTERRUPTION_FILTERS.all,
+    ringerMode: RINGER_MODES.normal,
     isMirroring: true,
     notifications: [],
     alerts: [],
     toastText: null,
   }));
+  const channelsById = new Map();
   let lastUpdate = null;
-  let lastTap = null;
+
+  const readSystemState = () => {
+    const { isMirroring, notifications, alerts, toastText, ...settings } = store.getState();
+    return JSON.stringify({ ...settings, channels: [...channelsById.values()] });
+  };
+
+  const createChannel = ({ id, importance, tone, vibrationPattern }) =>
+    channelsById.set(id, {
+      id,
+      importance,
+      canBypassDnd: false,
+      hasSound: tone !== null,
+      hasVibration: vibrationPattern.length > 0,
+    });
 
   const keepNotifications = (isKept) =>
     store.setState(({ notifications }) => ({ notifications: notifications.filter(isKept) }));
 
+  const dismissNotification = (dismissedTag) => keepNotifications(({ tag }) => tag !== dismissedTag);
+
   const postNotification = (notification) => {
-    const { notifications, alerts, isSilenced } = store.getState();
-    if (!store.getState().areEnabled) return;
+    createChannel(notification.channel);
+    if (!store.getState().areNotificationsEnabled) return;
+    const { notifications, alerts } = store.getState();
     const otherNotifications = notifications.filter(({ tag }) => tag !== notification.tag);
     const isNew = otherNotifications.length === notifications.length;
-    const isAlert = isNew && hasAlertChannel(notification) && !isSilenced;
+    const isAlert = isNew && notification.channel.importance === CHANNEL_IMPORTANCE.high;
     store.setState({
       notifications: [notification, ...otherNotifications],
       alerts: isAlert ? [...alerts, notification] : alerts,
@@ -36,51 +55,53 @@ export const createMemoryNotifications = ({ scheduler, sendRequest, areEnabled }
   };
 
   const postLocalNotification = (notification) => {
-    keepNotifications(({ tag }) => tag !== notification.tag);
+    dismissNotification(notification.tag);
     postNotification(notification);
   };
 
-  const updateMirroring = () => store.setState((state) => ({ isMirroring: !state.areEnabled }));
+  const updateMirroring = () => store.setState((state) => ({ isMirroring: !state.areNotificationsEnabled }));
 
-  const answerPhoneRequest = (text) => {
-    const update = JSON.parse(text);
-    if (update.relayId !== lastUpdate?.relayId || update.version > lastUpdate.version) {
-      lastUpdate = update;
-      keepNotifications(({ tag }) => update.keptTags.includes(tag));
-      const clockOffsetMs = update.serverTime - scheduler.getTime();
-      update.notifications.forEach((notification) => postNotification({ ...notification, clockOffsetMs }));
-    }
+  const applyUpdate = (update) => {
+    if (update.relayId === lastUpdate?.relayId && update.version <= lastUpdate.version) return;
+    lastUpdate = update;
+    keepNotifications(({ tag }) => update.keptTags.some((prefix) => tag.startsWith(prefix)));
+    const clockOffsetMs = update.serverTime - scheduler.getTime();
+    update.notifications.forEach((notification) => postNotification({ ...notification, clockOffsetMs }));
+  };
+
+  const handlePhoneRequest = (text) => {
+    applyUpdate(JSON.parse(text));
     updateMirroring();
-    const state = store.getState();
-    const reply = { areNotificationsEnabled: state.areEnabled };
-    if (update.notifications.some(hasAlertChannel))
-      reply.wasAlertAudible = state.areEnabled && !state.isSilenced;
-    return JSON.stringify(reply);
+    return readSystemState();
   };
 
-  const showReply = ({ status, text, detail = "" }, failure) => {
-    if (status === "accepted" || status === "pending") store.setState({ toastText: text });
-    else postLocalNotification({ ...failure, title: text, body: detail });
-  };
-
-  const acceptTap = ({ message: { requestClientId }, doubleTapMs }) => {
-    const now = scheduler.getTime();
-    if (requestClientId === lastTap?.requestClientId && now - lastTap.time < doubleTapMs) return false;
-    lastTap = { requestClientId, time: now };
-    return true;
+  const showResponse = ({ notification, text }, failureTag) => {
+    if (notification) {
+      postLocalNotification(notification);
+    } else if (text) {
+      dismissNotification(failureTag);
+      store.setState({ toastText: text });
+    }
   };
 
   const pressButton = async ({ buttons, clockOffsetMs }, buttonLabel) => {
-    const button = buttons.find(({ label }) => label === buttonLabel);
-    if (!acceptTap(button)) return;
-    const { message, timeoutMs, failure } = button;
+    const { message, timeoutMs, failure } = buttons.find(({ label }) => label === buttonLabel);
     const text = JSON.stringify({ ...message, tappedAt: scheduler.getTime() + clockOffsetMs });
     try {
-      showReply(JSON.parse(await sendRequest(text, timeoutMs)), failure);
-    } catch {
+      showResponse(JSON.parse(await sendRequest(text, timeoutMs)), failure.tag);
+    } catch (error) {
+      logError(error, "The phone did not respond to a notification button");
       postLocalNotification(failure);
     }
   };
 
-  return { store, answerPhoneRequest, postLocalNotification, updateMirroring, pressButton };
+  return {
+    store,
+    readSystemState,
+    handlePhoneRequest,
+    postLocalNotification,
+    dismissNotification,
+    updateMirroring,
+    pressButton,
+  };
 };

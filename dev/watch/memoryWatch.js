@@ -12,18 +12,26 @@ import { createMemoryNotifications } from "./memoryNotifications";
  * A watch in this process: the real watch client and the real bridge JavaScript, with stand-ins for the
  * Kotlin and for Wear OS. Hand `watchBridge` to the phone's runtime.
  */
-export const createMemoryWatch = ({ scheduler, createId, transmit, areNotificationsEnabled = true }) => {
+export const createMemoryWatch = ({
+  scheduler,
+  createId,
+  logError,
+  transmit,
+  vibrate = () => {},
+  areNotificationsEnabled = true,
+}) => {
   const backButton = createEmitter();
   let isSetUp = false;
 
   const tray = createMemoryNotifications({
     scheduler,
     sendRequest: (text, timeoutMs) => bridge.sendRequest(text, timeoutMs),
-    areEnabled: areNotificationsEnabled,
+    logError,
+    areNotificationsEnabled,
   });
   const dataLayer = createMemoryDataLayer({
     scheduler,
-    answerPhoneRequest: tray.answerPhoneRequest,
+    handlePhoneRequest: tray.handlePhoneRequest,
     transmit,
   });
   const nativeModule = {
@@ -31,23 +39,24 @@ export const createMemoryWatch = ({ scheduler, createId, transmit, areNotificati
     createId,
     loadIsSetUp: () => isSetUp,
     saveIsSetUp: (value) => (isSetUp = value),
-    areNotificationsEnabled: () => tray.store.getState().areEnabled,
+    readSystemState: tray.readSystemState,
     updateMirroring: tray.updateMirroring,
     postNotification: (json) => tray.postLocalNotification(JSON.parse(json)),
+    dismissNotification: tray.dismissNotification,
   };
   const bridge = createBridgeToPhone(nativeModule);
   const device = {
     ...createWatchDevice(nativeModule),
-    requestNotificationPermission: async () => tray.store.setState({ areEnabled: true }),
+    requestNotificationPermission: async () => tray.store.setState({ areNotificationsEnabled: true }),
     subscribeToBackButton: backButton.subscribe,
     exitApp: () => {},
     isMotionReduced: async () => false,
-    vibrate: () => {},
+    vibrate,
   };
 
   return {
     watchBridge: createBridgeToWatch(dataLayer.phoneModule),
-    client: createWatchClient({ bridge, device, scheduler }),
+    client: createWatchClient({ bridge, device, scheduler, logError }),
     tray,
     sendRequest: bridge.sendRequest,
     setPeerStatus: dataLayer.setPeerStatus,

@@ -3,6 +3,3 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 
 export const NETWORK_TIMEOUT_MS = 10 * SECOND_MS;
-
-/** A row that has just moved ignores presses, because they were aimed at the row that was there before. */
-export const ROW_MOVE_GUARD_MS = 500;

@@ -18,5 +18,6 @@ export const watchTypography = {
   title: { fontSize: 16, lineHeight: 19, fontWeight: "700" },
   label: { fontSize: 13, lineHeight: 16, fontWeight: "700" },
   heading: { fontSize: 13, lineHeight: 16, fontWeight: "500" },
+  chip: { fontSize: 12, lineHeight: 15, fontWeight: "500" },
   body: { fontSize: 12, lineHeight: 15, fontWeight: "400" },
 };

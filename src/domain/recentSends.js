@@ -42,7 +42,6 @@ export const getRecentSends = (state, now, pinnedKeys = []) => {
       draft: { signalTypeId: send.signalTypeId, roomId: send.roomId, note: null, ...getTarget(send) },
       targetName: getTargetName(send, directory),
       targetWarning,
-      isTargetReachable: !targetWarning,
     };
   });
 };

@@ -80,5 +80,3 @@ export const getTargetWarning = (target, directory, now, senderId) => {
   const hasReachableMember = members.some((member) => member.id !== senderId && isReachable(member, now));
   return hasReachableMember ? null : "Nobody can be reached";
 };
-
-export const isTargetReachable = (target, directory, now) => !getTargetWarning(target, directory, now);

@@ -1,64 +1,37 @@
-import { findDuplicateRequest, getRecentSends } from "../domain/recentSends";
-import { getAllowedActions } from "../domain/requestActions";
-import { getRequestLabels } from "../domain/requestLabels";
+import { getAvailability } from "../domain/members";
+import { getRecentSends } from "../domain/recentSends";
 import { getReceivedRequests, getWaitingRequests } from "../domain/requestRules";
 import { formatRecentTime } from "../utils/time";
-import { MAX_WATCH_MESSAGE_BYTES, MAX_WATCH_RESULT_COUNT } from "../watchProtocol/constants";
-import { formatOutboxResult } from "./actionResults";
+import { MAX_WATCH_MESSAGE_BYTES } from "../watchProtocol/constants";
+import { getSessionFailureChannel } from "./failureNotifications";
+import { createRecentSend, createRow } from "./snapshotItems";
+import { formatAvailability, formatOutboxResult } from "./tapResults";
 
-// The watch draws every row that it gets.
+// The watch's list is not virtualized.
 const MAX_ROW_COUNT = 50;
-// For the snapshot's fields around `queue`.
-const ENVELOPE_BYTES = 500;
+const MAX_RESULT_COUNT = 20;
+// Reserved for the snapshot's fields other than `queue`.
+const ENVELOPE_BYTES = 1000;
 
 const CONNECTIONS = { online: "live", polling: "live", connecting: "connecting", offline: "offline" };
 
 const countJsonBytes = (value) => new TextEncoder().encode(JSON.stringify(value)).length;
 
-const createRow = (request, { directory, member }) => {
-  const { signalIcon, ...labels } = getRequestLabels(request, directory, member.id);
-  const { clientId, status, createdAt, note, isPending = false } = request;
-  return {
-    ...labels,
-    clientId,
-    status,
-    createdAt,
-    note,
-    isPending,
-    actions: getAllowedActions(request, member).filter((action) => action !== "reassign"),
-  };
-};
-
-/** Returns rows for the first of `requests` that fit into `maxBytes` as a JSON list. */
-const createRows = (requests, state, maxBytes) => {
-  const rows = [];
+/** Returns the first of `rows` that fit into `maxBytes` as a JSON array. */
+const truncateRows = (rows, maxBytes) => {
   let byteCount = 0;
-  for (const request of requests.slice(0, MAX_ROW_COUNT)) {
-    const row = createRow(request, state);
+  for (const [index, row] of rows.entries()) {
     byteCount += countJsonBytes(row) + ",".length;
-    if (byteCount > maxBytes) break;
-    rows.push(row);
+    if (byteCount > maxBytes) return rows.slice(0, index);
   }
   return rows;
 };
 
-const getSendStatus = ({ draft, isTargetReachable }, { openRequests, directory }) => {
-  if (!isTargetReachable) return "unreachable";
-  const duplicate = findDuplicateRequest(openRequests, draft, directory);
-  if (!duplicate) return "ready";
-  return duplicate.isPending ? "pending" : "waiting";
-};
-
-const createRecentSends = (state, now) =>
-  getRecentSends(state, now).map((recentSend) => ({
-    key: recentSend.key,
-    signalLabel: recentSend.signal.label,
-    signalColor: recentSend.signal.colour,
-    roomName: recentSend.room.name,
-    targetName: recentSend.targetName,
-    status: getSendStatus(recentSend, state),
-    draft: recentSend.draft,
-  }));
+const createAvailability = (state, now) => ({
+  status: getAvailability(state.member, now),
+  text: formatAvailability(state, now),
+  isPending: state.outboxEntries.some(({ kind }) => kind === "member"),
+});
 
 const createQueue = (state, now) => {
   const requests = getReceivedRequests(state.openRequests, state.member.id);
@@ -67,14 +40,18 @@ const createQueue = (state, now) => {
     connection,
     lastSyncText: connection === "live" ? null : formatRecentTime(state.lastSyncedAt, now),
     isMotionReduced: state.watchPrefs.reducedMotion,
+    availability: createAvailability(state, now),
     waitingCount: getWaitingRequests(requests, state.member.id).length,
-    recentSends: createRecentSends(state, now),
+    recentSends: getRecentSends(state, now).map((recentSend) => createRecentSend(recentSend, state)),
     results: state.outboxResults
       .filter(({ source }) => source === "watch")
-      .slice(-MAX_WATCH_RESULT_COUNT)
-      .map((result) => formatOutboxResult(result, state.directory)),
+      .slice(-MAX_RESULT_COUNT)
+      .map((result) => formatOutboxResult(result, state, now)),
   };
-  const rows = createRows(requests, state, MAX_WATCH_MESSAGE_BYTES - ENVELOPE_BYTES - countJsonBytes(queue));
+  const rows = truncateRows(
+    requests.slice(0, MAX_ROW_COUNT).map((request) => createRow(request, state, now)),
+    MAX_WATCH_MESSAGE_BYTES - ENVELOPE_BYTES - countJsonBytes(queue),
+  );
   return { ...queue, rows, omittedCount: requests.length - rows.length };
 };
 
@@ -86,12 +63,13 @@ export const getSessionStatus = (session) => {
   return directory.office.watchEnabled ? "ready" : "planExcluded";
 };
 
-/** Returns everything that the watch draws. It changes only when the watch's screens would. */
+/** Returns a snapshot without its version and time, so that an unchanged one can be detected. */
 export const createSnapshotContent = ({ session, wasAppOpened }) => {
   const status = session || wasAppOpened ? getSessionStatus(session) : "neverOpened";
   return {
     status,
     memberId: session?.memberId ?? null,
+    failureChannel: getSessionFailureChannel(session),
     queue: status === "ready" ? createQueue(session.store.getState(), session.getServerTime()) : null,
   };
 };

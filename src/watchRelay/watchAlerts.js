@@ -1,18 +1,25 @@
 import { shallow } from "zustand/vanilla/shallow";
 import { startAlertRunner } from "../alerts/alertRunner";
+import { SECOND_MS } from "../constants/durations";
 import { getRejectionReporter } from "../domain/rejectionReporter";
+import { getWaitingRequests } from "../domain/requestRules";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer } from "../sync/timers";
 import { getSessionStatus } from "./snapshot";
+import { formatOutboxResult } from "./tapResults";
 import { createWatchNotifier } from "./watchNotifier";
 
+// How long after a sync the watch app counts as in use. It covers the HTTP calls of the receipts.
+const IN_USE_DURATION_MS = 3 * SECOND_MS;
+
 /**
- * Runs the watch's alerts. They pause while it is unreachable, so on return it is alerted for what it missed
- * and for nothing else. Call `update` after any change.
+ * Runs the watch's alerts. They pause while it is unreachable, so on its return it is alerted only for what
+ * it missed. Call `update` after any change of the session or of `relayStore`.
  */
-export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate, isLateResult }) => {
-  const { scheduler, createId } = adapters;
+export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate, buttonGuard }) => {
+  const { scheduler, createId, logError } = adapters;
   let appliedWatchState = null;
+  let lastSync = { time: -Infinity, clientIds: [] };
   let notifier = null;
   let runner = null;
 
@@ -34,46 +41,43 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
     );
   };
 
+  /** Whether an `OutboxResult` belongs to a tap on the watch whose response has already been sent. */
+  const isLateResult = ({ source, clientId }) =>
+    source === "watch" && !relayStore.getState().awaitedTaps.some((tap) => tap.clientId === clientId);
+
+  const isReportedByWatch = (result, canWatchReport) =>
+    isLateResult(result) && getRejectionReporter(result, { canWatchReport }) === "watch";
+
+  /** Whether the watch app has just shown every request that waits for the member. */
+  const isInUse = ({ store, memberId }) =>
+    Math.abs(scheduler.getTime() - lastSync.time) < IN_USE_DURATION_MS &&
+    getWaitingRequests(store.getState().openRequests, memberId).every(({ clientId }) =>
+      lastSync.clientIds.includes(clientId),
+    );
+
   const removeStaleNotifications = async () => {
     try {
       await notifier.flush();
       retryTimer.reset();
-    } catch {
+    } catch (error) {
+      logError(error, "Removing the watch's stale notifications failed");
       if (getWatchState().isReachable) retryTimer.start();
     }
   };
 
   const retryTimer = createRetryTimer(scheduler, removeStaleNotifications);
 
-  const post = async (notification, prefs) => {
-    await notifier.post(notification, prefs);
-    const { areNotificationsEnabled, wasAlertAudible } = relayStore.getState();
-    if (!areNotificationsEnabled) return ["watchNotificationsOff"];
-    return wasAlertAudible ? [] : ["watchSilenced"];
-  };
-
-  const getStatus = () => ({
-    isReachable: getWatchState().isReachable,
-    isInUse: false,
-    canWatchNotify: canNotify(),
+  const createDevice = (session) => ({
+    id: session.device.watchId,
+    kind: "watch",
+    notifier,
+    getStatus: () => ({
+      isReachable: getWatchState().isReachable,
+      isInUse: isInUse(session),
+      canWatchNotify: canNotify(),
+    }),
+    shouldReportRejection: (result) => isReportedByWatch(result, canNotify()),
   });
-
-  // The response to a tap reports every result that is not late.
-  const shouldReportRejection = (result) =>
-    isLateResult(result) && getRejectionReporter(result, { canWatchReport: canNotify() }) === "watch";
-
-  const startRunner = (session) =>
-    startAlertRunner({
-      session,
-      adapters,
-      device: {
-        id: session.device.watchId,
-        kind: "watch",
-        notifier: { post, dismiss: notifier.dismiss },
-        getStatus,
-        shouldReportRejection,
-      },
-    });
 
   const update = serializeTask(async () => {
     const watchState = getWatchState();
@@ -81,8 +85,8 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
     const { session, isReachable } = watchState;
     if (session !== appliedWatchState?.session) {
       await runner?.stop();
-      notifier = createWatchNotifier({ session, createId, sendUpdate, onReply: relayStore.setState });
-      runner = session && startRunner(session);
+      notifier = createWatchNotifier({ session, createId, sendUpdate, buttonGuard });
+      runner = session && startAlertRunner({ session, adapters, device: createDevice(session) });
     }
     appliedWatchState = watchState;
     retryTimer.reset();
@@ -91,5 +95,32 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
     runner?.restore();
   });
 
-  return { update, canNotify, runTestAlert: () => runner.runTestAlert() };
+  /** Call when a worn watch has requested a snapshot with `rows`. */
+  const recordShownRows = (rows) => {
+    const waitingRows = rows.filter(({ status }) => status === "waiting");
+    lastSync = { time: scheduler.getTime(), clientIds: waitingRows.map(({ clientId }) => clientId) };
+    runner?.refresh();
+  };
+
+  /** Returns the rejections that only the watch app's screen can show, and marks them as reported. */
+  const takeUnreportedRejections = () => {
+    const { session } = getWatchState();
+    if (!session || canNotify()) return [];
+    const state = session.store.getState();
+    const results = state.outboxResults.filter((result) => isReportedByWatch(result, true));
+    for (const { clientId } of results) session.markResultReported(clientId);
+    return results.map((result) => ({
+      ...formatOutboxResult(result, state, session.getServerTime()),
+      subjectKey: result.request?.clientId ?? result.clientId,
+    }));
+  };
+
+  return {
+    update,
+    canNotify,
+    isLateResult,
+    recordShownRows,
+    takeUnreportedRejections,
+    runTestAlert: () => runner.runTestAlert(),
+  };
 };

@@ -1,37 +1,37 @@
 import { createStore } from "zustand/vanilla";
-import { MINUTE_MS } from "../constants/durations";
+import { createButtonGuard } from "../alerts/buttonGuard";
 import { serializeTask } from "../sync/serializeTask";
-import { createTimer } from "../sync/timers";
 import { WATCH_REQUEST_TIMEOUT_MS } from "../watchProtocol/constants";
-import { encodeMessage, parseWatchMessage } from "../watchProtocol/messages";
-import { createActionHandler } from "./actionHandler";
+import { encodeMessage, parseMessage } from "../watchProtocol/messages";
+import { watchMessageSchema } from "../watchProtocol/watchMessages";
+import { createAppOpenedFlag } from "./appOpenedFlag";
+import { createPeerMonitor } from "./peerMonitor";
 import { createSnapshotContent } from "./snapshot";
+import { parseSystemState } from "./systemState";
+import { createTapHandler } from "./tapHandler";
 import { createWatchAlerts } from "./watchAlerts";
 
-const APP_OPENED_KEY = "roomcue.wasAppOpened";
-// A failed look-up or a missed capability event must not silence the watch permanently.
-const PEER_POLL_INTERVAL_MS = MINUTE_MS;
-
-const REFUSAL = { type: "refusal", text: "Update Roomcue on your phone and watch" };
+const INCOMPATIBLE_RESPONSE = { type: "incompatible", text: "Update Roomcue on your phone and watch" };
 
 /**
- * The phone's side of the watch: answers its requests, and sends it snapshots and notifications. It does
+ * The phone's side of the watch: responds to its requests, and sends it snapshots and notifications. It does
  * nothing when `adapters.watchBridge` is null. Its store holds the watch's `peerStatus`, whether the watch
- * app may post notifications, and whether its system let the latest alert sound or vibrate.
+ * app may post notifications, and the `awaitedTaps`, whose responses have not been sent yet.
  */
 export const createWatchRelay = ({ client, adapters }) => {
-  const { watchBridge: bridge, storage, scheduler, createId } = adapters;
+  const { watchBridge: bridge, scheduler, createId, logError } = adapters;
   const store = createStore(() => ({
     peerStatus: "disconnected",
     areNotificationsEnabled: true,
-    wasAlertAudible: false,
+    awaitedTaps: [],
   }));
-  const { handleAction, isLateResult } = createActionHandler(scheduler);
-  // Versions are ordered within one `relayId`, so neither a restart nor a wrong clock can disorder them.
+  const appOpenedFlag = createAppOpenedFlag(adapters);
+  const peerMonitor = createPeerMonitor(adapters, (peerStatus) => store.setState({ peerStatus }));
+  const buttonGuard = createButtonGuard();
+  // Versions are ordered within one `relayId`, so neither a restart nor a wrong clock can reorder them.
   const relayId = createId();
   let version = 0;
   let isStarted = false;
-  let wasAppOpened = false;
   let pushedContentText = null;
   let unsubscribeFunctions = [];
   let unsubscribeFromSession = null;
@@ -44,7 +44,8 @@ export const createWatchRelay = ({ client, adapters }) => {
     return encodeMessage({ type, relayId, version, serverTime, ...fields });
   };
 
-  const getSnapshotContent = () => createSnapshotContent({ session: getSession(), wasAppOpened });
+  const getSnapshotContent = () =>
+    createSnapshotContent({ session: getSession(), wasAppOpened: appOpenedFlag.isSet() });
 
   const pushSnapshot = serializeTask(async () => {
     if (store.getState().peerStatus !== "reachable") {
@@ -55,38 +56,42 @@ export const createWatchRelay = ({ client, adapters }) => {
     const contentText = JSON.stringify(content);
     if (contentText === pushedContentText) return;
     pushedContentText = contentText;
-    // An open watch app also asks periodically, which replaces a lost snapshot.
-    await bridge.sendMessage(encodeVersionedMessage("snapshot", content)).catch(() => {});
+    try {
+      await bridge.sendMessage(encodeVersionedMessage("snapshot", content));
+    } catch (error) {
+      // There is no retry, because the watch's next sync replaces a lost snapshot.
+      logError(error, "Sending a snapshot to the watch failed");
+    }
   });
 
-  const sendUpdate = (update) => {
-    scheduler.acquireWakeLock(WATCH_REQUEST_TIMEOUT_MS);
-    return bridge.sendRequest(encodeVersionedMessage("notifications", update), WATCH_REQUEST_TIMEOUT_MS);
+  const sendUpdate = async (update) => {
+    const text = encodeVersionedMessage("notifications", update);
+    // The bridge holds a wake lock until the response or the timeout.
+    const systemState = parseSystemState(await bridge.sendRequest(text, WATCH_REQUEST_TIMEOUT_MS));
+    const { areNotificationsEnabled } = systemState;
+    if (areNotificationsEnabled !== store.getState().areNotificationsEnabled) {
+      store.setState({ areNotificationsEnabled });
+    }
+    return systemState;
   };
 
-  const alerts = createWatchAlerts({ getSession, relayStore: store, adapters, sendUpdate, isLateResult });
+  const alerts = createWatchAlerts({ getSession, relayStore: store, adapters, sendUpdate, buttonGuard });
+  const handleTap = createTapHandler({ getSession, relayStore: store, buttonGuard });
 
   const updateWatch = () => Promise.all([pushSnapshot(), alerts.update()]);
 
-  const refreshPeerStatus = serializeTask(async () => {
-    const peerStatus = await bridge.getPeerStatus();
-    if (!isStarted) return;
-    store.setState({ peerStatus });
-    peerTimer.start(PEER_POLL_INTERVAL_MS);
-  });
+  const handleSync = ({ areNotificationsEnabled, isCharging, isLocked }) => {
+    store.setState({ areNotificationsEnabled });
+    peerMonitor.refresh();
+    const content = getSnapshotContent();
+    if (content.queue && !isCharging && !isLocked) alerts.recordShownRows(content.queue.rows);
+    return encodeVersionedMessage("snapshot", { ...content, rejections: alerts.takeUnreportedRejections() });
+  };
 
-  const peerTimer = createTimer(scheduler, refreshPeerStatus);
-
-  const getReply = async (text) => {
-    const message = parseWatchMessage(text);
-    if (!message) return encodeMessage(REFUSAL);
-    if (message.type === "sync") {
-      store.setState({ areNotificationsEnabled: message.areNotificationsEnabled });
-      refreshPeerStatus();
-      return encodeVersionedMessage("snapshot", getSnapshotContent());
-    }
-    const result = await handleAction(getSession(), message);
-    return encodeMessage({ ...result, type: "result", clientId: message.clientId });
+  const getResponse = async (text) => {
+    const message = parseMessage(watchMessageSchema, text, logError);
+    if (!message) return encodeMessage(INCOMPATIBLE_RESPONSE);
+    return message.type === "sync" ? handleSync(message) : encodeMessage(await handleTap(message));
   };
 
   const subscribeToSession = () => {
@@ -97,31 +102,28 @@ export const createWatchRelay = ({ client, adapters }) => {
 
   /** The watch can start this app without a screen, so only a screen may call this. */
   const markAppOpened = async () => {
-    if (!bridge || wasAppOpened) return;
-    wasAppOpened = true;
-    pushSnapshot();
-    // Without the flag a signed-out phone only gives the watch the setup message in place of "Sign in".
-    await storage.setItem(APP_OPENED_KEY, "true").catch(() => {});
+    if (!bridge || appOpenedFlag.isSet()) return;
+    await appOpenedFlag.set();
+    await pushSnapshot();
   };
 
   /** Call after the client has started, so that a stored tap finds its session. */
   const start = async () => {
     if (!bridge || isStarted) return;
-    if (await storage.getItem(APP_OPENED_KEY).catch(() => null)) wasAppOpened = true;
+    await appOpenedFlag.load();
     isStarted = true;
     subscribeToSession();
     unsubscribeFunctions = [
       client.store.subscribe(subscribeToSession),
       store.subscribe(updateWatch),
-      bridge.subscribeToPeerChanges(refreshPeerStatus),
-      bridge.serveRequests(getReply),
+      bridge.serveRequests(getResponse),
     ];
-    await refreshPeerStatus();
+    await peerMonitor.start();
   };
 
   const stop = async () => {
     isStarted = false;
-    peerTimer.cancel();
+    peerMonitor.stop();
     unsubscribeFromSession?.();
     unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe());
     store.setState({ peerStatus: "disconnected" });
@@ -131,10 +133,10 @@ export const createWatchRelay = ({ client, adapters }) => {
   return {
     store,
     canNotify: alerts.canNotify,
+    isLateResult: alerts.isLateResult,
     runTestAlert: alerts.runTestAlert,
-    isLateResult,
     markAppOpened,
-    refreshPeerStatus,
+    refreshPeerStatus: peerMonitor.refresh,
     start,
     stop,
   };

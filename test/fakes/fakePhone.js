@@ -3,17 +3,23 @@ import { encodeMessage } from "../../src/watchProtocol/messages";
 const SAMPLE_ID = "00000000-0000-4000-8000-000000000000";
 
 /** A snapshot's row: by default "Patient seated" for Room 2, Waiting since `waitSeconds` ago. */
-export const createWatchRow = ({ waitSeconds = 0, roomName = "Room 2", ...fields } = {}) => ({
+export const createWatchRow = ({
+  waitSeconds = 0,
+  lateAfterMinutes = 10,
+  roomName = "Room 2",
+  ...fields
+} = {}) => ({
   clientId: roomName,
   status: "waiting",
   isPending: false,
   createdAt: new Date(Date.now() - waitSeconds * 1000).toISOString(),
+  lateAt: new Date(Date.now() + (lateAfterMinutes * 60 - waitSeconds) * 1000).toISOString(),
   signalLabel: "Patient seated",
   signalColor: "#1565C0",
+  signalIcon: "person",
   roomName,
   locationHint: null,
-  senderName: "Jordan",
-  targetText: "To you",
+  summaryText: "From Jordan · To you",
   assigneeText: null,
   note: null,
   actions: ["ack", "done"],
@@ -24,6 +30,7 @@ export const createWatchRecentSend = ({ roomName = "Room 2", ...fields } = {}) =
   key: roomName,
   signalLabel: "X-rays ready",
   signalColor: "#6A35B8",
+  signalIcon: "scan",
   roomName,
   targetName: "Doctors",
   status: "ready",
@@ -39,8 +46,8 @@ export const createWatchRecentSend = ({ roomName = "Room 2", ...fields } = {}) =
 });
 
 /**
- * Replaces the relay on `watchBridge`: sends queue snapshots to the watch, and records its `actions`.
- * Each action is answered with `result`. `getReply` may be replaced.
+ * Replaces the relay on `watchBridge`: sends queue snapshots to the watch, and records its `taps`.
+ * Each tap is answered with `result`. `getResponse` may be replaced.
  */
 export const createFakePhone = (watchBridge) => {
   let content = { status: "signedOut", queue: null };
@@ -58,11 +65,11 @@ export const createFakePhone = (watchBridge) => {
   };
 
   const phone = {
-    actions: [],
+    taps: [],
     result: { status: "accepted", text: "Accepted", detail: "" },
-    getReply: async (message) => {
+    getResponse: async (message) => {
       if (message.type === "sync") return encodeSnapshot();
-      phone.actions.push(message);
+      phone.taps.push(message);
       return encodeMessage({ type: "result", clientId: message.clientId, ...phone.result });
     },
     sendStatus: (status) => sendContent({ status, queue: null }),
@@ -73,6 +80,7 @@ export const createFakePhone = (watchBridge) => {
           connection: "live",
           lastSyncText: null,
           isMotionReduced: false,
+          availability: { status: "available", text: "Available", isPending: false },
           waitingCount: rows.filter(({ status }) => status === "waiting").length,
           rows,
           omittedCount: 0,
@@ -83,6 +91,6 @@ export const createFakePhone = (watchBridge) => {
       }),
   };
 
-  watchBridge.serveRequests((text) => phone.getReply(JSON.parse(text)));
+  watchBridge.serveRequests((text) => phone.getResponse(JSON.parse(text)));
   return phone;
 };

@@ -6,15 +6,15 @@ const MAX_DATA_LAYER_BYTES = 100000;
 
 const parseMessage = (text) => {
   try {
-    return { type: "updateReply", ...JSON.parse(text) };
-  } catch {
-    return { type: "malformed" };
+    return { type: "systemState", ...JSON.parse(text) };
+  } catch (error) {
+    return { type: "malformed", error };
   }
 };
 
 /**
- * An in-memory watch with a clock of its own, on a link that a test can break. `messages` records all that
- * either device sent. A reply to a notification update has no `type` and is recorded as "updateReply".
+ * An in-memory watch with a clock of its own, on a link that a test can break. `messages` records every message
+ * of either device. The response to a notification update has no `type` and is recorded as "systemState".
  */
 export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) => {
   const scheduler = createFakeScheduler({ clockErrorMs });
@@ -31,10 +31,28 @@ export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) 
     else holdRules.splice(ruleIndex, 1)[0].resolve({ message, deliver });
   };
 
-  const watch = createMemoryWatch({ scheduler, createId: randomUUID, transmit, areNotificationsEnabled });
+  const logError = jest.fn();
+  const vibrate = jest.fn();
+  const watch = createMemoryWatch({
+    scheduler,
+    createId: randomUUID,
+    logError,
+    transmit,
+    vibrate,
+    areNotificationsEnabled,
+  });
+  const shownResults = new Map();
+  watch.client.store.subscribe(({ results }) => {
+    for (const result of results) shownResults.set(result.clientId, result);
+  });
+
   return {
     ...watch,
+    /** The last result that the watch app showed for each tap, by `clientId`. */
+    shownResults,
     scheduler,
+    logError,
+    vibrate,
     messages,
     getState: watch.client.store.getState,
     getRows: () => watch.client.store.getState().queue?.rows ?? [],

@@ -41,9 +41,10 @@ const wasRejectionShown = ({ phone, watch, toastClientIds }, { clientId, source,
       (post) => post.requestClientId === request.clientId && post.body === reason,
     );
   }
-  return watch
-    .getState()
-    .notices.some((notice) => notice.message.clientId === clientId && notice.text === reason);
+  if (watch.shownResults.get(clientId)?.text === reason) return true;
+  // A rejection that follows a Pending response is reported in a notification.
+  const watchNotifications = watch.messages.flatMap(({ notifications = [] }) => notifications);
+  return watchNotifications.some(({ tag }) => tag.includes(request.clientId) || tag.includes(clientId));
 };
 
 /** The server accepts, without an event, an "ack" of a request that the member finished on another device. */
@@ -92,7 +93,7 @@ export const auditSimulation = async ({ office, actors, watchTapCount }) => {
   const acceptedCounts = countBy(acceptedResults, getEffectKey);
   const effectCounts = countBy(listEffects(requests), getEffectKey);
   const rejections = allResults.filter(({ status }) => status === "rejected");
-  const watchNoticeCount = actors.flatMap(({ watch }) => watch?.getState().notices ?? []).length;
+  const watchResultCount = actors.flatMap(({ watch }) => [...(watch?.shownResults ?? [])]).length;
 
   return {
     requestCount: requests.length,
@@ -101,7 +102,7 @@ export const auditSimulation = async ({ office, actors, watchTapCount }) => {
     unansweredPhoneTaps: actors.flatMap(({ tapClientIds, results }) =>
       tapClientIds.filter((id) => !results.has(id)),
     ),
-    unansweredWatchTapCount: watchTapCount - watchNoticeCount,
+    unansweredWatchTapCount: watchTapCount - watchResultCount,
     lostActions: acceptedResults.filter(
       (result) => !effectCounts.has(getEffectKey(result)) && !isRedundantAck(result),
     ),

@@ -48,7 +48,8 @@ const tapOnWatch = (watch, step) => {
     return recentSend && !sendingKeys.includes(recentSend.key) ? watch.client.sendSignal(recentSend) : null;
   }
   const row = queue.rows.find(
-    ({ actions, clientId }) => actions.includes(step.action) && !sendingKeys.includes(clientId),
+    ({ actions, clientId }) =>
+      actions.some(({ action }) => action === step.action) && !sendingKeys.includes(clientId),
   );
   return row ? watch.client.transitionRequest(row, step.action) : null;
 };

@@ -17,7 +17,9 @@ export const startPhoneAndWatch = async (server, { watchOptions, ...deviceOption
 
   const watch = {
     ...fakeWatch,
-    getNoticeTexts: () => fakeWatch.getState().notices.map(({ text }) => text),
+    getResultTexts: () => fakeWatch.getState().results.map(({ text }) => text),
+    getAlertTitles: () => fakeWatch.getAlerts().map(({ title }) => title),
+    getFailures: () => fakeWatch.getNotifications().filter(({ tag }) => tag.startsWith("failure.")),
     waitForStatus: (status) => waitUntil(() => fakeWatch.getState().status === status),
     waitForRow: (request) =>
       waitUntil(() => fakeWatch.getRows().find(({ clientId }) => clientId === request.clientId)),
@@ -40,7 +42,24 @@ export const startDevicesWithRequest = async (server, office, requestFields, opt
   return { ...devices, request, row: await devices.watch.waitForRow(request) };
 };
 
-/** Moves the time in steps, so that each retry can start its own timeout. */
+/** Provider B's devices, with the phone locked and the watch app closed. */
+export const startDevicesInBackground = async (server, office, options) => {
+  const devices = await startPhoneAndWatch(server, { member: office.providerB, ...options });
+  devices.phone.appVisibility.setForeground(false);
+  devices.watch.client.stop();
+  await flushPromises();
+  return devices;
+};
+
+/** The same, with the `notification` of one Waiting request on the watch. */
+export const startDevicesWithNotification = async (server, office, requestFields, options) => {
+  const devices = await startDevicesInBackground(server, office, options);
+  const request = await office.createRequest(requestFields);
+  const notification = await devices.watch.waitForNotification("Patient seated · Room 2");
+  return { ...devices, request, notification };
+};
+
+/** Advances the time in steps, so that each retry can start its own timeout. */
 export const advanceTimeInSteps = async (advanceTime, durationMs) => {
   for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += SECOND_MS) {
     await flushPromises();

@@ -51,7 +51,7 @@ describe("connection", () => {
     },
   );
 
-  test("the queue is dropped within 15 seconds when the phone stops answering", async () => {
+  test("the queue is dropped within 15 seconds when the phone stops responding", async () => {
     const { phone, watch } = await startDevicesWithRequest(server, office);
     await phone.runtime.stop();
 
@@ -60,7 +60,7 @@ describe("connection", () => {
     expect(watch.getState()).toMatchObject({ status: "connecting", queue: null });
   });
 
-  test("a delayed snapshot does not bring the queue of a silent phone back", async () => {
+  test("a delayed snapshot does not bring the queue of an unresponsive phone back", async () => {
     const { phone, watch } = await startPhoneAndWatch(server, { member: office.providerB });
     const heldSnapshot = watch.holdNextMessage("snapshot");
     await office.createRequest();
@@ -140,11 +140,11 @@ describe("connection", () => {
     ["an unknown type", '{"protocolVersion":1,"type":"reboot"}'],
     ["another protocol version", '{"protocolVersion":2,"type":"sync","areNotificationsEnabled":true}'],
     ["a send without its fields", '{"protocolVersion":1,"type":"send"}'],
-  ])("the phone refuses %s", async (_, text) => {
+  ])("the phone rejects %s", async (_, text) => {
     const { watch } = await startPhoneAndWatch(server);
 
-    const replyText = await watch.sendRequest(text, SECOND_MS);
+    const responseText = await watch.sendRequest(text, SECOND_MS);
 
-    expect(JSON.parse(replyText).type).toBe("refusal");
+    expect(JSON.parse(responseText).type).toBe("incompatible");
   });
 });

@@ -12,7 +12,7 @@ test.each([
     jest.spyOn(PermissionsAndroid, "request").mockResolvedValue(result);
     Linking.openSettings.mockClear();
 
-    await createWatchAdapters().device.requestNotificationPermission();
+    await createWatchAdapters({ logError: jest.fn() }).device.requestNotificationPermission();
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(expectedCount);
   },

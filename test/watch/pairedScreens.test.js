@@ -17,9 +17,10 @@ beforeEach(async () => {
 const RECENT_SEND_NAME = /^Send again: Patient seated, Room 2/;
 
 /** Staff A's watch on its send list, after one request that has ended unless it `isWaiting`. */
-const openSendList = async ({ isWaiting } = {}) => {
-  const request = await office.createRequest();
-  if (!isWaiting) await office.providerB.postTransition(request, "done");
+const showSendList = async ({ isWaiting, target } = {}) => {
+  const request = await office.createRequest({ target });
+  const recipient = office.members.find(({ id }) => id === request.recipientIds[0]);
+  if (!isWaiting) await recipient.postTransition(request, "done");
   const { watch } = await startPhoneAndWatch(server, { member: office.staff });
   const [screen] = renderWatch(watch);
   await screen.pressReadyButton("Send again");
@@ -55,7 +56,7 @@ test("the timer follows the server's clock when the phone's and the watch's are 
 });
 
 test("a repeated signal takes one tap on the send list", async () => {
-  const screen = await openSendList();
+  const screen = await showSendList();
 
   await screen.pressReadyButton(RECENT_SEND_NAME);
   await screen.findByText("Sent");
@@ -65,7 +66,7 @@ test("a repeated signal takes one tap on the send list", async () => {
 });
 
 test("a double tap sends once and shows no confirmation", async () => {
-  const screen = await openSendList();
+  const screen = await showSendList();
   const card = await screen.findReadyButton(RECENT_SEND_NAME);
 
   fireEvent.press(card);
@@ -77,7 +78,7 @@ test("a double tap sends once and shows no confirmation", async () => {
 });
 
 test("Undo cancels the send", async () => {
-  const screen = await openSendList();
+  const screen = await showSendList();
   await screen.pressReadyButton(RECENT_SEND_NAME);
 
   await screen.pressReadyButton("Undo");
@@ -87,7 +88,7 @@ test("Undo cancels the send", async () => {
 });
 
 test("a signal that is already waiting is not sent without a confirmation", async () => {
-  const screen = await openSendList({ isWaiting: true });
+  const screen = await showSendList({ isWaiting: true });
 
   await screen.pressReadyButton(RECENT_SEND_NAME);
   await screen.findByText("Already waiting");
@@ -96,7 +97,7 @@ test("a signal that is already waiting is not sent without a confirmation", asyn
 });
 
 test("Send anyway sends the duplicate", async () => {
-  const screen = await openSendList({ isWaiting: true });
+  const screen = await showSendList({ isWaiting: true });
   await screen.pressReadyButton(RECENT_SEND_NAME);
 
   await screen.pressReadyButton("Send anyway");
@@ -105,15 +106,44 @@ test("Send anyway sends the duplicate", async () => {
   expect(await getStatuses()).toEqual(["waiting", "waiting"]);
 });
 
-test("a signal whose last target is off duty is not sent", async () => {
-  const screen = await openSendList();
-  const offDutyUntil = new Date(Date.now() + 60 * MINUTE_MS).toISOString();
-  await office.providerB.httpClient.patch("/members/me", { offDutyUntil });
+const goOffDuty = ({ httpClient }) =>
+  httpClient.patch("/members/me", { offDutyUntil: new Date(Date.now() + 60 * MINUTE_MS).toISOString() });
 
-  await screen.pressReadyButton(/Unavailable · Provider B$/);
-  await screen.findByText("Not sent. Choose who on your phone.");
+test.each([
+  ["Off duty", goOffDuty],
+  ["No device connected", (member) => member.disconnect()],
+])(
+  "a signal to a person who reads %s is not sent without a confirmation",
+  async (warning, makeUnreachable) => {
+    const screen = await showSendList();
+    await makeUnreachable(office.providerB);
 
-  expect(await getStatuses()).toEqual(["done"]);
+    await screen.pressReadyButton(`Send again: Patient seated, Room 2, Provider B, ${warning}`);
+    await screen.findByRole("heading", { name: warning });
+
+    expect(await getStatuses()).toEqual(["done"]);
+  },
+);
+
+test("a signal to Next available says that nobody can be reached while all providers are off duty", async () => {
+  const screen = await showSendList({ target: office.nextTarget });
+  await goOffDuty(office.providerB);
+  await goOffDuty(office.providerC);
+
+  await screen.pressReadyButton(/Nobody can be reached$/);
+
+  expect(await screen.findByRole("heading", { name: "Nobody can be reached" })).toBeOnTheScreen();
+});
+
+test("Send anyway sends to a person who cannot be reached", async () => {
+  const screen = await showSendList();
+  await goOffDuty(office.providerB);
+  await screen.pressReadyButton(/Off duty$/);
+
+  await screen.pressReadyButton("Send anyway");
+  await screen.findByText("Sent");
+
+  expect(await getStatuses()).toEqual(["done", "waiting"]);
 });
 
 test("opening the phone app ends the watch's setup message", async () => {

@@ -1,7 +1,10 @@
-import { fireEvent } from "@testing-library/react-native";
+import { setImmediate as flushPromises } from "node:timers/promises";
+import { act, fireEvent } from "@testing-library/react-native";
 import App from "../../App";
-import { ROW_MOVE_GUARD_MS } from "../../src/constants/durations";
+import { PRESS_GUARD_MS } from "../../src/utils/pressGuard";
 import WatchApp from "../../watch/WatchApp";
+import { createFakePhone } from "../fakes/fakePhone";
+import { createFakeWatch } from "../fakes/fakeWatch";
 import { renderScreens } from "../support/renderApp";
 
 const FACE = { size: 192, isRound: true };
@@ -15,9 +18,24 @@ export const renderWatch = (watch, phones = []) => {
   /** Resolves after the time for which a control that has just appeared ignores presses. */
   const findReadyButton = async (name) => {
     const button = await screen.findByRole("button", { name });
-    watch.scheduler.advanceTime(ROW_MOVE_GUARD_MS);
+    await flushPromises();
+    act(() => watch.scheduler.advanceTime(PRESS_GUARD_MS));
     return button;
   };
-  const pressReadyButton = async (name) => fireEvent.press(await findReadyButton(name));
+  // The handler's promise is not awaited, because it waits for the phone's response.
+  const pressReadyButton = async (name) => {
+    fireEvent.press(await findReadyButton(name));
+  };
   return [{ ...screen, findReadyButton, pressReadyButton }, ...phoneScreens];
+};
+
+/** Renders the watch app with its clock paused, on a fake phone that sends `queue`. */
+export const renderWithFakePhone = async (queue, watchOptions) => {
+  const watch = createFakeWatch(watchOptions);
+  watch.scheduler.pauseTime();
+  const phone = createFakePhone(watch.watchBridge);
+  await phone.sendQueue(queue);
+  const [screen] = renderWatch(watch);
+  await screen.findByRole("button", { name: "Send again" });
+  return { watch, phone, screen };
 };

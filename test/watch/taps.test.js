@@ -35,6 +35,20 @@ describe("taps", () => {
     expect(await getEventKinds(request)).toEqual(["created", "ack"]);
   });
 
+  test("a tap that reaches the phone 4 seconds late is dated from the tap", async () => {
+    const { phone, watch, row, advanceTime } = await startDevicesWithRequest(server, office);
+    await phone.goOffline();
+    const heldTap = watch.holdNextMessage("transition");
+    const tap = watch.client.transitionRequest(row, "ack");
+    const { message, deliver } = await heldTap;
+
+    advanceTime(4 * SECOND_MS);
+    deliver();
+    await tap;
+
+    expect(phone.getState().outboxEntries).toMatchObject([{ queuedAt: message.tappedAt }]);
+  });
+
   test("the loser of a race reads who took the request", async () => {
     const { watch, row, request } = await startDevicesWithRequest(server, office, {
       target: office.groupTarget,
@@ -43,12 +57,12 @@ describe("taps", () => {
 
     await watch.client.transitionRequest(row, "ack");
 
-    expect(watch.getNoticeTexts()).toEqual(["Already taken by Provider C"]);
+    expect(watch.getResultTexts()).toEqual(["Already taken by Provider C"]);
   });
 
   test.each([
     ["message", ["transition"]],
-    ["reply", ["result", "snapshot"]],
+    ["response", ["result", "snapshot"]],
   ])("a tap whose %s is lost takes effect once", async (_, droppedTypes) => {
     const { watch, row, request, advanceTime } = await startDevicesWithRequest(server, office);
     watch.setDroppedTypes(droppedTypes);
@@ -59,7 +73,7 @@ describe("taps", () => {
     advanceTime(5 * SECOND_MS);
     await tap;
 
-    expect(watch.getNoticeTexts()).toEqual(["You’re on the way"]);
+    expect(watch.getResultTexts()).toEqual(["You’re on the way"]);
     expect(await getEventKinds(request)).toEqual(["created", "ack"]);
   });
 
@@ -81,7 +95,7 @@ describe("taps", () => {
 
     await watch.client.transitionRequest(row, "ack");
 
-    expect(watch.getNoticeTexts()).toEqual(["No answer from your phone"]);
+    expect(watch.getResultTexts()).toEqual(["No answer from your phone"]);
   });
 
   test("a tap that fails after the watch app left the screen raises a notification", async () => {
@@ -94,7 +108,7 @@ describe("taps", () => {
 
     expect(watch.getAlerts().at(-1)).toMatchObject({
       title: "No answer from your phone",
-      body: "Not confirmed: Patient seated · Room 2",
+      body: "“On my way” not confirmed: Patient seated · Room 2",
     });
   });
 
@@ -108,10 +122,10 @@ describe("taps", () => {
     watch.setDroppedTypes([]);
     await watch.client.reconnect();
 
-    expect(watch.getNoticeTexts()).toEqual(["You’re on the way"]);
+    expect(watch.getResultTexts()).toEqual(["You’re on the way"]);
   });
 
-  test("a tap that starts a dead phone process takes effect", async () => {
+  test("a tap that starts a stopped phone process takes effect", async () => {
     const { phone, watch, row, request } = await startDevicesWithRequest(server, office);
     let tap;
 
@@ -134,7 +148,7 @@ describe("taps", () => {
     await phone.waitForStatus("online");
     await phone.waitForEmptyOutbox();
 
-    expect(watch.getNoticeTexts()).toEqual(["No answer from your phone"]);
+    expect(watch.getResultTexts()).toEqual(["No answer from your phone"]);
     expect(await getEventKinds(request)).toEqual(["created"]);
   });
 
@@ -144,7 +158,7 @@ describe("taps", () => {
 
     await watch.client.transitionRequest(row, "ack");
 
-    expect(watch.getNoticeTexts()).toEqual(["Pending"]);
+    expect(watch.getResultTexts()).toEqual(["Pending"]);
     expect(watch.getRows()).toMatchObject([{ status: "acknowledged", isPending: true }]);
   });
 
@@ -156,25 +170,25 @@ describe("taps", () => {
     await phone.replayOutbox();
     await flushPromises();
 
-    expect(watch.getNoticeTexts()).toEqual(["Done"]);
+    expect(watch.getResultTexts()).toEqual(["Done"]);
   });
 
-  test("a tap on a request that the phone no longer has is refused", async () => {
+  test("a tap on a request that the phone no longer has is rejected", async () => {
     const { watch, row } = await startDevicesWithRequest(server, office);
 
     await watch.client.transitionRequest({ ...row, clientId: randomUUID() }, "ack");
 
-    expect(watch.getNoticeTexts()).toEqual(["No longer in the queue"]);
+    expect(watch.getResultTexts()).toEqual(["No longer in the queue"]);
   });
 
-  test("a tap that arrives after a downgrade of the plan is refused", async () => {
+  test("a tap that arrives after a downgrade of the plan is rejected", async () => {
     const { watch, row } = await startDevicesWithRequest(server, office);
     await office.update({ plan: "basic" });
     await watch.waitForStatus("planExcluded");
 
     await watch.client.transitionRequest(row, "ack");
 
-    expect(watch.getNoticeTexts()).toEqual(["Not included in your office plan"]);
+    expect(watch.getResultTexts()).toEqual(["Not included in your office plan"]);
   });
 });
 
@@ -208,7 +222,7 @@ describe("a shared phone", () => {
 
     expect(watch.getState()).toMatchObject({
       status: "ready",
-      notices: [],
+      results: [],
       queue: { rows: [], results: [] },
     });
     expect(watch.getNotifications()).toEqual([]);

@@ -3,6 +3,8 @@ import { registerRootComponent } from "expo";
 import { StyleSheet, View } from "react-native";
 import { createMemoryWatch } from "../../../dev/watch/memoryWatch";
 import WatchFrame from "../../../dev/watch/WatchFrame";
+import { PRESS_GUARD_MS } from "../../../src/utils/pressGuard";
+import { timerScheduler } from "../../../src/utils/timerScheduler";
 import { createFakePhone } from "../../fakes/fakePhone";
 
 const FACES = {
@@ -12,18 +14,22 @@ const FACES = {
   "Square 192": { size: 192, isRound: false },
 };
 
-// Nothing times out or closes until the test runs the tasks, so every state stays for its picture.
+// Only press guards end by themselves. Other timers wait for `runTasks`, so each state stays for its screenshot.
 const tasks = new Set();
 const scheduler = {
   getTime: () => Date.now(),
-  schedule: (callback) => {
+  schedule: (callback, delayMs) => {
+    if (delayMs <= PRESS_GUARD_MS) return timerScheduler.schedule(callback, delayMs);
     tasks.add(callback);
     return () => tasks.delete(callback);
   },
 };
 const runTasks = () => [...tasks].forEach((task) => tasks.delete(task) && task());
 
-const watch = createMemoryWatch({ scheduler, createId: () => crypto.randomUUID() });
+// Several states follow from an error, and a browser test fails on `console.error`.
+const logError = (error, message) => console.info(message, error);
+
+const watch = createMemoryWatch({ scheduler, createId: () => crypto.randomUUID(), logError });
 window.gallery = { watch, phone: createFakePhone(watch.watchBridge), runTasks };
 
 const Gallery = () => (

@@ -12,7 +12,7 @@ import { timerScheduler } from "../../../src/utils/timerScheduler";
 
 const requestNotificationPermission = async () => {
   const result = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-  // Android shows no dialog after two refusals, and none before Wear OS 4.
+  // Android shows no dialog after two denials, and none before Wear OS 4.
   if (result === PermissionsAndroid.RESULTS.NEVER_ASK_AGAIN) await Linking.openSettings();
 };
 
@@ -24,7 +24,8 @@ const subscribeToBackButton = (listener) => {
   return () => subscription.remove();
 };
 
-export const createWatchAdapters = () => ({
+export const createWatchAdapters = ({ logError }) => ({
+  logError,
   bridge: createBridgeToPhone(watchBridgeModule),
   device: {
     ...createWatchDevice(watchBridgeModule),

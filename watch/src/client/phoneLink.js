@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { SECOND_MS } from "../../../src/constants/durations";
 import { WATCH_REQUEST_ATTEMPT_COUNT, WATCH_REQUEST_TIMEOUT_MS } from "../../../src/watchProtocol/constants";
-import { encodeMessage, parsePhoneMessage } from "../../../src/watchProtocol/messages";
+import { encodeMessage } from "../../../src/watchProtocol/messages";
 
 const SYNC_INTERVAL_MS = 10 * SECOND_MS;
 const MAX_CLOCK_ERROR_MS = 2 * SECOND_MS;
@@ -10,15 +10,21 @@ const isNewer = (snapshot, otherSnapshot) =>
   snapshot?.relayId === otherSnapshot.relayId && snapshot.version > otherSnapshot.version;
 
 /**
- * Keeps the phone's latest snapshot while the app is on the screen. Its store holds a `status`, and the
- * snapshot's `memberId` and `queue`. Only a reply proves that a snapshot is current, because a pushed one
- * may have been delayed; so replies alone connect, set the clock and introduce a restarted phone.
+ * Holds the phone's latest snapshot while the app is on the screen. A pushed snapshot may have been delayed,
+ * so only the response to a sync establishes the connection, sets the clock and introduces a new `relayId`.
  *
- * `status` is the snapshot's, or without one "connecting", "disconnected", "missingApp", "neverOpened",
- * "notResponding" or "incompatible". `queue` is null unless it is "ready".
+ * The store's `status` is the snapshot's, or without one "connecting", "disconnected", "missingApp",
+ * "neverOpened", "notResponding" or "incompatible", and `queue` is then null. `memberId` and `failureChannel`
+ * keep the values of the last snapshot.
  */
-export const createPhoneLink = ({ bridge, device, scheduler }) => {
-  const store = createStore(() => ({ status: "connecting", memberId: null, queue: null }));
+export const createPhoneLink = ({ adapters, parsePhoneMessage, onRejections }) => {
+  const { bridge, device, scheduler, logError } = adapters;
+  const store = createStore(() => ({
+    status: "connecting",
+    memberId: null,
+    failureChannel: null,
+    queue: null,
+  }));
   let currentSnapshot = null;
   let pushedSnapshot = null;
   let clockOffsetMs = 0;
@@ -35,12 +41,12 @@ export const createPhoneLink = ({ bridge, device, scheduler }) => {
 
   const showSnapshot = (snapshot) => {
     currentSnapshot = snapshot;
-    const { status, memberId, queue } = snapshot;
+    const { status, memberId, failureChannel, queue } = snapshot;
     device.saveIsSetUp(status !== "neverOpened");
-    store.setState({ status, memberId, queue });
+    store.setState({ status, memberId, failureChannel, queue });
   };
 
-  const handleReply = (text) => {
+  const handleResponse = (text) => {
     const snapshot = parsePhoneMessage(text);
     if (snapshot?.type !== "snapshot") {
       dropSnapshot("incompatible");
@@ -48,17 +54,22 @@ export const createPhoneLink = ({ bridge, device, scheduler }) => {
     }
     clockOffsetMs = snapshot.serverTime - scheduler.getTime();
     showSnapshot(isNewer(pushedSnapshot, snapshot) ? pushedSnapshot : snapshot);
+    onRejections(snapshot.rejections);
   };
 
-  /** `replyText` is null when the phone is unreachable or has not answered. */
+  /** `responseText` is null when the phone is unreachable or has not responded. */
   const requestSnapshot = async () => {
-    const peerStatus = await bridge.getPeerStatus();
-    if (peerStatus !== "reachable") return { peerStatus, replyText: null };
-    const text = encodeMessage({ type: "sync", areNotificationsEnabled: device.areNotificationsEnabled() });
-    return {
-      peerStatus,
-      replyText: await bridge.sendRequest(text, WATCH_REQUEST_TIMEOUT_MS).catch(() => null),
-    };
+    let peerStatus = "disconnected";
+    try {
+      peerStatus = await bridge.getPeerStatus();
+      if (peerStatus !== "reachable") return { peerStatus, responseText: null };
+      const { areNotificationsEnabled, isCharging, isLocked } = device.readSystemState();
+      const text = encodeMessage({ type: "sync", areNotificationsEnabled, isCharging, isLocked });
+      return { peerStatus, responseText: await bridge.sendRequest(text, WATCH_REQUEST_TIMEOUT_MS) };
+    } catch (error) {
+      logError(error, "Requesting a snapshot failed");
+      return { peerStatus, responseText: null };
+    }
   };
 
   /** Replaces a sync that is in progress. */
@@ -66,13 +77,13 @@ export const createPhoneLink = ({ bridge, device, scheduler }) => {
     cancelNextSync?.();
     const request = requestSnapshot();
     activeSync = request;
-    const { peerStatus, replyText } = await request;
+    const { peerStatus, responseText } = await request;
     if (activeSync !== request) return;
     activeSync = null;
     cancelNextSync = scheduler.schedule(() => sync(), SYNC_INTERVAL_MS);
 
-    if (replyText !== null) {
-      handleReply(replyText);
+    if (responseText !== null) {
+      handleResponse(responseText);
     } else if (peerStatus !== "reachable") {
       dropSnapshot(peerStatus);
     } else if (attemptNumber < WATCH_REQUEST_ATTEMPT_COUNT) {

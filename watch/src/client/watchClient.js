@@ -1,49 +1,57 @@
 import { createStore } from "zustand/vanilla";
-import { createActionSender } from "./actionSender";
-import { createNotices } from "./notices";
 import { createPhoneLink } from "./phoneLink";
+import { createPhoneMessageParser } from "./phoneMessageParser";
+import { createTapResults } from "./tapResults";
+import { createTapSender } from "./tapSender";
 
 /**
- * Everything that the watch app does, without React. Its store joins those of the link, the action sender
- * and the notices with the watch's own settings. The entry point hands in the adapters.
+ * The watch app's logic, without React. Its store merges the stores of its three parts with the watch's
+ * system settings. The entry point hands in the `adapters`.
  */
-export const createWatchClient = ({ bridge, device, scheduler }) => {
-  const link = createPhoneLink({ bridge, device, scheduler });
-  const notices = createNotices(device);
-  const actionSender = createActionSender({ bridge, device, link, notices });
+export const createWatchClient = (adapters) => {
+  const { device, scheduler, logError } = adapters;
+  const parsePhoneMessage = createPhoneMessageParser(logError);
+  const link = createPhoneLink({
+    adapters,
+    parsePhoneMessage,
+    onRejections: (rejections) => rejections.forEach(results.showResult),
+  });
+  const results = createTapResults({ device, link });
+  const tapSender = createTapSender({ adapters, parsePhoneMessage, link, results });
   const store = createStore(() => ({ areNotificationsEnabled: true, isSystemMotionReduced: false }));
   let isStarted = false;
 
-  for (const source of [link.store, notices.store, actionSender.store]) {
+  for (const source of [link.store, results.store, tapSender.store]) {
     store.setState(source.getState());
     source.subscribe((state) => store.setState(state));
   }
 
   const readSystemSettings = async () => {
     device.updateMirroring();
-    store.setState({ areNotificationsEnabled: device.areNotificationsEnabled() });
+    const { areNotificationsEnabled } = device.readSystemState();
+    store.setState({ areNotificationsEnabled });
     store.setState({ isSystemMotionReduced: await device.isMotionReduced() });
   };
 
   const enableNotifications = async () => {
     await device.requestNotificationPermission();
     await readSystemSettings();
-    // The phone learns of the permission from a sync.
+    // A sync reports the permission to the phone.
     if (isStarted) await link.reconnect();
   };
 
-  /** Call whenever the app comes to the screen. Resolves after the first sync. */
+  /** Call whenever the app enters the foreground. Resolves after the first sync. */
   const start = async () => {
     if (isStarted) return;
     isStarted = true;
-    notices.setScreenVisible(true);
+    results.setScreenVisible(true);
     await Promise.all([readSystemSettings(), link.start()]);
   };
 
-  /** Call when the app leaves the screen. Taps in flight continue. */
+  /** Call when the app enters the background. Taps that await a response continue. */
   const stop = () => {
     isStarted = false;
-    notices.setScreenVisible(false);
+    results.setScreenVisible(false);
     link.stop();
   };
 
@@ -51,8 +59,9 @@ export const createWatchClient = ({ bridge, device, scheduler }) => {
     store,
     device,
     scheduler,
-    ...actionSender.actions,
-    dismissNotice: notices.dismissNotice,
+    logError,
+    ...tapSender.actions,
+    dismissResult: results.dismissResult,
     getServerTime: link.getServerTime,
     reconnect: link.reconnect,
     enableNotifications,

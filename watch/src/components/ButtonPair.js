@@ -4,14 +4,14 @@ import { useFace } from "../hooks/useWatchClient";
 
 const MIN_SIDE_BY_SIDE_SIZE = 160;
 
-/** Two equal halves, side by side or, with a large font, stacked. */
+/** Two equal halves, side by side or, with a large font, stacked. Without `second`, `first` fills the width. */
 const ButtonPair = ({ first, second }) => {
   const isStacked = useFace().size / useWindowDimensions().fontScale < MIN_SIDE_BY_SIDE_SIZE;
   const halfStyle = [styles.half, !isStacked && styles.rowHalf];
   return (
     <View style={[styles.pair, !isStacked && styles.row]}>
       <View style={halfStyle}>{first}</View>
-      <View style={halfStyle}>{second}</View>
+      {second && <View style={halfStyle}>{second}</View>}
     </View>
   );
 };

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { createStore } from "zustand/vanilla";
 import { SECOND_MS } from "../../../src/constants/durations";
 import { ClockContext } from "../hooks/useClock";
 import { useWatchClient } from "../hooks/useWatchClient";
@@ -7,10 +8,10 @@ const readClock = (client) => ({ serverTime: client.getServerTime(), watchTime: 
 
 const ClockProvider = ({ children }) => {
   const client = useWatchClient();
-  const [clock, setClock] = useState(() => readClock(client));
+  const [clockStore] = useState(() => createStore(() => readClock(client)));
 
   useEffect(() => {
-    const updateClock = () => setClock(readClock(client));
+    const updateClock = () => clockStore.setState(readClock(client));
     const intervalId = setInterval(updateClock, SECOND_MS);
     // A snapshot can change the offset to the server's clock.
     const unsubscribe = client.store.subscribe(updateClock);
@@ -18,9 +19,9 @@ const ClockProvider = ({ children }) => {
       unsubscribe();
       clearInterval(intervalId);
     };
-  }, [client]);
+  }, [client, clockStore]);
 
-  return <ClockContext value={clock}>{children}</ClockContext>;
+  return <ClockContext value={clockStore}>{children}</ClockContext>;
 };
 
 export default ClockProvider;

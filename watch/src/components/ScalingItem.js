@@ -4,7 +4,7 @@ import { useFace, useIsMotionReduced } from "../hooks/useWatchClient";
 import { ScrollContext } from "./WatchLayout";
 
 // An item's centre as a fraction of the face's height, from the bottom edge up, and its scale there.
-const CENTER_POSITIONS = [1.2, 0.95, 0.74, 0.24, 0.03, -0.2];
+const CENTER_POSITIONS = [1.2, 0.95, 0.7, 0.28, 0.03, -0.2];
 const SCALES = [0.6, 0.76, 1, 1, 0.76, 0.6];
 
 /** An item in `WatchLayout` that shrinks towards the narrow top and bottom of a round face. */

@@ -6,17 +6,18 @@ export const STALE_QUEUE_TITLES = { offline: "Phone offline", connecting: "Phone
 
 export const formatLastSync = ({ lastSyncText }) => `Last synced at ${lastSyncText}`;
 
-/** Marks a queue that the phone cannot keep current. */
-const StaleQueueBanner = ({ queue }) => (
-  <View aria-live="polite" style={styles.banner}>
-    <WatchText variant="label" color="warning" isCentered>
-      {STALE_QUEUE_TITLES[queue.connection]}
-    </WatchText>
-    <WatchText color="warning" isCentered>
-      {formatLastSync(queue)}
-    </WatchText>
-  </View>
-);
+/** Renders nothing while the phone is connected to the server. */
+const StaleQueueBanner = ({ queue }) =>
+  queue.connection !== "live" && (
+    <View aria-live="polite" style={styles.banner}>
+      <WatchText variant="label" color="warning" isCentered>
+        {STALE_QUEUE_TITLES[queue.connection]}
+      </WatchText>
+      <WatchText color="warning" isCentered>
+        {formatLastSync(queue)}
+      </WatchText>
+    </View>
+  );
 
 const styles = StyleSheet.create({
   banner: {

@@ -1,48 +1,70 @@
-import { StyleSheet } from "react-native";
-import { ANSWER_LABELS } from "../../../src/constants/answers";
-import { useIsSending } from "../hooks/useWatchClient";
+import { StyleSheet, View } from "react-native";
+import { useIsSending, useWatchClient } from "../hooks/useWatchClient";
 import ButtonPair from "./ButtonPair";
 import PillButton from "./PillButton";
 import WatchText from "./WatchText";
 
-/** The answer takes the position of "On my way" and Done stays, so a double tap cannot finish the request. */
-const WatchAnswerButtons = ({ row, onAction }) => {
-  const isSending = useIsSending(row.clientId);
-  const isPending = isSending || row.isPending;
-  const subject = `${row.signalLabel}, ${row.roomName}`;
+const findButton = (row, action) => row.actions.find((button) => button.action === action);
 
-  const acknowledgeButton = (
+/** False for a request that a teammate has acknowledged. */
+export const hasAnswerButtons = (row) => row.isPending || findButton(row, "done") !== undefined;
+
+/** Returns the buttons of `row` that `WatchAnswerButtons` does not show. */
+export const getOtherButtons = (row) => {
+  const shownActions = row.isPending ? ["done"] : ["ack", "done"];
+  return row.actions.filter(({ action }) => !shownActions.includes(action));
+};
+
+const PendingStatus = ({ actionLabel }) => (
+  <View style={styles.status}>
+    <WatchText variant="label" color="warning" isCentered>
+      Pending
+    </WatchText>
+    {actionLabel && (
+      <WatchText color="warning" isCentered numberOfLines={2}>
+        “{actionLabel}”
+      </WatchText>
+    )}
+  </View>
+);
+
+/** The status replaces "On my way" and Done keeps its position, so a double tap cannot finish the request. */
+const WatchAnswerButtons = ({ row }) => {
+  const { transitionRequest } = useWatchClient();
+  const isSending = useIsSending(row.clientId);
+  const acknowledgeButton = findButton(row, "ack");
+  const doneButton = findButton(row, "done");
+
+  const renderButton = ({ action, label }, variant) => (
     <PillButton
-      label={ANSWER_LABELS.ack}
-      aria-label={`${ANSWER_LABELS.ack}: ${subject}`}
-      onPress={() => onAction(row, "ack")}
+      label={label}
+      aria-label={`${label}: ${row.signalLabel}, ${row.roomName}`}
+      variant={isSending ? "neutral" : variant}
+      disabled={isSending}
+      onPress={() => transitionRequest(row, action)}
     />
   );
-  const answer = (
-    <WatchText variant="label" color={isPending ? "warning" : "info"} isCentered style={styles.answer}>
-      {isPending ? "Pending" : row.assigneeText}
-    </WatchText>
-  );
-  const doneVariant = row.status === "waiting" ? "successTonal" : "success";
+
+  const renderStatusOrButton = () => {
+    if (isSending || row.isPending) return <PendingStatus actionLabel={row.pendingLabel} />;
+    if (acknowledgeButton) return renderButton(acknowledgeButton, "primary");
+    return (
+      <WatchText variant="label" color="info" isCentered style={styles.status}>
+        {row.assigneeText}
+      </WatchText>
+    );
+  };
 
   return (
     <ButtonPair
-      first={row.actions.includes("ack") && !isSending ? acknowledgeButton : answer}
-      second={
-        <PillButton
-          label={ANSWER_LABELS.done}
-          aria-label={`${ANSWER_LABELS.done}: ${subject}`}
-          variant={isSending ? "neutral" : doneVariant}
-          disabled={isSending}
-          onPress={() => onAction(row, "done")}
-        />
-      }
+      first={renderStatusOrButton()}
+      second={doneButton && renderButton(doneButton, row.status === "waiting" ? "successTonal" : "success")}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  answer: { alignSelf: "center", maxWidth: "80%" },
+  status: { alignSelf: "center", maxWidth: "88%" },
 });
 
 export default WatchAnswerButtons;

@@ -1,27 +1,14 @@
-import { Image } from "react-native";
+import { Ionicons } from "@react-native-vector-icons/ionicons";
 import { watchColors } from "../../../src/constants/watchTheme";
 
-const ICON_SOURCES = {
-  alert: require("../../assets/alert.png"),
-  bell: require("../../assets/bell.png"),
-  checkmark: require("../../assets/checkmark.png"),
-  clock: require("../../assets/clock.png"),
-  download: require("../../assets/download.png"),
-  lock: require("../../assets/lock.png"),
-  offline: require("../../assets/offline.png"),
-  person: require("../../assets/person.png"),
-  phone: require("../../assets/phone.png"),
-  send: require("../../assets/send.png"),
-};
-
-/** Decorative: the text beside it carries the meaning. */
-const WatchIcon = ({ name, size, color }) => (
-  <Image
+/** Hidden from screen readers. Its fixed width keeps the layout stable while the font loads. */
+const WatchIcon = ({ name, size, color, style }) => (
+  <Ionicons
     aria-hidden
-    source={ICON_SOURCES[name]}
-    tintColor={watchColors[color]}
-    fadeDuration={0}
-    style={{ width: size, height: size }}
+    name={name}
+    size={size}
+    color={watchColors[color] ?? color}
+    style={[{ width: size }, style]}
   />
 );
 

@@ -6,18 +6,21 @@ import WatchText from "./WatchText";
 
 const ICON_SIZE_FRACTION = 0.15;
 
-/** An icon, a title and help in the middle of the face, above `children`. Without `icon` it shows a spinner. */
-const WatchMessage = ({ icon, color = "info", title, help, children }) => {
+/** A centred title and help above `children`. `color` applies to the icon or the spinner, or else to the title. */
+const WatchMessage = ({ icon, isLoading, color = "info", title, help, children }) => {
   const iconSize = Math.round(useFace().size * ICON_SIZE_FRACTION);
   return (
     <View style={styles.container}>
       <View aria-live="polite" style={styles.texts}>
-        {icon ? (
-          <WatchIcon name={icon} size={iconSize} color={color} />
-        ) : (
-          <ActivityIndicator aria-hidden size={iconSize} color={watchColors[color]} />
-        )}
-        <WatchText role="heading" variant="title" isCentered style={styles.text}>
+        {icon && <WatchIcon name={icon} size={iconSize} color={color} />}
+        {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={watchColors[color]} />}
+        <WatchText
+          role="heading"
+          variant="title"
+          color={icon || isLoading ? "text" : color}
+          isCentered
+          style={styles.text}
+        >
           {title}
         </WatchText>
         {Boolean(help) && (

@@ -1,17 +1,17 @@
 import { StyleSheet } from "react-native";
-import { getWaitMs, getWaitSeverity } from "../../../src/domain/lateness";
+import { getLateness, getWaitMs } from "../../../src/domain/lateness";
 import { formatWaitTime } from "../../../src/utils/time";
 import { useClock } from "../hooks/useClock";
 import WatchText from "./WatchText";
 
-const SEVERITY_COLORS = { normal: "text", warning: "warning", critical: "error" };
+export const LATENESS_COLORS = { normal: "text", warning: "warning", critical: "error" };
 
 const WatchTimer = ({ row }) => {
-  const waitMs = getWaitMs(row, useClock().serverTime);
-  const color = SEVERITY_COLORS[getWaitSeverity(row.status, waitMs)];
+  const waitText = useClock(({ serverTime }) => formatWaitTime(getWaitMs(row, serverTime)));
+  const lateness = useClock(({ serverTime }) => getLateness(row, serverTime));
   return (
-    <WatchText role="timer" variant="label" color={color} style={styles.timer}>
-      {formatWaitTime(waitMs)}
+    <WatchText role="timer" variant="label" color={LATENESS_COLORS[lateness]} style={styles.timer}>
+      {waitText}
     </WatchText>
   );
 };

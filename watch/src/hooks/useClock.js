@@ -1,6 +1,10 @@
 import { createContext, useContext } from "react";
+import { useStore } from "zustand";
 
 export const ClockContext = createContext(null);
 
-/** Returns `serverTime` and `watchTime` in epoch milliseconds, and renders again every second. */
-export const useClock = () => useContext(ClockContext);
+/**
+ * Calls `selector` every second with `serverTime` and `watchTime`, in epoch milliseconds. The component
+ * renders again only when the result changes.
+ */
+export const useClock = (selector) => useStore(useContext(ClockContext), selector);

@@ -1,63 +1,62 @@
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { watchColors } from "../../../src/constants/watchTheme";
-import { useBackGesture } from "../hooks/useBackGesture";
+import WatchFace from "../components/WatchFace";
 import { useWatchClient, useWatchState } from "../hooks/useWatchClient";
 import ConnectionScreen from "../screens/ConnectionScreen";
-import NoticeScreen from "../screens/NoticeScreen";
+import ResultScreen from "../screens/ResultScreen";
 import SendAgainScreen from "../screens/SendAgainScreen";
 import WatchReceivedScreen from "../screens/WatchReceivedScreen";
 import WatchRequestScreen from "../screens/WatchRequestScreen";
-import ScreenTransition from "./ScreenTransition";
+import WatchStatusScreen from "../screens/WatchStatusScreen";
+import ScreenLayer from "./ScreenLayer";
 
-const RECEIVED_ROUTE = { name: "received" };
-const SEND_ROUTE = { name: "send" };
-
-/** Shows one screen: the oldest notice, else the connection's state, else the chosen route. */
+/**
+ * Stacks up to three screens: Received or the connection's state, the screen of `route`, and the oldest
+ * result. A covered screen stays mounted, so that it keeps its scroll offset.
+ */
 const WatchNavigator = () => {
-  const { device, dismissNotice } = useWatchClient();
+  const { device, dismissResult } = useWatchClient();
   const status = useWatchState((state) => state.status);
   const queue = useWatchState((state) => state.queue);
-  const notice = useWatchState((state) => state.notices[0]);
-  const [route, setRoute] = useState(RECEIVED_ROUTE);
-  const openRow = queue?.rows.find(({ clientId }) => clientId === route.clientId);
-
-  // A request that ends closes its screen, and the app always reopens on Received.
-  const isRouteStale = route === SEND_ROUTE ? !queue : route !== RECEIVED_ROUTE && !openRow;
-  if (isRouteStale) setRoute(RECEIVED_ROUTE);
+  const result = useWatchState((state) => state.results[0]);
+  const [route, setRoute] = useState(null);
 
   const goBack = useCallback(() => {
-    if (notice) dismissNotice(notice);
-    else if (route === RECEIVED_ROUTE) device.exitApp();
-    else setRoute(RECEIVED_ROUTE);
-  }, [device, dismissNotice, notice, route]);
-  const gestureProps = useBackGesture(goBack);
+    if (result) dismissResult(result);
+    else if (route) setRoute(null);
+    else device.exitApp();
+  }, [device, dismissResult, result, route]);
 
-  const renderScreen = () => {
-    if (notice) return <NoticeScreen key={notice.message.clientId} notice={notice} />;
-    if (!queue) return <ConnectionScreen key="connection" status={status} />;
-    if (route === SEND_ROUTE) return <SendAgainScreen key="send" queue={queue} />;
-    if (openRow) return <WatchRequestScreen key="request" queue={queue} row={openRow} />;
-    return (
-      <WatchReceivedScreen
-        key="received"
-        queue={queue}
-        onOpenRequest={({ clientId }) => setRoute({ name: "request", clientId })}
-        onOpenSend={() => setRoute(SEND_ROUTE)}
-      />
-    );
+  const renderRoute = () => {
+    if (!route || !queue) return null;
+    if (route.name === "send") return <SendAgainScreen queue={queue} />;
+    if (route.name === "status") {
+      return <WatchStatusScreen availability={queue.availability} onClose={() => setRoute(null)} />;
+    }
+    const row = queue.rows.find(({ clientId }) => clientId === route.clientId);
+    return row ? <WatchRequestScreen queue={queue} row={row} /> : null;
   };
-  const screen = renderScreen();
+  const routeScreen = renderRoute();
+
+  // The route ends with its request or with the queue, so the app always resumes on Received.
+  if (route && !routeScreen) setRoute(null);
 
   return (
-    <View style={styles.face} {...gestureProps}>
-      <ScreenTransition key={screen.key}>{screen}</ScreenTransition>
-    </View>
+    <WatchFace onBack={goBack}>
+      <ScreenLayer key={queue ? "received" : "connection"} isCovered={Boolean(routeScreen || result)}>
+        {queue ? (
+          <WatchReceivedScreen queue={queue} navigateTo={setRoute} />
+        ) : (
+          <ConnectionScreen status={status} />
+        )}
+      </ScreenLayer>
+      {routeScreen && <ScreenLayer isCovered={Boolean(result)}>{routeScreen}</ScreenLayer>}
+      {result && (
+        <ScreenLayer key={result.clientId}>
+          <ResultScreen result={result} />
+        </ScreenLayer>
+      )}
+    </WatchFace>
   );
 };
-
-const styles = StyleSheet.create({
-  face: { flex: 1, overflow: "hidden", userSelect: "none", backgroundColor: watchColors.background },
-});
 
 export default WatchNavigator;

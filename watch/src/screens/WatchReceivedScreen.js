@@ -1,61 +1,73 @@
-import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+import { useRowPositions } from "../../../src/utils/usePressGuard";
 import PillButton from "../components/PillButton";
 import ScalingItem from "../components/ScalingItem";
-import SignalCard from "../components/SignalCard";
 import StaleQueueBanner, { STALE_QUEUE_TITLES, formatLastSync } from "../components/StaleQueueBanner";
-import WatchAnswerButtons from "../components/WatchAnswerButtons";
-import WatchLayout from "../components/WatchLayout";
+import StatusHeader from "../components/StatusHeader";
+import TitleHeader from "../components/TitleHeader";
+import WatchLayout, { ITEM_GAP } from "../components/WatchLayout";
 import WatchMessage from "../components/WatchMessage";
+import WatchPressGuard from "../components/WatchPressGuard";
+import WatchRequestRow from "../components/WatchRequestRow";
 import WatchText from "../components/WatchText";
-import WatchTimer from "../components/WatchTimer";
-import { useRowPressGuard } from "../hooks/usePressGuard";
 import { useWatchClient, useWatchState } from "../hooks/useWatchClient";
 
-const EMPTY_TITLE = "Nothing waiting";
+const HEADER_KEY = "header";
 
-const canAnswer = ({ actions }) => actions.includes("done");
+/** Returns null for an empty queue, whose message is its heading. */
+const formatTitle = ({ waitingCount, rows, omittedCount }) => {
+  if (rows.length === 0) return null;
+  if (waitingCount > 0) return `${waitingCount} waiting`;
+  const pendingCount = rows.filter(({ isPending }) => isPending).length;
+  return pendingCount > 0 ? `${pendingCount} pending` : `${rows.length + omittedCount} answered`;
+};
 
-const formatSummary = (row) =>
-  `${row.senderName} · ${(!canAnswer(row) && row.assigneeText) || row.targetText}`;
-
-const formatTitle = ({ waitingCount }) => (waitingCount === 0 ? EMPTY_TITLE : `${waitingCount} waiting`);
-
-/** An empty queue that is not live says nothing about what is waiting now. */
+/** An empty queue that is not live may be out of date, so it does not read "Nothing waiting". */
 const getEmptyMessage = (queue) =>
   queue.connection === "live"
-    ? { icon: "checkmark", color: "success", title: EMPTY_TITLE }
+    ? { icon: "checkmark-circle-outline", color: "success", title: "Nothing waiting" }
     : {
-        icon: "offline",
+        icon: "cloud-offline-outline",
         color: "warning",
         title: STALE_QUEUE_TITLES[queue.connection],
         help: formatLastSync(queue),
       };
 
-const WatchReceivedScreen = ({ queue, onOpenRequest, onOpenSend }) => {
-  const { transitionRequest, enableNotifications } = useWatchClient();
+const WatchReceivedScreen = ({ queue, navigateTo }) => {
+  const { enableNotifications } = useWatchClient();
   const areNotificationsEnabled = useWatchState((state) => state.areNotificationsEnabled);
-  const isLive = queue.connection === "live";
-  const guardPress = useRowPressGuard(
-    queue.rows.map((row) => ({ key: row.clientId, hasButtons: canAnswer(row) })),
-    `${isLive}/${areNotificationsEnabled}`,
-  );
+  const { rows, availability } = queue;
+  const { positionKeys, recordLayout } = useRowPositions([HEADER_KEY, ...rows.map((row) => row.clientId)]);
+  const [, ...rowPositionKeys] = positionKeys;
 
+  const title = formatTitle(queue);
+  const header = availability ? (
+    <StatusHeader title={title} availability={availability} onPress={() => navigateTo({ name: "status" })} />
+  ) : (
+    <TitleHeader title={title} />
+  );
   const alertsButton = !areNotificationsEnabled && (
     <PillButton
       label="Turn on alerts"
-      icon="bell"
+      icon="notifications"
       variant="warningTonal"
       isCompact
       onPress={enableNotifications}
     />
   );
   const sendButton = (
-    <PillButton label="Send again" icon="send" variant="neutral" isCompact onPress={onOpenSend} />
+    <PillButton
+      label="Send again"
+      icon="paper-plane"
+      variant="neutral"
+      isCompact
+      onPress={() => navigateTo({ name: "send" })}
+    />
   );
 
-  if (queue.rows.length === 0) {
+  if (rows.length === 0) {
     return (
-      <WatchLayout>
+      <WatchLayout header={header}>
         <WatchMessage {...getEmptyMessage(queue)}>
           {alertsButton}
           {sendButton}
@@ -64,27 +76,28 @@ const WatchReceivedScreen = ({ queue, onOpenRequest, onOpenSend }) => {
     );
   }
 
-  return (
-    <WatchLayout title={isLive && formatTitle(queue)} isList>
-      {!isLive && <StaleQueueBanner queue={queue} />}
+  const listHeader = (
+    <View style={styles.group} onLayout={(event) => recordLayout(HEADER_KEY, event)}>
+      {header}
+      <StaleQueueBanner queue={queue} />
       {alertsButton}
-      {queue.rows.map((row) => (
-        <Fragment key={row.clientId}>
-          <ScalingItem>
-            <SignalCard
-              item={row}
-              trailing={<WatchTimer row={row} />}
-              summary={formatSummary(row)}
-              accessibilityHint="Opens the request"
-              onPress={guardPress(row.clientId, () => onOpenRequest(row))}
-            />
-          </ScalingItem>
-          {canAnswer(row) && (
-            <ScalingItem>
-              <WatchAnswerButtons row={row} onAction={guardPress(row.clientId, transitionRequest)} />
-            </ScalingItem>
-          )}
-        </Fragment>
+    </View>
+  );
+
+  return (
+    <WatchLayout header={listHeader} isList>
+      {rows.map((row, index) => (
+        <WatchPressGuard
+          key={row.clientId}
+          positionKey={rowPositionKeys[index]}
+          style={styles.group}
+          onLayout={(event) => recordLayout(row.clientId, event)}
+        >
+          <WatchRequestRow
+            row={row}
+            onPress={() => navigateTo({ name: "request", clientId: row.clientId })}
+          />
+        </WatchPressGuard>
       ))}
       {queue.omittedCount > 0 && (
         <WatchText color="mutedText" isCentered>
@@ -95,5 +108,9 @@ const WatchReceivedScreen = ({ queue, onOpenRequest, onOpenSend }) => {
     </WatchLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  group: { gap: ITEM_GAP },
+});
 
 export default WatchReceivedScreen;

@@ -1,25 +1,25 @@
 import { StyleSheet, View } from "react-native";
 import PillButton from "../components/PillButton";
+import ScalingItem from "../components/ScalingItem";
 import SignalLabel from "../components/SignalLabel";
 import StaleQueueBanner from "../components/StaleQueueBanner";
-import WatchAnswerButtons from "../components/WatchAnswerButtons";
-import WatchLayout from "../components/WatchLayout";
+import WatchAnswerButtons, { getOtherButtons, hasAnswerButtons } from "../components/WatchAnswerButtons";
+import WatchLayout, { ITEM_GAP } from "../components/WatchLayout";
+import WatchPressGuard from "../components/WatchPressGuard";
 import WatchText from "../components/WatchText";
 import WatchTimer from "../components/WatchTimer";
-import { useScreenPressGuard } from "../hooks/usePressGuard";
 import { useWatchClient } from "../hooks/useWatchClient";
 
 const LONG_ROOM_NAME_LENGTH = 14;
 
 const WatchRequestScreen = ({ queue, row }) => {
-  const isLive = queue.connection === "live";
-  const canAnswer = row.actions.includes("done");
-  const guardPress = useScreenPressGuard(`${isLive}/${canAnswer}`);
-  const transitionRequest = guardPress(useWatchClient().transitionRequest);
+  const { transitionRequest } = useWatchClient();
+  // The banner and each field of the row can move or replace the buttons.
+  const positionKey = JSON.stringify([queue.connection, row]);
 
   return (
     <WatchLayout isList>
-      {!isLive && <StaleQueueBanner queue={queue} />}
+      <StaleQueueBanner queue={queue} />
       <View style={styles.fields}>
         <SignalLabel item={row} isCentered style={styles.signal} />
         <WatchText
@@ -34,36 +34,34 @@ const WatchRequestScreen = ({ queue, row }) => {
           <WatchTimer row={row} />
         </WatchText>
         <WatchText color="mutedText" isCentered>
-          {row.senderName} · {row.targetText}
+          {row.summaryText}
         </WatchText>
       </View>
-      {canAnswer ? (
-        <WatchAnswerButtons row={row} onAction={transitionRequest} />
-      ) : (
-        <WatchText variant="label" color="info" isCentered>
-          {row.assigneeText}
-        </WatchText>
-      )}
-      {Boolean(row.note) && (
-        <WatchText color="mutedText" isCentered style={styles.note}>
-          {row.note}
-        </WatchText>
-      )}
-      {row.actions.includes("release") && (
-        <PillButton
-          label="Return to queue"
-          variant="neutral"
-          isCompact
-          onPress={() => transitionRequest(row, "release")}
-        />
-      )}
+      <WatchPressGuard positionKey={positionKey} style={styles.controls}>
+        {hasAnswerButtons(row) && (
+          <ScalingItem>
+            <WatchAnswerButtons row={row} />
+          </ScalingItem>
+        )}
+        {Boolean(row.note) && (
+          <WatchText isCentered style={styles.note}>
+            {row.note}
+          </WatchText>
+        )}
+        {getOtherButtons(row).map(({ action, label }) => (
+          <ScalingItem key={action}>
+            <PillButton label={label} variant="neutral" onPress={() => transitionRequest(row, action)} />
+          </ScalingItem>
+        ))}
+      </WatchPressGuard>
     </WatchLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  fields: { gap: 1, paddingHorizontal: "3%", paddingVertical: 5 },
-  signal: { paddingHorizontal: "14%" },
+  fields: { gap: 1, paddingHorizontal: "3%", paddingVertical: 3 },
+  signal: { paddingHorizontal: "10%" },
+  controls: { gap: ITEM_GAP },
   note: { paddingHorizontal: "18%" },
 });
 
