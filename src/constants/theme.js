@@ -26,7 +26,6 @@ export const lightColors = {
   chartBar: "#8FBDEC",
   logoAccent: "#2E9E4F",
   shadow: "rgba(16, 24, 40, 0.14)",
-  floatingShadow: "rgba(16, 24, 40, 0.3)",
   backdrop: "rgba(16, 24, 40, 0.5)",
   // Each intent is a text colour and the fill that it is readable on.
   info: "#1565C0",
@@ -65,7 +64,6 @@ export const darkColors = {
   inversePrimary: "#0D47A1",
   chartBar: "#35608F",
   shadow: "rgba(0, 0, 0, 0.5)",
-  floatingShadow: "rgba(0, 0, 0, 0.6)",
   backdrop: "rgba(0, 0, 0, 0.65)",
   info: "#90CAF9",
   infoFill: "#16324F",

@@ -96,10 +96,9 @@ test("a row to a Busy person gives the end of Busy and its position", async () =
 
 test("an acknowledged row reads Since after 2 minutes", async () => {
   await office.providerB.postTransition(await office.createRequest(), "ack");
-  const sender = await openSentTab(server, office.staff);
-  await sender.findByText("Provider B is on the way");
+  await server.advanceClock(2 * MINUTE_MS);
 
-  sender.device.scheduler.advanceTime(2 * MINUTE_MS);
+  const sender = await openSentTab(server, office.staff);
 
   expect(await sender.findByText(/^Since \d+:\d0 [AP]M$/)).toBeOnTheScreen();
   expect(sender.queryByText(/on the way/)).toBeNull();

@@ -58,7 +58,7 @@ const createApp = (screen, device) => {
     if (isTouchBlocked(control)) act(() => device.scheduler.advanceTime(PRESS_GUARD_MS));
     fireEvent.press(control);
   };
-  return { ...screen, device, press, pressRowButton: press, pressImmediately: screen.press };
+  return { ...screen, device, press, pressImmediately: screen.press };
 };
 
 /** Renders the app on each of `devices`. */

@@ -1,11 +1,16 @@
 import { colord } from "colord";
-import { darkColors, lightColors } from "../../src/constants/theme";
+import { MEMBER_COLORS, darkColors, lightColors } from "../../src/constants/theme";
 import { getReadableColor } from "../../src/utils/color";
 
 const TEXT_PAIRS = [
   ...["info", "warning", "success", "error", "neutral"].map((intent) => [intent, `${intent}Fill`]),
-  ...["surface", "background", "surfaceSelected", "surfaceUrgent"].map((fill) => ["mutedText", fill]),
+  ...["surface", "background", "surfaceSelected", "warningSurface", "errorSurface"].map((fill) => [
+    "mutedText",
+    fill,
+  ]),
   ...["primary", "titleBar", "confirm", "destructive"].map((fill) => ["onPrimary", fill]),
+  ["warning", "warningSurface"],
+  ["warning", "errorSurface"],
   ["neutral", "track"],
   ["inversePrimary", "inverseSurface"],
 ];
@@ -23,6 +28,10 @@ describe.each([
       4.5,
     );
   });
+});
+
+test.each(MEMBER_COLORS)("white initials have AA contrast on the member colour %s", (color) => {
+  expect(colord(color).contrast("#FFFFFF")).toBeGreaterThanOrEqual(4.5);
 });
 
 test("a readable signal colour is left as it is", () => {

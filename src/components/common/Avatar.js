@@ -33,7 +33,8 @@ const Avatar = ({ icon, initials, intent = "info", color, fillColor, diameter = 
       maxFontSizeMultiplier={1}
       labelStyle={{
         fontSize: Math.max(MIN_FONT_SIZE, diameter * 0.4),
-        lineHeight: diameter,
+        // Paper divides its line height by the font scale, although the label does not scale.
+        lineHeight: undefined,
         fontWeight: "700",
       }}
       {...circleProps}

@@ -50,7 +50,7 @@ const RequestTimeline = ({ request }) => {
         <TimelineRow
           icon="cloud-offline-outline"
           intent="neutral"
-          text={request.id === null ? "Not sent yet" : "Your last tap isn’t sent yet"}
+          text={request.id === null ? "Not sent yet" : "Your last tap isn’t confirmed yet"}
           subtitle="It goes out as soon as you’re online"
         />
       )}

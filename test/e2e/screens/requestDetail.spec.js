@@ -63,7 +63,7 @@ test("the detail with a Pending answer", async ({ openApp }) => {
 
   await clickButtons(page, /^On my way/);
 
-  await expect(page.getByText("Your last tap isn’t sent yet")).toBeVisible();
+  await expect(page.getByText("Your last tap isn’t confirmed yet")).toBeVisible();
   await checkScreen(page, "request-detail-pending");
 });
 
