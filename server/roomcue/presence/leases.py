@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -11,11 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 # the same order, which prevents deadlocks.
 _EXTEND_LEASES = text("""
     INSERT INTO presence_leases (member_id, expires_at)
-    SELECT lease.member_id, lease.expires_at
-    FROM unnest(CAST(:member_ids AS uuid[]), CAST(:expiries AS timestamptz[]))
-        AS lease (member_id, expires_at)
-    JOIN members ON members.id = lease.member_id
-    ORDER BY lease.member_id
+    SELECT members.id, CAST(lease.expires_at AS timestamptz)
+    FROM json_each_text(CAST(:expiries AS json)) AS lease (member_id, expires_at)
+    JOIN members ON members.id = CAST(lease.member_id AS uuid)
+    ORDER BY members.id
     ON CONFLICT (member_id) DO UPDATE SET expires_at = excluded.expires_at
     WHERE presence_leases.expires_at < excluded.expires_at
 """)
@@ -24,5 +24,5 @@ _EXTEND_LEASES = text("""
 async def extend_leases(connection: AsyncConnection, expiries: Mapping[UUID, datetime]) -> None:
     """Create or extend the lease of each member id in `expiries`. No lease is shortened."""
     if expiries:
-        parameters = {"member_ids": list(expiries), "expiries": list(expiries.values())}
-        await connection.execute(_EXTEND_LEASES, parameters)
+        # With 5,000 leases, array parameters would block the event loop several times longer.
+        await connection.execute(_EXTEND_LEASES, {"expiries": to_json(expiries).decode()})
