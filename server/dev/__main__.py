@@ -8,7 +8,7 @@ import click
 
 from dev.app import add_dev_features
 from dev.confirming_push_gateway import ConfirmingPushGateway
-from dev.context import open_dev_context
+from dev.context import create_dev_context
 from dev.databases import create_database, exit_on_database_error, get_database_url
 from dev.logins import create_login_router
 from dev.mailbox import Mailbox
@@ -26,7 +26,7 @@ from roomcue.server import run_server
 
 
 async def _run_seed(database_url: str) -> UUID:
-    async with open_dev_context(database_url) as context:
+    async with create_dev_context(database_url) as context:
         office_id = await seed_database(context)
         await _connect_stand_in_devices(context, office_id)
         return office_id

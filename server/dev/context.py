@@ -7,8 +7,8 @@ from roomcue.clock import get_system_time
 from roomcue.context import AppContext
 
 
-def open_dev_context(database_url: str) -> aclosing[AppContext]:
-    """Open a context with stand-ins, for work outside a server such as seeding."""
+def create_dev_context(database_url: str) -> aclosing[AppContext]:
+    """Create a context with stand-ins, for work outside a server such as seeding."""
     settings = build_dev_settings(database_url)
     return aclosing(
         AppContext(

@@ -8,7 +8,7 @@ from dev.databases import create_temporary_database
 from dev.server_process import build_environment
 from dev.smtp_server import run_smtp_server
 from roomcue.cli import main
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 from tests.support.live_server import run_live_server
 
 settings.register_profile(
@@ -31,7 +31,7 @@ def empty_database_url():
 
 @pytest.fixture(scope="session")
 async def shared_harness(database_url):
-    async with open_harness(database_url) as harness:
+    async with create_harness(database_url) as harness:
         yield harness
 
 

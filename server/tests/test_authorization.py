@@ -25,7 +25,7 @@ async def test_public_operation_needs_no_session(harness, office, operation):
 
 
 @pytest.mark.parametrize("operation", select_operations("member", "admin"))
-async def test_operation_refuses_call_without_token(harness, office, operation):
+async def test_operation_rejects_call_without_token(harness, office, operation):
     method, path, body = await build_valid_call(harness, office, operation)
 
     response = await harness.http_client.request(method, path, json=body)
@@ -34,7 +34,7 @@ async def test_operation_refuses_call_without_token(harness, office, operation):
 
 
 @pytest.mark.parametrize("operation", select_operations("member", "admin"))
-async def test_operation_refuses_revoked_session(harness, office, operation):
+async def test_operation_rejects_revoked_session(harness, office, operation):
     call = await build_valid_call(harness, office, operation)
     await office.admin.post("/sign-out")
 
@@ -42,7 +42,7 @@ async def test_operation_refuses_revoked_session(harness, office, operation):
 
 
 @pytest.mark.parametrize("operation", select_operations("member", "admin"))
-async def test_operation_refuses_deactivated_member(harness, office, operation):
+async def test_operation_rejects_deactivated_member(harness, office, operation):
     call = await build_valid_call(harness, office, operation)
     await office.admin.update_member(office.second_provider, active=False)
 
@@ -57,7 +57,7 @@ async def test_member_operation_allows_staff(harness, office, operation):
 
 
 @pytest.mark.parametrize("operation", select_operations("admin"))
-async def test_admin_operation_refuses_other_roles(harness, office, operation):
+async def test_admin_operation_rejects_other_roles(harness, office, operation):
     call = await build_valid_call(harness, office, operation)
 
     assert get_error(await office.staff.request(*call)) == (403, "forbidden")

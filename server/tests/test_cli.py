@@ -141,7 +141,7 @@ async def test_invalid_setting_stops_command_with_one_line(run_command, name, va
     assert name in line
 
 
-async def test_command_refuses_unmigrated_database(run_command, empty_database_url):
+async def test_command_rejects_unmigrated_database(run_command, empty_database_url):
     result = await run_command("list-offices", DATABASE_URL=empty_database_url)
 
     assert "Run `roomcue migrate`" in result.stderr
@@ -163,7 +163,7 @@ def non_utf8_database_url(request, database_url):
     drop_database(get_database_url(name))
 
 
-async def test_migrate_refuses_database_that_is_not_utf8(run_command, non_utf8_database_url):
+async def test_migrate_rejects_database_that_is_not_utf8(run_command, non_utf8_database_url):
     result = await run_command("migrate", DATABASE_URL=non_utf8_database_url)
 
     assert "expected UTF8" in result.stderr

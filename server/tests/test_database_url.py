@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import func, select, text
 
 from tests.support.database_proxy import add_url_parameters
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 
 
 @pytest.mark.parametrize(
@@ -21,7 +21,7 @@ async def test_options_override_every_default_except_time_zone(
 ):
     url = add_url_parameters(database_url, f"options={quote(options)}")
 
-    async with open_harness(url) as harness:
+    async with create_harness(url) as harness:
         result = await harness.execute_statement(select(func.current_setting(name)))
 
     assert result.scalar_one() == expected_value

@@ -16,12 +16,12 @@ from roomcue.offices.schemas import OfficeCreate
 from roomcue.offices.service import create_office
 from roomcue.requests.models import IS_OPEN
 from tests.support.clients import MemberClient
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 
 
 @pytest.fixture
 async def seeded_harness(harness, database_url):
-    async with open_harness(database_url) as seeded_harness:
+    async with create_harness(database_url) as seeded_harness:
         office_id = await seed_database(seeded_harness.context)
         seeded_harness.app.include_router(create_login_router(office_id))
         yield seeded_harness

@@ -8,7 +8,7 @@ from tests.support.clients import get_error, get_field_error
 @pytest.mark.parametrize(
     "name", ["", " \t", "\u200b", "\u200e", "\u2060", "\u00ad", "\u200d", "\ufe0f \u3164"]
 )
-async def test_blank_name_is_refused(admin, name):
+async def test_blank_name_is_rejected(admin, name):
     response = await admin.patch("/members/me", displayName=name)
 
     assert get_field_error(response) == (422, "invalid_field", "displayName")
@@ -34,7 +34,7 @@ async def test_formatting_characters_are_removed_from_email(office, email):
 
 
 @pytest.mark.parametrize("name", ["a\x00b", "a\ud800", "\x1b[2J", None, 7])
-async def test_invalid_name_is_refused(admin, name):
+async def test_invalid_name_is_rejected(admin, name):
     response = await admin.request(
         "PATCH", "/members/me", content=json.dumps({"displayName": name})
     )

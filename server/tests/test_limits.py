@@ -32,7 +32,7 @@ async def test_note_allows_140_code_points(office):
     assert (await office.send_request(note="🦷" * 140))["note"] == "🦷" * 140
 
 
-async def test_longer_note_is_refused_with_its_limit(office):
+async def test_longer_note_is_rejected_with_its_limit(office):
     response = await office.post_request(note="🦷" * 141)
 
     assert response.json()["message"] == "note: String should have at most 140 characters"
@@ -46,7 +46,7 @@ async def test_name_allows_60_characters_after_trimming(admin, method, path, fie
 
 
 @pytest.mark.parametrize(("method", "path", "field"), NAME_FIELDS)
-async def test_longer_name_is_refused_with_its_limit(admin, method, path, field):
+async def test_longer_name_is_rejected_with_its_limit(admin, method, path, field):
     response = await admin.request(method, path, REQUIRED_FIELDS | {field: "é" * 61})
 
     assert response.json()["message"] == f"{field}: String should have at most 60 characters"
@@ -61,7 +61,7 @@ async def test_office_allows_500_items(harness, office, admin, resource, model):
 
 
 @pytest.mark.parametrize(("resource", "model"), [("rooms", Room), ("groups", Group)])
-async def test_restore_past_item_limit_is_refused(harness, office, admin, resource, model):
+async def test_restore_past_item_limit_is_rejected(harness, office, admin, resource, model):
     item = await admin.create_item(f"/{resource}", name="Archived", memberIds=[])
     await admin.patch(f"/{resource}/{item['id']}", archived=True)
     await insert_items(harness, office, model, 499)
@@ -85,7 +85,7 @@ async def test_invite_that_reaches_member_limit_can_be_activated(harness, office
     assert (await harness.activate_invite(invite)).email == "sam@example.com"
 
 
-async def test_reactivation_past_member_limit_is_refused(harness, office, admin, staff):
+async def test_reactivation_past_member_limit_is_rejected(harness, office, admin, staff):
     await admin.update_member(staff, active=False)
     await harness.insert_members(office, 497)
 

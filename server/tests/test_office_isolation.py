@@ -22,7 +22,7 @@ async def test_path_id_of_other_office_is_not_found(harness, office, other_offic
         ("group", "targetGroupId"),
     ],
 )
-async def test_send_refuses_id_of_other_office(office, other_office, target_kind, field):
+async def test_send_rejects_id_of_other_office(office, other_office, target_kind, field):
     foreign_id = other_office.build_request_body(target_kind)[field]
 
     response = await office.post_request(target_kind, **{field: foreign_id})
@@ -30,14 +30,14 @@ async def test_send_refuses_id_of_other_office(office, other_office, target_kind
     assert get_field_error(response) == (422, "invalid_reference", field)
 
 
-async def test_group_refuses_member_of_other_office(admin, other_office):
+async def test_group_rejects_member_of_other_office(admin, other_office):
     response = await admin.post("/groups", name="Mixed", memberIds=[other_office.staff.id])
 
     assert get_field_error(response) == (422, "invalid_reference", "memberIds")
 
 
 @pytest.mark.parametrize("kind", ["person", "group"])
-async def test_signal_refuses_default_target_of_other_office(office, other_office, kind):
+async def test_signal_rejects_default_target_of_other_office(office, other_office, kind):
     response = await office.post_signal(
         defaultTargetKind=kind,
         defaultTargetMemberId=other_office.staff.id,

@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from benchmarks.client import open_client
+from benchmarks.client import create_api_client
 from roomcue.members.schemas import MemberUpdate
 from roomcue.members.service import update_member
 from roomcue.offices.transaction import begin_office_transaction
@@ -150,7 +150,7 @@ async def test_deactivation_during_handshake_rejects_socket(
 
 
 async def test_client_that_stops_reading_delays_nobody(harness, office, live_server, socket):
-    async with open_client(live_server.url) as client:
+    async with create_api_client(live_server.url) as client:
         stalled_socket = await client.connect_socket(office.admin.token)
         # 12 MB is more than the stalled connection's buffers hold.
         for _ in range(24):
@@ -170,7 +170,7 @@ async def test_client_that_sends_no_pong_is_removed(office, live_server):
     def count_sockets():
         return len(list(server.manager.get_participants("/", get_office_socket_room(office.id))))
 
-    async with open_client(live_server.url) as client:
+    async with create_api_client(live_server.url) as client:
         stalled_socket = await client.connect_socket(office.admin.token)
         assert count_sockets() == 1
 

@@ -1,4 +1,4 @@
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 
 
 async def test_server_info_gives_versions(harness):
@@ -14,7 +14,7 @@ async def test_server_info_gives_versions(harness):
 async def test_server_info_gives_android_app_url(database_url):
     url = "https://clinic.example.com/roomcue.apk"
 
-    async with open_harness(database_url, android_app_url=url) as harness:
+    async with create_harness(database_url, android_app_url=url) as harness:
         response = await harness.http_client.get("/server-info")
 
     assert response.json()["androidAppUrl"] == "https://clinic.example.com/roomcue.apk"

@@ -5,7 +5,7 @@ from sqlalchemy import select, update
 from roomcue.auth.models import AuthSession
 from roomcue.members.models import Member
 from tests.support.clients import MemberClient, get_error
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 
 
 async def test_sign_out_revokes_only_calling_session(harness, staff):
@@ -124,7 +124,7 @@ async def test_member_stays_signed_in_when_only_session_is_replaced(harness, sta
 
 
 async def test_new_secret_key_signs_member_out(harness, database_url, staff):
-    async with open_harness(database_url, secret_key="n" * 32) as restarted_harness:
+    async with create_harness(database_url, secret_key="n" * 32) as restarted_harness:
         await restarted_harness.advance_time(seconds=10)
 
     assert await is_signed_in(harness, staff) is False

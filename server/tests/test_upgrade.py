@@ -11,7 +11,7 @@ from roomcue.auth.tokens import SessionClaims, encode_session_token
 from roomcue.members.models import Member
 from roomcue.migrations import apply_migrations, build_alembic_config, create_migration_engine
 from tests.support.clients import MemberClient
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 
 FIRST_REVISION = "3f1c9a7d52be"
 DUMP_PATH = Path(__file__).parent / "data" / "version_1_0_0.sql"
@@ -42,7 +42,7 @@ def released_database_url(empty_database_url):
 @pytest.fixture
 async def upgraded_harness(released_database_url):
     apply_migrations(released_database_url)
-    async with open_harness(released_database_url) as harness:
+    async with create_harness(released_database_url) as harness:
         yield harness
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.harness import open_harness
+from tests.support.harness import create_harness
 
 INDEX_HTML = "<title>Roomcue</title>"
 
@@ -13,7 +13,7 @@ async def http_client(database_url, tmp_path_factory):
     (web_directory / "manifest.json").write_text("{}")
     (web_directory / "_expo" / "index-1a2b.js").write_text("start();" * 1000)
     (web_directory.parent / "private.txt").write_text("private")
-    async with open_harness(database_url, web_directory=web_directory) as harness:
+    async with create_harness(database_url, web_directory=web_directory) as harness:
         yield harness.http_client
 
 

@@ -10,7 +10,7 @@ from dev.databases import (
     get_database_name,
     get_database_url,
 )
-from tests.support.harness import open_harness, wait_until
+from tests.support.harness import create_harness, wait_until
 from tests.support.live_server import run_live_server
 
 # Gives the table a new file, as `pg_restore --clean` does.
@@ -48,7 +48,7 @@ async def test_running_server_returns_snapshot_after_restore(harness, office):
 
 async def test_cursor_from_before_restore_gets_snapshot_after_counter_passes_it():
     with create_temporary_database("roomcue_test") as database_url:
-        async with open_harness(database_url) as harness:
+        async with create_harness(database_url) as harness:
             office = await harness.create_office()
             await harness.context.engine.dispose()
             with copy_database(database_url) as backup_url:

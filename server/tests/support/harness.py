@@ -176,7 +176,7 @@ class Harness:
 
 
 @asynccontextmanager
-async def open_harness(database_url, **settings):
+async def create_harness(database_url, **settings):
     harness = Harness(database_url, **settings)
     async with aclosing(harness.context), harness.http_client:
         yield harness

@@ -9,7 +9,7 @@ import socketio
 from dev.settings import LOOPBACK_HOST
 from roomcue.server import build_server
 from tests.support.clients import MemberClient
-from tests.support.harness import TIMEOUT_SECONDS, open_harness, wait_until
+from tests.support.harness import TIMEOUT_SECONDS, create_harness, wait_until
 
 
 class SocketClient:
@@ -79,7 +79,7 @@ class LiveServer:
 
 @asynccontextmanager
 async def run_live_server(database_url):
-    async with open_harness(database_url) as harness:
+    async with create_harness(database_url) as harness:
         server = build_server(harness.app, LOOPBACK_HOST, 0)
         task = asyncio.create_task(server.serve())
         try:
