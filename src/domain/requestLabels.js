@@ -18,13 +18,6 @@ export const formatTarget = (request, directory, viewerId) => {
   return request.targetKind === "next" ? "To next available" : `To ${getTargetName(request, directory)}`;
 };
 
-const formatAssignee = ({ status, assigneeId }, directory, viewerId) => {
-  if (status !== "acknowledged") return null;
-  return assigneeId === viewerId
-    ? "You’re on the way"
-    : `${getMemberName(assigneeId, directory)} is on the way`;
-};
-
 const getSignal = ({ signalTypeId }, directory) => directory.signalsById[signalTypeId] ?? UNKNOWN_SIGNAL;
 
 const getRoom = ({ roomId }, directory) => directory.roomsById[roomId] ?? UNKNOWN_ROOM;
@@ -47,6 +40,5 @@ export const getRequestLabels = (request, directory, viewerId) => {
     locationHint: room.locationHint,
     senderName: getMemberName(request.senderId, directory),
     targetText: formatTarget(request, directory, viewerId),
-    assigneeText: formatAssignee(request, directory, viewerId),
   };
 };

@@ -23,7 +23,9 @@ beforeEach(async () => {
   requests = [await office.createRequest(), await office.createRequest(), await office.createRequest()];
   for (const { id } of requests) await office.providerB.httpClient.post(`/requests/${id}/receipt`);
   [provider] = await openApps(server, [office.providerB]);
-  await provider.findAllByText("Room 2");
+  // The load of the stored view renders the screen once more.
+  await waitUntil(() => provider.device.getSession().queryClient.isFetching() === 0);
+  await provider.findByRole("radio", { name: "For me", checked: true });
   RequestCard.mockClear();
   TitleBar.mockClear();
 });
