@@ -115,19 +115,7 @@ class RequestMachine(RuleBasedStateMachine):
         change = self.begin_change()
         if decide_transition(self.request, transition) != "apply":
             return
-        match action:
-            case "ack":
-                transitions.acknowledge_request(change, actor)
-            case "done":
-                transitions.finish_request(change, actor)
-            case "cancel":
-                transitions.cancel_request(change, actor)
-            case "claim":
-                transitions.claim_request(change, actor)
-            case "release":
-                transitions.release_request(change, self.roster, actor)
-            case "reassign":
-                transitions.reassign_request(change, self.roster, transition)
+        transitions.apply_action(change, self.roster, transition)
         assert decide_transition(self.request, transition) == "repeat"
 
     @invariant()

@@ -47,9 +47,9 @@ def build_target(kind: TargetKind, member_id: UUID | None, group_id: UUID | None
 
 
 async def check_references(
-    transaction: OfficeTransaction, room_id: UUID | None, target: Target | None
+    transaction: OfficeTransaction, roster: Roster, room_id: UUID | None, target: Target | None
 ) -> None:
-    """Raise `invalid_reference` for an id that is unknown, archived or of another office."""
+    """Require unarchived ids of this office, and a `target` that has an active member."""
     member_id = target.member_id if target else None
     group_id = target.group_id if target else None
     ids = {"room_id": room_id, "member_id": member_id, "group_id": group_id}
@@ -63,9 +63,6 @@ async def check_references(
         raise build_reference_error("targetMemberId", member_id)
     if group_id is not None and not row.group_exists:
         raise build_reference_error("targetGroupId", group_id)
-
-
-def check_target_has_member(target: Target, roster: Roster) -> None:
-    if not roster.get_target_ids(target):
+    if target is not None and not roster.get_target_ids(target):
         message = f"the target of kind {target.kind!r} has no active recipient"
         raise ApiError(ErrorCode.NO_RECIPIENT, message)

@@ -14,7 +14,7 @@ from roomcue.offices.transaction import OfficeTransaction
 from roomcue.requests.change import Actor, RequestChange
 from roomcue.requests.loading import load_request, load_roster
 from roomcue.requests.models import IS_OPEN, SignalRequest, Target
-from roomcue.requests.references import build_target, check_references, check_target_has_member
+from roomcue.requests.references import build_target, check_references
 from roomcue.requests.saving import save_changes
 from roomcue.requests.schemas import RequestCreate, RequestResponse
 from roomcue.requests.transitions import start_request
@@ -71,9 +71,8 @@ async def create_request(
     if state.urgency is None:
         raise build_reference_error("signalTypeId", body.signal_type_id)
     target = build_target(body.target_kind, body.target_member_id, body.target_group_id)
-    await check_references(transaction, body.room_id, target)
     roster = await load_roster(transaction, [target])
-    check_target_has_member(target, roster)
+    await check_references(transaction, roster, body.room_id, target)
 
     tap = build_tap(caller.session_id, transaction.now, body.queued_seconds)
     sender = Actor(caller.member_id, tap)

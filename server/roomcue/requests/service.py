@@ -19,8 +19,9 @@ from roomcue.requests.loading import (
 )
 from roomcue.requests.models import DeliveryKind, SignalRequest
 from roomcue.requests.receipts import add_receipt
-from roomcue.requests.references import check_references, check_target_has_member
+from roomcue.requests.references import check_references
 from roomcue.requests.rejections import build_rejection
+from roomcue.requests.roster import Roster
 from roomcue.requests.saving import save_changes
 from roomcue.requests.schemas import RequestResponse, TransitionCreate
 from roomcue.requests.transition_input import build_transition
@@ -45,7 +46,10 @@ async def apply_transition(
     change = RequestChange(request, transaction.now)
     request.transition_client_ids = [*request.transition_client_ids, body.client_id]
     if decision == "apply":
-        await _apply_action(transaction, change, transition)
+        roster = await _load_roster_for_transition(transaction, request, transition)
+        if transition.action == "reassign":
+            await check_references(transaction, roster, transition.room_id, transition.target)
+        transitions.apply_action(change, roster, transition)
     [response] = await save_changes(transaction, [change])
     if request.status == "acknowledged" and request.assignee_id in other_candidate_ids:
         # The assignee no longer qualifies for the other requests that are offered to them.
@@ -83,25 +87,10 @@ async def reroute_open_requests(
     await save_changes(transaction, changes)
 
 
-async def _apply_action(
-    transaction: OfficeTransaction, change: RequestChange, transition: Transition
-) -> None:
-    actor = transition.actor
-    match transition.action:
-        case "ack":
-            transitions.acknowledge_request(change, actor)
-        case "done":
-            transitions.finish_request(change, actor)
-        case "cancel":
-            transitions.cancel_request(change, actor)
-        case "claim":
-            transitions.claim_request(change, actor)
-        case "release":
-            roster = await load_roster(transaction, [change.request.target])
-            transitions.release_request(change, roster, actor)
-        case "reassign":
-            await check_references(transaction, transition.room_id, transition.target)
-            roster = await load_roster(transaction, [transition.target or change.request.target])
-            if transition.target is not None:
-                check_target_has_member(transition.target, roster)
-            transitions.reassign_request(change, roster, transition)
+async def _load_roster_for_transition(
+    transaction: OfficeTransaction, request: SignalRequest, transition: Transition
+) -> Roster:
+    """Return an empty roster, without a query, for an action that does not route."""
+    if transition.action not in transitions.ROUTING_ACTIONS:
+        return Roster({})
+    return await load_roster(transaction, [transition.target or request.target])

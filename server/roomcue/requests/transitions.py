@@ -13,6 +13,8 @@ from roomcue.requests.routing import route_request
 from roomcue.taps import Tap
 
 REQUEST_LIFETIME = timedelta(hours=12)
+# The actions for which `apply_action` reads its `roster`.
+ROUTING_ACTIONS = ("release", "reassign")
 
 
 def start_request(
@@ -39,35 +41,52 @@ def start_request(
     if has_ended:
         # The body has no time for the cancellation, which is therefore dated from its arrival.
         canceller = Actor(sender.member_id, Tap(change.now, sender.tap.session_id))
-        cancel_request(change, canceller if is_cancelled else None)
+        _cancel_request(change, canceller if is_cancelled else None)
 
 
 def refresh_request(change: RequestChange, roster: Roster) -> None:
     """Apply the passage of time and the current `roster` to an open request."""
     request = change.request
     if request.expires_at is not None and request.expires_at <= change.now:
-        cancel_request(change, actor=None)
+        _cancel_request(change, actor=None)
     elif request.assignee_id is not None and request.assignee_id not in roster.members:
-        release_request(change, roster, actor=None)
+        _release_request(change, roster, actor=None)
     else:
         route_request(change, roster)
 
 
-def acknowledge_request(change: RequestChange, actor: Actor) -> None:
+def apply_action(change: RequestChange, roster: Roster, transition: Transition) -> None:
+    """Apply a `transition` for which `decide_transition` returned "apply"."""
+    match transition.action:
+        case "ack":
+            _acknowledge_request(change, transition.actor)
+        case "done":
+            _finish_request(change, transition.actor)
+        case "cancel":
+            _cancel_request(change, transition.actor)
+        case "claim":
+            _claim_request(change, transition.actor)
+        case "release":
+            _release_request(change, roster, transition.actor)
+        case "reassign":
+            _reassign_request(change, roster, transition)
+
+
+def _acknowledge_request(change: RequestChange, actor: Actor) -> None:
     event_time = change.record_event(EventDraft("ack", actor))
     _assign_request(change, actor.member_id, event_time)
     change.request.status = "acknowledged"
     change.request.acknowledged_at = event_time
 
 
-def finish_request(change: RequestChange, actor: Actor) -> None:
+def _finish_request(change: RequestChange, actor: Actor) -> None:
     event_time = change.record_event(EventDraft("done", actor))
     _assign_request(change, actor.member_id, event_time)
     _end_request(change.request, "done", event_time)
     change.request.done_at = event_time
 
 
-def cancel_request(change: RequestChange, actor: Actor | None) -> None:
+def _cancel_request(change: RequestChange, actor: Actor | None) -> None:
     """Cancel the request. `actor` is None when it expires."""
     request = change.request
     event_time = change.record_event(EventDraft("cancel", actor, None if actor else "expired"))
@@ -76,7 +95,7 @@ def cancel_request(change: RequestChange, actor: Actor | None) -> None:
     request.cancelled_by_id = actor.member_id if actor else None
 
 
-def release_request(change: RequestChange, roster: Roster, actor: Actor | None) -> None:
+def _release_request(change: RequestChange, roster: Roster, actor: Actor | None) -> None:
     """Return the request to Waiting. `actor` is None when its assignee was deactivated."""
     request = change.request
     assignee_id = request.assignee_id
@@ -92,7 +111,7 @@ def release_request(change: RequestChange, roster: Roster, actor: Actor | None) 
     _route_and_alert_all(change, roster, actor)
 
 
-def reassign_request(change: RequestChange, roster: Roster, transition: Transition) -> None:
+def _reassign_request(change: RequestChange, roster: Roster, transition: Transition) -> None:
     """Give a Waiting request a new target, a new room or both."""
     request, actor = change.request, transition.actor
     target = get_new_target(request, transition)
@@ -106,7 +125,7 @@ def reassign_request(change: RequestChange, roster: Roster, transition: Transiti
     _route_and_alert_all(change, roster, actor)
 
 
-def claim_request(change: RequestChange, actor: Actor) -> None:
+def _claim_request(change: RequestChange, actor: Actor) -> None:
     """Address a Waiting request to `actor`, unless they are a recipient, and acknowledge it."""
     request = change.request
     if actor.member_id not in request.recipient_ids:
@@ -114,7 +133,7 @@ def claim_request(change: RequestChange, actor: Actor) -> None:
         _record_reassignment(change, actor, "claim", target, room_id=None)
         _replace_target(request, target)
         request.recipient_ids = [actor.member_id]
-    acknowledge_request(change, actor)
+    _acknowledge_request(change, actor)
 
 
 def _record_reassignment(
