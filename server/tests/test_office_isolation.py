@@ -58,14 +58,16 @@ async def test_client_id_of_other_office_does_not_replay_its_request(office, oth
 async def test_lists_are_unaffected_by_other_office(harness, office):
     operations = [name for name in ACCESS_BY_OPERATION if "GET" in name and "{" not in name]
     paths = [(await build_valid_call(harness, office, name)).path for name in operations]
-    expected_replies = [await office.admin.fetch_json(path) for path in paths]
+    expected_bodies = [(await office.admin.get(path)).raise_for_status().text for path in paths]
 
     other_office = await harness.create_office("Oak Park Vets")
     await other_office.send_request()
     await other_office.create_invite()
     await other_office.admin.put("/prefs/phone", deviceKind="phone")
 
-    assert [await office.admin.fetch_json(path) for path in paths] == expected_replies
+    assert [
+        (await office.admin.get(path)).raise_for_status().text for path in paths
+    ] == expected_bodies
 
 
 async def test_provider_of_other_office_is_not_first_candidate(office, other_office):
