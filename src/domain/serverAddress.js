@@ -14,7 +14,8 @@ export const parseServerAddress = (text) => {
     .replace(/[\s\u200b-\u200f]/g, "")
     .toLowerCase();
   const scheme = address.match(SCHEME_PATTERN)?.[1] ?? "https";
-  const [host] = address.replace(SCHEME_PATTERN, "").split(/\.?(?:[/?#]|$)/);
+  const [authority] = address.replace(SCHEME_PATTERN, "").split(/[/?#]/);
+  const host = authority.replace(/\.$/, "");
   const url = `${scheme}://${host}`;
   return HOST_PATTERN.test(host) && URL.canParse(url) ? new URL(url).origin : null;
 };

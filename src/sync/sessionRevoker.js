@@ -20,7 +20,8 @@ export const createSessionRevoker = ({ storedTokens, scheduler, logError }) => {
     try {
       await revokeSession(createHttpClient(token));
     } catch (error) {
-      logError(error, `Revoking a session on ${token.serverUrl} failed`);
+      // Status 401 means that the session has already ended.
+      if (error.status !== 401) logError(error, `Revoking a session on ${token.serverUrl} failed`);
       if (error.isRetryable) return;
     }
     await setTokens(tokens.filter((otherToken) => otherToken !== token));

@@ -1,12 +1,11 @@
 import ListRow from "../common/ListRow";
 import ListSection from "../common/ListSection";
 
-/** Delete, below the rows in `children`, for the saved and unarchived item of a `form` from `useCatalogForm`. */
-const ItemActions = ({ form, typeLabel, children }) => {
+/** The Delete row for the saved and unarchived item of a `form` from `useCatalogForm`. */
+const ItemActions = ({ form, typeLabel }) => {
   if (!form.item || form.item.archived) return null;
   return (
     <ListSection>
-      {children}
       <ListRow
         icon="trash-outline"
         title={`Delete ${typeLabel}`}

@@ -1,82 +1,123 @@
+import { devices } from "@playwright/test";
 import { checkScreen } from "../support/checkScreen";
+import { clickButtons } from "../support/clickButtons";
 import { expect, test } from "../support/fixtures";
 import { createSampleOffice } from "../support/sampleOffice";
 
-const createActivationPath = async (server) => {
-  const { admin } = await createSampleOffice(server);
-  const invite = await admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
-  return invite.activationUrl.replace(server.url, "");
-};
+const ANDROID_USER_AGENT = devices["Pixel 7"].userAgent;
 
-test("welcome, pasted link and sign-in", async ({ openApp }) => {
-  const { page, proxy } = await openApp();
-  await expect(page.getByRole("heading", { name: "Welcome" })).toBeVisible();
-  await checkScreen(page, "welcome");
+let office;
+let token;
+let activationPath;
 
-  await page.getByRole("button", { name: "Paste my activation link" }).click();
-  await page.getByRole("button", { name: "Continue" }).click();
-  await checkScreen(page, "paste-link-error");
-
-  await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("button", { name: "Already joined? Sign in" }).click();
-  await page.getByLabel("Work email").fill("sam@example.com");
-  proxy.setOnline(false);
-  await page.getByRole("button", { name: "Email me a code" }).click();
-  await expect(page.getByText("Can’t reach Roomcue")).toBeVisible();
-  await checkScreen(page, "sign-in-offline");
+test.beforeEach(async ({ server }) => {
+  office = await createSampleOffice(server);
+  const invite = await office.admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
+  [, token] = invite.activationUrl.split("#token=");
+  activationPath = `/app/activate#token=${token}`;
 });
 
-test("activation and code entry", async ({ server, openApp }) => {
-  const { page } = await openApp({ path: await createActivationPath(server) });
-  await page.getByLabel("Name your team will see").fill("Sam");
-  await page.getByLabel("Work email").fill("sam@example.com");
+test("activation names the office", async ({ openApp }) => {
+  const { page } = await openApp({ path: activationPath });
+
+  await expect(page.getByRole("heading", { name: office.name })).toBeVisible();
   await checkScreen(page, "activation");
-
-  await page.getByRole("button", { name: "Email me a code" }).click();
-  await page.getByLabel("6-digit code").fill("042");
-  await checkScreen(page, "code-entry");
-
-  await page.getByLabel("6-digit code").fill("042000");
-  await expect(page.getByText("That code is wrong")).toBeVisible();
-  await checkScreen(page, "code-entry-error");
 });
 
-test("activation link loading, unreachable and invalid", async ({ openApp }) => {
-  const { page, proxy } = await openApp();
-  const lookupReply = proxy.holdNextReply(/^POST \/invites\/lookup/);
-  await page.goto(`${proxy.url}/app/activate#token=unknown`);
-  await lookupReply;
-  await checkScreen(page, "activation-loading");
+test("activation on Android offers the app", async ({ openApp }) => {
+  const { page, proxy } = await openApp({ path: "/health", userAgent: ANDROID_USER_AGENT });
+  proxy.stubResponse(/^GET \/server-info$/, { androidAppUrl: `${proxy.url}/roomcue.apk` });
 
-  proxy.setOnline(false);
-  await expect(page.getByText("Couldn’t check your link")).toBeVisible();
+  await page.goto(proxy.url + activationPath);
+
+  await expect(page.getByRole("button", { name: "Get the Android app" })).toBeVisible();
+  await checkScreen(page, "activation-android");
+});
+
+test("Open in the app passes the token and the server to the Android app", async ({ openApp }) => {
+  const { page, proxy } = await openApp({ path: activationPath, userAgent: ANDROID_USER_AGENT });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send("Page.enable");
+  const navigation = new Promise((resolve) => devTools.once("Page.frameRequestedNavigation", resolve));
+
+  await clickButtons(page, "Open in the app");
+
+  const query = `token=${token}&server=${encodeURIComponent(proxy.url)}`;
+  const fallbackUrl = encodeURIComponent(proxy.url + activationPath);
+  expect((await navigation).url).toBe(
+    `intent://activate?${query}#Intent;scheme=roomcue;package=app.roomcue;S.browser_fallback_url=${fallbackUrl};end`,
+  );
+});
+
+test("activation on an iPhone says when the web app alerts", async ({ openApp }) => {
+  const { page } = await openApp({ path: activationPath, userAgent: devices["iPhone 15"].userAgent });
+
+  await expect(page.getByText("Roomcue alerts you only while it’s open")).toBeVisible();
+  await checkScreen(page, "activation-iphone");
+});
+
+test("a link that is being checked shows progress", async ({ openApp }) => {
+  const { page, proxy } = await openApp({ path: "/health" });
+  proxy.holdNextReply(/^POST \/invites\/lookup/);
+
+  await page.goto(proxy.url + activationPath);
+
+  await expect(page.getByText("Checking your link…")).toBeVisible();
+  await checkScreen(page, "activation-loading");
+});
+
+test("a link that cannot be checked offers a retry", async ({ openApp }) => {
+  const { page, proxy } = await openApp({ path: "/health" });
+  await page.route("**/invites/lookup", (route) => route.abort(), { times: 1 });
+  await page.goto(proxy.url + activationPath);
+  await page.getByText("Couldn’t check your link").waitFor();
   await checkScreen(page, "activation-offline");
 
-  proxy.setOnline(true);
-  await page.getByRole("button", { name: "Try again" }).click();
-  await expect(page.getByText("Ask your office for a new link")).toBeVisible();
-  await checkScreen(page, "activation-invalid");
+  await clickButtons(page, "Try again");
+
+  await expect(page.getByRole("heading", { name: office.name })).toBeVisible();
 });
 
-test("first sync loading and unreachable", async ({ server, openApp }) => {
-  const office = await createSampleOffice(server);
-  const { page, proxy } = await openApp({ member: office.staff, path: "/health" });
-  const queueReply = proxy.holdNextReply(/^GET \/requests/);
-  await page.goto(`${proxy.url}/app/`);
-  await queueReply;
-  await checkScreen(page, "first-sync-loading");
+for (const { screenName, path } of [
+  { screenName: "activation-invalid", path: "/app/activate#token=unknown" },
+  { screenName: "activation-damaged", path: "/app/activate%23token=unknown" },
+]) {
+  test(`${path} asks for a new link`, async ({ openApp }) => {
+    const { page } = await openApp({ path });
 
-  await page.route("**/directory", (route) => route.abort());
-  (await queueReply).deliver();
-  await expect(page.getByText("Can’t reach your office")).toBeVisible();
-  await checkScreen(page, "first-sync-offline");
+    await expect(page.getByText("Ask your office for a new link")).toBeVisible();
+    await checkScreen(page, screenName);
+  });
+}
+
+test("an empty pasted link is explained", async ({ openApp }) => {
+  const { page } = await openApp();
+
+  await clickButtons(page, "Paste my activation link", "Continue");
+
+  await expect(page.getByText("Paste the whole link")).toBeVisible();
+  await checkScreen(page, "paste-link-error");
 });
 
-test("signed out by deactivation", async ({ server, openApp }) => {
-  const office = await createSampleOffice(server);
-  const { page } = await openApp({ member: office.staff });
-  await office.admin.httpClient.patch(`/members/${office.staff.id}`, { active: false });
+test.describe("on a signed-in device", () => {
+  test("a valid link offers a sign-out", async ({ openApp }) => {
+    const { page } = await openApp({ member: office.staff, path: activationPath });
 
-  await expect(page.getByText("Your office has deactivated your account")).toBeVisible();
-  await checkScreen(page, "welcome-deactivated");
+    await expect(page.getByRole("heading", { name: `Join ${office.name}?` })).toBeVisible();
+    await checkScreen(page, "signed-in-link");
+  });
+
+  test("an invalid link asks for a new one", async ({ openApp }) => {
+    const { page } = await openApp({ member: office.staff, path: "/app/activate#token=unknown" });
+
+    await expect(page.getByText("Ask your office for a new link")).toBeVisible();
+    await checkScreen(page, "signed-in-link-invalid");
+  });
+
+  test("a pairing link asks before it replaces the session", async ({ openApp }) => {
+    const { page } = await openApp({ member: office.staff, path: "/app/pair#code=7KQ2-M9XD-04TB" });
+
+    await expect(page.getByText(`${office.staff.displayName} will be signed out here`)).toBeVisible();
+    await checkScreen(page, "signed-in-pairing-link");
+  });
 });

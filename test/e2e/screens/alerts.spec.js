@@ -1,4 +1,3 @@
-import { devices } from "@playwright/test";
 import { hideTab } from "../support/browserNotifications";
 import { checkScreen } from "../support/checkScreen";
 import { expect, test } from "../support/fixtures";
@@ -130,22 +129,4 @@ test("a second tab offers Use here", async ({ openApp }) => {
 
   await expect(secondPage.getByRole("button", { name: "Use here" })).toBeVisible();
   await checkScreen(secondPage, "inactive-tab");
-});
-
-test("an activation link on Android hands its token to the app", async ({ openApp }) => {
-  const invite = await office.admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
-  const { pathname, hash } = new URL(invite.activationUrl);
-  const { page, proxy } = await openApp({ path: pathname + hash, userAgent: devices["Pixel 7"].userAgent });
-  await expect(page.getByRole("button", { name: "Open in the app" })).toBeVisible();
-  await checkScreen(page, "activation-android");
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send("Page.enable");
-  const navigation = new Promise((resolve) => devTools.once("Page.frameRequestedNavigation", resolve));
-
-  await page.getByRole("button", { name: "Open in the app" }).click();
-
-  const fallbackUrl = encodeURIComponent(proxy.url + pathname + hash);
-  expect((await navigation).url).toBe(
-    `intent://activate?${hash.slice(1)}#Intent;scheme=roomcue;package=app.roomcue;S.browser_fallback_url=${fallbackUrl};end`,
-  );
 });

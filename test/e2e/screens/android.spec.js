@@ -1,7 +1,6 @@
 import { checkScreen } from "../support/checkScreen";
 import { clickButtons } from "../support/clickButtons";
-import { createExportFixture } from "../support/exportWebApp";
-import { test as baseTest, expect } from "../support/fixtures";
+import { expect, test } from "../support/phoneFixtures";
 import { createSampleOffice } from "../support/sampleOffice";
 import { signIn } from "../support/signIn";
 
@@ -12,8 +11,6 @@ const RESTRICTION_CASES = [
   { name: "ringerSilent", screenName: "phone-ringer-silent", expectedText: "This phone is set to silent" },
   { name: "batteryOptimization", screenName: "phone-battery", expectedText: "Battery saving can delay" },
 ];
-
-const test = baseTest.extend({ webDirectory: createExportFixture("phoneApp") });
 
 let office;
 
