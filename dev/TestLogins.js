@@ -25,7 +25,11 @@ const TestLogins = ({ onSignedIn }) => {
           <OptionRow
             key={member.id}
             leading={
-              <Avatar initials={getInitials(member.displayName)} fillColor={getMemberColor(member.id)} />
+              <Avatar
+                icon={member.roomId && "desktop-outline"}
+                initials={getInitials(member.displayName)}
+                fillColor={getMemberColor(member.id)}
+              />
             }
             title={member.displayName}
             subtitle={formatRole(member)}

@@ -121,7 +121,7 @@ describe("the target step", () => {
 
       await sender.press("Provider B", "radio");
 
-      expect(await sender.findByText("No device connected. This may wait unseen.")).toBeOnTheScreen();
+      expect(await sender.findByText("No device connected. Your signal may not be seen.")).toBeOnTheScreen();
     });
 
     test("still sends to them", async () => {

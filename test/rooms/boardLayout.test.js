@@ -1,4 +1,4 @@
-import { fitRoomName, getBoardLayout } from "../../src/components/rooms/boardLayout";
+import { fitRoomName, getBoardLayout, getRowLayout } from "../../src/components/rooms/boardLayout";
 
 const PHONE = { width: 328, height: 400, fontScale: 1, roomCount: 12, longestNameLength: 5 };
 const COMPUTER = { ...PHONE, width: 1128, height: 510, longestNameLength: 13 };
@@ -14,15 +14,25 @@ test.each([
 });
 
 test("a tile is twice as high at font scale 2", () => {
-  expect(getBoardLayout({ ...PHONE, fontScale: 2 }).tileHeight).toBe(212);
+  expect(getRowLayout(getBoardLayout({ ...PHONE, fontScale: 2 }), 5).tileHeight).toBe(212);
+});
+
+test("three rows of tiles fill the height of a computer's board", () => {
+  expect(getRowLayout(getBoardLayout(COMPUTER), 5).tileHeight).toBe(163);
 });
 
 test.each([
-  { device: "a phone", area: PHONE, hasTimerRow: true },
-  { device: "a computer", area: COMPUTER, hasTimerRow: false },
-])("with a 13-character name on $device, hasTimerRow is $hasTimerRow", ({ area, hasTimerRow }) => {
-  expect(getBoardLayout({ ...area, longestNameLength: 13 }).hasTimerRow).toBe(hasTimerRow);
-});
+  { device: "a phone", area: PHONE, nameLength: 5, hasTimerRow: false },
+  { device: "a phone", area: PHONE, nameLength: 13, hasTimerRow: true },
+  { device: "a computer", area: COMPUTER, nameLength: 13, hasTimerRow: false },
+])(
+  "with a name of $nameLength characters on $device, hasTimerRow is $hasTimerRow",
+  ({ area, nameLength, hasTimerRow }) => {
+    const boardLayout = getBoardLayout({ ...area, longestNameLength: 13 });
+
+    expect(getRowLayout(boardLayout, nameLength).hasTimerRow).toBe(hasTimerRow);
+  },
+);
 
 test.each([
   [240, "Paediatric Recovery Suite A"],

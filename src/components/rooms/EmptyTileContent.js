@@ -10,12 +10,7 @@ const EmptyTileContent = ({ title, lastDoneTime, today, scale }) => {
   const wasDoneToday = lastDoneTime !== null && getOfficeDate(lastDoneTime, timeZone) === today;
 
   return (
-    <View
-      style={[
-        styles.content,
-        { gap: 8 * scale, paddingHorizontal: TILE_PADDING * scale, paddingVertical: 7 * scale },
-      ]}
-    >
+    <View style={[styles.content, { gap: 8 * scale, padding: TILE_PADDING * scale }]}>
       {title}
       <TileText fontSize={14 * scale} color="neutral">
         No signal

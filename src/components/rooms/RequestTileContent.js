@@ -27,7 +27,7 @@ const RequestTileContent = ({ title, request, otherCount, scale, hasTimerRow }) 
 
   return (
     <View style={[styles.content, { backgroundColor: colors[LATENESS_FILLS[lateness]] }]}>
-      <View style={[styles.fields, { paddingHorizontal: TILE_PADDING * scale }]}>
+      <View style={[styles.fields, { padding: TILE_PADDING * scale }]}>
         <View style={styles.row}>
           {title}
           {!hasTimerRow && timer}
@@ -59,7 +59,7 @@ const RequestTileContent = ({ title, request, otherCount, scale, hasTimerRow }) 
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  fields: { flex: 1, justifyContent: "space-evenly" },
+  fields: { flex: 1, justifyContent: "space-between" },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 4 },
   name: { flexGrow: 1 },
   lateOutline: {

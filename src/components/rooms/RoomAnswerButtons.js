@@ -63,10 +63,14 @@ const RoomAnswerButton = ({ request, action, variant, style }) => {
 const RoomAnswerButtons = ({ request }) => {
   const isStacked = useIsStackedLayout();
   const buttonStyle = !isStacked && styles.half;
-  const doneVariant = request.status === "waiting" ? "successTonal" : "success";
+  const doneVariant = request.status === "waiting" ? "successOutlined" : "success";
   return (
     // The key closes a dialog when the request is answered on another device.
-    <PressGuard key={request.status} style={[styles.buttons, !isStacked && styles.row]}>
+    <PressGuard
+      key={request.status}
+      positionKey={request.recipientIds.join()}
+      style={[styles.buttons, !isStacked && styles.row]}
+    >
       <RoomAnswerButton request={request} action="ack" style={buttonStyle} />
       <RoomAnswerButton request={request} action="done" variant={doneVariant} style={buttonStyle} />
     </PressGuard>

@@ -8,7 +8,7 @@ import { useOfficeDate } from "../../hooks/useOfficeDate";
 import { useSessionState } from "../../hooks/useSession";
 import { splitIntoRows } from "../../utils/grid";
 import NoRooms from "../send/NoRooms";
-import { TILE_GAP, getBoardLayout } from "./boardLayout";
+import { TILE_GAP, getBoardLayout, getRowLayout } from "./boardLayout";
 import ProviderLines from "./ProviderLines";
 import RoomTile from "./RoomTile";
 
@@ -20,34 +20,35 @@ const WIDE_PADDING = 24;
 
 const getRoomIds = ({ directory }) => omitArchived(directory.rooms).map(({ id }) => id);
 
-const getLongestNameLength = ({ directory }) =>
-  Math.max(0, ...omitArchived(directory.rooms).map(({ shortName }) => shortName.length));
+const getNameLengths = ({ directory }) =>
+  omitArchived(directory.rooms).map(({ shortName }) => shortName.length);
 
 /** The providers' lines and every room's tile, below `header`. Only the lines and the tiles subscribe to requests. */
 const RoomBoard = ({ header }) => {
   const navigation = useNavigation();
-  const window = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const isWideLayout = useIsWideLayout();
   const today = useOfficeDate();
   const roomIds = useSessionState(getRoomIds);
-  const longestNameLength = useSessionState(getLongestNameLength);
+  const nameLengths = useSessionState(getNameLengths);
   const ownRoomId = useSessionState(({ member }) => member.roomId);
   const [headerHeight, setHeaderHeight] = useState(0);
   // An estimate until the first layout event.
-  const [area, setArea] = useState({ width: window.width - (isWideLayout ? size.rail : 0), height: 0 });
+  const [area, setArea] = useState({ width: windowWidth - (isWideLayout ? size.rail : 0), height: 0 });
 
   const padding = isWideLayout ? WIDE_PADDING : PHONE_PADDING;
-  const { columnCount, ...tileLayout } = getBoardLayout({
+  const boardLayout = getBoardLayout({
     width: area.width - 2 * padding,
     height: area.height - headerHeight - 2 * TILE_GAP,
-    fontScale: window.fontScale,
+    fontScale,
     roomCount: Math.max(1, roomIds.length),
-    longestNameLength,
+    longestNameLength: Math.max(0, ...nameLengths),
   });
+  const nameLengthRows = splitIntoRows(nameLengths, boardLayout.columnCount);
 
   const showRoom = useCallback((roomId) => navigation.navigate("Room", { roomId }), [navigation]);
 
-  const renderRow = ({ item: rowIds }) => (
+  const renderRow = ({ item: rowIds, index }) => (
     <View style={styles.row}>
       {rowIds.map((roomId) => (
         <RoomTile
@@ -56,7 +57,7 @@ const RoomBoard = ({ header }) => {
           today={today}
           // A room's computer shows no other room's screen.
           onPress={!ownRoomId || roomId === ownRoomId ? showRoom : null}
-          {...tileLayout}
+          {...getRowLayout(boardLayout, Math.max(...nameLengthRows[index]))}
         />
       ))}
     </View>
@@ -71,7 +72,7 @@ const RoomBoard = ({ header }) => {
 
   return (
     <FlatList
-      data={splitIntoRows(roomIds, columnCount)}
+      data={splitIntoRows(roomIds, boardLayout.columnCount)}
       keyExtractor={([firstRoomId]) => firstRoomId}
       renderItem={renderRow}
       ListHeaderComponent={

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius } from "../../constants/theme";
+import { radius, typography } from "../../constants/theme";
 import { useRoomSummary } from "../../hooks/rooms/useRoomSummary";
 import { useSessionState } from "../../hooks/useSession";
 import { createStylesHook } from "../../hooks/useTheme";
@@ -11,7 +11,7 @@ import EmptyTileContent from "./EmptyTileContent";
 import RequestTileContent from "./RequestTileContent";
 import TileText from "./TileText";
 
-/** The layout props come from `getBoardLayout`. Without `onPress(roomId)`, the tile is not a control. */
+/** The layout props come from `getRowLayout`. Without `onPress(roomId)`, the tile is not a control. */
 const RoomTile = ({ roomId, today, tileWidth, tileHeight, nameWidth, scale, hasTimerRow, onPress }) => {
   const styles = useStyles();
   const { request, openCount, lastDoneTime } = useRoomSummary(roomId);
@@ -22,7 +22,12 @@ const RoomTile = ({ roomId, today, tileWidth, tileHeight, nameWidth, scale, hasT
   if (!name) return null;
 
   const title = (
-    <TileText variant="title" fontSize={name.fontSize * scale} color={request ? "text" : "neutral"}>
+    <TileText
+      variant="title"
+      fontSize={name.fontSize * scale}
+      style={{ lineHeight: typography.title.lineHeight * scale }}
+      color={request ? "text" : "neutral"}
+    >
       {name.text}
     </TileText>
   );

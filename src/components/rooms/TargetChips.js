@@ -84,8 +84,8 @@ const useStyles = createStylesHook((colors) =>
       minHeight: size.touchTarget,
       flexDirection: "row",
       alignItems: "center",
-      gap: 7,
-      paddingHorizontal: 9,
+      gap: 6,
+      paddingHorizontal: 7,
       paddingVertical: 5,
       borderWidth: 1,
       borderRadius: size.touchTarget / 2,
@@ -94,7 +94,7 @@ const useStyles = createStylesHook((colors) =>
     },
     // The padding shrinks as the border grows, so that the content does not move.
     selectedChip: {
-      paddingHorizontal: 8,
+      paddingHorizontal: 6,
       paddingVertical: 4,
       borderWidth: 2,
       borderColor: colors.info,

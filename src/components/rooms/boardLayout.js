@@ -6,8 +6,8 @@ export const TILE_PADDING = 10;
 const TILE_WIDTH = 174;
 const MIN_TILE_WIDTH = 130;
 const TILE_HEIGHT = 106;
-const TIMER_ROW_HEIGHT = 26;
-const TIMER_WIDTH = 84;
+const TALL_TILE_HEIGHT = 132;
+const TIMER_WIDTH = 80;
 const MAX_SCALE = 2.4;
 
 const NAME_FONT_SIZE = 20;
@@ -38,30 +38,41 @@ const chooseColumnCount = (width, height, roomCount) => {
   return best.columnCount;
 };
 
-/**
- * Sizes `roomCount` tiles for an area of `width` by `height`. The result does not depend on any request, so no
- * event moves a tile. `hasTimerRow` is true when the longest name leaves no space for the timer beside it.
- */
+/** Returns the tile width at which a name of `nameLength` characters fits beside the timer. */
+const getNameRowWidth = (nameLength) => {
+  const nameWidth = Math.min(nameLength, MAX_NAME_LENGTH) * CHARACTER_WIDTH * MIN_NAME_FONT_SIZE;
+  return Math.round(nameWidth) + TIMER_WIDTH + 2 * TILE_PADDING;
+};
+
+/** Arranges `roomCount` tiles in an area of `width` by `height`. No request affects it, so no event moves a tile. */
 export const getBoardLayout = ({ width, height, fontScale, roomCount, longestNameLength }) => {
   const columnCount = chooseColumnCount(width / fontScale, height / fontScale, roomCount);
-  const tileWidth = getCellLength(width, columnCount);
-  const availableWidth = tileWidth / fontScale;
-  const availableHeight = getCellLength(height, Math.ceil(roomCount / columnCount)) / fontScale;
+  const cellWidth = getCellLength(width, columnCount);
+  const cellHeight = getCellLength(height, Math.ceil(roomCount / columnCount));
 
-  const nameLength = Math.min(MAX_NAME_LENGTH, longestNameLength);
-  const nameRowWidth = nameLength * CHARACTER_WIDTH * MIN_NAME_FONT_SIZE + TIMER_WIDTH + 2 * TILE_PADDING;
-  const hasTimerRow = nameRowWidth > availableWidth;
+  const nameRowWidth = getNameRowWidth(longestNameLength);
+  const hasTimerRow = nameRowWidth * fontScale > cellWidth;
   const baseWidth = hasTimerRow ? TILE_WIDTH : Math.max(TILE_WIDTH, nameRowWidth);
-  const baseHeight = hasTimerRow ? TILE_HEIGHT + TIMER_ROW_HEIGHT : TILE_HEIGHT;
-  const scale = clamp(Math.min(availableWidth / baseWidth, availableHeight / baseHeight), 1, MAX_SCALE);
+  const baseHeight = hasTimerRow ? TALL_TILE_HEIGHT : TILE_HEIGHT;
+  const scale = clamp(Math.min(cellWidth / baseWidth, cellHeight / baseHeight) / fontScale, 1, MAX_SCALE);
+  return { columnCount, cellWidth, cellHeight, fontScale, scale };
+};
 
+/**
+ * Sizes the tiles of one row of a board from `getBoardLayout`. `hasTimerRow` is true when the row's longest name
+ * leaves no space for the timer beside it.
+ */
+export const getRowLayout = ({ cellWidth, cellHeight, fontScale, scale }, longestNameLength) => {
+  const textScale = scale * fontScale;
+  const unscaledWidth = Math.round(cellWidth / textScale);
+  const hasTimerRow = getNameRowWidth(longestNameLength) > unscaledWidth;
+  const minHeight = hasTimerRow ? TALL_TILE_HEIGHT : TILE_HEIGHT;
   return {
-    columnCount,
     scale,
     hasTimerRow,
-    tileWidth,
-    tileHeight: Math.floor(baseHeight * scale * fontScale),
-    nameWidth: availableWidth / scale - 2 * TILE_PADDING - (hasTimerRow ? 0 : TIMER_WIDTH),
+    tileWidth: cellWidth,
+    tileHeight: Math.floor(clamp(cellHeight, minHeight * textScale, TALL_TILE_HEIGHT * textScale)),
+    nameWidth: unscaledWidth - 2 * TILE_PADDING - (hasTimerRow ? 0 : TIMER_WIDTH),
   };
 };
 

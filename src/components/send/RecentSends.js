@@ -11,7 +11,7 @@ import OneTapSend from "./OneTapSend";
 /** The longest room name that fits the `maxWidth` of a tile. */
 const MAX_ROOM_NAME_LENGTH = 24;
 
-const RecentSendTile = ({ recentSend, index, onSelect }) => {
+const RecentSendTile = ({ recentSend, positionKey, onSelect }) => {
   const { signal, room, targetName, targetWarning } = recentSend;
   const signalColor = useSignalColor(signal.colour);
   const { fontScale } = useWindowDimensions();
@@ -20,7 +20,7 @@ const RecentSendTile = ({ recentSend, index, onSelect }) => {
   return (
     <Panel>
       <OneTapSend
-        positionKey={`${index}/${targetName}`}
+        positionKey={positionKey}
         aria-label={`Send again: ${description}`}
         onSend={() => onSelect(recentSend)}
         style={styles.tile}
@@ -48,8 +48,17 @@ const RecentSends = ({ onSelect }) => {
   const isWideLayout = useIsWideLayout();
   if (recentSends.length === 0) return null;
 
-  const tiles = recentSends.map((recentSend, index) => (
-    <RecentSendTile key={recentSend.key} recentSend={recentSend} index={index} onSelect={onSelect} />
+  // A tile is as wide as its text, so a change of any text can move the others.
+  const positionKey = recentSends
+    .map(({ key, targetName, targetWarning }) => [key, targetName, targetWarning])
+    .join();
+  const tiles = recentSends.map((recentSend) => (
+    <RecentSendTile
+      key={recentSend.key}
+      recentSend={recentSend}
+      positionKey={positionKey}
+      onSelect={onSelect}
+    />
   ));
 
   return (

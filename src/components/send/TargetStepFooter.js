@@ -17,7 +17,7 @@ const TargetStepFooter = ({ signal, target, onAddNote, onSend }) => {
 
   return (
     <>
-      {warning && <Banner isInline icon="warning" message={`${warning}. This may wait unseen.`} />}
+      {warning && <Banner isInline icon="warning" message={`${warning}. Your signal may not be seen.`} />}
       {alertTimeText && <FooterNote>{alertTimeText}</FooterNote>}
       {onAddNote && (
         <ActionButton label="Add a note" icon="create-outline" variant="text" onPress={onAddNote} />

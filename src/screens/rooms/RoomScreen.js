@@ -9,6 +9,9 @@ import TitleBarClock from "../../components/rooms/TitleBarClock";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useSessionState } from "../../hooks/useSession";
 
+/** A toast floats on a wide screen, because taking space would add a scrollbar that moves the buttons. */
+const WIDE_TOAST_OFFSET = 1;
+
 /** The first tab of a room's computer. On any other device it is on the stack, for `route.params.roomId`. */
 const RoomScreen = ({ navigation, route }) => {
   const ownRoomId = useSessionState(({ member }) => member.roomId);
@@ -33,7 +36,12 @@ const RoomScreen = ({ navigation, route }) => {
   const providerLines = <ProviderLines title="Providers" />;
 
   return (
-    <ScreenLayout title={isWideLayout ? room.name : room.shortName} isScrollable={false} {...titleBarProps}>
+    <ScreenLayout
+      title={isWideLayout ? room.name : room.shortName}
+      isScrollable={false}
+      toastOffset={isWideLayout ? WIDE_TOAST_OFFSET : undefined}
+      {...titleBarProps}
+    >
       {isWideLayout ? (
         <View style={styles.columns}>
           <ScrollView style={styles.sendColumn} contentContainerStyle={styles.sendContent}>

@@ -74,7 +74,7 @@ test("the target step with an unreachable person who has a long name", async ({ 
 
   await page.getByRole("radio", { name: LONG_NAME }).click();
 
-  await expect(page.getByText("This may wait unseen")).toBeVisible();
+  await expect(page.getByText("Your signal may not be seen")).toBeVisible();
   await checkScreen(page, "send-target-unreachable");
 });
 

@@ -66,7 +66,7 @@ export const createDentalOffice = async (server) => {
     await sendSignal("Op 2", okafor, 40, { signalTypeId: numbing.id });
     await sendSignal("Op 4", haddad, 785);
     await sendSignal("Op 5", haddad, 432);
-    await sendSignal("Op 6", lindqvist, 48, { signal: "Urgent" });
+    await sendSignal("Op 6", lindqvist, 48, { signal: "Urgent", sender: okafor });
     const deliveredRequest = await sendSignal("Op 7", haddad, 151);
     await haddad.httpClient.post(`/requests/${deliveredRequest.id}/receipt`);
     await sendSignal("Op 7", group, 55, { signalTypeId: turnover.id, sender: okafor });
