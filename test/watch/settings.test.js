@@ -10,7 +10,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const openWatchSettings = async (watchOptions) => {
+const showWatchSettings = async (watchOptions) => {
   const { phone, watch } = await startPhoneAndWatch(server, { member: office.providerB, watchOptions });
   const [screen] = renderApps([phone]);
   await screen.openTab("Settings");
@@ -19,7 +19,7 @@ const openWatchSettings = async (watchOptions) => {
 };
 
 test("a change of vibration is stored as the watch's preference", async () => {
-  const { phone, screen } = await openWatchSettings();
+  const { phone, screen } = await showWatchSettings();
 
   await screen.press("Long", "radio");
   await phone.waitForEmptyOutbox();
@@ -29,14 +29,32 @@ test("a change of vibration is stored as the watch's preference", async () => {
   ]);
 });
 
+test("a tone that is chosen while Sound is off has a hint", async () => {
+  const { screen } = await showWatchSettings();
+
+  await screen.press("Bell", "radio");
+
+  expect(await screen.findByRole("radio", { name: /^Bell.*Plays only when Sound is on/ })).toBeOnTheScreen();
+});
+
+test("switching vibration off while Sound is off shows a warning", async () => {
+  const { screen } = await showWatchSettings();
+
+  await screen.press("Off", "radio");
+
+  expect(
+    await screen.findByText("With sound and vibration both off, you could miss signals."),
+  ).toBeOnTheScreen();
+});
+
 test("a watch without the notification permission gets the last setup step", async () => {
-  const { screen } = await openWatchSettings({ areNotificationsEnabled: false });
+  const { screen } = await showWatchSettings({ areNotificationsEnabled: false });
 
   expect(await screen.findByText(/tap “Turn on alerts”/)).toBeOnTheScreen();
 });
 
 test("a plan without the watch replaces the preferences with the plan message", async () => {
-  const { screen } = await openWatchSettings();
+  const { screen } = await showWatchSettings();
 
   await office.update({ plan: "basic" });
 

@@ -9,6 +9,7 @@ const ICON_SIZE_FRACTION = 0.15;
 /** A centred title and help above `children`. `color` applies to the icon or the spinner, or else to the title. */
 const WatchMessage = ({ icon, isLoading, color = "info", title, help, children }) => {
   const iconSize = Math.round(useFace().size * ICON_SIZE_FRACTION);
+  const isTitleFirst = !icon && !isLoading;
   return (
     <View style={styles.container}>
       <View aria-live="polite" style={styles.texts}>
@@ -17,9 +18,9 @@ const WatchMessage = ({ icon, isLoading, color = "info", title, help, children }
         <WatchText
           role="heading"
           variant="title"
-          color={icon || isLoading ? "text" : color}
+          color={isTitleFirst ? color : "text"}
           isCentered
-          style={styles.text}
+          style={[styles.text, isTitleFirst && styles.firstTitle]}
         >
           {title}
         </WatchText>
@@ -38,6 +39,8 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: "center", gap: 7 },
   texts: { alignItems: "center", gap: 3, paddingHorizontal: "3%" },
   text: { alignSelf: "stretch" },
+  // A round face is narrow at the top.
+  firstTitle: { paddingHorizontal: "8%" },
 });
 
 export default WatchMessage;

@@ -12,7 +12,7 @@ const WatchErrorScreen = ({ resetErrorBoundary }) => (
         icon="warning-outline"
         color="warning"
         title="Something went wrong"
-        help="Signals still alert you."
+        help="Alerts aren’t affected."
       >
         <PillButton label="Try again" isCompact onPress={resetErrorBoundary} />
       </WatchMessage>
