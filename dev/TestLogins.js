@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import Avatar from "../src/components/common/Avatar";
-import ErrorNotice from "../src/components/common/ErrorNotice";
+import ErrorBanner from "../src/components/common/ErrorBanner";
 import ListSection from "../src/components/common/ListSection";
 import OptionRow from "../src/components/common/OptionRow";
 import { getInitials, getMemberColor } from "../src/domain/memberAvatars";
@@ -19,7 +19,7 @@ const TestLogins = ({ onSignedIn }) => {
 
   return (
     <>
-      <ErrorNotice message={error && `${adapters.serverUrl}: ${error.message}`} />
+      <ErrorBanner message={error && `${adapters.serverUrl}: ${error.message}`} />
       <ListSection title="Test logins" role="radiogroup">
         {members.data?.map((member) => (
           <OptionRow

@@ -9,7 +9,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const openApp = async (member) => (await openApps(server, [member]))[0];
+const startApp = async (member) => (await openApps(server, [member]))[0];
 
 /** Passes the only listed request on, in three taps. */
 const passRequestOn = async (app, targetName) => {
@@ -21,7 +21,7 @@ const passRequestOn = async (app, targetName) => {
 describe("Send to someone else", () => {
   test("keeps the request's wait and note", async () => {
     const request = await office.createRequest({ note: "Tray is ready", queuedSeconds: 60 });
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
 
     await passRequestOn(provider, "Provider C");
 
@@ -35,7 +35,7 @@ describe("Send to someone else", () => {
 
   test("shows in the history", async () => {
     await office.createRequest();
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
 
     await passRequestOn(provider, "Provider C");
 
@@ -45,7 +45,7 @@ describe("Send to someone else", () => {
   test("shows in the new recipient's row", async () => {
     await office.providerB.postTransition(await office.createRequest(), "reassign", office.providerC.target);
 
-    const provider = await openApp(office.providerC);
+    const provider = await startApp(office.providerC);
 
     expect(provider.getByText("From Staff A · Passed on by Provider B")).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe("Send to someone else", () => {
   test("is on the Sent row of a request that nobody can answer", async () => {
     await office.providerB.disconnect();
     const request = await office.createRequest();
-    const sender = await openApp(office.staff);
+    const sender = await startApp(office.staff);
     await sender.openTab("Sent");
 
     await sender.press(/^Send to someone else/);
@@ -65,7 +65,7 @@ describe("Send to someone else", () => {
 
   test("reads Pending while offline", async () => {
     await office.createRequest();
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await provider.device.goOffline();
 
     await passRequestOn(provider, "Provider C");
@@ -76,7 +76,7 @@ describe("Send to someone else", () => {
 
   test("reads Already taken by when it loses to an answer", async () => {
     const request = await office.createRequest({ target: office.groupTarget });
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await provider.device.goOffline();
     await passRequestOn(provider, "Avery Admin");
     await office.providerC.postTransition(request, "ack");
@@ -88,7 +88,7 @@ describe("Send to someone else", () => {
 
   test("offers no targets once a teammate has taken the request", async () => {
     const request = await office.createRequest({ target: office.groupTarget });
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await provider.press(/^From Staff A/);
     await provider.press("Send to someone else");
 
@@ -99,7 +99,7 @@ describe("Send to someone else", () => {
 
   test("gives the reason when the chosen person was deactivated", async () => {
     await office.createRequest();
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await provider.device.goOffline();
     await passRequestOn(provider, "Provider C");
     await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
@@ -112,7 +112,7 @@ describe("Send to someone else", () => {
 
 test("an answer that loses to a hand-over says who has the request now", async () => {
   const request = await office.createRequest();
-  const provider = await openApp(office.providerB);
+  const provider = await startApp(office.providerB);
   await provider.device.goOffline();
   await office.staff.postTransition(request, "reassign", office.providerC.target);
   await provider.press(/^On my way/);
@@ -124,7 +124,7 @@ test("an answer that loses to a hand-over says who has the request now", async (
 
 test("Change room moves the request, and shows in the history", async () => {
   await office.createRequest();
-  const provider = await openApp(office.providerB);
+  const provider = await startApp(office.providerB);
   await provider.press(/^From Staff A/);
 
   await provider.press("Change room");
@@ -135,7 +135,7 @@ test("Change room moves the request, and shows in the history", async () => {
 
 describe("I’ll take it", () => {
   const showWholeOffice = async (member) => {
-    const app = await openApp(member);
+    const app = await startApp(member);
     await app.press("Whole office", "radio");
     return app;
   };
@@ -176,7 +176,7 @@ describe("Return to queue on a request that was sent to me alone", () => {
   const returnRequest = async () => {
     const request = await office.createRequest();
     await office.providerB.postTransition(request, "ack");
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await provider.press(/^From Staff A/);
     await provider.press("Return to queue");
     return { request, provider };
@@ -214,7 +214,7 @@ describe("going off duty", () => {
     await office.createRequest({ signal: "Urgent" });
     await office.providerB.postTransition(await office.createRequest({ signal: "Step out first" }), "ack");
     await office.createRequest({ target: office.groupTarget });
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await goOffDuty(provider);
 
     await provider.press("Provider C", "radio");
@@ -230,7 +230,7 @@ describe("going off duty", () => {
 
   test("hands a request over after a reconnection", async () => {
     const request = await office.createRequest();
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
     await provider.device.goOffline();
     await goOffDuty(provider);
     await provider.press("Send to next available");
@@ -242,7 +242,7 @@ describe("going off duty", () => {
 
   test("asks nothing when no request is addressed to me alone", async () => {
     await office.createRequest({ target: office.groupTarget });
-    const provider = await openApp(office.providerB);
+    const provider = await startApp(office.providerB);
 
     await goOffDuty(provider);
 

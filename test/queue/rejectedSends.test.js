@@ -1,7 +1,7 @@
 import { HOUR_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSentTab } from "./sentTab";
+import { showSentTab } from "./sentTab";
 
 const server = setUpTestServer();
 let office;
@@ -10,7 +10,7 @@ let sender;
 // Leaves a send with a note in the outbox of a device that is offline.
 beforeEach(async () => {
   office = await createOffice(server);
-  sender = await openSentTab(server, office.staff);
+  sender = await showSentTab(server, office.staff);
   await sender.device.goOffline();
   await sender.device.getSession().sendSignal(office.createDraft({ note: "Tray is ready" }));
 });

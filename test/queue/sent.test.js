@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { findAncestor, openApps } from "../support/renderApp";
-import { openSentTab } from "./sentTab";
+import { showSentTab } from "./sentTab";
 
 // Native layout is not available, and the swipeable row measures its action.
 jest.mock("react-native-reanimated", () => ({
@@ -51,7 +51,7 @@ describe("cancelling", () => {
 
   test("a swipe on a stalled connection keeps the row, as Pending", async () => {
     await office.createRequest();
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
     sender.device.proxy.stallWebSockets();
     const heldResponse = sender.device.proxy.holdNextReply(/transition$/);
 
@@ -65,7 +65,7 @@ describe("cancelling", () => {
 
   test("a request that an admin cancelled stays listed, with their name", async () => {
     const request = await office.createRequest();
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
 
     await office.admin.postTransition(request, "cancel");
 
@@ -74,7 +74,7 @@ describe("cancelling", () => {
 
   test("the detail screen's button cancels the request", async () => {
     const request = await office.createRequest();
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
     await sender.press(/Waiting/);
 
     await sender.press("Cancel request");
@@ -92,14 +92,14 @@ describe("Done today", () => {
     await createFinishedRequest();
     await server.advanceClock(20 * MINUTE_MS);
 
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
 
     expect(sender.getByText("Done today")).toBeOnTheScreen();
   });
 
   test("drops a request after the office's midnight, even offline", async () => {
     await createFinishedRequest();
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
     await sender.device.goOffline();
 
     sender.device.scheduler.advanceTime(8 * HOUR_MS + 10 * MINUTE_MS);
@@ -111,7 +111,7 @@ describe("Done today", () => {
     await office.providerB.postTransition(await office.createRequest({ queuedSeconds: 270 }), "done");
     await server.advanceClock(HOUR_MS);
 
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
 
     expect(sender.getByRole("timer")).toHaveTextContent(/^4:3\d$/);
   });
@@ -120,7 +120,7 @@ describe("Done today", () => {
     await office.createRequest();
     await server.advanceClock(12 * HOUR_MS);
 
-    const sender = await openSentTab(server, office.staff);
+    const sender = await showSentTab(server, office.staff);
 
     expect(sender.getByText("Expired")).toBeOnTheScreen();
     expect(sender.getByText("Cancelled or expired today")).toBeOnTheScreen();

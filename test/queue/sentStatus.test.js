@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSentTab } from "./sentTab";
+import { showSentTab } from "./sentTab";
 
 const server = setUpTestServer();
 let office;
@@ -16,7 +16,7 @@ const confirmRequest = (member, { id }, deliveryKind = "attended") =>
 
 test("a row reads Not delivered yet when no device has confirmed in 15 seconds", async () => {
   await office.createRequest();
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   sender.device.scheduler.advanceTime(15 * SECOND_MS);
 
@@ -28,7 +28,7 @@ test.each([
   { deliveryKind: "unattended", expectedText: "Shown on their computer" },
 ])("a row reads $expectedText after an $deliveryKind receipt", async ({ deliveryKind, expectedText }) => {
   const request = await office.createRequest();
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   await confirmRequest(office.providerB, request, deliveryKind);
 
@@ -43,7 +43,7 @@ test("a row reads Not delivered yet after the offer has moved on from the candid
   );
   await server.advanceClock(2 * MINUTE_MS);
 
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   expect(sender.getByText("Not delivered yet")).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ test("a group's row no longer reads Delivered after the member who confirmed has
   await office.providerB.postTransition(request, "release");
   await server.advanceClock(15 * SECOND_MS);
 
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   expect(sender.getByText("Not delivered yet")).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test("a group's row no longer reads Delivered after the member who confirmed has
 test("a row offers Send to someone else after its only recipient has returned it", async () => {
   const request = await office.createRequest();
   await office.providerB.postTransition(request, "ack");
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   await office.providerB.postTransition(request, "release");
 
@@ -75,7 +75,7 @@ test("a delivered row reads Off duty once its recipient is", async () => {
   await confirmRequest(office.providerB, await office.createRequest());
   await office.providerB.httpClient.patch("/members/me", { offDutyUntil: "2027-01-10" });
 
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   expect(sender.getByRole("button", { name: "Waiting" })).toHaveTextContent(/Off duty$/);
   expect(sender.queryByText(/Delivered/)).toBeNull();
@@ -84,7 +84,7 @@ test("a delivered row reads Off duty once its recipient is", async () => {
 test("a row to a Busy person gives the end of Busy and its position", async () => {
   await office.createRequest({ sender: office.admin });
   await confirmRequest(office.providerB, await office.createRequest());
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   await office.providerB.httpClient.patch("/members/me", {
     available: false,
@@ -98,7 +98,7 @@ test("an acknowledged row reads Since after 2 minutes", async () => {
   await office.providerB.postTransition(await office.createRequest(), "ack");
   await server.advanceClock(2 * MINUTE_MS);
 
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   expect(await sender.findByText(/^Since \d+:\d0 [AP]M$/)).toBeOnTheScreen();
   expect(sender.queryByText(/on the way/)).toBeNull();

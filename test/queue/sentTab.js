@@ -1,7 +1,7 @@
 import { openApps } from "../support/renderApp";
 
 /** Renders the app of `member`, and selects its Sent tab. */
-export const openSentTab = async (server, member) => {
+export const showSentTab = async (server, member) => {
   const [app] = await openApps(server, [member]);
   await app.openTab("Sent");
   return app;

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openApps } from "../support/renderApp";
-import { openSentTab } from "./sentTab";
+import { showSentTab } from "./sentTab";
 
 const server = setUpTestServer();
 let office;
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 test("a timed request counts down under Timers in Sent", async () => {
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   expect(sender.getByRole("heading", { name: "Timers" })).toBeOnTheScreen();
   expect(sender.getByRole("timer")).toHaveTextContent(/^in 19:\d\d$/);
@@ -36,7 +36,7 @@ test("a timed request cannot be taken under Timers in Whole office", async () =>
 });
 
 test("a timed request moves to Open when its timer ends", async () => {
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
 
   await server.advanceClock(20 * MINUTE_MS);
 
@@ -44,7 +44,7 @@ test("a timed request moves to Open when its timer ends", async () => {
 });
 
 test("a timed request can be cancelled", async () => {
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
   await sender.press(/^Alerts at/);
 
   await sender.press("Cancel request");
@@ -53,7 +53,7 @@ test("a timed request can be cancelled", async () => {
 });
 
 test("a timed request keeps its time when its room is changed", async () => {
-  const sender = await openSentTab(server, office.staff);
+  const sender = await showSentTab(server, office.staff);
   await sender.press(/^Alerts at/);
 
   await sender.press("Change room");

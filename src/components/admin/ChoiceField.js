@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import ErrorNotice from "../common/ErrorNotice";
+import ErrorBanner from "../common/ErrorBanner";
 import SectionHeading from "../common/SectionHeading";
 import ThemedText from "../common/ThemedText";
 
@@ -10,7 +10,7 @@ const ChoiceField = ({ control, name, label, hint, renderControl }) => {
   return (
     <View style={styles.field}>
       <SectionHeading>{label}</SectionHeading>
-      <ErrorNotice message={fieldState.error?.message} />
+      <ErrorBanner message={fieldState.error?.message} />
       {renderControl({ label, value: field.value, onValueChange: field.onChange })}
       {hint && (
         <ThemedText variant="caption" color="mutedText">

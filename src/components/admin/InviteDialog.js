@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { useResendInvite } from "../../hooks/admin/useInvites";
 import ActionButton from "../common/ActionButton";
-import ErrorNotice from "../common/ErrorNotice";
+import ErrorBanner from "../common/ErrorBanner";
 import DialogLayout from "../layouts/DialogLayout";
 import InviteLinkDialog from "./InviteLinkDialog";
 
@@ -23,7 +23,7 @@ const InviteDialog = ({ invite, onRevoke, onDismiss }) => {
       onDismiss={onDismiss}
       actions={
         <View style={styles.actions}>
-          <ErrorNotice message={error && getErrorMessage(error)} />
+          <ErrorBanner message={error && getErrorMessage(error)} />
           <ActionButton label="Resend invite" icon="mail" isLoading={isPending} onPress={resendInvite} />
           <ActionButton
             label="Revoke invite"

@@ -3,7 +3,7 @@ import QRCode from "react-native-qrcode-svg";
 import { radius } from "../../constants/theme";
 import { useCopyText } from "../../hooks/admin/useCopyText";
 import ActionButton from "../common/ActionButton";
-import ErrorNotice from "../common/ErrorNotice";
+import ErrorBanner from "../common/ErrorBanner";
 import ThemedText from "../common/ThemedText";
 
 /** `url` as a QR code, and a button that copies it. */
@@ -27,7 +27,7 @@ const ShareableLink = ({ url, qrCodeLabel }) => {
       />
       {copyStatus === "failed" && (
         <>
-          <ErrorNotice message="The link couldn’t be copied. Select it below instead." />
+          <ErrorBanner message="The link couldn’t be copied. Select it below instead." />
           <ThemedText selectable>{url}</ThemedText>
         </>
       )}

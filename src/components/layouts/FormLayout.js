@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormState } from "react-hook-form";
 import { useIsOffline } from "../../hooks/useConnection";
 import ActionButton from "../common/ActionButton";
-import ErrorNotice from "../common/ErrorNotice";
+import ErrorBanner from "../common/ErrorBanner";
 import FooterNote from "../common/FooterNote";
 import ScreenLayout from "./ScreenLayout";
 
@@ -17,7 +17,7 @@ const FormLayout = ({ form: { control, isSaving, submitForm }, submitLabel, ...l
       {isOffline ? (
         <FooterNote>You can save when you’re back online. What you typed stays here.</FooterNote>
       ) : (
-        <ErrorNotice message={errors.root?.message} />
+        <ErrorBanner message={errors.root?.message} />
       )}
       <ActionButton label={submitLabel} isDisabled={isOffline} isLoading={isSaving} onPress={submitForm} />
     </>

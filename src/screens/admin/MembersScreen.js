@@ -3,7 +3,7 @@ import InviteDialog from "../../components/admin/InviteDialog";
 import InviteRow from "../../components/admin/InviteRow";
 import MemberRow from "../../components/admin/MemberRow";
 import ActionButton from "../../components/common/ActionButton";
-import ErrorNotice from "../../components/common/ErrorNotice";
+import ErrorBanner from "../../components/common/ErrorBanner";
 import ScreenLayout from "../../components/layouts/ScreenLayout";
 import SearchableList from "../../components/layouts/SearchableList";
 import { formatRole } from "../../domain/members";
@@ -45,7 +45,7 @@ const MembersScreen = ({ navigation }) => {
         minItemCount={0}
         header={
           isError && (
-            <ErrorNotice
+            <ErrorBanner
               message="Couldn’t load the pending invites"
               actionLabel="Try again"
               onActionPress={refetch}

@@ -6,7 +6,7 @@ import LinkError from "../../components/auth/LinkError";
 import MissingEmailHelp from "../../components/auth/MissingEmailHelp";
 import ActionButton from "../../components/common/ActionButton";
 import Banner from "../../components/common/Banner";
-import ErrorNotice from "../../components/common/ErrorNotice";
+import ErrorBanner from "../../components/common/ErrorBanner";
 import ThemedText from "../../components/common/ThemedText";
 import { SECOND_MS } from "../../constants/durations";
 import { CODE_LENGTH } from "../../constants/limits";
@@ -68,7 +68,7 @@ const CodeEntryScreen = ({ navigation, route }) => {
         onCodeChange={changeCode}
         onSubmit={() => submitCode(code)}
       />
-      <ErrorNotice message={error && getErrorMessage(error)} />
+      <ErrorBanner message={error && getErrorMessage(error)} />
       <ActionButton
         label="Continue"
         isDisabled={code.length < CODE_LENGTH}

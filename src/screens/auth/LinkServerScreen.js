@@ -1,7 +1,7 @@
 import AuthLayout from "../../components/auth/AuthLayout";
 import ServerHost from "../../components/auth/ServerHost";
 import ActionButton from "../../components/common/ActionButton";
-import ErrorNotice from "../../components/common/ErrorNotice";
+import ErrorBanner from "../../components/common/ErrorBanner";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { useServerSelection } from "../../hooks/auth/useServerSelection";
 
@@ -16,7 +16,7 @@ const LinkServerScreen = ({ navigation, route }) => {
       onBack={navigation.goBack}
     >
       <ServerHost serverUrl={serverUrl} />
-      <ErrorNotice message={error && getErrorMessage(error)} />
+      <ErrorBanner message={error && getErrorMessage(error)} />
       <ActionButton label="Continue" isLoading={isChecking} onPress={() => selectServer(serverUrl)} />
     </AuthLayout>
   );

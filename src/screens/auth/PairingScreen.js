@@ -6,7 +6,7 @@ import AndroidAppOffer from "../../components/auth/AndroidAppOffer";
 import AppleDeviceBanner from "../../components/auth/AppleDeviceBanner";
 import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
-import ErrorNotice from "../../components/common/ErrorNotice";
+import ErrorBanner from "../../components/common/ErrorBanner";
 import TextField from "../../components/common/TextField";
 import { pairingCodeSchema } from "../../domain/codes";
 import { getErrorMessage } from "../../domain/errorMessages";
@@ -59,7 +59,7 @@ const PairingScreen = ({ navigation, route }) => {
         onSubmitEditing={submitForm}
         style={styles.code}
       />
-      <ErrorNotice message={pairing.error && getErrorMessage(pairing.error)} />
+      <ErrorBanner message={pairing.error && getErrorMessage(pairing.error)} />
       <ActionButton label="Continue" isLoading={pairing.isPending} onPress={submitForm} />
     </AuthLayout>
   );

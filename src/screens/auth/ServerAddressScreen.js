@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
-import ErrorNotice from "../../components/common/ErrorNotice";
+import ErrorBanner from "../../components/common/ErrorBanner";
 import TextField from "../../components/common/TextField";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { parseServerAddress } from "../../domain/serverAddress";
@@ -38,7 +38,7 @@ const ServerAddressScreen = ({ navigation, route }) => {
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      <ErrorNotice message={error && getErrorMessage(error)} />
+      <ErrorBanner message={error && getErrorMessage(error)} />
       <ActionButton label="Continue" isLoading={isChecking} onPress={submitForm} />
     </AuthLayout>
   );
