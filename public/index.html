@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#1976D2" />
     <title>Roomcue</title>
     <link rel="manifest" href="/app/manifest.json" />

@@ -1,1 +1,1 @@
-../../public/service-worker.js
+../../public/notification-clicks.js

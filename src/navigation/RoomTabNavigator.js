@@ -1,3 +1,5 @@
+import { useNavigationState } from "@react-navigation/native";
+import { useIdleReload } from "../hooks/browser/useIdleReload";
 import { useKeepDisplayOn } from "../hooks/rooms/useKeepDisplayOn";
 import RoomBoardScreen from "../screens/rooms/RoomBoardScreen";
 import RoomScreen from "../screens/rooms/RoomScreen";
@@ -8,6 +10,8 @@ const SCREENS = { Room: RoomScreen, RoomBoard: RoomBoardScreen, Settings: RoomSe
 
 /** The tabs of a room's computer. */
 const RoomTabNavigator = () => {
+  const hasDraft = useNavigationState(({ routes }) => routes.some(({ name }) => name === "Send"));
+  useIdleReload({ hasDraft });
   useKeepDisplayOn();
   return <TabNavigator screens={SCREENS} />;
 };

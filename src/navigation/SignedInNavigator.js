@@ -2,6 +2,7 @@ import { useNavigationContainerRef } from "@react-navigation/native";
 import { useState } from "react";
 import { useAlertSetup } from "../hooks/alerts/useAlertSetup";
 import { useNotificationNavigation } from "../hooks/alerts/useNotificationNavigation";
+import { useExportCheck } from "../hooks/browser/useWebExport";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import { useSessionState } from "../hooks/useSession";
 import FirstSyncScreen from "../screens/auth/FirstSyncScreen";
@@ -49,6 +50,7 @@ const SignedInNavigator = () => {
   const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  useExportCheck();
   useAlertSetup(isReady);
   useNotificationNavigation(navigationRef, isReady);
 

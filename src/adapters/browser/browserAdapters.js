@@ -7,12 +7,15 @@ import { appVisibility } from "../appVisibility";
 import { network } from "../network";
 import { browserKeyboard } from "./browserKeyboard";
 import { browserLinks } from "./browserLinks";
-import { createBrowserNotifier, createBrowserResponses } from "./browserNotifier";
+import { createBrowserNotifier } from "./browserNotifier";
+import { browserPage } from "./browserPage";
 import { getBrowserPlatform } from "./browserPlatform";
+import { createBrowserResponses } from "./browserResponses";
 import { createBrowserRestrictions } from "./browserRestrictions";
 import { createBrowserSound } from "./browserSound";
 import { downloadFile } from "./downloadFile";
 import { createTabLock } from "./tabLock";
+import { createWebExport } from "./webExport";
 
 // The server's content security policy forbids the `eval` with which Zod compiles its schemas.
 z.config({ jitless: true });
@@ -42,6 +45,8 @@ export const createBrowserAdapters = ({ logError }) => {
     watchBridge: null,
     links: browserLinks,
     keyboard: browserKeyboard,
+    page: browserPage,
+    webExport: createWebExport(logError),
     appVisibility,
     instanceLock: createTabLock(),
     notifier: createBrowserNotifier(sound),

@@ -1,19 +1,14 @@
 import { getButtonLabel } from "../../alerts/planning/buttons";
-
-const BASE_URL = process.env.EXPO_BASE_URL ?? "";
+import { BASE_PATH, getActiveRegistration } from "./serviceWorker";
 
 /** Safari on an iPad has no `Notification` until the app is added to the home screen. */
 export const getNotificationPermission = () => window.Notification?.permission ?? "denied";
 
 const isPageFocused = () => document.visibilityState === "visible" && document.hasFocus();
 
-/** Only a service worker's notifications can have buttons and remain after a reload. */
-const registerServiceWorker = () => navigator.serviceWorker.register(`${BASE_URL}/service-worker.js`);
-
 const runWithRegistration = async (operation) => {
   if (getNotificationPermission() !== "granted") return;
-  await registerServiceWorker();
-  await operation(await navigator.serviceWorker.ready);
+  await operation(await getActiveRegistration());
 };
 
 /**
@@ -40,7 +35,7 @@ const showNotification = (notification, { hasPlayedTone, hasSystemSound }) =>
     await registration.showNotification(title, {
       tag: id,
       body,
-      icon: `${BASE_URL}/icon-192.png`,
+      icon: `${BASE_PATH}/icon-192.png`,
       data: { memberId, requestClientId, tabName },
       actions: actions.map((action) => ({ action, title: getButtonLabel(action) })),
       requireInteraction: !isPageFocused() && shouldPersist(notification, displayedNotifications),
@@ -63,17 +58,4 @@ export const createBrowserNotifier = (sound) => ({
   },
   dismiss: (id) => closeNotifications({ tag: id }),
   dismissAll: () => closeNotifications(),
-});
-
-export const createBrowserResponses = (logError) => ({
-  subscribe: (listener) => {
-    // The first registration needs the server, and "Not receiving signals" is posted without it.
-    registerServiceWorker().catch((error) => logError(error, "Registering the service worker failed"));
-
-    const handleMessage = ({ data }) => listener(data);
-    navigator.serviceWorker.addEventListener("message", handleMessage);
-    // The service worker responds with the clicks that it received while no page was open.
-    navigator.serviceWorker.controller?.postMessage("subscribed");
-    return () => navigator.serviceWorker.removeEventListener("message", handleMessage);
-  },
 });

@@ -2,6 +2,7 @@ import { useSession, useSessionState } from "../../hooks/useSession";
 import Banner from "../common/Banner";
 import AlertBanners from "./AlertBanners";
 import ConnectionBanner from "./ConnectionBanner";
+import ReloadBanner from "./ReloadBanner";
 
 /** The conditions that every signed-in screen reports. */
 const StatusBanners = () => {
@@ -13,6 +14,7 @@ const StatusBanners = () => {
     <>
       <ConnectionBanner />
       <AlertBanners />
+      <ReloadBanner />
       {hasUnsavedData && (
         <Banner
           intent="error"

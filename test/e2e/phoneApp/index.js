@@ -20,6 +20,8 @@ const runtime = createRuntime({
   notifier: createFakeNotifier(),
   notificationResponses: createEmitter(),
   alertRestrictions,
+  page: null,
+  webExport: null,
   watchBridge: watch.watchBridge,
 });
 runtime.start();

@@ -23,6 +23,11 @@ const exportProject = (projectDirectory, outputDirectory) =>
     env: { ...process.env, ...EXPO_TEST_ENVIRONMENT },
   });
 
+export const generateServiceWorker = (exportDirectory) =>
+  execFileSync(process.execPath, ["scripts/generateServiceWorker.js", exportDirectory], {
+    cwd: PROJECT_DIRECTORY,
+  });
+
 /** A worker fixture whose value is the directory with the web export of `test/e2e/<projectName>`. */
 export const createExportFixture = (projectName) => [
   async ({}, provide) => {
@@ -37,6 +42,7 @@ export const createExportFixture = (projectName) => [
 /** Playwright's global setup: the browser tests run the production export. */
 const exportWebApp = () => {
   exportProject(PROJECT_DIRECTORY, WEB_DIRECTORY);
+  generateServiceWorker(WEB_DIRECTORY);
 };
 
 export default exportWebApp;
