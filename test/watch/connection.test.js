@@ -89,7 +89,7 @@ describe("connection", () => {
 
     watch.setPeerStatus("reachable");
 
-    expect(await watch.waitForRow(request)).toMatchObject({ roomName: "Room 2", senderName: "Staff A" });
+    expect(await watch.waitForRow(request)).toMatchObject({ summaryText: "From Staff A · To you" });
   });
 
   test("an offline phone's queue is marked with the time of its last sync", async () => {

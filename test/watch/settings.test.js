@@ -34,7 +34,8 @@ test("a tone that is chosen while Sound is off has a hint", async () => {
 
   await screen.press("Bell", "radio");
 
-  expect(await screen.findByRole("radio", { name: /^Bell.*Plays only when Sound is on/ })).toBeOnTheScreen();
+  const option = await screen.findByRole("radio", { name: /^Bell/, checked: true });
+  expect(option).toHaveTextContent(/Plays only when Sound is on/);
 });
 
 test("switching vibration off while Sound is off shows a warning", async () => {
