@@ -19,6 +19,19 @@ export const formatPlanLimit = (signalLimit, signalCount = signalLimit) => {
   return `Your plan includes ${formatCount(signalLimit, "custom signal")}. Remove ${removalCount} to add another`;
 };
 
+const formatCountLimit = ({ limit, resource }) => {
+  switch (resource) {
+    case "sender_open_requests":
+      return `You have ${limit} open requests. Cancel some first`;
+    case "unrouted_requests":
+      return `You have reached today’s limit of ${limit} cancelled or expired sends`;
+    case "transitions":
+      return "This request has been changed too often. Finish or cancel it, and send a new one";
+    default:
+      return `Your office has reached its limit of ${limit} ${resource.replaceAll("_", " ")}`;
+  }
+};
+
 const MESSAGE_FORMATTERS = {
   network_error: () => "Can’t reach Roomcue. Check your connection and try again",
   bad_certificate: () =>
@@ -56,8 +69,7 @@ const MESSAGE_FORMATTERS = {
   already_member: () => "Already in your office. If they were deactivated, reactivate them under Members",
   already_invited: () => "Already invited",
   plan_limit: ({ limit }) => formatPlanLimit(limit),
-  count_limit: ({ limit, resource }) =>
-    `Your office has reached its limit of ${limit} ${resource.replaceAll("_", " ")}`,
+  count_limit: formatCountLimit,
   last_admin: () => "Your office needs at least one admin. Make someone else an admin first",
   body_too_large: () => "That’s too much to save at once",
   no_recipient: () => "There’s nobody to receive it",
