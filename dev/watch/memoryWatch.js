@@ -37,6 +37,7 @@ export const createMemoryWatch = ({
   const nativeModule = {
     ...dataLayer.watchModule,
     createId,
+    isScreenRound: () => true,
     loadIsSetUp: () => isSetUp,
     saveIsSetUp: (value) => (isSetUp = value),
     readSystemState: tray.readSystemState,
@@ -57,6 +58,7 @@ export const createMemoryWatch = ({
   return {
     watchBridge: createBridgeToWatch(dataLayer.phoneModule),
     client: createWatchClient({ bridge, device, scheduler, logError }),
+    nativeModules: [dataLayer.phoneModule, nativeModule],
     tray,
     sendRequest: bridge.sendRequest,
     setPeerStatus: dataLayer.setPeerStatus,

@@ -1,4 +1,3 @@
-import { NETWORK_TIMEOUT_MS } from "../constants/durations";
 import { postReceipt } from "../services/requestService";
 import { serializeTask } from "../sync/serializeTask";
 import { createRetryTimer } from "../sync/timers";
@@ -18,7 +17,6 @@ export const createReceiptSender = ({ session, adapters: { scheduler, logError }
 
   /** Resolves to false when `receipt` has to be sent again. */
   const sendReceipt = async ({ request, deliveryKind }) => {
-    const releaseWakeLock = scheduler.acquireWakeLock(NETWORK_TIMEOUT_MS);
     try {
       await postReceipt(session.httpClient, request.id, { deliveryKind });
       return true;
@@ -27,8 +25,6 @@ export const createReceiptSender = ({ session, adapters: { scheduler, logError }
       // The client handles a 401 by ending the session.
       if (error.status !== 401) logError(error, `The server rejected the receipt for request ${request.id}`);
       return true;
-    } finally {
-      releaseWakeLock();
     }
   };
 

@@ -1,4 +1,4 @@
-import { create as createAxiosInstance } from "axios";
+import { create as createAxiosInstance, getAdapter } from "axios";
 import { NETWORK_TIMEOUT_MS } from "../constants/durations";
 import { isKnownErrorCode } from "../domain/errorMessages";
 
@@ -31,8 +31,18 @@ export class ApiError extends Error {
   }
 }
 
-/** `sessionToken` and `onUnauthorized` are omitted for the calls that come before sign-in. */
-export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized, logError }) => {
+/** Wraps an axios adapter, so that a locked phone's CPU runs until each call has ended. */
+const addWakeLock = (sendRequest, scheduler) => async (config) => {
+  const releaseWakeLock = scheduler.acquireWakeLock(config.timeout);
+  try {
+    return await sendRequest(config);
+  } finally {
+    releaseWakeLock();
+  }
+};
+
+/** The screens before sign-in pass only `serverUrl`. */
+export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized, logError, scheduler }) => {
   const httpClient = createAxiosInstance({
     baseURL: serverUrl,
     timeout: NETWORK_TIMEOUT_MS,
@@ -40,6 +50,9 @@ export const createHttpClient = ({ serverUrl, sessionToken, onUnauthorized, logE
     responseType: "json",
     transitional: { silentJSONParsing: false },
   });
+
+  if (scheduler)
+    httpClient.defaults.adapter = addWakeLock(getAdapter(httpClient.defaults.adapter), scheduler);
 
   httpClient.interceptors.request.use((config) => {
     if (sessionToken) config.headers.setAuthorization(`Bearer ${sessionToken}`);

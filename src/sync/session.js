@@ -21,7 +21,7 @@ export const createSession = ({ credentials, device, adapters, onUnauthorized })
   const { appVersion, storage, scheduler, createId, logError } = adapters;
   const testAlerts = createEmitter();
 
-  const httpClient = createHttpClient({ serverUrl, sessionToken, onUnauthorized, logError });
+  const httpClient = createHttpClient({ serverUrl, sessionToken, onUnauthorized, logError, scheduler });
   const memberStorage = createMemberStorage({ storage, scheduler, logError, memberId });
   const cache = createServerCache({ memberStorage, memberId });
   const cacheUpdater = createCacheUpdater({ cache, httpClient, scheduler, logError });

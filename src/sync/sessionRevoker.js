@@ -18,7 +18,7 @@ export const createSessionRevoker = ({ storedTokens, scheduler, logError }) => {
 
   const revokeToken = async (token) => {
     try {
-      await revokeSession(createHttpClient(token));
+      await revokeSession(createHttpClient({ ...token, scheduler }));
     } catch (error) {
       // Status 401 means that the session has already ended.
       if (error.status !== 401) logError(error, `Revoking a session on ${token.serverUrl} failed`);
