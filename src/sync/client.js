@@ -46,7 +46,6 @@ export const createClient = (adapters) => {
   };
 
   const startSession = async (credentials) => {
-    await credentialStorage.credentials.save(credentials);
     await bindRecordsToServer(credentials, adapters);
     const session = createSession({
       credentials,
@@ -58,7 +57,11 @@ export const createClient = (adapters) => {
     currentCredentials = credentials;
     store.setState({ isStarted: true, session, signOutReason: null });
     session.start();
-    await signInState.update({ serverUrl: credentials.serverUrl, codeRequest: null, signOutReport: null });
+    // Saved last, so that the Keystore's encryption does not delay the start.
+    await Promise.all([
+      credentialStorage.credentials.save(credentials),
+      signInState.update({ serverUrl: credentials.serverUrl, codeRequest: null, signOutReport: null }),
+    ]);
   };
 
   const eraseSession = async (session, { keptNames } = {}) => {

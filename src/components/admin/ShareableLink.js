@@ -17,7 +17,7 @@ const ShareableLink = ({ url, qrCodeLabel }) => {
         <QRCode value={url} size={168} quietZone={16} />
       </View>
       <ThemedText color="mutedText" style={styles.help}>
-        Scan it with a phone’s or tablet’s camera.
+        Scan it with a phone’s camera.
       </ThemedText>
       <ActionButton
         label={isCopied ? "Link copied" : "Copy link"}

@@ -6,8 +6,8 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { createStylesHook, useColors } from "../../hooks/useTheme";
 import IconButton from "../common/IconButton";
-import Logo from "../common/Logo";
 import ThemedText from "../common/ThemedText";
+import Brand from "./Brand";
 
 /** The frame of the screens before sign-in: the brand on a gradient, and `children` on a card. */
 const AuthLayout = ({ overline, title, message, onBack, children }) => {
@@ -15,6 +15,7 @@ const AuthLayout = ({ overline, title, message, onBack, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  const isForm = Boolean(title && onBack);
   useAnnouncement(title);
 
   return (
@@ -26,17 +27,7 @@ const AuthLayout = ({ overline, title, message, onBack, children }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 20 }]}
       >
-        <View style={[styles.brand, !isWideLayout && styles.expandedBrand]}>
-          <View style={styles.logoTile}>
-            <Logo size={64} />
-          </View>
-          <ThemedText variant="display" color="onPrimary">
-            Roomcue
-          </ThemedText>
-          <ThemedText color="onPrimary" style={styles.tagline}>
-            What’s ready, who it’s for, where to go
-          </ThemedText>
-        </View>
+        <Brand isCompact={isForm} style={!isWideLayout && styles.expandedBrand} />
         <View style={styles.card}>
           {title && (
             <View style={styles.heading}>
@@ -63,10 +54,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: 16 },
-    brand: { alignItems: "center", justifyContent: "center", gap: 6, paddingVertical: 24 },
     expandedBrand: { flexGrow: 1 },
-    logoTile: { marginBottom: 8, padding: 16, borderRadius: 24, backgroundColor: colors.onPrimary },
-    tagline: { fontSize: 16, textAlign: "center" },
     card: {
       width: "100%",
       maxWidth: 420,

@@ -2,7 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useRuntime } from "../useRuntime";
 import { useServerCheck } from "./useServerCheck";
 
-/** `selectServer(serverUrl)` checks and selects the server, and then shows `nextRoute`, or goes back. */
+const WELCOME_ROUTE = { name: "Welcome" };
+
+/** `selectServer(serverUrl)` checks and selects the server, and then shows `nextRoute`, or Welcome. */
 export const useServerSelection = (nextRoute) => {
   const navigation = useNavigation();
   const { client } = useRuntime();
@@ -10,8 +12,8 @@ export const useServerSelection = (nextRoute) => {
 
   const handleSuccess = (_, serverUrl) => {
     client.signInState.update({ serverUrl });
-    if (nextRoute) navigation.replace(nextRoute.name, nextRoute.params);
-    else navigation.goBack();
+    // No earlier screen stays in the stack, where it could send its token or code to the new server.
+    navigation.reset({ routes: nextRoute ? [WELCOME_ROUTE, nextRoute] : [WELCOME_ROUTE] });
   };
 
   return {

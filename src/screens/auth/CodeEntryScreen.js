@@ -19,7 +19,7 @@ const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 const formatInstruction = ({ identity: { email, token }, exceededLimit }) => {
   if (exceededLimit) return `Enter the last code that reached ${email}. A code lasts 10 minutes.`;
-  // The server does not reveal whether the address is a member's, or whether its email was accepted.
+  // Neither text says "sent": the server also responds with 202 when the email is unconfirmed.
   return token
     ? `Look for a 6-digit code at ${email}.`
     : `If ${email} has joined an office, look for a 6-digit code there.`;

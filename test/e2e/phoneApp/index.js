@@ -17,6 +17,8 @@ window.phone = { alertRestrictions, watch };
 const runtime = createRuntime({
   ...adapters,
   deviceKind: "phone",
+  canChangeServer: true,
+  isHttpAllowed: true,
   notifier: createFakeNotifier(),
   notificationResponses: createEmitter(),
   alertRestrictions,

@@ -52,7 +52,7 @@ test("Open in the app passes the token and the server to the Android app", async
 test("activation on an iPhone says when the web app alerts", async ({ openApp }) => {
   const { page } = await openApp({ path: activationPath, userAgent: devices["iPhone 15"].userAgent });
 
-  await expect(page.getByText("Roomcue alerts you only while it’s open")).toBeVisible();
+  await expect(page.getByText("Roomcue alerts you only while it’s open").last()).toBeVisible();
   await checkScreen(page, "activation-iphone");
 });
 

@@ -64,3 +64,20 @@ test("a deactivated member's form", async ({ office, showSettings }) => {
   await expect(page.getByRole("button", { name: /^Reactivate/ })).toBeVisible();
   await checkScreen(page, "member-form-deactivated");
 });
+
+test("the confirmation for deactivating an admin names what ends", async ({
+  server,
+  office,
+  showSettings,
+}) => {
+  const { httpClient, id } = office.providerB;
+  await office.admin.httpClient.patch(`/members/${id}`, { role: "admin" });
+  await httpClient.post("/invites", { email: "sam@example.com", role: "admin" });
+  await server.httpClient.post("/pair", await httpClient.post(`/rooms/${office.room.id}/pairing-code`));
+  const { page } = await showSettings(office.admin);
+
+  await clickButtons(page, "Members", new RegExp(`^${office.providerB.displayName}`), "Deactivate member");
+
+  await expect(page.getByText("Unused invites are cancelled: sam@example.com.")).toBeVisible();
+  await checkScreen(page, "member-admin-deactivation");
+});

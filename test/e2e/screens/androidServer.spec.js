@@ -1,0 +1,70 @@
+import { checkScreen } from "../support/checkScreen";
+import { clickButtons } from "../support/clickButtons";
+import { expect, test } from "../support/phoneFixtures";
+import { createSampleOffice } from "../support/sampleOffice";
+
+const SERVER_INFO_CALL = /^GET \/server-info$/;
+
+const startOutdatedApp = async ({ server, openApp }, minimumAppVersion) => {
+  const { staff } = await createSampleOffice(server);
+  const { page, proxy } = await openApp({ member: staff, path: "/health" });
+  proxy.stubResponse(SERVER_INFO_CALL, { version: "9.0.0", minimumAppVersion, androidAppUrl: proxy.url });
+  await page.goto(`${proxy.url}/app/`);
+  return page;
+};
+
+test("Welcome shows the preset server", async ({ openApp }) => {
+  const { page, proxy } = await openApp();
+
+  await expect(page.getByText(new URL(proxy.url).host)).toBeVisible();
+  await checkScreen(page, "phone-welcome");
+});
+
+test("an address that is not a Roomcue server is explained", async ({ openApp }) => {
+  const { page, proxy } = await openApp();
+  proxy.stubResponse(SERVER_INFO_CALL, {});
+  await clickButtons(page, "Change");
+  await page.getByLabel("Roomcue address").fill(proxy.url);
+
+  await clickButtons(page, "Continue");
+
+  await expect(page.getByText("isn’t a Roomcue server")).toBeVisible();
+  await checkScreen(page, "phone-server-address");
+});
+
+test("a link to another server asks for confirmation", async ({ openApp }) => {
+  const { page } = await openApp();
+  await clickButtons(page, "Paste my activation link");
+  await page.getByRole("textbox").fill("https://roomcue.maplestreetdental.example/app/activate#token=abc");
+
+  await clickButtons(page, "Continue");
+
+  await expect(page.getByText("roomcue.maplestreetdental.example")).toBeVisible();
+  await checkScreen(page, "phone-link-server");
+});
+
+test("Settings offers a newer app", async ({ server, openApp }) => {
+  const page = await startOutdatedApp({ server, openApp }, "1.0.0");
+
+  await page.getByRole("tab", { name: "Settings" }).click();
+
+  await expect(page.getByText("A newer app is ready: version 9.0.0.")).toBeVisible();
+  await checkScreen(page, "phone-update-available");
+});
+
+test("Settings shows both versions", async ({ server, openApp }) => {
+  const page = await startOutdatedApp({ server, openApp }, "1.0.0");
+  await page.getByRole("tab", { name: "Settings" }).click();
+
+  await page.getByRole("button", { name: "Sign out" }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByText("App 1.1.0 · Server 9.0.0")).toBeVisible();
+  await checkScreen(page, "phone-about");
+});
+
+test("an app below the server's minimum asks for the update", async ({ server, openApp }) => {
+  const page = await startOutdatedApp({ server, openApp }, "9.0.0");
+
+  await expect(page.getByRole("button", { name: "Get the update" })).toBeVisible();
+  await checkScreen(page, "phone-update-required");
+});
