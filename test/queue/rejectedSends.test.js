@@ -7,29 +7,29 @@ const server = setUpTestServer();
 let office;
 let sender;
 
-// Leaves a send with a note in the outbox of a device that is offline.
 beforeEach(async () => {
   office = await createOffice(server);
   sender = await showSentTab(server, office.staff);
-  await sender.device.goOffline();
-  await sender.device.getSession().sendSignal(office.createDraft({ note: "Tray is ready" }));
 });
 
-const archiveRoomAndReconnect = async () => {
+/** Sends a signal with a note while offline, and reconnects after its room was archived. */
+const createRejectedSend = async () => {
+  await sender.device.goOffline();
+  await sender.device.getSession().sendSignal(office.createDraft({ note: "Tray is ready" }));
   await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { archived: true });
   await sender.device.replayOutbox();
   await sender.press("OK");
 };
 
 test("a rejected send stays in Sent with its note and its reason", async () => {
-  await archiveRoomAndReconnect();
+  await createRejectedSend();
 
   expect(sender.getByText("Tray is ready")).toBeOnTheScreen();
   expect(sender.getByText("That room is no longer in use")).toBeOnTheScreen();
 });
 
 test("Dismiss removes a rejected send", async () => {
-  await archiveRoomAndReconnect();
+  await createRejectedSend();
 
   await sender.press(/^Dismiss/);
 
@@ -37,7 +37,7 @@ test("Dismiss removes a rejected send", async () => {
 });
 
 test("Try again asks for another room when the room was archived, and keeps the note", async () => {
-  await archiveRoomAndReconnect();
+  await createRejectedSend();
 
   await sender.press(/^Try again/);
   await sender.press("Room 4", "radio");
@@ -48,9 +48,8 @@ test("Try again asks for another room when the room was archived, and keeps the 
 });
 
 test("Try again repeats a send that expired in the outbox in one tap", async () => {
-  await server.advanceClock(12 * HOUR_MS);
-  sender.device.scheduler.advanceTime(12 * HOUR_MS);
-  await sender.device.replayOutbox();
+  const session = sender.device.getSession();
+  await session.sendSignal(office.createDraft(), { tappedAt: session.getServerTime() - 13 * HOUR_MS });
 
   await sender.press(/^Try again/);
 
