@@ -26,6 +26,12 @@ test("a signal reaches another member's phone and watch preview, whose answer ch
   await expect(sender.getByText("Dr. Lindqvist is on the way")).toBeVisible();
 });
 
+test("the test login of a room's computer shows its room screen", async ({ openDevApp }) => {
+  const page = await openDevApp("Room 2", { permissions: ["screen-wake-lock"] });
+
+  await expect(page.getByRole("button", { name: "Send Urgent to Next available" })).toBeVisible();
+});
+
 test("Watch settings with a watch", async ({ openDevApp }) => {
   const page = await openDevApp("Dr. Haddad");
   await page.getByRole("tab", { name: "Settings" }).click();
