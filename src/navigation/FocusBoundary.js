@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
-/** Keeps the Tab key out of a screen that is mounted but covered. */
+/** Removes a mounted but unfocused screen from the tab order. */
 const FocusBoundary = ({ children }) => (
   <View inert={!useIsFocused()} style={styles.screen}>
     {children}

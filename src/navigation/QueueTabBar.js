@@ -95,7 +95,7 @@ const QueueTabBar = ({ state, navigation, insets }) => {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
-    // The top border lies behind the status bar, whose icons are white.
+    // The top border is drawn behind the status bar, whose icons are white.
     rail: { width: size.rail, borderTopColor: colors.titleBar, backgroundColor: colors.surface },
     logo: { alignItems: "center", paddingVertical: 12 },
     barTabs: { flexDirection: "row" },

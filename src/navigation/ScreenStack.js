@@ -7,7 +7,7 @@ import { renderFocusBoundary } from "./FocusBoundary";
 
 const Stack = createStackNavigator();
 
-/** A navigation container with one stack. `screens` maps route names to components; the first one opens. */
+/** A navigation container with one stack. `screens` maps route names to components; the first is the initial route. */
 const ScreenStack = ({ screens, isMotionReduced, ...containerProps }) => {
   const colors = useColors();
   const theme = useMemo(
@@ -44,7 +44,7 @@ const ScreenStack = ({ screens, isMotionReduced, ...containerProps }) => {
 };
 
 const styles = StyleSheet.create({
-  // Without it a browser scrolls the whole page, title bar included.
+  // Without `flex`, a browser scrolls the whole page, title bar included.
   card: { flex: 1 },
 });
 

@@ -19,29 +19,29 @@ test.beforeAll(async ({ server }) => {
   }
 });
 
-const openRoomList = async (page) => {
+const showRoomList = async (page) => {
   await page.getByRole("tab", { name: "Settings" }).click();
   await clickButtons(page, "Rooms");
 };
 
-const openRoomStep = (page) => clickButtons(page, "Send a signal", /^Urgent/);
+const showRoomStep = (page) => clickButtons(page, "Send a signal", /^Urgent/);
 
-const openTargetStep = async (page) => {
-  await openRoomStep(page);
+const showTargetStep = async (page) => {
+  await showRoomStep(page);
   await page.getByRole("radio", { name: "Exam 3", exact: true }).click();
 };
 
-for (const { listName, openList, itemName } of [
-  { listName: "Rooms", openList: openRoomList, itemName: "Exam" },
-  { listName: "Send's room step", openList: openRoomStep, itemName: "Exam" },
-  { listName: "Send's target step", openList: openTargetStep, itemName: "Member" },
+for (const { listName, showList, itemName } of [
+  { listName: "Rooms", showList: showRoomList, itemName: "Exam" },
+  { listName: "Send's room step", showList: showRoomStep, itemName: "Exam" },
+  { listName: "Send's target step", showList: showTargetStep, itemName: "Member" },
 ]) {
   const itemPattern = new RegExp(`^${itemName} \\d+$`);
 
   test(`${listName} renders only a part of 500 items`, async ({ openApp }) => {
     const { page } = await openApp({ member: office.admin });
 
-    await openList(page);
+    await showList(page);
 
     await expect(page.getByText(`${itemName} 20`, { exact: true })).toBeAttached();
     expect(await page.getByText(itemPattern).count()).toBeLessThan(MAX_RENDERED_COUNT);
@@ -49,7 +49,7 @@ for (const { listName, openList, itemName } of [
 
   test(`${listName} finds the last of 500 items`, async ({ openApp }) => {
     const { page } = await openApp({ member: office.admin });
-    await openList(page);
+    await showList(page);
 
     await page.getByRole("searchbox").pressSequentially("500");
 

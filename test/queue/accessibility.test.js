@@ -2,7 +2,7 @@ import { AccessibilityInfo, Dimensions, StyleSheet } from "react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { findAncestor, openApps } from "../support/renderApp";
-import { openRoomStep, openTargetStep } from "./sendSteps";
+import { showRoomStep, showTargetStep } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -24,7 +24,7 @@ describe("TalkBack", () => {
   test("speaks a new screen's title and each step's question", async () => {
     const [sender] = await openApps(server, [office.staff]);
 
-    await openRoomStep(sender);
+    await showRoomStep(sender);
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
       "Send a signal",
@@ -36,7 +36,7 @@ describe("TalkBack", () => {
   test("gets a field's name from its visible label", async () => {
     const [sender] = await openApps(server, [office.staff]);
 
-    await openRoomStep(sender);
+    await showRoomStep(sender);
 
     const { nativeID } = sender.getByText("Add a note (optional)").props;
     expect(sender.getByDisplayValue("")).toHaveProp("aria-labelledby", nativeID);
@@ -44,7 +44,7 @@ describe("TalkBack", () => {
 
   test("gets a field's error as a live region", async () => {
     const [sender] = await openApps(server, [office.staff]);
-    await openRoomStep(sender);
+    await showRoomStep(sender);
 
     await sender.enterText("Add a note (optional)", "a".repeat(141));
 
@@ -68,7 +68,7 @@ test("at font scale 2 a person's status in Send is below their name", async () =
   setFontScale(2);
   const [sender] = await openApps(server, [office.staff]);
 
-  await openTargetStep(sender);
+  await showTargetStep(sender);
 
   expect(sender.getByText("Admin · Available")).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openApps } from "../support/renderApp";
-import { openRoomStep, openTargetStep, sendSignal } from "./sendSteps";
+import { showRoomStep, showTargetStep, sendSignal } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -16,7 +16,7 @@ beforeEach(async () => {
 describe("the note", () => {
   const enterNoteAndChooseRoom = async (note) => {
     const [sender] = await openApps(server, [office.staff]);
-    await openRoomStep(sender);
+    await showRoomStep(sender);
     await sender.enterText("Add a note (optional)", note);
     await sender.press(/^Room 2/, "radio");
     return sender;
@@ -32,7 +32,7 @@ describe("the note", () => {
     expect(await office.staff.getRequests()).toMatchObject([{ note: "🦷".repeat(140) }]);
   });
 
-  test("is kept and refused at 141 code points", async () => {
+  test("is kept and rejected at 141 code points", async () => {
     const sender = await enterNoteAndChooseRoom("a".repeat(141));
 
     expect(await sender.findByText("Use 140 characters or fewer")).toBeOnTheScreen();
@@ -41,7 +41,7 @@ describe("the note", () => {
 
   test("is not discarded without a confirmation", async () => {
     const [sender] = await openApps(server, [office.staff]);
-    await openRoomStep(sender);
+    await showRoomStep(sender);
     await sender.enterText("Add a note (optional)", "Bring gauze");
 
     await sender.press("Back");
@@ -56,7 +56,7 @@ describe("the target step", () => {
     await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
     const [sender] = await openApps(server, [office.providerB]);
 
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     expect(await sender.findByRole("radio", { name: /You’re the only provider/ })).not.toBeChecked();
   });
@@ -71,7 +71,7 @@ describe("the target step", () => {
     });
     const [sender] = await openApps(server, [office.staff]);
 
-    await openTargetStep(sender, /^X-rays ready/);
+    await showTargetStep(sender, /^X-rays ready/);
 
     expect(await sender.findByRole("button", { name: "Send to Doctors" })).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe("the target step", () => {
     await office.admin.httpClient.patch("/members/me", { available: false });
     const [sender] = await openApps(server, [office.staff]);
 
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     expect(await sender.findByRole("radio", { name })).toHaveTextContent(expectedStatus);
   });
@@ -94,7 +94,7 @@ describe("the target step", () => {
   test("lists the providers before the groups and the staff", async () => {
     const [sender] = await openApps(server, [office.staff]);
 
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     const names = sender.getAllByText(/^(Next available|Provider \w|Doctors|Avery Admin)$/);
     expect(getTexts(names)).toEqual(["Next available", "Provider B", "Provider C", "Doctors", "Avery Admin"]);
@@ -110,14 +110,14 @@ describe("the target step", () => {
     ])("shows %s with the status %s", async (name, expectedStatus) => {
       const [sender] = await openApps(server, [office.staff]);
 
-      await openTargetStep(sender);
+      await showTargetStep(sender);
 
       expect(sender.getByRole("radio", { name })).toHaveTextContent(expectedStatus);
     });
 
     test("warns when they are chosen", async () => {
       const [sender] = await openApps(server, [office.staff]);
-      await openTargetStep(sender);
+      await showTargetStep(sender);
 
       await sender.press("Provider B", "radio");
 
@@ -140,7 +140,7 @@ describe("the target step", () => {
     await office.providerC.httpClient.patch("/members/me", { offDutyUntil });
     const [sender] = await openApps(server, [office.providerB]);
 
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     expect(sender.getByRole("radio", { name: "Next available", checked: false })).toHaveTextContent(
       /Nobody can be reached$/,
@@ -153,7 +153,7 @@ describe("the target step", () => {
     }
     const [sender] = await openApps(server, [office.staff]);
 
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     expect(sender.getByText(office.providerB.email, { exact: false })).toBeOnTheScreen();
     expect(sender.getByText(office.providerC.email, { exact: false })).toBeOnTheScreen();
@@ -161,7 +161,7 @@ describe("the target step", () => {
 
   test("goes back one step with Android's back button", async () => {
     const [sender] = await openApps(server, [office.staff]);
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     pressAndroidBackButton();
 
@@ -170,7 +170,7 @@ describe("the target step", () => {
 
   test("goes back to the room step when the chosen room is archived", async () => {
     const [sender] = await openApps(server, [office.staff]);
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { archived: true });
 
@@ -192,7 +192,7 @@ describe("the second half of a double tap", () => {
   test("chooses no room after the signal", async () => {
     const [sender] = await openApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
-    await openRoomStep(sender);
+    await showRoomStep(sender);
 
     await sender.pressImmediately(/^Room 2/, "radio");
 
@@ -202,7 +202,7 @@ describe("the second half of a double tap", () => {
   test("chooses no target after the room", async () => {
     const [sender] = await openApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     await sender.pressImmediately(/^Doctors/, "radio");
 
@@ -212,7 +212,7 @@ describe("the second half of a double tap", () => {
   test("does not send to the preselected target", async () => {
     const [sender] = await openApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
-    await openTargetStep(sender);
+    await showTargetStep(sender);
 
     await sender.pressImmediately("Send to next available");
     await sender.press(/^Doctors/, "radio");
@@ -235,7 +235,7 @@ test("the signal step does not show urgency", async () => {
 test("the room step shows the rooms before the note", async () => {
   const [sender] = await openApps(server, [office.staff]);
 
-  await openRoomStep(sender);
+  await showRoomStep(sender);
 
   expect(getTexts(sender.getAllByText(/^(Room \d|Add a note)/))).toEqual([
     "Room 2",

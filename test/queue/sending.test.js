@@ -1,8 +1,8 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { findAncestor, openApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
-import { openTargetStep, sendSignal } from "./sendSteps";
+import { showTargetStep, sendSignal } from "./sendSteps";
 
 const server = setUpTestServer();
 let office;
@@ -94,10 +94,20 @@ describe("a timed signal", () => {
     expect(await sender.findByRole("button", { name: "Dilating" })).toHaveTextContent(/Alerts after 20 min/);
   });
 
+  test("shows its alert time in the toast", async () => {
+    const [sender] = await openApps(server, [office.staff]);
+    await showTargetStep(sender, "Dilating");
+
+    await sender.press("Send to next available");
+
+    const message = await sender.findByText("Sent Dilating · Room 2");
+    expect(findAncestor(message, ({ type }) => type === "View")).toHaveTextContent(/Alerts at \d+:\d\d/);
+  });
+
   test("shows its alert time before it is sent", async () => {
     const [sender] = await openApps(server, [office.staff]);
 
-    await openTargetStep(sender, "Dilating");
+    await showTargetStep(sender, "Dilating");
 
     expect(sender.getByText(/^Alerts at \d+:\d\d/)).toBeOnTheScreen();
   });

@@ -22,6 +22,7 @@ beforeEach(async () => {
 const startComputer = async () => {
   const [app] = await openApps(server, [computer]);
   await app.findByText("Send to");
+  await app.findAllByText(/^(No signal|Waiting|Acknowledged)$/);
   return app;
 };
 

@@ -172,7 +172,7 @@ test("the room screen lists only its own room's requests", async () => {
 
   const app = await showRoomScreen(server, office.staff);
 
-  expect(app.getByHintText("Opens the request")).toHaveTextContent(/Patient seated.*Doctors/);
+  expect(await app.findByHintText("Opens the request")).toHaveTextContent(/Patient seated.*Doctors/);
 });
 
 test("the room screen says when its room has been archived", async () => {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useSessionState } from "../../hooks/useSession";
 import { useRowPositions } from "../../utils/usePressGuard";
@@ -33,6 +34,8 @@ const NoRequests = () => (
 /** The rejected sends and the open requests of the room `roomId`, between `header` and `footer`. */
 const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
   const items = useSessionState((state) => getListedItems(state, roomId));
+  // False in the first render, so that the send buttons are painted before the cards are rendered.
+  const areRowsRendered = useDeferredValue(true, false);
   const { positionKeys, recordLayout } = useRowPositions(items.map(({ clientId }) => clientId));
 
   const renderItem = ({ item, index }) => (
@@ -51,7 +54,7 @@ const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
 
   return (
     <FlatList
-      data={items}
+      data={areRowsRendered ? items : []}
       keyExtractor={({ clientId }) => clientId}
       renderItem={renderItem}
       ListHeaderComponent={
@@ -60,8 +63,8 @@ const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
           <SectionHeading style={styles.heading}>In this room</SectionHeading>
         </>
       }
-      ListEmptyComponent={NoRequests}
-      ListFooterComponent={footer}
+      ListEmptyComponent={areRowsRendered ? NoRequests : null}
+      ListFooterComponent={areRowsRendered ? footer : null}
       initialNumToRender={3}
       windowSize={5}
       {...listProps}

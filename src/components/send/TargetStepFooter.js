@@ -1,11 +1,12 @@
 import { StyleSheet } from "react-native";
+import { maxFontScale } from "../../constants/theme";
 import { formatAlertTime, formatInlineTarget } from "../../domain/sendLabels";
 import { getTargetWarning } from "../../domain/targets";
 import { useServerMinute } from "../../hooks/useServerTime";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 import ActionButton from "../common/ActionButton";
-import Banner from "../common/Banner";
 import FooterNote from "../common/FooterNote";
+import ThemedText from "../common/ThemedText";
 
 /** The button that sends, below what will happen. `onAddNote` is given when the room step was skipped. */
 const TargetStepFooter = ({ signal, target, onAddNote, onSend }) => {
@@ -17,7 +18,15 @@ const TargetStepFooter = ({ signal, target, onAddNote, onSend }) => {
 
   return (
     <>
-      {warning && <Banner isInline icon="warning" message={`${warning}. Your signal may not be seen.`} />}
+      {warning && (
+        <ThemedText
+          variant="label"
+          color="warning"
+          isLive
+          maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.warning}
+        >{`${warning}. Your signal may not be seen.`}</ThemedText>
+      )}
       {alertTimeText && <FooterNote>{alertTimeText}</FooterNote>}
       {onAddNote && (
         <ActionButton label="Add a note" icon="create-outline" variant="text" onPress={onAddNote} />
@@ -34,6 +43,7 @@ const TargetStepFooter = ({ signal, target, onAddNote, onSend }) => {
 };
 
 const styles = StyleSheet.create({
+  warning: { textAlign: "center" },
   sendButton: { paddingHorizontal: 16 },
 });
 
