@@ -22,7 +22,7 @@ def use_smtp_mailer(harness, port, **overrides):
 
 @pytest.fixture(params=["refused", "timeout"])
 def unavailable_smtp_server(request, harness):
-    """Point the mailer at a port that refuses connections, or accepts them and never answers."""
+    """Point the mailer at a port that refuses connections, or accepts them and never responds."""
     with socket.socket() as server_socket:
         server_socket.bind((LOOPBACK_HOST, 0))
         if request.param == "timeout":
@@ -159,7 +159,7 @@ async def test_successful_resend_clears_failure(harness, office, admin, unavaila
 
 @pytest.fixture(params=["DATA", "QUIT"])
 def stalling_smtp_server(request, harness, smtp_server):
-    """Point the mailer at a server that stores the message and never answers one command."""
+    """Point the mailer at a server that stores the message and never responds to one command."""
     store_message = smtp_server.handle_DATA
 
     async def stall_command(*arguments):

@@ -100,7 +100,7 @@ export const createClient = (adapters) => {
       // `device.id` is stored, so a retry after a restart has the same `clientId`.
       const deviceIds = { clientId: device.id, deviceId: adapters.systemDeviceId ?? device.id };
       const { sessionToken, member } = await requestSession(deviceIds);
-      // A pairing link that is opened twice returns the session that is already running.
+      // A pairing link that is used twice returns the session that is already running.
       if (store.getState().session && sessionToken === currentCredentials.sessionToken) return;
       await endCurrentSession();
       await startSession({ sessionToken, memberId: member.id, serverUrl });

@@ -15,7 +15,7 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => openSettings(server, office.admin, ...names);
 
 const getInvitedEmails = async () => (await adminClient.get("/invites")).map(({ email }) => email);
 
@@ -23,7 +23,7 @@ const lookUpLink = (link) =>
   server.httpClient.post("/invites/lookup", { token: findSignInLink(link).secret });
 
 test("a new invite has the chosen role", async () => {
-  const app = await openAdminSettings("Members", "Invite by email");
+  const app = await showAdminSettings("Members", "Invite by email");
 
   await app.enterText("Email addresses", "sam@example.com");
   await app.press(/^Provider/, "radio");
@@ -34,7 +34,7 @@ test("a new invite has the chosen role", async () => {
 });
 
 test("a new invite’s link can be copied", async () => {
-  const app = await openAdminSettings("Members", "Invite by email");
+  const app = await showAdminSettings("Members", "Invite by email");
   await app.enterText("Email addresses", "sam@example.com");
   await app.press("Send invite");
 
@@ -44,7 +44,7 @@ test("a new invite’s link can be copied", async () => {
 });
 
 test("a pasted list invites each new address once", async () => {
-  const app = await openAdminSettings("Members", "Invite by email");
+  const app = await showAdminSettings("Members", "Invite by email");
 
   await app.enterText(
     "Email addresses",
@@ -57,7 +57,7 @@ test("a pasted list invites each new address once", async () => {
 });
 
 test("an unreadable address is named, and the list stays in the form", async () => {
-  const app = await openAdminSettings("Members", "Invite by email");
+  const app = await showAdminSettings("Members", "Invite by email");
 
   await app.enterText("Email addresses", "sam@example.com, kim.example.com");
   await app.press("Send invite");
@@ -72,7 +72,7 @@ test("an unreadable address is named, and the list stays in the form", async () 
 test("resending gives a new link to copy", async () => {
   const { activationUrl } = await adminClient.post("/invites", { email: "sam@example.com", role: "staff" });
 
-  await openAdminSettings("Members", /^sam@/, "Resend invite", "Copy link");
+  await showAdminSettings("Members", /^sam@/, "Resend invite", "Copy link");
 
   const [copiedLink] = setStringAsync.mock.lastCall;
   expect(copiedLink).not.toBe(activationUrl);
@@ -82,14 +82,14 @@ test("resending gives a new link to copy", async () => {
 test("an invite can be revoked", async () => {
   await adminClient.post("/invites", { email: "sam@example.com", role: "staff" });
 
-  const app = await openAdminSettings("Members", /^sam@/, "Revoke invite");
+  const app = await showAdminSettings("Members", /^sam@/, "Revoke invite");
   await app.findByText("Revoked the invite for sam@example.com");
 
   expect(await getInvitedEmails()).toEqual([]);
 });
 
 test("an invite that was created while offline appears after reconnecting", async () => {
-  const app = await openAdminSettings("Members");
+  const app = await showAdminSettings("Members");
   await app.device.goOffline();
   await adminClient.post("/invites", { email: "sam@example.com", role: "staff" });
 

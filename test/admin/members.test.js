@@ -12,13 +12,13 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => openSettings(server, office.admin, ...names);
 
 const getMember = async ({ id }) => (await adminClient.get("/members")).find((member) => member.id === id);
 
 test("search ignores letter case and accents", async () => {
   await adminClient.patch(`/members/${office.staff.id}`, { displayName: "José Núñez" });
-  const app = await openAdminSettings("Members");
+  const app = await showAdminSettings("Members");
 
   await app.enterText("Search members", "nunez JOSE ");
 
@@ -45,7 +45,7 @@ test("a promotion reaches the member’s device live", async () => {
   expect(await staff.findByRole("button", { name: "Members" })).toBeOnTheScreen();
 });
 
-test("a demotion closes the admin screens that are open", async () => {
+test("a demotion removes the admin screen that is shown", async () => {
   await adminClient.patch(`/members/${office.staff.id}`, { role: "admin" });
   const app = await openSettings(server, office.staff, "Rooms", "Add");
   await app.enterText("Room name", "Lab");
@@ -56,7 +56,7 @@ test("a demotion closes the admin screens that are open", async () => {
 });
 
 test("the last admin cannot change their role", async () => {
-  const app = await openAdminSettings("Members", /^Avery Admin/);
+  const app = await showAdminSettings("Members", /^Avery Admin/);
 
   await app.press(/^Staff/, "radio");
   await app.press("Save");
@@ -66,7 +66,7 @@ test("the last admin cannot change their role", async () => {
 });
 
 test("the deactivation dialog says what happens to requests", async () => {
-  const app = await openAdminSettings("Members", /^Provider B/, "Deactivate member");
+  const app = await showAdminSettings("Members", /^Provider B/, "Deactivate member");
 
   expect(await app.findByText(/Requests they’re on the way to go back to Waiting/)).toBeOnTheScreen();
 });
@@ -82,14 +82,14 @@ test("deactivation signs the member out", async () => {
 test("a deactivated member can be reactivated", async () => {
   await adminClient.patch(`/members/${office.staff.id}`, { active: false });
 
-  const app = await openAdminSettings("Members", /^Staff A/, "Reactivate");
+  const app = await showAdminSettings("Members", /^Staff A/, "Reactivate");
   await app.findByText("Reactivated Staff A");
 
   expect((await getMember(office.staff)).active).toBe(true);
 });
 
 test("an admin sets a member off duty", async () => {
-  const app = await openAdminSettings(
+  const app = await showAdminSettings(
     "Members",
     /^Provider B/,
     "Off duty until…",
@@ -103,14 +103,14 @@ test("an admin sets a member off duty", async () => {
 test("an admin puts a member back on duty", async () => {
   await adminClient.patch(`/members/${office.providerB.id}`, { offDutyUntil: "2999-01-01" });
 
-  const app = await openAdminSettings("Members", /^Provider B/, "Put back on duty");
+  const app = await showAdminSettings("Members", /^Provider B/, "Put back on duty");
   await app.findByText("Provider B is back on duty");
 
   expect((await getMember(office.providerB)).offDutyUntil).toBeNull();
 });
 
 test("an admin changes a member's email address", async () => {
-  const app = await openAdminSettings("Members", /^Staff A/);
+  const app = await showAdminSettings("Members", /^Staff A/);
 
   await app.enterText("Email", " New@Example.com ");
   await app.press("Save");
@@ -120,7 +120,7 @@ test("an admin changes a member's email address", async () => {
 });
 
 test("another member's address is rejected beside the field", async () => {
-  const app = await openAdminSettings("Members", /^Staff A/);
+  const app = await showAdminSettings("Members", /^Staff A/);
 
   await app.enterText("Email", office.providerB.email);
   await app.press("Save");
@@ -130,7 +130,7 @@ test("another member's address is rejected beside the field", async () => {
 
 test("Members marks an invite whose email failed", async () => {
   const invite = await adminClient.post("/invites", { email: "sam@example.com", role: "staff" });
-  const app = await openAdminSettings();
+  const app = await showAdminSettings();
   app.device.proxy.stubResponse(/^GET \/invites$/, [{ ...invite, emailSent: false }]);
 
   await app.press("Members");
@@ -142,7 +142,7 @@ describe("another admin", () => {
   beforeEach(() => adminClient.patch(`/members/${office.staff.id}`, { role: "admin" }));
 
   test("has no email field and no pairing code", async () => {
-    const app = await openAdminSettings("Members", /^Staff A/);
+    const app = await showAdminSettings("Members", /^Staff A/);
 
     await app.findByLabelText("Name");
 
@@ -153,7 +153,7 @@ describe("another admin", () => {
   test("has their invites named before a deactivation", async () => {
     await office.staff.httpClient.post("/invites", { email: "sam@example.com", role: "admin" });
 
-    const app = await openAdminSettings("Members", /^Staff A/, "Deactivate member");
+    const app = await showAdminSettings("Members", /^Staff A/, "Deactivate member");
 
     expect(await app.findByText(/Unused invites are cancelled: sam@example\.com\./)).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe("another admin", () => {
   test("has their paired devices named before a demotion", async () => {
     const { code } = await office.staff.httpClient.post(`/rooms/${office.room.id}/pairing-code`);
     await server.httpClient.post("/pair", { code });
-    const app = await openAdminSettings("Members", /^Staff A/);
+    const app = await showAdminSettings("Members", /^Staff A/);
 
     await app.press(/^Provider/, "radio");
     await app.press("Save");

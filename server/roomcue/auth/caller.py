@@ -16,7 +16,7 @@ from roomcue.members.models import Member
 from roomcue.offices.models import Office
 
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
-# A session's expiry moves at most this often, so that most reads write nothing.
+# `expires_at` is updated at most this often, so that most reads need no write.
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 
 SELECT_CALLER = (

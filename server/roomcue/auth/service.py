@@ -1,4 +1,4 @@
-"""Activation and sign-in. No transaction stays open while the mail server is called."""
+"""Activation and sign-in. No transaction is in progress while the mail server is called."""
 
 import logging
 

@@ -20,7 +20,7 @@ router = APIRouter(prefix="/invites", tags=["invites"])
 
 @router.post("/lookup", responses=describe_errors(410, 413, 422))
 async def look_up_invite(body: InviteLookup, context: Context) -> InvitePreviewResponse:
-    """Name the office of an activation link, without using the link up."""
+    """Return the name of an activation link's office. The link stays valid."""
     token_hash = service.hash_invite_token(body.token)
     async with context.autocommit_session_factory() as session:
         _, office = await service.get_valid_invite(session, token_hash, context.clock())

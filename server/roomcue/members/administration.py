@@ -26,7 +26,7 @@ class MemberChange(NamedTuple):
 
 
 def require_account_access(admin_id: UUID, member: Member) -> None:
-    """Raise `forbidden` for another admin: a pairing code or a new address opens the account."""
+    """Raise `forbidden` for another admin, whose account a code or a new address would expose."""
     if member.role == "admin" and member.id != admin_id:
         raise ApiError(ErrorCode.FORBIDDEN, f"member {member.id} is another admin")
 
@@ -42,7 +42,7 @@ async def update_member_as_admin(
 
     await update_member(transaction, member_id, body)
 
-    # Another admin's unused pairing code must not open the account of a new admin.
+    # Another admin's unused pairing code must not sign anyone in as the new admin.
     is_promoted = previous_role != "admin" and member.role == "admin"
     if not member.active or member.email != previous_email or is_promoted:
         await transaction.session.execute(

@@ -1,4 +1,4 @@
-"""The invites, pairing codes and sessions through which an admin could get back into an office."""
+"""The invites, pairing codes and sessions that end when their admin is deactivated or demoted."""
 
 from datetime import datetime
 from uuid import UUID

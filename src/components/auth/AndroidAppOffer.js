@@ -6,7 +6,7 @@ import { createStylesHook } from "../../hooks/useTheme";
 import ActionButton from "../common/ActionButton";
 import ThemedText from "../common/ThemedText";
 
-/** In a browser, offers to get the Android app, and on Android to open `link` in it. */
+/** In a browser, offers to get the Android app, and on Android to pass `link` to it. */
 const AndroidAppOffer = ({ link }) => {
   const styles = useStyles();
   const { browserPlatform, links } = useRuntime().adapters;

@@ -12,7 +12,7 @@ const ServerHost = ({ serverUrl, onChangePress }) => {
   return (
     <View style={styles.container}>
       <Icon name="globe-outline" color="mutedText" />
-      <ThemedText variant={onChangePress ? "body" : "heading"} style={styles.host}>
+      <ThemedText variant={onChangePress ? "body" : "label"} style={styles.host}>
         {formatServerHost(serverUrl)}
       </ThemedText>
       {onChangePress && <InlineButton label="Change" color="info" onPress={onChangePress} />}

@@ -5,7 +5,7 @@ import Banner from "../common/Banner";
 const UpdateBanner = () => {
   const { serverVersion, updateStatus, downloadAndroidApp } = useServerInfo();
   if (updateStatus !== "available") return null;
-  const message = `A newer app is ready: version ${serverVersion}.`;
+  const message = `Version ${serverVersion} is available.`;
   return (
     <Banner
       isInline

@@ -5,7 +5,7 @@ import ErrorBanner from "../../components/common/ErrorBanner";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { useServerSelection } from "../../hooks/auth/useServerSelection";
 
-/** Any web page can open a link in the app, so its server is contacted only after the member confirms it. */
+/** Any web page can pass a link to the app, so its server is contacted only after the member confirms it. */
 const LinkServerScreen = ({ navigation, route }) => {
   const { serverUrl, nextRoute } = route.params;
   const { selectServer, isChecking, error } = useServerSelection(nextRoute);

@@ -48,7 +48,7 @@ test("Settings offers a newer app", async ({ server, openApp }) => {
 
   await page.getByRole("tab", { name: "Settings" }).click();
 
-  await expect(page.getByText("A newer app is ready: version 9.0.0.")).toBeVisible();
+  await expect(page.getByText("Version 9.0.0 is available.")).toBeVisible();
   await checkScreen(page, "phone-update-available");
 });
 
