@@ -2,16 +2,17 @@ import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { createOffice } from "../support/office";
 import { createTestServer } from "../support/testServer";
-import { startPhoneAndWatch } from "../support/watch";
+import { startActor } from "./actor";
 
 const PHONES_PER_WATCH = 3;
+const TIMED_SIGNAL = { label: "Numbing", colour: "#AD1457", urgency: 2, alertDelayMinutes: 1 };
 
 const createMemberFields = (_, index) => ({
   displayName: `Member ${index}`,
   role: ["admin", "staff", "provider", "provider", "staff"][index % 5],
 });
 
-/** A zone where it is about noon, so that the office's day does not end during the run. */
+/** Returns a time zone in which it is about noon, so that the office's day does not end during the run. */
 const getNoonTimeZone = () => {
   const hoursBehindUtc = new Date().getUTCHours() - 12;
   return `Etc/GMT${hoursBehindUtc >= 0 ? "+" : ""}${hoursBehindUtc}`;
@@ -27,51 +28,40 @@ const startServers = async (environment) => {
   return [firstServer, secondServer];
 };
 
-/** One phone with or without a watch. It records every result, because the outbox keeps only the latest. */
-const startActor = async (server, member, hasWatch) => {
-  const { phone, watch } = hasWatch
-    ? await startPhoneAndWatch(server, { member })
-    : { phone: await startDevice(server, { member }), watch: null };
-  const results = new Map();
-  const toastClientIds = new Set();
-
-  const subscribeToResults = () =>
-    phone.getSession().store.subscribe(({ outboxResults, requests }, previousState) => {
-      if (outboxResults === previousState.outboxResults) return;
-      for (const result of outboxResults.filter(({ clientId }) => !results.has(clientId))) {
-        const requestAfterReply = requests.find(({ clientId }) => clientId === result.request.clientId);
-        results.set(result.clientId, { ...result, requestAfterReply });
-      }
-    });
-  let unsubscribe = subscribeToResults();
-
-  const restart = async () => {
-    // A call in flight outlives the stopped session, but a killed process would never read its reply.
-    await phone.restart(unsubscribe);
-    unsubscribe = subscribeToResults();
-  };
-
-  /** Marks the results of taps in the app as reported, as the app's toast does. */
-  const readToasts = async () => {
-    for (const { clientId, source, isReported } of phone.getState().outboxResults) {
-      if (isReported || source !== "app") continue;
-      toastClientIds.add(clientId);
-      await phone.getSession().markResultReported(clientId);
-    }
-  };
-
-  return { member, phone, watch, tapClientIds: [], results, toastClientIds, restart, readToasts };
+/** Starts a phone that is in the background with a silent ringer, and therefore must confirm nothing. */
+const startSilentPhone = async (server, member) => {
+  const phone = await startDevice(server, { member });
+  phone.appVisibility.setForeground(false);
+  phone.alertRestrictions.setNames(["ringerSilent"]);
+  return phone;
 };
 
-/** Two server processes on one database, and `deviceCount` phones. Every fifth phone is someone's second. */
+/**
+ * Starts two server processes on one database, and `deviceCount` actors, of which every fifth is a member's
+ * second phone. Two further providers never act: one has a silent phone, and the other has no device.
+ */
 export const startClinic = async ({ deviceCount, environment }) => {
   const servers = await startServers(environment);
-  const members = Array.from({ length: Math.ceil(deviceCount * 0.8) }, createMemberFields);
-  const office = await createOffice(servers[0], { members, timeZone: getNoonTimeZone() });
+  const actingMemberCount = Math.ceil(deviceCount * 0.8);
+  const members = [
+    ...Array.from({ length: actingMemberCount }, createMemberFields),
+    { displayName: "Silent provider", role: "provider" },
+    { displayName: "Absent provider", role: "provider" },
+  ];
+  const office = await createOffice(servers[0], {
+    // Without stand-in devices, the real sockets and polls decide who is connected.
+    members: members.map((fields) => ({ ...fields, isConnected: false })),
+    timeZone: getNoonTimeZone(),
+  });
+  const providerIds = office.members.filter(({ isProvider }) => isProvider).map(({ id }) => id);
+  await office.admin.httpClient.patch(`/groups/${office.group.id}`, { memberIds: providerIds });
+  const timedSignal = await office.admin.httpClient.post("/signals", TIMED_SIGNAL);
+
+  const silentPhone = await startSilentPhone(servers[1], office.members[actingMemberCount]);
   const actors = [];
   for (let index = 0; index < deviceCount; index += 1) {
-    const member = office.members[index % members.length];
+    const member = office.members[index % actingMemberCount];
     actors.push(await startActor(servers[index % 2], member, index % PHONES_PER_WATCH === 2));
   }
-  return { servers, office, actors };
+  return { servers, office, timedSignal, silentPhone, actors };
 };

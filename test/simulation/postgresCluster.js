@@ -5,16 +5,17 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { registerCleanup } from "../support/cleanup";
 import { findFreePort } from "../support/serverProcess";
+import { startFreezableProxy } from "./freezableProxy";
 
 const readOutput = (command, ...commandArguments) =>
   execFileSync(command, commandArguments, { encoding: "utf8" }).trim();
 
-/** Starts a temporary PostgreSQL server, which the simulation may crash without touching anyone's data. */
+/** Starts a temporary PostgreSQL server, which the simulation may crash or freeze. */
 export const startPostgresCluster = async () => {
   const binaryDirectory = readOutput("pg_config", "--bindir");
   const dataDirectory = await mkdtemp(path.join(tmpdir(), "roomcue-simulation-"));
   const port = await findFreePort();
-  // PostgreSQL refuses to run as root.
+  // PostgreSQL does not run as root.
   const uid = process.getuid() === 0 ? Number(readOutput("id", "-u", "postgres")) : process.getuid();
   await chown(dataDirectory, uid, -1);
 
@@ -33,5 +34,6 @@ export const startPostgresCluster = async () => {
     await crash();
     await rm(dataDirectory, { recursive: true });
   });
-  return { url: `postgresql://roomcue@127.0.0.1:${port}/postgres`, start, crash };
+  const { port: proxyPort, freezeConnections } = await startFreezableProxy(port);
+  return { url: `postgresql://roomcue@127.0.0.1:${proxyPort}/postgres`, start, crash, freezeConnections };
 };
