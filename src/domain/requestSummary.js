@@ -13,7 +13,7 @@ import {
   formatTargetBusy,
   formatUnconfirmedAction,
 } from "./requestProgress";
-import { isTimed } from "./requestRules";
+import { isOpen, isTimed } from "./requestRules";
 import { createPersonTarget, getTarget, getTargetName } from "./targets";
 
 /**
@@ -47,14 +47,14 @@ export const describeAddressee = (request, { directory, member }, now) => {
 
 const formatSender = ({ senderId }, directory) => `From ${getMemberName(senderId, directory)}`;
 
-const isAcknowledgedByViewer = ({ status, assigneeId }, member) =>
-  status === "acknowledged" && assigneeId === member.id;
+/** The progress of such a request is shown by `AnswerButtons`. */
+const isAnsweredByViewer = (request, member) => isOpen(request) && request.assigneeId === member.id;
 
 const listRecipientFacts = (request, { directory, member }, now) => {
   const handoverText = formatLastHandover(request, directory, member.id);
   const isTargetImplied = handoverText && request.targetMemberId === member.id;
   const targetText = isTargetImplied ? null : formatTarget(request, directory, member.id);
-  if (isAcknowledgedByViewer(request, member)) return [formatSender(request, directory), targetText];
+  if (isAnsweredByViewer(request, member)) return [formatSender(request, directory), targetText];
   return [
     formatSender(request, directory),
     formatAssignee(request, directory, member.id, now) ?? targetText,
@@ -66,7 +66,7 @@ const listRecipientFacts = (request, { directory, member }, now) => {
 
 const listProgressFacts = (request, state, now) => {
   const { directory, member } = state;
-  if (isAcknowledgedByViewer(request, member)) return [];
+  if (isAnsweredByViewer(request, member)) return [];
   const unattendedReason = getUnattendedReason(request, directory, now);
   return [
     formatUnconfirmedAction(request),

@@ -13,5 +13,8 @@ export const getRowActions = (request, view, { directory, member }, now) => {
     // A recipient who reads the row is reachable, whatever the cached directory says.
     reassign: view === "recipient" ? unattendedReason === "returned" : unattendedReason !== null,
   };
-  return getAllowedActions(request, member).filter((action) => isShownByAction[action]);
+  // An unconfirmed Done keeps the area of its buttons, so that the rows below move only once.
+  const isFinishing = request.status === "done" && request.isUnconfirmed;
+  const actions = isFinishing ? ["done"] : getAllowedActions(request, member);
+  return actions.filter((action) => isShownByAction[action]);
 };

@@ -73,6 +73,7 @@ test("an offline Done keeps its row, as Pending", async () => {
   await provider.press(/^Done/);
 
   expect(provider.getByRole("button", { name: "Room 2" })).toHaveTextContent(/Pending/);
+  expect(provider.getByText("Finishing…")).toBeOnTheScreen();
 });
 
 test("the loser of a simultaneous On my way reads the winner's name", async () => {

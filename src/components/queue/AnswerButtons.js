@@ -35,12 +35,14 @@ const AnswerButtons = ({ request }) => {
           </ThemedText>
         </View>
       )}
-      <RequestActionButton
-        request={request}
-        action="done"
-        variant={isWaiting ? waitingDoneVariant : "success"}
-        style={itemStyle}
-      />
+      {request.status !== "done" && (
+        <RequestActionButton
+          request={request}
+          action="done"
+          variant={isWaiting ? waitingDoneVariant : "success"}
+          style={itemStyle}
+        />
+      )}
     </View>
   );
 };
