@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import { useUnloadWarning } from "./browser/useUnloadWarning";
 import { useConfirm } from "./useConfirm";
 
 const DISCARD_CONFIRMATION = {
@@ -16,6 +17,7 @@ export const useDiscardGuard = (hasChanges, onDiscard) => {
   const confirmAction = useConfirm();
   const [isClosing, setIsClosing] = useState(false);
 
+  useUnloadWarning(hasChanges && !isClosing);
   usePreventRemove(hasChanges && !isClosing, async ({ data: { action } }) => {
     if (!(await confirmAction(DISCARD_CONFIRMATION))) return;
     onDiscard?.();

@@ -4,13 +4,17 @@ import { useRuntime } from "./useRuntime";
 
 export const useHasKeyboard = () => Boolean(useRuntime().adapters.keyboard);
 
-/** Calls `onKeyPress(keyName)` for each shortcut key that is pressed while the calling screen is focused. */
-export const useShortcutKeys = (onKeyPress) => {
+/** Calls `onKeyPress(keyName)` for each shortcut key that is pressed. */
+export const useKeyPress = (onKeyPress) => {
   const { keyboard } = useRuntime().adapters;
-  const isFocused = useIsFocused();
   const handleKeyPress = useEffectEvent(onKeyPress);
+  useEffect(() => keyboard?.subscribe((keyName) => handleKeyPress(keyName)), [keyboard]);
+};
 
-  useEffect(() => {
-    if (isFocused) return keyboard?.subscribe((keyName) => handleKeyPress(keyName));
-  }, [isFocused, keyboard]);
+/** As `useKeyPress`, but only while the calling screen is focused. */
+export const useShortcutKeys = (onKeyPress) => {
+  const isFocused = useIsFocused();
+  useKeyPress((keyName) => {
+    if (isFocused) onKeyPress(keyName);
+  });
 };

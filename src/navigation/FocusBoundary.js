@@ -13,3 +13,5 @@ const styles = StyleSheet.create({
 });
 
 export const renderFocusBoundary = ({ children }) => <FocusBoundary>{children}</FocusBoundary>;
+
+export default FocusBoundary;

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { Badge } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/common/Icon";
 import Logo from "../components/common/Logo";
 import ThemedText from "../components/common/ThemedText";
 import Touchable from "../components/common/Touchable";
 import { maxFontScale, radius, size } from "../constants/theme";
 import { useWaitingCount } from "../hooks/queue/useRequests";
-import { useIsWideLayout } from "../hooks/useLayout";
 import { useSessionState } from "../hooks/useSession";
 import { createStylesHook } from "../hooks/useTheme";
 
@@ -54,9 +54,9 @@ const TabButton = ({ label, icon, badgeCount, isSelected, onPress, style }) => {
 };
 
 /** A bar at the bottom of a phone, and a rail at the side of a computer. */
-const QueueTabBar = ({ state, navigation, insets }) => {
+const QueueTabBar = ({ isRail, tabNames, selectedName, onSelect }) => {
   const styles = useStyles();
-  const isRail = useIsWideLayout();
+  const insets = useSafeAreaInsets();
   const waitingCount = useWaitingCount();
   const ownRoomName = useSessionState(
     ({ directory, member }) => directory.roomsById[member.roomId]?.shortName,
@@ -76,14 +76,14 @@ const QueueTabBar = ({ state, navigation, insets }) => {
         </View>
       )}
       <View role="tablist" style={!isRail && styles.barTabs}>
-        {state.routes.map(({ key, name }, index) => (
+        {tabNames.map((name) => (
           <TabButton
-            key={key}
+            key={name}
             label={TABS[name].label ?? ownRoomName}
             icon={TABS[name].icon}
             badgeCount={name === "Received" ? waitingCount : 0}
-            isSelected={index === state.index}
-            onPress={() => navigation.navigate(name)}
+            isSelected={name === selectedName}
+            onPress={() => onSelect(name)}
             style={isRail ? styles.railTab : styles.barTab}
           />
         ))}

@@ -6,6 +6,8 @@ import TabNavigator from "./TabNavigator";
 
 const SCREENS = { Received: ReceivedScreen, Sent: SentScreen, Settings: SettingsScreen };
 
+export const QUEUE_TAB_NAMES = Object.keys(SCREENS);
+
 const SEND_SHORTCUT_KEY = "s";
 
 const QueueTabNavigator = ({ navigation }) => {

@@ -8,6 +8,8 @@ import TabNavigator from "./TabNavigator";
 
 const SCREENS = { Room: RoomScreen, RoomBoard: RoomBoardScreen, Settings: RoomSettingsScreen };
 
+export const ROOM_TAB_NAMES = Object.keys(SCREENS);
+
 /** The tabs of a room's computer. */
 const RoomTabNavigator = () => {
   const hasDraft = useNavigationState(({ routes }) => routes.some(({ name }) => name === "Send"));

@@ -7,8 +7,17 @@ import { renderFocusBoundary } from "./FocusBoundary";
 
 const Stack = createStackNavigator();
 
-/** A navigation container with one stack. `screens` maps route names to components; the first is the initial route. */
-const ScreenStack = ({ screens, isMotionReduced, ...containerProps }) => {
+/**
+ * A navigation container with one stack. `screens` maps route names to components, and the first is the initial
+ * route. `layout` and `screenLayout` are those of the stack's navigator.
+ */
+const ScreenStack = ({
+  screens,
+  isMotionReduced,
+  layout,
+  screenLayout = renderFocusBoundary,
+  ...containerProps
+}) => {
   const colors = useColors();
   const theme = useMemo(
     () => ({
@@ -28,7 +37,8 @@ const ScreenStack = ({ screens, isMotionReduced, ...containerProps }) => {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }} {...containerProps}>
       <Stack.Navigator
-        screenLayout={renderFocusBoundary}
+        layout={layout}
+        screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? "fade" : "fade_from_bottom",

@@ -1,11 +1,13 @@
 import { useNavigationContainerRef } from "@react-navigation/native";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useAlertSetup } from "../hooks/alerts/useAlertSetup";
 import { useNotificationNavigation } from "../hooks/alerts/useNotificationNavigation";
 import { useExportCheck } from "../hooks/browser/useWebExport";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
+import { useRuntime } from "../hooks/useRuntime";
 import { useSessionState } from "../hooks/useSession";
 import FirstSyncScreen from "../screens/auth/FirstSyncScreen";
+import NotFoundScreen from "../screens/NotFoundScreen";
 import HandoverQuestionScreen from "../screens/queue/HandoverQuestionScreen";
 import HandoverScreen from "../screens/queue/HandoverScreen";
 import RequestDetailScreen from "../screens/queue/RequestDetailScreen";
@@ -16,22 +18,28 @@ import AccountScreen from "../screens/settings/AccountScreen";
 import DeviceAlertsScreen from "../screens/settings/DeviceAlertsScreen";
 import WatchSettingsScreen from "../screens/settings/WatchSettingsScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
-import QueueTabNavigator from "./QueueTabNavigator";
-import RoomTabNavigator from "./RoomTabNavigator";
+import FocusBoundary from "./FocusBoundary";
+import ItemGate from "./ItemGate";
+import { createLinking } from "./linking";
+import QueueTabNavigator, { QUEUE_TAB_NAMES } from "./QueueTabNavigator";
+import RoomTabNavigator, { ROOM_TAB_NAMES } from "./RoomTabNavigator";
 import ScreenStack from "./ScreenStack";
+import StackFrame from "./StackFrame";
+import { useInitialAddress } from "./useInitialAddress";
 
-const REQUEST_SCREENS = {
+const SHARED_SCREENS = {
   Send: SendScreen,
   RequestDetail: RequestDetailScreen,
   Handover: HandoverScreen,
   RoomChange: RoomChangeScreen,
+  NotFound: NotFoundScreen,
 };
 
-const ROOM_COMPUTER_SCREENS = { Queue: RoomTabNavigator, ...REQUEST_SCREENS };
+const ROOM_COMPUTER_SCREENS = { Queue: RoomTabNavigator, ...SHARED_SCREENS };
 
 const MEMBER_SCREENS = {
   Queue: QueueTabNavigator,
-  ...REQUEST_SCREENS,
+  ...SHARED_SCREENS,
   Room: RoomScreen,
   HandoverQuestion: HandoverQuestionScreen,
   Account: AccountScreen,
@@ -44,14 +52,30 @@ const getScreens = ({ member }) => {
   return member?.role === "admin" ? { ...MEMBER_SCREENS, ...ADMIN_SCREENS } : MEMBER_SCREENS;
 };
 
+// Takes precedence over the address, which `useInitialAddress` follows.
+const INITIAL_STATE = { routes: [{ name: "Queue" }] };
+
+const renderScreen = ({ route, children }) => (
+  <FocusBoundary>
+    <ItemGate params={route.params}>{children}</ItemGate>
+  </FocusBoundary>
+);
+
 const SignedInNavigator = () => {
   const isLoaded = useSessionState((state) => state.isLoaded);
   const screens = useSessionState(getScreens);
+  const tabNames = useSessionState(({ member }) => (member?.roomId ? ROOM_TAB_NAMES : QUEUE_TAB_NAMES));
+  const { page } = useRuntime().adapters;
+  const linking = useMemo(
+    () => (page ? createLinking({ basePath: page.basePath, tabNames, screens }) : undefined),
+    [page, screens, tabNames],
+  );
   const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useExportCheck();
   useAlertSetup(isReady);
+  useInitialAddress({ navigationRef, isReady, linking, tabNames });
   useNotificationNavigation(navigationRef, isReady);
 
   if (!isLoaded) return <FirstSyncScreen />;
@@ -60,6 +84,10 @@ const SignedInNavigator = () => {
     <ScreenStack
       ref={navigationRef}
       screens={screens}
+      initialState={INITIAL_STATE}
+      linking={linking}
+      layout={(layoutProps) => <StackFrame {...layoutProps} tabNames={tabNames} />}
+      screenLayout={renderScreen}
       isMotionReduced={isMotionReduced}
       onReady={() => setIsReady(true)}
     />

@@ -2,27 +2,41 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useWindowDimensions } from "react-native";
 import { useIsWideLayout } from "../hooks/useLayout";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
+import { useRequestedTab } from "../hooks/useRequestedTab";
+import { useRuntime } from "../hooks/useRuntime";
 import { renderFocusBoundary } from "./FocusBoundary";
 import QueueTabBar from "./QueueTabBar";
 import { createTabTransition } from "./tabTransitions";
 
 const Tab = createBottomTabNavigator();
 
-const renderTabBar = (tabBarProps) => <QueueTabBar {...tabBarProps} />;
+const renderBottomBar = ({ state, navigation }) => (
+  <QueueTabBar
+    tabNames={state.routeNames}
+    selectedName={state.routeNames[state.index]}
+    onSelect={navigation.navigate}
+  />
+);
+
+// The wide layout's rail is in `StackFrame`.
+const renderNoBar = () => null;
 
 /** `screens` maps route names to components, in the order of their tabs. */
 const TabNavigator = ({ screens }) => {
   const isMotionReduced = useIsMotionReduced();
   const isWideLayout = useIsWideLayout();
   const { width: screenWidth } = useWindowDimensions();
+  const { page } = useRuntime().adapters;
+  useRequestedTab();
 
   return (
     <Tab.Navigator
-      tabBar={renderTabBar}
+      tabBar={isWideLayout ? renderNoBar : renderBottomBar}
+      // A browser's Back returns to the previous tab, and Android's to the first.
+      backBehavior={page ? "fullHistory" : "firstRoute"}
       screenLayout={renderFocusBoundary}
       screenOptions={{
         headerShown: false,
-        tabBarPosition: isWideLayout ? "left" : "bottom",
         ...createTabTransition({ isMotionReduced, screenWidth }),
       }}
     >

@@ -1,5 +1,6 @@
 import application from "../../constants/application.json";
 import { formatSignInLink } from "../../domain/signInLinks";
+import { BASE_PATH } from "./serviceWorker";
 
 /** Chrome passes `link` to the Android app, or loads it again when the app is not installed. */
 const launchAndroidApp = (link) => {
@@ -12,8 +13,8 @@ const launchAndroidApp = (link) => {
 
 export const browserLinks = {
   getInitialUrl: () => window.location.href,
-  // Keeps the token out of the history and of bookmarks.
-  clearInitialUrl: () => window.history.replaceState(null, "", "./"),
+  // React Navigation identifies the history's entry by its `state`.
+  clearInitialUrl: () => window.history.replaceState(window.history.state, "", `${BASE_PATH}/`),
   subscribe: (listener) => {
     const handleHashChange = () => listener(window.location.href);
     window.addEventListener("hashchange", handleHashChange);

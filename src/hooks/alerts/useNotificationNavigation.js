@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
+import { navigateToTab } from "../useRequestedTab";
 import { useRuntime } from "../useRuntime";
 
 /** Navigates to the request or the tab of a tapped notification, also when the tap started the app. */
@@ -12,6 +13,6 @@ export const useNotificationNavigation = (navigationRef, isReady) => {
     store.setState({ destination: null });
     const { requestClientId, tabName = "Received" } = destination;
     if (requestClientId) navigationRef.navigate("RequestDetail", { clientId: requestClientId });
-    else navigationRef.navigate("Queue", { screen: tabName }, { pop: true });
+    else navigateToTab(navigationRef, tabName);
   }, [destination, isReady, navigationRef, store]);
 };

@@ -12,10 +12,12 @@ export const useOpenedLink = () => {
     [links],
   );
 
-  const clearLink = useCallback(() => {
-    links.clearInitialUrl();
-    setLink(null);
-  }, [links]);
+  // Keeps the link's secret out of a browser's history and bookmarks.
+  useEffect(() => {
+    if (link) links.clearInitialUrl();
+  }, [link, links]);
+
+  const clearLink = useCallback(() => setLink(null), []);
 
   return { link, clearLink };
 };

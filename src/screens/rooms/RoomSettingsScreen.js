@@ -1,7 +1,7 @@
 import Disclaimer from "../../components/banners/Disclaimer";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
-import ScreenLayout from "../../components/layouts/ScreenLayout";
+import TwoColumnLayout from "../../components/layouts/TwoColumnLayout";
 import MemberSummary from "../../components/members/MemberSummary";
 import AboutSection from "../../components/settings/AboutSection";
 import ReducedMotionRow from "../../components/settings/ReducedMotionRow";
@@ -16,23 +16,38 @@ const RoomSettingsScreen = () => {
   const signOut = useSignOut();
 
   return (
-    <ScreenLayout title="Settings">
-      <UpdateBanner />
-      <MemberSummary member={member} />
-      <Disclaimer />
-      <ListSection title="This device">
-        <ListRow
-          icon="hand-left-outline"
-          title={allowsAnswers ? "Teammates can answer here" : "Sends only"}
-          subtitle="An admin can change this in Settings, under Rooms"
-        />
-        <ReducedMotionRow />
-      </ListSection>
-      <AboutSection />
-      <ListSection>
-        <ListRow icon="log-out-outline" title="Sign out" isDestructive trailing={null} onPress={signOut} />
-      </ListSection>
-    </ScreenLayout>
+    <TwoColumnLayout
+      title="Settings"
+      firstColumn={
+        <>
+          <UpdateBanner />
+          <MemberSummary member={member} />
+          <Disclaimer />
+          <ListSection title="This device">
+            <ListRow
+              icon="hand-left-outline"
+              title={allowsAnswers ? "Teammates can answer here" : "Sends only"}
+              subtitle="An admin can change this in Settings, under Rooms"
+            />
+            <ReducedMotionRow />
+          </ListSection>
+        </>
+      }
+      secondColumn={
+        <>
+          <AboutSection />
+          <ListSection>
+            <ListRow
+              icon="log-out-outline"
+              title="Sign out"
+              isDestructive
+              trailing={null}
+              onPress={signOut}
+            />
+          </ListSection>
+        </>
+      }
+    />
   );
 };
 

@@ -1,4 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import Banner from "../../components/common/Banner";
 import PressGuard from "../../components/common/PressGuard";
@@ -12,8 +14,10 @@ import StepQuestion from "../../components/send/StepQuestion";
 import TargetList from "../../components/send/TargetList";
 import TargetStepFooter from "../../components/send/TargetStepFooter";
 import { omitArchived } from "../../domain/directory";
+import { useUnloadWarning } from "../../hooks/browser/useUnloadWarning";
 import { ROOM_STEP, SIGNAL_STEP, TARGET_STEP, useSendForm } from "../../hooks/send/useSendForm";
 import { useConfirm } from "../../hooks/useConfirm";
+import { navigateToTab } from "../../hooks/useRequestedTab";
 import { useDirectory, useSession, useSessionState } from "../../hooks/useSession";
 import { DOUBLE_TAP_GUARD_MS } from "../../utils/pressGuard";
 
@@ -42,21 +46,26 @@ const SendScreen = ({ navigation, route }) => {
   const isFromRoom = isRoomComputer || navigation.getState().routes.some(({ name }) => name === "Room");
   const hasRooms = omitArchived(useDirectory().rooms).length > 0;
   const confirmAction = useConfirm();
+  const isSentRef = useRef(false);
 
   const handleSent = () => {
+    isSentRef.current = true;
     if (rejectedClientId) session.dismissSend(rejectedClientId);
     if (isFromRoom) navigation.pop();
-    else navigation.popTo("Queue", { screen: "Sent" });
+    else navigateToTab(navigation, "Sent");
   };
 
   const { form, step, signal, room, target, ...sendForm } = useSendForm({ initialDraft, onSent: handleSent });
 
-  // The title bar's button and Android's back button both go back one step at a time.
+  const hasNote = useWatch({ control: form.control, name: "note", compute: Boolean });
+  useUnloadWarning(hasNote);
+
+  // The back buttons of the title bar, Android and the browser all go back one step at a time.
   usePreventRemove(true, async ({ data: { action } }) => {
     const isBackAction = action.type === "GO_BACK";
     if (isBackAction && step > SIGNAL_STEP && hasRooms) {
       sendForm.showPreviousStep();
-    } else if (!isBackAction || !form.getValues("note") || (await confirmAction(DISCARD_CONFIRMATION))) {
+    } else if (isSentRef.current || !hasNote || (await confirmAction(DISCARD_CONFIRMATION))) {
       navigation.dispatch(action);
     }
   });

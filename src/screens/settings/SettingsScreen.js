@@ -2,7 +2,7 @@ import AppleDeviceBanner from "../../components/auth/AppleDeviceBanner";
 import Disclaimer from "../../components/banners/Disclaimer";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
-import ScreenLayout from "../../components/layouts/ScreenLayout";
+import TwoColumnLayout from "../../components/layouts/TwoColumnLayout";
 import AboutSection from "../../components/settings/AboutSection";
 import AlertsSection from "../../components/settings/AlertsSection";
 import OfficeSection from "../../components/settings/OfficeSection";
@@ -17,19 +17,35 @@ const SettingsScreen = () => {
   const signOut = useSignOut();
   const { isVisible: isChecklistVisible } = useSetupProgress();
   return (
-    <ScreenLayout title="Settings" header={<SystemRestrictionBanner />}>
-      <UpdateBanner />
-      <AppleDeviceBanner />
-      {isChecklistVisible && <SetupChecklist />}
-      <ProfilePanel />
-      <Disclaimer />
-      <AlertsSection />
-      <OfficeSection />
-      <AboutSection />
-      <ListSection>
-        <ListRow icon="log-out-outline" title="Sign out" isDestructive trailing={null} onPress={signOut} />
-      </ListSection>
-    </ScreenLayout>
+    <TwoColumnLayout
+      title="Settings"
+      header={<SystemRestrictionBanner />}
+      firstColumn={
+        <>
+          <UpdateBanner />
+          <AppleDeviceBanner />
+          {isChecklistVisible && <SetupChecklist />}
+          <ProfilePanel />
+          <Disclaimer />
+          <AlertsSection />
+        </>
+      }
+      secondColumn={
+        <>
+          <OfficeSection />
+          <AboutSection />
+          <ListSection>
+            <ListRow
+              icon="log-out-outline"
+              title="Sign out"
+              isDestructive
+              trailing={null}
+              onPress={signOut}
+            />
+          </ListSection>
+        </>
+      }
+    />
   );
 };
 

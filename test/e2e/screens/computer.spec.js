@@ -1,5 +1,4 @@
 import { checkScreen } from "../support/checkScreen";
-import { clickButtons } from "../support/clickButtons";
 import { expect, test } from "../support/fixtures";
 import { createSampleOffice } from "../support/sampleOffice";
 import { COMPUTER_VIEWPORT } from "../support/viewports";
@@ -11,21 +10,45 @@ test("Welcome on a computer", async ({ openApp }) => {
   await checkScreen(page, "computer-welcome");
 });
 
-test("the tabs and Send on a computer", async ({ server, openApp }) => {
-  const office = await createSampleOffice(server);
-  await office.fillQueue();
-  await office.createRequest({ signal: "Step out first", queuedSeconds: 700 });
-  const { page } = await openApp({ member: office.admin, viewport: COMPUTER_VIEWPORT });
-  await page.getByRole("radio", { name: "Whole office" }).click();
-  await checkScreen(page, "computer-received");
+test.describe("an admin's computer", () => {
+  let openComputer;
 
-  await clickButtons(page, "Send a signal", /^X-rays ready/);
-  await checkScreen(page, "computer-send");
+  test.beforeEach(async ({ server, openApp }) => {
+    const office = await createSampleOffice(server);
+    await office.fillQueue();
+    await office.createRequest({ signal: "Step out first", queuedSeconds: 700 });
+    openComputer = (path) =>
+      openApp({ member: office.admin, path, viewport: COMPUTER_VIEWPORT, permissions: ["notifications"] });
+  });
 
-  await page.getByRole("radio", { name: /^Consult/ }).click();
-  await clickButtons(page, "Send to next available");
-  await checkScreen(page, "computer-sent");
+  test("Whole office", async () => {
+    const { page } = await openComputer("/app/");
 
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await checkScreen(page, "computer-settings");
+    await page.getByRole("radio", { name: "Whole office" }).click();
+
+    await expect(page.getByText("Step out first")).toBeVisible();
+    await checkScreen(page, "computer-received");
+  });
+
+  test("a request", async () => {
+    const { page } = await openComputer("/app/");
+
+    await page.getByText("Hygiene 1").click();
+
+    await expect(page.getByText("Sent by Jordan")).toBeVisible();
+    await checkScreen(page, "computer-request");
+  });
+
+  for (const [screenName, path, heading] of [
+    ["computer-settings", "/app/settings", "Settings"],
+    ["computer-members", "/app/settings/members", "Members"],
+    ["computer-not-found", "/app/unknown", "Nothing at this address"],
+  ]) {
+    test(heading, async () => {
+      const { page } = await openComputer(path);
+
+      await expect(page.getByRole("heading", { name: heading, exact: true })).toBeVisible();
+      await checkScreen(page, screenName);
+    });
+  }
 });
