@@ -2,6 +2,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { startNetworkProxy } from "../../support/networkProxy";
 import { createTestServer } from "../../support/testServer";
 import { WEB_DIRECTORY } from "./exportWebApp";
+import { createStorageState } from "./storageState";
 
 // Chromium and the app log each call and socket that fails while a test is offline. Paper's animations
 // set `useNativeDriver`, which only a browser lacks.
@@ -49,15 +50,7 @@ export const test = baseTest.extend({
     const apps = [];
     await provide(async ({ member, path = "/app/", ...contextOptions } = {}) => {
       const proxy = await startNetworkProxy(server.port);
-      const localStorage = [];
-      if (member) {
-        const { sessionToken } = await member.createSession();
-        localStorage.push({
-          name: "roomcue.credentials",
-          value: JSON.stringify({ sessionToken, memberId: member.id }),
-        });
-      }
-      const storageState = { cookies: [], origins: [{ origin: proxy.url, localStorage }] };
+      const storageState = member && (await createStorageState(proxy.url, member));
       const page = await createPage({ storageState, ...contextOptions });
       apps.push({ page, proxy });
       await page.goto(proxy.url + path);
