@@ -104,7 +104,7 @@ describe("the target step", () => {
     beforeEach(() => office.providerB.disconnect());
 
     test.each([
-      ["Provider B", /No device connected$/],
+      ["Provider B", /Provider · No device connected$/],
       ["Next available", /1 provider is free now/],
       ["Doctors", /1 person can be reached/],
     ])("shows %s with the status %s", async (name, expectedStatus) => {

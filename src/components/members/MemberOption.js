@@ -6,22 +6,24 @@ import OptionRow from "../common/OptionRow";
 import MemberAvatar from "./MemberAvatar";
 import MemberStatus from "./MemberStatus";
 
+const MAX_TRAILING_STATUS_LENGTH = 10;
+
 /**
  * The row of every list in which a person is chosen. The optional `status` comes from `getMemberStatus`;
- * with a large font it moves below the name. `rowProps` are those of `OptionRow`.
+ * with a large font or a long label it moves below the name. `rowProps` are those of `OptionRow`.
  */
 const MemberOption = ({ member, status, ...rowProps }) => {
   const email = getDistinguishingEmail(member, { directory: useDirectory(), member: useCurrentMember() });
-  const isStackedLayout = useIsStackedLayout();
+  const isStatusBelowName = useIsStackedLayout() || status?.label.length > MAX_TRAILING_STATUS_LENGTH;
   const role = formatRole(member);
-  const details = status && isStackedLayout ? `${role} · ${status.spokenLabel ?? status.label}` : role;
+  const details = status && isStatusBelowName ? `${role} · ${status.spokenLabel ?? status.label}` : role;
 
   return (
     <OptionRow
       leading={<MemberAvatar member={member} />}
       title={member.displayName}
       subtitle={email ? `${details}\n${email}` : details}
-      trailing={status && !isStackedLayout && <MemberStatus {...status} />}
+      trailing={status && !isStatusBelowName && <MemberStatus {...status} />}
       {...rowProps}
     />
   );
