@@ -5,6 +5,15 @@ import pytest
 
 from roomcue.jobs import refresh_due_requests
 
+for_each_disqualifying_call = pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        pytest.param("PATCH", "/members/me", {"available": False}, id="busy"),
+        pytest.param("PATCH", "/members/me", {"offDutyUntil": "2026-01-13"}, id="off duty"),
+        pytest.param("POST", "/sign-out", None, id="signed out"),
+    ],
+)
+
 
 @pytest.fixture
 async def offered_request(harness, office):
@@ -40,14 +49,17 @@ async def test_concurrent_signals_go_to_different_providers(
     }
 
 
-@pytest.mark.parametrize(
-    ("method", "path", "body"),
-    [
-        pytest.param("PATCH", "/members/me", {"available": False}, id="busy"),
-        pytest.param("PATCH", "/members/me", {"offDutyUntil": "2026-01-13"}, id="off duty"),
-        pytest.param("POST", "/sign-out", None, id="signed out"),
-    ],
-)
+@for_each_disqualifying_call
+async def test_offer_moves_when_candidate_stops_qualifying(harness, office, method, path, body):
+    request = await office.send_request("next")
+    await harness.advance_time(seconds=10)
+
+    await office.first_provider.request(method, path, body)
+
+    assert (await office.fetch_request(request))["candidateId"] == office.second_provider.id
+
+
+@for_each_disqualifying_call
 async def test_unavailable_provider_is_skipped(office, first_provider, method, path, body):
     await first_provider.request(method, path, body)
 

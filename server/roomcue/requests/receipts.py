@@ -25,6 +25,11 @@ def discard_receipts(change: RequestChange, member_ids: Container[UUID]) -> None
         change.is_modified = True
 
 
+def clear_receipts(request: SignalRequest) -> None:
+    request.receipts = {}
+    request.delivered_at = None
+
+
 def update_delivery_time(change: RequestChange) -> None:
     """Set or clear `delivered_at`. While there is a candidate, only their receipt counts."""
     request = change.request

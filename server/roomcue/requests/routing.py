@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from roomcue.requests.change import EventDraft, RequestChange
+from roomcue.requests.change import Actor, EventDraft, RequestChange
 from roomcue.requests.models import SignalRequest
 from roomcue.requests.offers import update_offer
 from roomcue.requests.receipts import discard_receipts, update_delivery_time
@@ -35,6 +35,14 @@ def route_request(change: RequestChange, roster: Roster) -> None:
         change.alerted_member_ids |= roster.get_on_duty_ids(new_ids, change.now)
         if change.is_modified:
             update_delivery_time(change)
+
+
+def route_and_alert_all(change: RequestChange, roster: Roster, actor: Actor | None) -> None:
+    """Route the request, and alert its old and new recipients, except `actor`."""
+    route_request(change, roster)
+    change.alerted_member_ids = roster.get_on_duty_ids(change.request.recipient_ids, change.now)
+    if actor is not None and actor.member_id != change.request.candidate_id:
+        change.alerted_member_ids.discard(actor.member_id)
 
 
 def _get_recipient_ids(request: SignalRequest, roster: Roster) -> set[UUID]:

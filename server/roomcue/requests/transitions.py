@@ -5,11 +5,12 @@ from typing import Literal
 from uuid import UUID
 
 from roomcue.requests.change import Actor, EventDraft, RequestChange, Transition
-from roomcue.requests.decisions import get_new_target
-from roomcue.requests.models import ReassignReason, SignalRequest, Target
+from roomcue.requests.handovers import address_to_claimant, reassign_request
+from roomcue.requests.models import SignalRequest
 from roomcue.requests.offers import stop_offers
+from roomcue.requests.receipts import clear_receipts
 from roomcue.requests.roster import Roster
-from roomcue.requests.routing import route_request
+from roomcue.requests.routing import route_and_alert_all, route_request
 from roomcue.taps import Tap
 
 REQUEST_LIFETIME = timedelta(hours=12)
@@ -69,7 +70,7 @@ def apply_action(change: RequestChange, roster: Roster, transition: Transition) 
         case "release":
             _release_request(change, roster, transition.actor)
         case "reassign":
-            _reassign_request(change, roster, transition)
+            reassign_request(change, roster, transition)
 
 
 def _acknowledge_request(change: RequestChange, actor: Actor) -> None:
@@ -107,72 +108,15 @@ def _release_request(change: RequestChange, roster: Roster, actor: Actor | None)
     request.status = "waiting"
     request.assignee_id = None
     request.acknowledged_at = None
-    _clear_receipts(request)
-    _route_and_alert_all(change, roster, actor)
-
-
-def _reassign_request(change: RequestChange, roster: Roster, transition: Transition) -> None:
-    """Give a Waiting request a new target, a new room or both."""
-    request, actor = change.request, transition.actor
-    target = get_new_target(request, transition)
-    room_id = transition.room_id if transition.room_id != request.room_id else None
-    _record_reassignment(change, actor, "handover" if target else "room_change", target, room_id)
-    if room_id is not None:
-        request.room_id = room_id
-    if target is not None:
-        _replace_target(request, target)
-        request.declined_member_ids = sorted({*request.declined_member_ids, actor.member_id})
-    _route_and_alert_all(change, roster, actor)
+    clear_receipts(request)
+    route_and_alert_all(change, roster, actor)
 
 
 def _claim_request(change: RequestChange, actor: Actor) -> None:
     """Address a Waiting request to `actor`, unless they are a recipient, and acknowledge it."""
-    request = change.request
-    if actor.member_id not in request.recipient_ids:
-        target = Target("person", member_id=actor.member_id)
-        _record_reassignment(change, actor, "claim", target, room_id=None)
-        _replace_target(request, target)
-        request.recipient_ids = [actor.member_id]
+    if actor.member_id not in change.request.recipient_ids:
+        address_to_claimant(change, actor)
     _acknowledge_request(change, actor)
-
-
-def _record_reassignment(
-    change: RequestChange,
-    actor: Actor,
-    reason: ReassignReason,
-    target: Target | None,
-    room_id: UUID | None,
-) -> None:
-    event = EventDraft("reassign", actor, reason, target=target, room_id=room_id)
-    change.request.reassigned_at = change.record_event(event)
-    change.request.reassigned_by_id = actor.member_id
-    change.request.reassign_reason = reason
-
-
-def _replace_target(request: SignalRequest, target: Target) -> None:
-    """Set `target`, and clear everything that the previous one led to."""
-    request.target_kind, request.target_member_id, request.target_group_id = target
-    request.former_recipient_ids = sorted({*request.former_recipient_ids, *request.recipient_ids})
-    request.recipient_ids = []
-    request.fallback_reason = None
-    request.offered_member_ids = []
-    request.released_by_id = None
-    request.released_at = None
-    stop_offers(request)
-    _clear_receipts(request)
-
-
-def _clear_receipts(request: SignalRequest) -> None:
-    request.receipts = {}
-    request.delivered_at = None
-
-
-def _route_and_alert_all(change: RequestChange, roster: Roster, actor: Actor | None) -> None:
-    """Route the request, and alert its old and new recipients, except `actor`."""
-    route_request(change, roster)
-    change.alerted_member_ids = roster.get_on_duty_ids(change.request.recipient_ids, change.now)
-    if actor is not None and actor.member_id != change.request.candidate_id:
-        change.alerted_member_ids.discard(actor.member_id)
 
 
 def _assign_request(change: RequestChange, member_id: UUID, event_time: datetime) -> None:
