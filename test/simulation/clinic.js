@@ -63,5 +63,5 @@ export const startClinic = async ({ deviceCount, environment }) => {
     const member = office.members[index % actingMemberCount];
     actors.push(await startActor(servers[index % 2], member, index % PHONES_PER_WATCH === 2));
   }
-  return { servers, office, timedSignal, silentPhone, actors };
+  return { servers, office, timedSignal, silentPhone, absentMember: office.members.at(-1), actors };
 };

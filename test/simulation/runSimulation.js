@@ -81,6 +81,15 @@ const runSteps = async (clinic, steps, serverFaults) => {
   return { faultCounts, watchTapCount: watchTaps.length };
 };
 
+/** Nobody acts on these last requests, so even a run of under 2 minutes has some to report. */
+const sendToAbsentMember = async ({ office, absentMember, actors }) => {
+  for (const { phone, tapClientIds } of actors) {
+    tapClientIds.push(
+      await phone.getSession().sendSignal(office.createDraft({ target: absentMember.target })),
+    );
+  }
+};
+
 /**
  * Runs a clinic's day, and waits until every outbox is empty. `seed` fixes the taps and the faults, but how
  * they interleave with the real servers differs from run to run.
@@ -101,6 +110,7 @@ export const runSimulation = async ({
   const steps = fc.sample(stepArbitrary, { seed, numRuns: actionCount, unbiased: true });
   const serverFaults = createServerFaults({ servers, cluster, serverKillCount });
   const counts = await runSteps({ ...clinic, maxFreezeMs, reachabilityMonitor }, steps, serverFaults);
+  await sendToAbsentMember(clinic);
 
   const isOnline = ({ phone }) => phone.getState().connectionStatus === "online";
   await waitUntil(() => countBacklog(actors) === 0 && actors.every(isOnline), SETTLE_TIMEOUT_MS);
