@@ -14,7 +14,7 @@ from tests.support.clients import MemberClient
 from tests.support.harness import create_harness
 
 FIRST_REVISION = "3f1c9a7d52be"
-DUMP_PATH = Path(__file__).parent / "data" / "version_1_0_0.sql"
+DUMP_PATH = Path(__file__).parent / "version_1_0_0.sql"
 # Raising an office's versions makes every device fetch the directory again.
 VERSION_COLUMNS = {"offices.version", "offices.directory_version"}
 

@@ -13,7 +13,7 @@ from dev.export_openapi import OPENAPI_PATH, render_openapi
 from roomcue.database import Base
 from roomcue.migrations import apply_migrations, build_alembic_config, create_migration_engine
 
-SERVER_DIRECTORY = Path(__file__).parent.parent
+SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
 def test_openapi_file_is_current():
