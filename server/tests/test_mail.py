@@ -110,21 +110,28 @@ async def test_activation_without_mail_reports_cause(harness, invite, unavailabl
     assert get_error(await harness.post_activation(invite)) == (503, "mail_unavailable")
 
 
-async def test_sign_in_without_mail_reveals_nothing(harness, staff, unavailable_smtp_server):
-    assert (await harness.post("/sign-in", email=staff.email)).status_code == 202
+@pytest.mark.parametrize("is_member", [True, False])
+async def test_sign_in_without_mail_gets_same_responses_for_any_address(
+    harness, staff, unavailable_smtp_server, is_member
+):
+    email = staff.email if is_member else "nobody@example.com"
+
+    statuses = []
+    for _ in range(6):
+        statuses.append((await harness.post("/sign-in", email=email)).status_code)
+        await harness.wait_for_background_tasks()
+
+    assert statuses == [202, 202, 202, 202, 202, 429]
 
 
-async def test_undelivered_codes_do_not_count_against_limit(
-    harness, staff, unavailable_smtp_server
+async def test_undelivered_activation_codes_do_not_count_against_limit(
+    harness, invite, unavailable_smtp_server
 ):
     for _ in range(5):
-        await harness.post("/sign-in", email=staff.email)
-    await harness.wait_for_background_tasks()
+        await harness.post_activation(invite)
     harness.context.mailer = Mailbox()
 
-    await harness.post("/sign-in", email=staff.email)
-
-    assert len(await harness.list_mail()) == 1
+    assert (await harness.post_activation(invite)).status_code == 202
 
 
 async def test_undelivered_code_with_failed_attempt_counts_against_limit(

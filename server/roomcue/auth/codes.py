@@ -23,7 +23,10 @@ CODE_RETENTION = max(MAX_UNUSED_CODES_BY_PERIOD)
 
 
 async def issue_codes(context: AppContext, email: str, rows: Sequence[OneTimeCode]) -> list[str]:
-    """Complete and store `rows`, and return a distinct code for each. Raise `code_limit`."""
+    """Generate a distinct code for each of `rows`, store them as one batch, and return the codes.
+
+    Raise `code_limit` if `email` has too many unused codes.
+    """
     numbers = secrets.SystemRandom().sample(range(1_000_000), len(rows))
     codes = [f"{number:06d}" for number in numbers]
     batch_id = uuid4()
@@ -84,18 +87,16 @@ async def cancel_emailed_codes(transaction: OfficeTransaction, email: str) -> No
     )
 
 
-async def discard_undelivered_codes(context: AppContext, row: OneTimeCode) -> None:
-    """Delete the batch of `row`, so that a mail outage does not use up the address's limit.
+async def discard_undelivered_code(context: AppContext, row: OneTimeCode) -> None:
+    """Delete `row`, so that a mail outage does not use up the address's limit.
 
-    A batch with a failed attempt keeps counting, or the outage would allow unlimited guesses.
+    A code with a failed attempt keeps counting, or the outage would allow unlimited guesses.
     """
     async with context.session_factory.begin() as session:
         await _lock_address(session, row.email)
         await session.execute(
             delete(OneTimeCode).where(
-                OneTimeCode.email == row.email,
-                OneTimeCode.batch_id == row.batch_id,
-                OneTimeCode.failed_attempt_count == 0,
+                OneTimeCode.id == row.id, OneTimeCode.failed_attempt_count == 0
             )
         )
 

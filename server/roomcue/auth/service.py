@@ -8,7 +8,7 @@ from roomcue.auth.codes import (
     CODE_LIFETIME,
     build_redeemable_condition,
     check_code,
-    discard_undelivered_codes,
+    discard_undelivered_code,
     issue_codes,
 )
 from roomcue.auth.models import OneTimeCode
@@ -37,11 +37,20 @@ async def start_activation(context: AppContext, body: Activation) -> None:
         office_id=office.id, invite_token_hash=token_hash, display_name=body.display_name
     )
     [code] = await issue_codes(context, body.email, [row])
-    await _send_codes(context, row, [OfficeCode(office.name, code)])
+    try:
+        await _send_codes(context, body.email, [OfficeCode(office.name, code)])
+    except MailError as error:
+        logger.warning("Activation email failed: %s", error)
+        await discard_undelivered_code(context, row)
+        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "the mail server is unavailable") from error
 
 
 async def start_sign_in(context: AppContext, email: str) -> None:
-    """Email a code for each office of `email`. The result does not depend on their number."""
+    """Email a code for each office of `email`. The result does not depend on their number.
+
+    A code whose email fails still counts towards the limits. Otherwise only the addresses without
+    an office would reach them during a mail outage.
+    """
     async with context.autocommit_session_factory() as session:
         statement = (
             select(Office)
@@ -58,7 +67,7 @@ async def start_sign_in(context: AppContext, email: str) -> None:
     office_codes = [
         OfficeCode(office.name, code) for office, code in zip(offices, codes, strict=True)
     ]
-    context.background.start_task("Sign-in email", _send_codes(context, rows[0], office_codes))
+    context.background.start_task("Sign-in email", _send_codes(context, email, office_codes))
 
 
 async def verify_code(context: AppContext, body: Verification) -> SessionResponse:
@@ -88,14 +97,9 @@ async def verify_code(context: AppContext, body: Verification) -> SessionRespons
         return response
 
 
-async def _send_codes(context: AppContext, row: OneTimeCode, codes: list[OfficeCode]) -> None:
-    """Email the `codes` of the batch that `row` belongs to. Raise `mail_unavailable`."""
+async def _send_codes(context: AppContext, email: str, codes: list[OfficeCode]) -> None:
+    """Raise `MailError` only if the message is certain not to arrive."""
     try:
-        await context.mailer.send(build_code_message(row.email, codes, CODE_LIFETIME))
+        await context.mailer.send(build_code_message(email, codes, CODE_LIFETIME))
     except UnconfirmedMailError as error:
-        # The message may arrive, so its codes stay valid and count towards the limits.
         logger.warning("Code email is unconfirmed: %s", error)
-    except MailError as error:
-        logger.warning("Code email failed: %s", error)
-        await discard_undelivered_codes(context, row)
-        raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "the mail server is unavailable") from error
