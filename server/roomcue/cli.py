@@ -24,8 +24,9 @@ from roomcue.invites.delivery import send_invite
 from roomcue.invites.schemas import InviteCreate
 from roomcue.invites.service import create_invite
 from roomcue.mail.smtp_mailer import SmtpMailer
+from roomcue.members.administration import update_member_and_access
 from roomcue.members.schemas import MemberUpdate
-from roomcue.members.service import find_member_by_email, update_member
+from roomcue.members.service import find_member_by_email
 from roomcue.migrations import apply_migrations, check_schema_version
 from roomcue.offices import service as offices
 from roomcue.offices.models import Office, Plan
@@ -204,7 +205,8 @@ async def _add_admin(context: AppContext, office_id: UUID, body: InviteCreate) -
         if member is None:
             issued = await create_invite(transaction, body, replace_valid=True)
         else:
-            await update_member(transaction, member.id, MemberUpdate(role="admin", active=True))
+            promotion = MemberUpdate(role="admin", active=True)
+            await update_member_and_access(transaction, member, promotion)
     if member is not None:
         click.echo(f"{body.email} is now an admin and can sign in with that address.")
         return

@@ -109,6 +109,16 @@ async def test_invite_admin_promotes_existing_member(run_command, office, staff)
     assert (await staff.fetch_json("/members/me"))["role"] == "admin"
 
 
+async def test_invite_admin_cancels_pairing_code_of_promoted_member(
+    harness, run_command, office, staff
+):
+    pairing_code = await office.admin.create_item(f"/members/{staff.id}/pairing-code")
+
+    await run_command("invite-admin", office.id, f"--email={staff.email}")
+
+    assert (await harness.post("/pair", code=pairing_code["code"])).status_code == 410
+
+
 @pytest.mark.parametrize(
     ("name", "value"),
     [

@@ -1,4 +1,4 @@
-"""An admin's change to a member, with its effect on codes, invites and sessions."""
+"""A change to a member by an admin or the operator, and its effect on codes and sessions."""
 
 from typing import NamedTuple
 from uuid import UUID
@@ -35,24 +35,32 @@ async def update_member_as_admin(
     transaction: OfficeTransaction, admin_id: UUID, member_id: UUID, body: MemberUpdate
 ) -> MemberChange:
     member = await Member.get_in_office(transaction.session, transaction.office_id, member_id)
-    previous_email, previous_role = member.email, member.role
     message = None
-    if body.email is not None and body.email != previous_email:
+    if body.email is not None and body.email != member.email:
         message = await _prepare_email_change(transaction, admin_id, member, body.email)
-
-    await update_member(transaction, member_id, body)
-
-    # Another admin's unused pairing code must not sign anyone in as the new admin.
-    is_promoted = previous_role != "admin" and member.role == "admin"
-    if not member.active or member.email != previous_email or is_promoted:
-        await transaction.session.execute(
-            delete(PairingCode).where(PairingCode.member_id == member_id)
-        )
-    if previous_email is not None and (not member.active or member.email != previous_email):
-        await cancel_emailed_codes(transaction, previous_email)
-    if previous_role == "admin" and (not member.active or member.role != "admin"):
-        await revoke_issued_access(transaction, member_id)
+    await update_member_and_access(transaction, member, body)
     return MemberChange(member, message)
+
+
+async def update_member_and_access(
+    transaction: OfficeTransaction, member: Member, body: MemberUpdate
+) -> None:
+    """Apply `body`, and cancel the codes, invites and paired sessions that it invalidates."""
+    previous_email = member.email
+    was_admin = member.role == "admin"
+    await update_member(transaction, member.id, body)
+    is_admin = member.role == "admin"
+
+    are_codes_invalid = not member.active or member.email != previous_email
+    if are_codes_invalid and previous_email is not None:
+        await cancel_emailed_codes(transaction, previous_email)
+    # After a promotion, another admin's unused pairing code would sign in as an admin.
+    if are_codes_invalid or (is_admin and not was_admin):
+        await transaction.session.execute(
+            delete(PairingCode).where(PairingCode.member_id == member.id)
+        )
+    if was_admin and not (is_admin and member.active):
+        await revoke_issued_access(transaction, member.id)
 
 
 async def _prepare_email_change(
