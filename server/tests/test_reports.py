@@ -215,6 +215,17 @@ async def test_timer_is_not_part_of_the_wait(harness, office):
     assert (await fetch_report(office))["medianSeconds"] == 60
 
 
+@pytest.mark.parametrize(("wait_seconds", "expected_count"), [(3, 0), (59, 0), (60, 1)])
+async def test_cancelled_request_is_unanswered_only_after_one_minute(
+    harness, office, group_request, wait_seconds, expected_count
+):
+    await harness.advance_time(seconds=wait_seconds)
+
+    await office.staff.apply_transition(group_request, "cancel")
+
+    assert (await fetch_report(office))["unansweredCount"] == expected_count
+
+
 async def test_cancelled_timer_is_not_unanswered(office):
     await office.staff.apply_transition(await send_timed_request(office), "cancel")
 

@@ -23,11 +23,14 @@ WAIT_SECONDS = case(
 
 DONE_SECONDS = _build_seconds_until(SignalRequest.done_at)
 
-# A timed request that ended before `created_at` was never in the queue, so it does not count.
+# A request that was cancelled sooner was sent by mistake, or is a timer that never entered the
+# queue. Its recipients had no time to answer.
+MIN_UNANSWERED_WAIT = timedelta(minutes=1)
+
 IS_UNANSWERED = and_(
     ~IS_OPEN,
     SignalRequest.first_answered_at.is_(None),
-    SignalRequest.ended_at >= SignalRequest.created_at,
+    SignalRequest.ended_at >= SignalRequest.created_at + MIN_UNANSWERED_WAIT,
 )
 
 

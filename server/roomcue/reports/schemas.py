@@ -19,7 +19,7 @@ class _WaitTimes(ResponseModel):
     count: int = Field(description="Every request sent, answered or not.")
     late_count: int = Field(description="The requests that had no answer by their `lateAt`.")
     unanswered_count: int = Field(
-        description="The requests that left the queue without an answer: cancelled or expired."
+        description="The requests with no answer that expired, or were cancelled after 1 minute."
     )
     median_seconds: float | None = Field(description="Null if no request was answered.")
     p90_seconds: float | None = Field(
