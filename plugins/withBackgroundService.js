@@ -33,7 +33,7 @@ const COMPONENTS = [
   {
     // expo-notifications uses the receiver with the highest priority for this action; its own has -1.
     tagName: "receiver",
-    attributes: { name: `${KOTLIN_PACKAGE}.ButtonPressReceiver`, exported: "false" },
+    attributes: { name: `${KOTLIN_PACKAGE}.NotificationEventReceiver`, exported: "false" },
     children: createIntentFilter("expo.modules.notifications.NOTIFICATION_EVENT"),
   },
 ];

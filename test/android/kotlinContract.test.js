@@ -94,3 +94,16 @@ test("the stand-ins emit exactly the events that the Kotlin sends", () => {
 
   expect(standInEventNames).toEqual(findNames(readSources(["modules"], ".kt"), SENT_EVENT_PATTERN));
 });
+
+test.each(["NotificationEventReceiver.kt", "GroupingPresentationDelegate.kt"])(
+  "%s overrides only functions that expo-notifications declares as `open`",
+  (fileName) => {
+    const librarySource = readSources(["node_modules/expo-notifications/android/src/main"], ".kt");
+    const overriddenNames = findNames(readSources(["modules"], fileName), /override (?:suspend )?fun (\w+)/g);
+
+    expect(overriddenNames).not.toEqual([]);
+    expect(findNames(librarySource, /open (?:suspend )?fun (\w+)/g)).toEqual(
+      expect.arrayContaining(overriddenNames),
+    );
+  },
+);

@@ -10,7 +10,7 @@ export const createFakeBackgroundServiceModule = () => {
   const presses = new Map();
   const { nativeFunctions, ...timerControls } = createFakeNativeTimer(() => emitter.emit("onTimer"));
 
-  /** As `ButtonPressReceiver` does. */
+  /** As `NotificationEventReceiver` does. */
   const storeButtonPress = ({ content }, action) => {
     const clientId = randomUUID();
     presses.set(clientId, JSON.stringify({ clientId, action, pressedAt: Date.now(), data: content.data }));

@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers";
 import { createEmitter } from "../../src/utils/emitter";
 
 // A stand-in for expo-notifications that follows its Android source. `androidSystem` is Android's state.
@@ -15,9 +14,7 @@ export const androidSystem = {
       channels: new Map(),
       categories: new Map(),
       visibleNotifications: new Map(),
-      displayCount: 0,
-      // This many of the next notifications are dropped, as when JavaScript is busy for 3 seconds.
-      handlerTimeoutCount: 0,
+      notificationHandler: null,
       lastResponse: null,
       permission: { status: "granted", granted: true, canAskAgain: true },
       interruptionFilter: 1,
@@ -28,16 +25,7 @@ export const androidSystem = {
   },
 };
 
-let notificationHandler = null;
-
-export const setNotificationHandler = (handler) => (notificationHandler = handler);
-
-/** The handler gets the timeout, and then the rejection of its own late response. */
-const reportHandlerTimeout = (id) => {
-  for (const code of ["ERR_NOTIFICATION_TIMEOUT", "ERR_NOTIFICATION_WAS_ALREADY_HANDLED"]) {
-    notificationHandler.handleError(id, Object.assign(new Error(code), { code }));
-  }
-};
+export const setNotificationHandler = (handler) => (androidSystem.notificationHandler = handler);
 
 const checkChannelProvider = () => {
   if (androidSystem.isExpoGo) throw new Error("null cannot be cast to NotificationsChannelsProvider");
@@ -57,12 +45,6 @@ export const getNotificationChannelAsync = async (id) => {
 export const setNotificationCategoryAsync = async (id, actions) => androidSystem.categories.set(id, actions);
 
 export const scheduleNotificationAsync = async ({ identifier, content, trigger }) => {
-  if (androidSystem.handlerTimeoutCount > 0) {
-    androidSystem.handlerTimeoutCount -= 1;
-    setImmediate(() => reportHandlerTimeout(identifier));
-    return;
-  }
-  androidSystem.displayCount += 1;
   const notification = {
     content,
     channel: androidSystem.channels.get(trigger.channelId),

@@ -6,11 +6,6 @@ import { registerChannel } from "./androidChannels";
 // which expo-notifications finishes after its promise has resolved.
 const POST_INTERVAL_MS = 250;
 
-// In the foreground, expo-notifications drops a notification when JavaScript is busy for 3 seconds or when
-// presenting it fails. After a timeout the late response causes a second error, with another code.
-const DROPPED_NOTIFICATION_CODES = ["ERR_NOTIFICATION_TIMEOUT", "ERR_NOTIFICATION_PRESENTATION_FAILED"];
-const MAX_POST_ATTEMPT_COUNT = 3;
-
 // `shouldPlaySound: false` would also remove the vibration, so the channel alone mutes.
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
@@ -51,44 +46,31 @@ const createNotificationInput = async (notification, prefs) => {
 };
 
 export const createAndroidNotifier = ({ scheduler, logError }) => {
-  // The latest `{ input, attemptCount }` of each notification that has not been dismissed, by id.
-  const latestPosts = new Map();
   let postInterval = Promise.resolve();
-
-  const attemptPost = async (id) => {
-    await postInterval;
-    const latestPost = latestPosts.get(id);
-    if (!latestPost || latestPost.attemptCount >= MAX_POST_ATTEMPT_COUNT) return;
-    latestPost.attemptCount += 1;
-    await Notifications.scheduleNotificationAsync(latestPost.input);
-    postInterval = new Promise((resolve) => scheduler.schedule(resolve, POST_INTERVAL_MS));
-  };
 
   const post = async (notification, prefs) => {
     const input = await createNotificationInput(notification, prefs);
-    latestPosts.set(notification.id, { input, attemptCount: 0 });
-    await attemptPost(notification.id);
+    await postInterval;
+    await Notifications.scheduleNotificationAsync(input);
+    postInterval = new Promise((resolve) => scheduler.schedule(resolve, POST_INTERVAL_MS));
   };
 
   const dismiss = async (id) => {
-    latestPosts.delete(id);
     await postInterval;
     await Notifications.dismissNotificationAsync(id);
   };
 
   const dismissAll = async () => {
-    latestPosts.clear();
     await postInterval;
     await Notifications.dismissAllNotificationsAsync();
   };
 
-  const handleError = (id, error) => {
-    logError(error, `Displaying the notification ${id} failed`);
-    if (!DROPPED_NOTIFICATION_CODES.includes(error.code)) return;
-    attemptPost(id).catch((postError) => logError(postError, `Posting the notification ${id} again failed`));
-  };
-
-  Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR, handleError });
+  // Only Expo Go calls this handler. NotificationEventReceiver.kt bypasses it, because expo-notifications
+  // drops a notification whose handler has not responded within 3 seconds.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => FOREGROUND_BEHAVIOR,
+    handleError: (id, error) => logError(error, `Displaying the notification ${id} failed`),
+  });
 
   return { post, dismiss, dismissAll };
 };
