@@ -6,9 +6,9 @@ export const useServerMutation = (callServer, { onSuccess, onError } = {}) => {
   const session = useSession();
   return useMutation({
     mutationFn: async (variables) => {
-      const reply = await callServer(session.httpClient, variables);
+      const response = await callServer(session.httpClient, variables);
       await session.refresh();
-      return reply;
+      return response;
     },
     onSuccess,
     onError: (error) => {

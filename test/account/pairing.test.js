@@ -54,7 +54,7 @@ test("a link pasted into the code field fills in its code", async () => {
 test("Continue signs in after the response to the code was lost", async () => {
   const { code } = await createPairingCode(office, office.staff);
   const app = await showPairingScreen();
-  app.device.proxy.dropNextReply(/^POST \/pair$/);
+  app.device.proxy.dropNextResponse(/^POST \/pair$/);
   await submitCode(app, code);
   await app.findByText(/^Can’t reach Roomcue/);
 

@@ -91,7 +91,7 @@ test("a sixth code within an hour shows the limit, and how to get a pairing code
 
 test("Continue signs in after the response to the code was lost", async () => {
   const app = await requestCode(office.staff.email);
-  app.device.proxy.dropNextReply(/^POST \/verify$/);
+  app.device.proxy.dropNextResponse(/^POST \/verify$/);
   await enterStaffCode(app);
   await app.findByText(/^Can’t reach Roomcue/);
 
@@ -113,7 +113,7 @@ test("a sign-out after a reinstallation leaves the member signed out", async () 
   await waitUntil(async () => (await server.getMail(email)).length === 2);
   await enterStaffCode(app);
   await app.findByText("Nothing waiting");
-  const signOutResponse = app.device.proxy.holdNextReply(/^POST \/sign-out$/);
+  const signOutResponse = app.device.proxy.holdNextResponse(/^POST \/sign-out$/);
 
   await app.device.runtime.client.signOut();
 

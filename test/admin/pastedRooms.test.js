@@ -48,7 +48,7 @@ describe("a pasted list of rooms", () => {
 
   test("stops when the form is discarded during the save", async () => {
     const app = await showForm();
-    const firstResponse = app.device.proxy.holdNextReply(/^POST \/rooms$/);
+    const firstResponse = app.device.proxy.holdNextResponse(/^POST \/rooms$/);
     await app.enterText("Room names", "Lab, Consult, Surgery");
     await app.press("Add 3 rooms");
 
@@ -62,8 +62,8 @@ describe("a pasted list of rooms", () => {
 
   test("keeps the unconfirmed rooms when the connection breaks", async () => {
     const app = await showForm();
-    app.device.proxy.holdNextReply(/^POST \/rooms$/).then(({ deliver }) => deliver());
-    app.device.proxy.dropNextReply(/^POST \/rooms$/);
+    app.device.proxy.holdNextResponse(/^POST \/rooms$/).then(({ deliver }) => deliver());
+    app.device.proxy.dropNextResponse(/^POST \/rooms$/);
 
     await app.enterText("Room names", "Lab, Consult, Surgery");
     await app.press("Add 3 rooms");

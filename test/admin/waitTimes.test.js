@@ -143,7 +143,7 @@ test("the report refreshes when it is shown again", async () => {
 
 test("a failed load can be tried again", async () => {
   const app = await openSettings(server, office.admin);
-  app.device.proxy.dropNextReply(/^GET \/reports/);
+  app.device.proxy.dropNextResponse(/^GET \/reports/);
   await app.press("Wait times");
 
   await app.press("Try again");

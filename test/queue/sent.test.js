@@ -53,7 +53,7 @@ describe("cancelling", () => {
     await office.createRequest();
     const sender = await showSentTab(server, office.staff);
     sender.device.proxy.stallWebSockets();
-    const heldResponse = sender.device.proxy.holdNextReply(/transition$/);
+    const heldResponse = sender.device.proxy.holdNextResponse(/transition$/);
 
     swipeLeft(await sender.findByText("Waiting"));
     await heldResponse;

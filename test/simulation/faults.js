@@ -17,7 +17,7 @@ export const DEVICE_FAULTS = {
   droppedResponse: {
     weight: 50,
     inject: ({ phone }) => {
-      phone.proxy.dropNextReply(/^(POST \/requests(\/.+\/transition)?|PATCH \/members\/me)$/);
+      phone.proxy.dropNextResponse(/^(POST \/requests(\/.+\/transition)?|PATCH \/members\/me)$/);
     },
   },
   offlinePeriod: {

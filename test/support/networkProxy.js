@@ -12,16 +12,16 @@ const ignoreError = () => {};
 export const startNetworkProxy = async (initialTargetPort) => {
   const connections = new Set();
   const webSockets = new Set();
-  const replyRules = [];
+  const responseRules = [];
   const stubs = [];
   const calls = [];
   let targetPort = initialTargetPort;
   let isOnline = true;
   let areWebSocketsAllowed = true;
 
-  const takeReplyRule = (call) => {
-    const index = replyRules.findIndex(({ pattern }) => pattern.test(call));
-    return index === -1 ? null : replyRules.splice(index, 1)[0];
+  const takeResponseRule = (call) => {
+    const index = responseRules.findIndex(({ pattern }) => pattern.test(call));
+    return index === -1 ? null : responseRules.splice(index, 1)[0];
   };
 
   const forwardCall = (request, response) => {
@@ -31,13 +31,21 @@ export const startNetworkProxy = async (initialTargetPort) => {
     calls.push(call);
     const stub = stubs.find(({ pattern }) => pattern.test(call));
     if (stub) return response.end(JSON.stringify(stub.body));
-    const rule = takeReplyRule(call);
-    const upstream = sendRequest({ host: "127.0.0.1", port: targetPort, method, path, headers }, (reply) => {
-      const deliver = () => pipeline(reply, response.writeHead(reply.statusCode, reply.headers), ignoreError);
-      const drop = () => pipeline(reply, response.destroy(), ignoreError);
-      if (rule) rule.handleReply({ deliver, drop });
-      else deliver();
-    });
+    const rule = takeResponseRule(call);
+    const upstream = sendRequest(
+      { host: "127.0.0.1", port: targetPort, method, path, headers },
+      (upstreamResponse) => {
+        const deliver = () =>
+          pipeline(
+            upstreamResponse,
+            response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers),
+            ignoreError,
+          );
+        const drop = () => pipeline(upstreamResponse, response.destroy(), ignoreError);
+        if (rule) rule.handleResponse({ deliver, drop });
+        else deliver();
+      },
+    );
     upstream.on("error", () => response.destroy());
     return request.pipe(upstream);
   };
@@ -63,8 +71,9 @@ export const startNetworkProxy = async (initialTargetPort) => {
   });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
 
-  /** Resolves, once the server has answered the next matching call, to `{ deliver, drop }` for its reply. */
-  const holdNextReply = (pattern) => new Promise((handleReply) => replyRules.push({ pattern, handleReply }));
+  /** Resolves, once the server has handled the next matching call, to `{ deliver, drop }` for its response. */
+  const holdNextResponse = (pattern) =>
+    new Promise((handleResponse) => responseRules.push({ pattern, handleResponse }));
 
   const setOnline = (value) => {
     isOnline = value;
@@ -79,13 +88,13 @@ export const startNetworkProxy = async (initialTargetPort) => {
       areWebSocketsAllowed = value;
       if (!value) webSockets.forEach((socket) => socket.destroy());
     },
-    /** Open WebSockets stay open but deliver nothing more, as in a Wi-Fi dead spot. */
+    /** The current WebSockets stay connected but deliver no more data. */
     stallWebSockets: () => webSockets.forEach((socket) => socket.cork()),
     setTargetPort: (port) => (targetPort = port),
     /** Responds to every later matching call with the JSON `body`, in place of the server. */
     stubResponse: (pattern, body) => stubs.push({ pattern, body }),
-    holdNextReply,
-    dropNextReply: async (pattern) => (await holdNextReply(pattern)).drop(),
+    holdNextResponse,
+    dropNextResponse: async (pattern) => (await holdNextResponse(pattern)).drop(),
     close: () => {
       setOnline(false);
       return once(proxy.close(), "close");

@@ -21,7 +21,7 @@ test("a proxy's HTML error page counts as a network error", () => {
   expect(error.code).toBe("network_error");
 });
 
-test("an empty reply with status 200 counts as a network error", async () => {
+test("an empty response with status 200 counts as a network error", async () => {
   const httpClient = createHttpClient({ serverUrl: "http://127.0.0.1" });
 
   const call = httpClient.get("/requests", { adapter: async () => ({ status: 200, data: "" }) });

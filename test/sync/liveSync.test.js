@@ -26,13 +26,13 @@ const blockWebSockets = async () => {
 test("an event that arrives before the refetch does not hide a missed request", async () => {
   await device.goOffline();
   await office.createRequest({ note: "missed" });
-  const refetchReply = device.proxy.holdNextReply(FETCH_PATTERN);
+  const refetchResponse = device.proxy.holdNextResponse(FETCH_PATTERN);
   device.proxy.setOnline(true);
-  await refetchReply;
+  await refetchResponse;
   const liveRequest = await office.createRequest({ note: "live" });
   await waitUntil(() => device.findRequest(liveRequest));
 
-  (await refetchReply).drop();
+  (await refetchResponse).drop();
   await device.waitForStatus("online");
 
   expect(getNotes()).toEqual(["missed", "live"]);
@@ -43,13 +43,13 @@ test.each([
   { kind: "snapshot", startFetch: () => device.restart().then(() => device.waitForStatus("online")) },
 ])("a late $kind that says Waiting does not undo the event that says Done", async ({ startFetch }) => {
   const request = await office.createRequest();
-  const staleReply = device.proxy.holdNextReply(FETCH_PATTERN);
+  const staleResponse = device.proxy.holdNextResponse(FETCH_PATTERN);
   const pendingFetch = startFetch();
-  await staleReply;
+  await staleResponse;
   await office.providerB.postTransition(request, "done");
   await waitUntil(() => device.findRequest(request)?.status === "done");
 
-  (await staleReply).deliver();
+  (await staleResponse).deliver();
   await pendingFetch;
 
   expect(device.findRequest(request).status).toBe("done");

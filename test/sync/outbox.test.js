@@ -22,16 +22,16 @@ const getUnreportedReasons = () =>
     .outboxResults.filter(({ isReported }) => !isReported)
     .map(({ reason }) => reason);
 
-describe("when the server commits a send and the reply is lost", () => {
+describe("when the server commits a send and the response is lost", () => {
   let clientId;
 
   beforeEach(async () => {
     device.proxy.setWebSocketsAllowed(false);
     await device.waitForStatus("polling");
     await device.getSession().refresh();
-    const reply = device.proxy.holdNextReply(/^POST \/requests$/);
+    const response = device.proxy.holdNextResponse(/^POST \/requests$/);
     clientId = await sendSignal();
-    await reply;
+    await response;
     device.proxy.setOnline(false);
     device.proxy.setWebSocketsAllowed(true);
     await device.restart();
@@ -124,8 +124,8 @@ describe("offline", () => {
   });
 });
 
-test("a call whose reply is lost is retried without a change of network", async () => {
-  device.proxy.dropNextReply(/^POST \/requests$/);
+test("a call whose response is lost is retried without a change of network", async () => {
+  device.proxy.dropNextResponse(/^POST \/requests$/);
 
   await sendSignal();
   await device.waitForEmptyOutbox();
@@ -144,10 +144,10 @@ test.each([
   device.proxy.setTargetPort(
     await startStubServer((_, stubResponse) => stubResponse.writeHead(status).end(body)),
   );
-  const reply = device.proxy.holdNextReply(/^POST \/requests$/);
+  const response = device.proxy.holdNextResponse(/^POST \/requests$/);
   await sendSignal();
 
-  (await reply).deliver();
+  (await response).deliver();
   device.proxy.setTargetPort(server.port);
   await device.waitForEmptyOutbox();
 

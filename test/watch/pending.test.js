@@ -32,7 +32,7 @@ test("an answer that was accepted after the watch app closed is not confirmed ov
 
 const stallConnection = ({ proxy }) => {
   proxy.stallWebSockets();
-  proxy.holdNextReply(/transition$/);
+  proxy.holdNextResponse(/transition$/);
 };
 
 describe.each([

@@ -58,7 +58,7 @@ test("activation on an iPhone says when the web app alerts", async ({ openApp })
 
 test("a link that is being checked shows progress", async ({ openApp }) => {
   const { page, proxy } = await openApp({ path: "/health" });
-  proxy.holdNextReply(/^POST \/invites\/lookup/);
+  proxy.holdNextResponse(/^POST \/invites\/lookup/);
 
   await page.goto(proxy.url + activationPath);
 

@@ -35,7 +35,7 @@ test("the detail while its history loads", async ({ openApp }) => {
   // A later receipt would change the request's version, which fetches its history a second time.
   await office.providerB.httpClient.post(`/requests/${id}/receipt`);
   const { page, proxy } = await openApp({ member: office.providerB });
-  proxy.holdNextReply(new RegExp(`^GET /requests/${id}`));
+  proxy.holdNextResponse(new RegExp(`^GET /requests/${id}`));
 
   await clickButtons(page, /From Jordan/);
 

@@ -85,7 +85,7 @@ test("a pairing link with an unknown code is explained", async ({ openApp }) => 
 
 test("the first sync shows progress", async ({ openApp }) => {
   const { page, proxy } = await openApp({ member: office.staff, path: "/health" });
-  proxy.holdNextReply(/^GET \/requests/);
+  proxy.holdNextResponse(/^GET \/requests/);
 
   await page.goto(`${proxy.url}/app/`);
 
