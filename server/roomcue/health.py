@@ -9,12 +9,10 @@ from roomcue.context import AppContext
 from roomcue.dependencies import Context
 from roomcue.errors import ApiError, ErrorCode
 from roomcue.offices.models import Office
-from roomcue.realtime.channel import publish_messages
+from roomcue.realtime.channel import PROBE_TIMEOUT_SECONDS, publish_messages
 from roomcue.realtime.hub import SocketHub
 from roomcue.scheduler import JobScheduler
 from roomcue.schemas import ResponseModel
-
-PROBE_TIMEOUT_SECONDS = 5
 
 router = APIRouter(tags=["health"])
 

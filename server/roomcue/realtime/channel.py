@@ -12,6 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 CHANNEL_NAME = "roomcue"
 # A NOTIFY payload must be shorter than 8,000 bytes. The JSON is ASCII, so a character is a byte.
 _CHUNK_LENGTH = 7900
+# How long a process waits for its own `ProbeMessage`.
+PROBE_TIMEOUT_SECONDS = 5
 
 NOTIFY_PAYLOADS = select(
     func.pg_notify(CHANNEL_NAME, func.string_to_table(bindparam("payloads"), "\n"))
@@ -32,7 +34,7 @@ class DisconnectMessage(TypedDict):
 
 
 class ProbeMessage(TypedDict):
-    """Published by `GET /health/delivery`, which waits until its own process receives it."""
+    """Published by a process to check that its own `LISTEN` connection receives it."""
 
     kind: Literal["probe"]
     probe_id: str

@@ -5,6 +5,7 @@ import logging
 from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 from typing import cast
+from uuid import uuid4
 
 import psycopg
 from sqlalchemy import exc, select, text
@@ -13,7 +14,14 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 from roomcue.background import run_task
 from roomcue.database import AnyRow, describe_database_error
 from roomcue.deadline import DeadlineError, enforce_deadline
-from roomcue.realtime.channel import CHANNEL_NAME, read_messages
+from roomcue.realtime.channel import (
+    CHANNEL_NAME,
+    PROBE_TIMEOUT_SECONDS,
+    ChannelMessage,
+    ProbeMessage,
+    publish_messages,
+    read_messages,
+)
 from roomcue.realtime.hub import SocketHub
 from roomcue.requests.cursor import EPOCH_COLUMNS
 
@@ -27,8 +35,8 @@ HEARTBEAT_INTERVAL_SECONDS = 2
 _SELECT_EPOCH = select(*EPOCH_COLUMNS)
 
 
-class _EpochChangedError(Exception):
-    """The database was restored, so every device needs a snapshot."""
+class _ListenerError(Exception):
+    """The connection responds to queries, but the devices would miss changes."""
 
 
 @asynccontextmanager
@@ -46,7 +54,7 @@ async def _listen_with_retries(
     while True:
         try:
             await _relay_messages(engine, hub, has_started)
-        except (psycopg.Error, exc.DBAPIError, DeadlineError, _EpochChangedError) as error:
+        except (psycopg.Error, exc.DBAPIError, DeadlineError, _ListenerError) as error:
             is_first_failure = hub.is_accepting_sockets or not has_started.is_set()
             if is_first_failure:
                 logger.warning("LISTEN connection failed: %s", describe_database_error(error))
@@ -70,17 +78,39 @@ async def _relay_messages(engine: AsyncEngine, hub: SocketHub, has_started: asyn
             await connection.execute(text(f"SET application_name = '{LISTENER_APPLICATION_NAME}'"))
             await connection.execute(text(f"LISTEN {CHANNEL_NAME}"))
             epoch = (await connection.execute(_SELECT_EPOCH)).one()
-        if has_started.is_set():
-            logger.info("LISTEN connection restored")
-        hub.accept_sockets()
-        has_started.set()
         async with aclosing(_receive_notifications(connection, epoch)) as notifications:
-            async for message in read_messages(notifications):
+            messages = read_messages(notifications)
+            await _check_delivery(engine, messages)
+            if has_started.is_set():
+                logger.info("LISTEN connection restored")
+            hub.accept_sockets()
+            has_started.set()
+            async for message in messages:
                 await hub.deliver_message(message)
     finally:
         # A connection that is listening must not return to the pool.
         await connection.invalidate()
         await connection.close()
+
+
+async def _check_delivery(engine: AsyncEngine, messages: AsyncIterator[ChannelMessage]) -> None:
+    """Publish a probe on another connection, and discard `messages` until it arrives.
+
+    No socket is connected during this check, so the discarded messages have no receiver.
+    """
+    probe: ProbeMessage = {"kind": "probe", "probe_id": uuid4().hex}
+    async with enforce_deadline(), engine.connect() as connection:
+        await publish_messages(connection, [probe])
+    try:
+        async with asyncio.timeout(PROBE_TIMEOUT_SECONDS):
+            async for message in messages:
+                if message == probe:
+                    return
+    except TimeoutError:
+        raise _ListenerError(
+            f"a test notification did not arrive within {PROBE_TIMEOUT_SECONDS:g} s;"
+            " a connection pooler in transaction mode drops notifications"
+        ) from None
 
 
 async def _receive_notifications(
@@ -97,4 +127,4 @@ async def _receive_notifications(
         async with enforce_deadline():
             current_epoch = (await connection.execute(_SELECT_EPOCH)).one()
         if current_epoch != epoch:
-            raise _EpochChangedError("the offices table was replaced, as by a restore")
+            raise _ListenerError("the offices table was replaced, as by a restore")

@@ -8,6 +8,9 @@ import psycopg
 from dev.ports import find_free_port
 from dev.settings import LOOPBACK_HOST
 
+# The first byte of PostgreSQL's NotificationResponse message.
+NOTIFICATION_MESSAGE_TYPE = b"A"
+
 
 def add_url_parameters(database_url, query):
     separator = "&" if "?" in database_url else "?"
@@ -15,17 +18,20 @@ def add_url_parameters(database_url, query):
 
 
 class ProxiedConnection:
-    def __init__(self, client_writer, *, is_frozen):
+    def __init__(self, client_writer, *, is_frozen, drops_notifications):
         self.client_writer = client_writer
         self.is_listening = False
         # A frozen connection stays open, and discards the data of both directions.
         self.is_frozen = is_frozen
+        self._drops_notifications = drops_notifications
 
     async def copy_stream(self, reader, writer):
         with closing(writer), suppress(ConnectionError):
             while data := await reader.read(65536):
                 if b"LISTEN " in data:
                     self.is_listening = True
+                if self._drops_notifications and data.startswith(NOTIFICATION_MESSAGE_TYPE):
+                    continue
                 if not self.is_frozen:
                     writer.write(data)
                     await writer.drain()
@@ -38,6 +44,8 @@ class DatabaseProxy:
         self._port = find_free_port()
         self._connections = []
         self.freezes_new_connections = False
+        # Applies to the connections that are made afterwards.
+        self.drops_notifications = False
         self.database_url = add_url_parameters(
             database_url, f"host={LOOPBACK_HOST}&port={self._port}&sslmode=disable"
         )
@@ -64,7 +72,11 @@ class DatabaseProxy:
             connection.is_frozen = True
 
     async def _handle_client(self, client_reader, client_writer):
-        connection = ProxiedConnection(client_writer, is_frozen=self.freezes_new_connections)
+        connection = ProxiedConnection(
+            client_writer,
+            is_frozen=self.freezes_new_connections,
+            drops_notifications=self.drops_notifications,
+        )
         self._connections.append(connection)
         host, port = self._target
         if host.startswith("/"):
