@@ -25,11 +25,12 @@ _DEFAULT_CONNECTION_PARAMETERS: dict[str, Any] = {
 
 # This is a statement because PgBouncer rejects settings in the `options` startup parameter. A
 # timeout that DATABASE_URL's own `options` set has the source 'client', and is kept. The idle
-# timeout releases an office's lock if the process that holds it hangs.
+# timeout releases an office's lock if the connection that holds it is frozen. No working
+# transaction reaches it, because it exceeds `DEADLINE_SECONDS`.
 _CONFIGURE_SESSION = """
     SET TIME ZONE 'UTC';
     SELECT set_config(name, default_value, false)
-    FROM (VALUES ('statement_timeout', '8s'), ('idle_in_transaction_session_timeout', '30s'))
+    FROM (VALUES ('statement_timeout', '8s'), ('idle_in_transaction_session_timeout', '10s'))
         AS defaults (name, default_value)
     JOIN pg_settings USING (name)
     WHERE source <> 'client'

@@ -12,6 +12,7 @@ from tests.support.harness import create_harness
     [
         ("-c lock_timeout=3s", "lock_timeout", "3s"),
         ("-c lock_timeout=3s", "statement_timeout", "8s"),
+        ("-c lock_timeout=3s", "idle_in_transaction_session_timeout", "10s"),
         ("-c statement_timeout=5s", "statement_timeout", "5s"),
         ("-c timezone=Asia/Tokyo", "timezone", "UTC"),
     ],
