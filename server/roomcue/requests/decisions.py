@@ -44,9 +44,11 @@ def get_new_target(request: SignalRequest, transition: Transition) -> Target | N
     """Return the target of a "reassign", or None if it leaves the routing as it is."""
     if transition.target != request.target:
         return transition.target
-    # Each member can pass a next-available request on to the next available provider once.
-    is_first_pass = transition.actor.member_id not in request.declined_member_ids
-    return transition.target if request.target_kind == "next" and is_first_pass else None
+    if request.target_kind != "next":
+        return None
+    # Naming "next" again restarts the offers, unless the actor repeats their own hand-over.
+    is_last_actor = transition.actor.member_id == request.reassigned_by_id
+    return None if is_last_actor and request.reassign_reason == "handover" else transition.target
 
 
 def _decide_while_waiting(request: SignalRequest, transition: Transition) -> Decision:

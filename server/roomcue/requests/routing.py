@@ -38,10 +38,13 @@ def route_request(change: RequestChange, roster: Roster) -> None:
 
 
 def route_and_alert_all(change: RequestChange, roster: Roster, actor: Actor | None) -> None:
-    """Route the request, and alert its old and new recipients, except `actor`."""
+    """Route the request, and alert every recipient. `actor` is alerted only by a new offer."""
+    request = change.request
+    previous_candidate_id = request.candidate_id
     route_request(change, roster)
-    change.alerted_member_ids = roster.get_on_duty_ids(change.request.recipient_ids, change.now)
-    if actor is not None and actor.member_id != change.request.candidate_id:
+    change.alerted_member_ids = roster.get_on_duty_ids(request.recipient_ids, change.now)
+    new_candidate_ids = {request.candidate_id} - {previous_candidate_id}
+    if actor is not None and actor.member_id not in new_candidate_ids:
         change.alerted_member_ids.discard(actor.member_id)
 
 

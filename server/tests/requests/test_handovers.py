@@ -236,3 +236,31 @@ async def test_replayed_handover_does_not_undo_later_one(
     request = await staff.apply_transition(person_request, "reassign", client_id, **second_target)
 
     assert request["recipientIds"] == [office.admin.id]
+
+
+async def test_member_who_returned_request_passes_it_on_to_next_available(office, first_provider):
+    request = await office.send_request("next")
+    await first_provider.apply_transition(request, "ack")
+    await first_provider.apply_transition(request, "release")
+
+    request = await first_provider.apply_transition(request, "reassign", targetKind="next")
+
+    assert request["recipientIds"] == [office.second_provider.id]
+
+
+async def test_second_tap_on_next_available_adds_no_event(office, first_provider):
+    request = await office.send_request("next")
+    await first_provider.apply_transition(request, "reassign", targetKind="next")
+
+    await first_provider.apply_transition(request, "reassign", targetKind="next")
+
+    assert await office.fetch_history(request) == ["created", "handover", "offer"]
+
+
+async def test_candidate_who_changes_room_is_not_alerted(harness, office, new_room):
+    request = await office.send_request("next")
+    await harness.take_alerted_ids()
+
+    await office.first_provider.apply_transition(request, "reassign", roomId=new_room["id"])
+
+    assert await harness.take_alerted_ids() == []
