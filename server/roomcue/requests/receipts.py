@@ -49,6 +49,6 @@ def _can_confirm(request: SignalRequest, member_id: UUID) -> bool:
         return True
     if member_id == request.released_by_id:
         return False
-    if member_id == request.sender_id:
+    if member_id == request.sender_id or member_id in request.declined_member_ids:
         return request.recipient_ids == [member_id]
     return member_id in request.recipient_ids

@@ -143,3 +143,26 @@ async def test_new_target_clears_receipts(office, first_provider, group_request)
     )
 
     assert (request["receipts"], request["deliveredAt"]) == ([], None)
+
+
+async def test_receipt_of_member_who_passed_request_to_own_group_is_ignored(office, first_provider):
+    request = await office.send_request()
+    await first_provider.apply_transition(
+        request, "reassign", targetKind="group", targetGroupId=office.group["id"]
+    )
+
+    await first_provider.send_receipt(request)
+
+    assert (await office.fetch_request(request))["receipts"] == []
+
+
+async def test_receipt_counts_when_request_is_sent_back_to_member(office, first_provider):
+    request = await office.send_request()
+    await first_provider.apply_transition(request, "reassign", targetKind="next")
+    await office.staff.apply_transition(
+        request, "reassign", targetKind="person", targetMemberId=first_provider.id
+    )
+
+    await first_provider.send_receipt(request)
+
+    assert (await office.fetch_request(request))["deliveredAt"] == "2026-01-12T16:00:00Z"
