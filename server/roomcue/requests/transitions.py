@@ -11,7 +11,6 @@ from roomcue.requests.offers import stop_offers
 from roomcue.requests.receipts import clear_receipts
 from roomcue.requests.roster import Roster
 from roomcue.requests.routing import route_and_alert_all, route_request
-from roomcue.taps import Tap
 
 REQUEST_LIFETIME = timedelta(hours=12)
 # The actions for which `apply_action` reads its `roster`.
@@ -40,9 +39,8 @@ def start_request(
     change.events.append((created_event, request.sent_at))
     change.is_modified = True
     if has_ended:
-        # The body has no time for the cancellation, which is therefore dated from its arrival.
-        canceller = Actor(sender.member_id, Tap(change.now, sender.tap.session_id))
-        _cancel_request(change, canceller if is_cancelled else None)
+        # A cancellation is dated from the send's tap, so its time in the outbox is not a wait.
+        _cancel_request(change, sender if is_cancelled else None)
 
 
 def refresh_request(change: RequestChange, roster: Roster) -> None:

@@ -54,6 +54,14 @@ async def test_send_cancelled_in_outbox_alerts_nobody(harness, office):
     assert await harness.take_alerted_ids() == []
 
 
+async def test_send_cancelled_in_outbox_is_not_reported_as_late(office, admin):
+    await office.send_request(isCancelled=True, queuedSeconds=900)
+
+    report = await admin.fetch_json("/reports/wait-times?days=1")
+
+    assert report["lateCount"] == 0
+
+
 async def test_cancel_after_cancelled_send_adds_no_event(office, staff):
     request = await office.send_request(isCancelled=True)
 
