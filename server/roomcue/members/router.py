@@ -30,7 +30,7 @@ async def get_own_member(read: MemberRead) -> Member:
     return await read.session.get_one(Member, read.caller.member_id)
 
 
-@router.patch("/me", response_model=MemberResponse, responses=describe_errors(413, 422))
+@router.patch("/me", response_model=MemberResponse, responses=describe_errors(409, 413, 422))
 async def update_own_member(body: OwnMemberUpdate, write: MemberWrite) -> Member:
     return await service.update_own_member(write.transaction, write.caller, body)
 

@@ -25,5 +25,4 @@ async def update_presence(transaction: OfficeTransaction, is_outdated: ColumnEle
         member.is_connected = not member.is_connected
         emit_member_update(transaction, member)
     if members:
-        await transaction.session.flush()
         await reroute_open_requests(transaction)
