@@ -20,9 +20,9 @@ def use_smtp_mailer(harness, port, **overrides):
     harness.context.mailer = SmtpMailer(harness.context.settings.model_copy(update=values))
 
 
-@pytest.fixture(params=["refused", "timeout"])
+@pytest.fixture(params=["closed_port", "timeout"])
 def unavailable_smtp_server(request, harness):
-    """Point the mailer at a port that refuses connections, or accepts them and never responds."""
+    """Point the mailer at a closed port, or at one that accepts connections and never responds."""
     with socket.socket() as server_socket:
         server_socket.bind((LOOPBACK_HOST, 0))
         if request.param == "timeout":
