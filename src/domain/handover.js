@@ -1,3 +1,4 @@
+import { wasPassedOnBy } from "./requestRules";
 import { isSameTarget } from "./targets";
 
 /** Whether nobody but `memberId` receives the request. The server itself passes a Next available offer on. */
@@ -16,6 +17,7 @@ export const getRequestsToHandOver = (openRequests, memberId) =>
  */
 export const isNewTarget = (target, request, memberId) => {
   if (!isSameTarget(target, request)) return true;
-  const hasPassedOn = request.reassignReason === "handover" && request.reassignedById === memberId;
-  return target.targetKind === "next" && !hasPassedOn && request.releasedById !== memberId;
+  return (
+    target.targetKind === "next" && !wasPassedOnBy(request, memberId) && request.releasedById !== memberId
+  );
 };

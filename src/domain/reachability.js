@@ -1,5 +1,5 @@
 import { isOffDuty } from "./members";
-import { isTimed } from "./requestRules";
+import { isRecipient, isTimed, wasPassedOnBy } from "./requestRules";
 
 /** @typedef {"offDuty" | "signedOut" | "disconnected"} UnreachableReason */
 
@@ -18,24 +18,22 @@ export const getUnreachableReason = (member, now) => {
 
 export const isReachable = (member, now) => getUnreachableReason(member, now) === null;
 
-/** Returns the recipients that the sender waits for, which excludes the sender. */
-export const getAwaitedMembers = ({ recipientIds, senderId }, { membersById }) =>
-  recipientIds
-    .filter((memberId) => memberId !== senderId)
+const isAwaited = (request, memberId) => memberId !== request.senderId && !wasPassedOnBy(request, memberId);
+
+/** Returns the request's recipients, except its sender and the member who passed it on. */
+export const getAwaitedMembers = (request, { membersById }) =>
+  request.recipientIds
+    .filter((memberId) => isAwaited(request, memberId))
     .map((memberId) => membersById[memberId])
     // An event can name a new member before the refetched directory lists them.
     .filter(Boolean);
 
 /** Whether the server will, within seconds, route a Next available request to a reachable provider. */
-const hasFurtherCandidate = ({ targetKind, senderId, recipientIds, reassignedById }, { members }, now) => {
-  const excludedIds = [senderId, reassignedById, ...recipientIds];
-  return (
-    targetKind === "next" &&
-    members.some(
-      (member) => member.isProvider && !excludedIds.includes(member.id) && isReachable(member, now),
-    )
-  );
-};
+const hasFurtherCandidate = (request, { members }, now) =>
+  request.targetKind === "next" &&
+  members
+    .filter(({ id, isProvider }) => isProvider && isAwaited(request, id) && !isRecipient(request, id))
+    .some((member) => isReachable(member, now));
 
 /**
  * Returns why nobody will answer a Waiting request, or null when somebody can: "returned" when its only

@@ -39,3 +39,7 @@ export const getWaitingRequests = (requests, memberId) =>
   requests.filter((request) => request.status === "waiting" && isRecipient(request, memberId));
 
 export const isExpired = ({ status, cancelledById }) => status === "cancelled" && cancelledById === null;
+
+/** Whether `memberId` last passed the request on. A group or the fallback can still make them a recipient. */
+export const wasPassedOnBy = ({ reassignReason, reassignedById, targetMemberId }, memberId) =>
+  reassignReason === "handover" && reassignedById === memberId && targetMemberId !== memberId;

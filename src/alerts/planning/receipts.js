@@ -1,6 +1,6 @@
 import { getDeliveryKind } from "../../domain/deliveryKind";
 import { isOffDuty } from "../../domain/members";
-import { getWaitingRequests } from "../../domain/requestRules";
+import { getWaitingRequests, wasPassedOnBy } from "../../domain/requestRules";
 
 /**
  * A member can be a recipient of a request that they sent, returned or passed on. Their receipt would not
@@ -10,8 +10,7 @@ const isReceiptExpected = (request, memberId) => {
   if (request.candidateId === memberId) return true;
   if (request.releasedById === memberId) return false;
   if (request.targetMemberId === memberId) return true;
-  const wasPassedOn = request.reassignReason === "handover" && request.reassignedById === memberId;
-  return request.senderId !== memberId && !wasPassedOn;
+  return request.senderId !== memberId && !wasPassedOnBy(request, memberId);
 };
 
 /** An "attended" receipt replaces an "unattended" one, but not the reverse. */
