@@ -16,14 +16,6 @@ export const findRejectionReporter = (result, { state, watchRelay, adapters, res
   });
 };
 
-/** The first rejection for a request explains the later ones, such as a Done after a rejected On my way. */
-const omitRepeatedRequests = (results) => {
-  const getSubjectId = (result) => result.request?.clientId ?? result.clientId;
-  return results.filter(
-    (result) => result === results.find((other) => getSubjectId(other) === getSubjectId(result)),
-  );
-};
-
 /**
  * Returns a function that posts one notification for the rejections that `device` reports, and marks them as
  * reported.
@@ -34,13 +26,13 @@ export const createRejectionAlerts = ({ session, device, postNotification }) => 
   return async () => {
     const state = session.store.getState();
     // The rejections of one replay of the outbox are collected, so that they make one sound.
-    const isReplaying = state.outboxEntries.length > 0 && state.connectionStatus !== "offline";
+    const isReplaying = state.outboxEntries.length > 0 && !state.isOutboxPending;
     const results = state.outboxResults.filter(device.shouldReportRejection);
     if (isReplaying || results.length === 0) return;
 
     const id = `rejection.${notificationCount % MAX_REJECTION_NOTIFICATION_COUNT}`;
     const clientIds = results.map(({ clientId }) => clientId);
-    const notification = createRejectionNotification(id, omitRepeatedRequests(results), state);
+    const notification = createRejectionNotification(id, results, state);
     const restrictions = await postNotification({ ...notification, alertKey: clientIds.join() });
     if (isOutputBlocked("display", restrictions)) return;
     notificationCount += 1;

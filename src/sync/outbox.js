@@ -47,7 +47,7 @@ export const createOutbox = ({ memberStorage, scheduler, deliverEntry, onRejecte
   const saveSettledOutbox = (outbox) => {
     if (outbox.entries.length > 0) stallTimer.start(STALL_TIMEOUT_MS);
     else stallTimer.cancel();
-    store.setState(({ isStalled }) => ({ outbox, isStalled: isStalled && outbox.entries.length > 0 }));
+    store.setState({ outbox, isStalled: false });
     return record.save(getOutbox());
   };
 

@@ -70,17 +70,30 @@ export const acceptEntry = (outbox, acceptedEntry, response) => ({
   ]),
 });
 
-/** The transitions that depend on a rejected send are rejected with it, and only the send is reported. */
+/** Whether the member has yet to be told of a rejection with the same request and `reason`. */
+const isRepeatedRejection = ({ results }, { request }, reason) =>
+  request !== undefined &&
+  results.some(
+    (result) =>
+      !result.isReported && result.request?.clientId === request.clientId && result.reason === reason,
+  );
+
+/**
+ * The transitions that depend on a rejected send are rejected with it. They need no report of their own, and
+ * neither does a repeated rejection, such as that of a Done after a rejected On my way.
+ */
 export const rejectEntry = (outbox, rejectedEntry, reason) => {
   const { entries, results, rejectedSends } = outbox;
-  const isRejected = (entry) => entry === rejectedEntry || dependsOn(entry, rejectedEntry);
-  const newResults = entries
-    .filter(isRejected)
-    .map((entry) => createResult(entry, { status: "rejected", reason, isReported: entry !== rejectedEntry }));
+  const dependentEntries = entries.filter((entry) => dependsOn(entry, rejectedEntry));
+  const createRejection = (entry, isReported) =>
+    createResult(entry, { status: "rejected", reason, isReported });
   const canTryAgain = rejectedEntry.kind === "send" && !isSendCancelled(outbox, rejectedEntry);
   return {
-    entries: entries.filter((entry) => !isRejected(entry)),
-    results: appendResults(results, newResults),
+    entries: entries.filter((entry) => entry !== rejectedEntry && !dependentEntries.includes(entry)),
+    results: appendResults(results, [
+      createRejection(rejectedEntry, isRepeatedRejection(outbox, rejectedEntry, reason)),
+      ...dependentEntries.map((entry) => createRejection(entry, true)),
+    ]),
     rejectedSends: canTryAgain ? [...rejectedSends, { ...rejectedEntry, reason }] : rejectedSends,
   };
 };

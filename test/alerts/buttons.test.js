@@ -177,6 +177,20 @@ describe("a rejection", () => {
     ]);
   });
 
+  test("is posted although the server keeps failing a later action", async () => {
+    const request = await receiveRequest({ target: office.groupTarget });
+    await office.providerC.postTransition(request, "ack");
+    phone.proxy.stubResponse(/^PATCH \/members\/me$/, {});
+    phone.getSession().transitionRequest(request.clientId, "ack");
+    phone.getSession().updateAvailability({ available: false });
+    await waitUntil(() => phone.getState().outboxResults.length > 0);
+
+    phone.scheduler.advanceTime(2000);
+    await flushPromises();
+
+    expect(listRejectionPosts()).toMatchObject([{ body: "Already taken by Provider C" }]);
+  });
+
   test("stays unreported while the system hides notifications", async () => {
     const [request] = await loseRequestsOffline({});
     phone.alertRestrictions.names = ["permissionDenied"];

@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { findAncestor, openApps } from "../support/renderApp";
+import { startStubServer } from "../support/stubServer";
 import { showSentTab } from "./sentTab";
 
 // Native layout is not available, and the swipeable row measures its action.
@@ -49,14 +50,16 @@ describe("cancelling", () => {
     ]);
   });
 
-  test("a swipe on a stalled connection keeps the row, as Pending", async () => {
+  test.each([
+    ["never responds", () => {}],
+    ["responds with status 500", (_, response) => response.writeHead(500).end()],
+  ])("a swipe keeps the row, as Pending, when the server %s", async (_, handleRequest) => {
     await office.createRequest();
     const sender = await showSentTab(server, office.staff);
-    sender.device.proxy.stallWebSockets();
-    const heldResponse = sender.device.proxy.holdNextResponse(/transition$/);
+    sender.device.proxy.setTargetPort(await startStubServer(handleRequest));
 
     swipeLeft(await sender.findByText("Waiting"));
-    await heldResponse;
+    await sender.findByText("Cancelling…");
     sender.device.scheduler.advanceTime(2000);
 
     expect(await sender.findByRole("button", { name: "Pending" })).toHaveTextContent(/Cancelling…$/);

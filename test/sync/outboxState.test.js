@@ -23,3 +23,30 @@ test("an unreported rejection is kept behind 200 later results", () => {
 
   expect(results[0]).toMatchObject({ clientId: "rejected", isReported: false });
 });
+
+test.each([
+  ["the same request", "first", ["ack"]],
+  ["another request", "second", ["ack", "done"]],
+])(
+  "the rejections to report after an On my way and a Done for %s",
+  (_, doneRequestClientId, expectedActions) => {
+    const entries = [
+      { clientId: "1", kind: "transition", action: "ack", request: { id: "1", clientId: "first" } },
+      {
+        clientId: "2",
+        kind: "transition",
+        action: "done",
+        request: { id: "2", clientId: doneRequestClientId },
+      },
+    ];
+
+    const { results } = entries.reduce(
+      (outbox, entry) => rejectEntry(outbox, entry, "Already taken by Provider B"),
+      { ...EMPTY_OUTBOX, entries },
+    );
+
+    expect(results.filter(({ isReported }) => !isReported).map(({ action }) => action)).toEqual(
+      expectedActions,
+    );
+  },
+);
