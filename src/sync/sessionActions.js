@@ -37,9 +37,12 @@ export const createSessionActions = ({ store, outbox, device, createId, getServe
     return sendSignal({ ...rejectedSend.draft, ...draftChanges });
   };
 
+  const findRequest = (requestClientId) =>
+    store.getState().requests.find(({ clientId }) => clientId === requestClientId);
+
   /** Resolves to null, and enqueues nothing, when the request is not in the cache or the outbox. */
   const transitionRequest = async (requestClientId, action, { payload, ...options } = {}) => {
-    const request = store.getState().requests.find(({ clientId }) => clientId === requestClientId);
+    const request = findRequest(requestClientId);
     if (!request) return null;
     const { id, clientId, signalTypeId, roomId } = request;
     const entryFields = {
@@ -49,6 +52,16 @@ export const createSessionActions = ({ store, outbox, device, createId, getServe
       payload: { ...REQUEST_ACTIONS[action].getPayload?.(request), ...payload },
     };
     return enqueue(entryFields, options);
+  };
+
+  /** Only a Waiting request can be passed on, so one that the member has acknowledged is returned first. */
+  const handOverRequest = (requestClientId, target, { clientId, ...options } = {}) => {
+    const request = findRequest(requestClientId);
+    if (request?.status === "acknowledged" && request.assigneeId === store.getState().member.id) {
+      // Not awaited, so that one write stores both entries.
+      transitionRequest(requestClientId, "release", options);
+    }
+    return transitionRequest(requestClientId, "reassign", { ...options, clientId, payload: target });
   };
 
   /** @param changes `available`, `busyUntil` and `offDutyUntil`. */
@@ -89,6 +102,7 @@ export const createSessionActions = ({ store, outbox, device, createId, getServe
     retrySend,
     dismissSend: outbox.dismissSend,
     transitionRequest,
+    handOverRequest,
     updateAvailability,
     updateDevicePrefs,
     updateWatchPrefs,

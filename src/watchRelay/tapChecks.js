@@ -1,3 +1,4 @@
+import { isAddressedOnlyTo } from "../domain/handover";
 import { findDuplicateRequest } from "../domain/recentSends";
 import { formatRequestTitle } from "../domain/requestLabels";
 import { getTargetName, getTargetWarning } from "../domain/targets";
@@ -43,7 +44,7 @@ const checkDuplicate = ({ draft, isDuplicateConfirmed }, { openRequests, directo
 
 /** A request that was sent to the member alone would return to the same member. */
 const checkRelease = (request, { isKeepConfirmed }, { directory, member }) => {
-  if (isKeepConfirmed || request.targetMemberId !== member.id) return null;
+  if (isKeepConfirmed || !isAddressedOnlyTo(request, member.id)) return null;
   const { action, payload } = getWatchButton("reassign");
   return createQuestion("Who gets it?", formatRequestTitle(request, directory), [
     { label: "Keep it", changes: { isKeepConfirmed: true } },

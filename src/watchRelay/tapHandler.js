@@ -3,15 +3,10 @@ import { createButtonFailure } from "./failureNotifications";
 import { checkNewTap, checkSession } from "./tapChecks";
 import { formatOutboxEntry, formatOutboxResult } from "./tapResults";
 
-const enqueueTransition = async (session, { requestClientId, action, payload }, options) => {
-  const request = session.store.getState().requests.find(({ clientId }) => clientId === requestClientId);
-  const isAssignee = request.status === "acknowledged" && request.assigneeId === session.memberId;
-  // Only a Waiting request can be handed over. The return gets a `clientId` of its own.
-  if (action === "reassign" && isAssignee) {
-    await session.transitionRequest(requestClientId, "release", { ...options, clientId: undefined });
-  }
-  await session.transitionRequest(requestClientId, action, { ...options, payload });
-};
+const enqueueTransition = (session, { requestClientId, action, payload }, options) =>
+  action === "reassign"
+    ? session.handOverRequest(requestClientId, payload, options)
+    : session.transitionRequest(requestClientId, action, options);
 
 const enqueueTap = (session, message) => {
   const { type, clientId, tappedAt } = message;

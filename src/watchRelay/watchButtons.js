@@ -1,3 +1,4 @@
+import { isNewTarget } from "../domain/handover";
 import { REQUEST_ACTIONS, getAllowedActions } from "../domain/requestActions";
 import { NEXT_AVAILABLE_TARGET } from "../domain/targets";
 
@@ -17,4 +18,5 @@ export const getWatchButton = (action) => ({
 export const getRowButtons = (request, member) =>
   getAllowedActions(request, member)
     .filter((action) => action !== "cancel")
+    .filter((action) => action !== "reassign" || isNewTarget(NEXT_AVAILABLE_TARGET, request, member.id))
     .map(getWatchButton);

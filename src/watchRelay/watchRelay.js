@@ -91,7 +91,13 @@ export const createWatchRelay = ({ client, adapters }) => {
   const getResponse = async (text) => {
     const message = parseMessage(watchMessageSchema, text, logError);
     if (!message) return encodeMessage(INCOMPATIBLE_RESPONSE);
-    return message.type === "sync" ? handleSync(message) : encodeMessage(await handleTap(message));
+    try {
+      return message.type === "sync" ? handleSync(message) : encodeMessage(await handleTap(message));
+    } catch (error) {
+      logError(error, `Handling the watch's ${message.type} message failed`);
+      // A response removes the message from the stored inbox. The watch treats an empty one as a timeout.
+      return "";
+    }
   };
 
   const subscribeToSession = () => {

@@ -61,6 +61,28 @@ describe("handing over", () => {
     },
   );
 
+  test("a Next available request that I have returned has no Pass to next available", async () => {
+    const request = await office.createRequest({ sender: office.providerC, target: office.nextTarget });
+    await office.providerB.postTransition(request, "ack");
+    await office.providerB.postTransition(request, "release");
+
+    const { watch } = await startPhoneAndWatch(server, { member: office.providerB });
+
+    expect((await watch.waitForRow(request)).actions.map(({ label }) => label)).toEqual([
+      "On my way",
+      "Done",
+    ]);
+  });
+
+  test("returning the request of a group whose only member I am asks who gets it", async () => {
+    await office.admin.httpClient.patch(`/groups/${office.group.id}`, { memberIds: [office.providerB.id] });
+    const { screen } = await showRequestScreen({ target: office.groupTarget, isAcknowledged: true });
+
+    await screen.pressReadyButton("Return to queue");
+
+    expect(await screen.findByText("Who gets it?")).toBeOnTheScreen();
+  });
+
   test("returning a group's request asks no question", async () => {
     const { screen } = await showRequestScreen({ target: office.groupTarget, isAcknowledged: true });
 

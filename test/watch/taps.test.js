@@ -252,3 +252,23 @@ describe("with the global timers frozen", () => {
     expect(await getEventKinds(request)).toEqual(["created", "ack"]);
   });
 });
+
+describe("a tap whose handling throws on the phone", () => {
+  const error = new Error("Unexpected state");
+  let phone, watch;
+
+  beforeEach(async () => {
+    const devices = await startDevicesWithRequest(server, office);
+    ({ phone, watch } = devices);
+    jest.spyOn(phone.getSession(), "transitionRequest").mockRejectedValue(error);
+    await watch.client.transitionRequest(devices.row, "ack");
+  });
+
+  test("is logged", () => {
+    expect(phone.logError).toHaveBeenCalledWith(error, "Handling the watch's transition message failed");
+  });
+
+  test("reads as not confirmed", () => {
+    expect(watch.getResultTexts()).toEqual(["No answer from your phone"]);
+  });
+});

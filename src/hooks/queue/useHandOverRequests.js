@@ -2,19 +2,16 @@ import { useSession } from "../useSession";
 import { useToast } from "../useToast";
 import { useResultToast } from "./useResultToast";
 
-/** Returns `handOverRequests(requests, target)`, which first returns each Acknowledged request to the queue. */
+/** Returns `handOverRequests(requests, target)`, which also shows the result in a toast. */
 export const useHandOverRequests = () => {
   const session = useSession();
   const showToast = useToast();
   const showResultToast = useResultToast();
 
-  const enqueueHandover = async ({ clientId, status }, target) => {
-    if (status === "acknowledged") await session.transitionRequest(clientId, "release");
-    return session.transitionRequest(clientId, "reassign", { payload: target });
-  };
-
   return async (requests, target) => {
-    const entryIds = await Promise.all(requests.map((request) => enqueueHandover(request, target)));
+    const entryIds = await Promise.all(
+      requests.map(({ clientId }) => session.handOverRequest(clientId, target)),
+    );
     if (entryIds.length === 1) {
       await showResultToast(entryIds[0]);
       return;

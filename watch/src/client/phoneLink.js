@@ -82,7 +82,7 @@ export const createPhoneLink = ({ adapters, parsePhoneMessage, onRejections }) =
     activeSync = null;
     cancelNextSync = scheduler.schedule(() => sync(), SYNC_INTERVAL_MS);
 
-    if (responseText !== null) {
+    if (responseText) {
       handleResponse(responseText);
     } else if (peerStatus !== "reachable") {
       dropSnapshot(peerStatus);
