@@ -1,9 +1,11 @@
 const MAX_LISTED_PROBLEM_COUNT = 5;
 const MAX_QUOTED_LENGTH = 40;
 // Dashes, dots, geometric shapes, dingbats, and the private-use characters of Word's symbol fonts.
-const BULLET_PATTERN = /^ *[-–—*·•‣⁃\u25a0-\u25ff\u2700-\u27bf\uf020-\uf0ff][ \t\u00a0]+/gm;
-const LIST_NUMBER_PATTERN = /^ *\d+[.)][ \t\u00a0]+/gm;
-const CODE_FENCE_PATTERN = /^```.*/gm;
+// A tab after a bullet or a list number is kept, so that a table's row keeps its columns.
+const BULLET_PATTERN = /^ *[-–—*·•‣⁃\u25a0-\u25ff\u2700-\u27bf\uf020-\uf0ff](?:[ \u00a0]+|(?=\t))/gm;
+const LIST_NUMBER_PATTERN = /^ *\d+[.)](?:[ \u00a0]+|(?=\t))/gm;
+// A fence with a language name on its own line, or one that shares its line with an entry.
+const CODE_FENCE_PATTERN = /^```(?:text|plaintext|csv|tsv|markdown)$|```/gm;
 
 /** Removes the markup and invisible characters that come along with copied text, and unifies line ends. */
 export const cleanPastedText = (text) =>

@@ -1,8 +1,8 @@
 import Papa from "papaparse";
 import { normalizeText } from "../domain/validation";
 
-// A tab always separates columns. The other delimiters also separate the entries of a typed list, so a text
-// is a table only when at least two of its lines have them.
+// In order of precedence. The delimiters other than the tab also separate the entries of a typed list, so a
+// text is a table only when at least two of its lines have them.
 const TABLE_FORMATS = [
   { delimiter: "\t", minRowCount: 1 },
   { delimiter: "|", minRowCount: 2 },
@@ -20,13 +20,18 @@ export const parseRows = (text, delimiter) => {
 
 export const hasSeveralCells = (cells) => cells.filter(Boolean).length > 1;
 
+const hasDelimiterInMostRows = ({ rows }) =>
+  rows.filter((cells) => cells.length > 1).length > rows.length / 2;
+
 /** Returns `{ delimiter, rows }`, or null when `text` has no columns. */
 export const parseTable = (text) => {
+  const tables = [];
   for (const { delimiter, minRowCount } of TABLE_FORMATS) {
     const rows = parseRows(text, delimiter);
-    if (rows.filter(hasSeveralCells).length >= minRowCount) return { delimiter, rows };
+    if (rows.filter(hasSeveralCells).length >= minRowCount) tables.push({ delimiter, rows });
   }
-  return null;
+  // One stray tab must not override the commas of every line.
+  return tables.find(hasDelimiterInMostRows) ?? tables[0] ?? null;
 };
 
 /** Returns the indexes of the columns that have text in at least one of `rows`, in ascending order. */

@@ -24,6 +24,8 @@ test.each([
   ["comma-separated columns", 'Sam Lee,sam@example.com\n"Park, Kim","kim@example.com"'],
   ["a repeat in direction isolates", "sam@example.com\n\u2068sam@example.com\u2069\nkim@example.com"],
   ["a chat's code fence", "```text\nsam@example.com\nkim@example.com\n```"],
+  ["a code fence on the first and last lines", "```sam@example.com\nkim@example.com```"],
+  ["Word’s bullets", "·\tLee, Sam <sam@example.com>\n·\tkim@example.com"],
   ["bullets", "• sam@example.com\n2. kim@example.com"],
   ["invisible characters", "\ufeffsam@example.com\u00a0\n\u200bkim@example.com."],
 ])("addresses are read from a list with %s", (_, text) => {

@@ -46,6 +46,15 @@ describe("a pasted list of rooms", () => {
     expect(await app.findByText("This list has 501 entries, and the limit is 500")).toBeOnTheScreen();
   });
 
+  test("says why the lines below the preview are skipped", async () => {
+    const app = await showForm();
+    const previewedNames = Array.from({ length: 20 }, (_, index) => `Exam ${index}`);
+
+    await app.enterText("Room names", [...previewedNames, "Exam 1", "Room 2", "Room 4"].join("\n"));
+
+    expect(await app.findByText("1 skipped · Listed twice 2 skipped · Already added")).toBeOnTheScreen();
+  });
+
   test("stops when the form is discarded during the save", async () => {
     const app = await showForm();
     const firstResponse = app.device.proxy.holdNextResponse(/^POST \/rooms$/);

@@ -21,6 +21,7 @@ describe("a list", () => {
     ["commas and semicolons", "Room 1, Room 2;\nLab"],
     ["an empty column", "\tRoom 1\n\tRoom 2\n\tLab"],
     ["bullets and numbering", "• Room 1\n- Room 2\n3.\tLab"],
+    ["a chat's code fence on the first and last lines", "```Room 1\nRoom 2\nLab```"],
     ["quotes", '"Room 1", "Room 2", "Lab"'],
     ["invisible characters", "\ufeffRoom\u00a01\nRoom 2\u200b\nLab"],
   ])("is read with %s", (_, text) => {
@@ -81,6 +82,8 @@ describe("a table", () => {
     ["a cell with a line break", 'Room 1\t"Hall,\nleft"\nLab'],
     ["a title and semicolons", "Our rooms\n\nRoom;Location\nRoom 1;Hall, left\nLab;"],
     ["commas", 'Room,Location\nRoom 1,"Hall, left"\nLab,'],
+    ["commas and a stray tab", 'Room,\tLocation\nRoom 1,"Hall, left"\nLab,'],
+    ["a dash in its first column", "Dr. Lee\tRoom 1\tHall, left\n-\tLab\t"],
     ["Markdown", "| Room | Location |\n| --- | --- |\n| Room 1 | Hall, left |\n| Lab | |"],
   ])("with %s takes its hints from the next column", (_, text) => {
     expect(getRooms(text, { columnChoice: chooseFirstRoom(text, "Room 1") })).toEqual([

@@ -11,10 +11,18 @@ const describeEntry = ({ problem, skipReason, detail }) => {
   return { icon: "add-circle", color: "success", text: detail };
 };
 
+/** Returns a line for each `skipReason` in `entries`, such as "2 skipped · Listed twice". */
+const formatSkipCounts = (entries) => {
+  const countsByReason = new Map();
+  for (const { skipReason } of entries) {
+    if (skipReason) countsByReason.set(skipReason, (countsByReason.get(skipReason) ?? 0) + 1);
+  }
+  return [...countsByReason].map(([reason, count]) => `${count} skipped · ${reason}`).join("\n");
+};
+
 /** Shows how a pasted list was read, before anything is added. */
 const EntryPreview = ({ entries }) => {
   const hiddenEntries = entries.slice(MAX_ROW_COUNT);
-  const hiddenSkipCount = hiddenEntries.filter(({ skipReason }) => skipReason).length;
   return (
     <ListSection title="Preview">
       {entries.slice(0, MAX_ROW_COUNT).map((entry, index) => {
@@ -32,7 +40,7 @@ const EntryPreview = ({ entries }) => {
         <ListRow
           icon="ellipsis-horizontal"
           title={`And ${hiddenEntries.length} more`}
-          subtitle={hiddenSkipCount > 0 && `${hiddenSkipCount} of them skipped`}
+          subtitle={formatSkipCounts(hiddenEntries)}
         />
       )}
     </ListSection>
