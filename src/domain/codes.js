@@ -4,7 +4,12 @@ import { CODE_LENGTH } from "../constants/limits";
 const PAIRING_CODE_LENGTH = 12;
 
 /** Returns the digits of a typed or pasted emailed code. It stays text, because it can start with a zero. */
-export const parseCode = (text) => text.normalize("NFKC").replace(/\D/g, "").slice(0, CODE_LENGTH);
+export const parseCode = (text) => {
+  const numbers = text.normalize("NFKC").match(/\d+/g) ?? [];
+  // Pasted text can have other numbers, such as one in the office's name.
+  const completeCode = numbers.find((number) => number.length === CODE_LENGTH);
+  return completeCode ?? numbers.join("").slice(0, CODE_LENGTH);
+};
 
 export const pairingCodeSchema = z
   .string()

@@ -13,24 +13,37 @@ const LINK_FORMATS = {
   pairing: { path: "pair", parameterName: "code" },
 };
 
-// Captures a web link's origin, the last segment of the path, and the query with the fragment.
-const LINK_PATTERN = /(?:(https?:\/\/[^\s/]+)\/(?:app\/)?)?\b(activate|pair)\/?[?#](\S+)/i;
+// People leave out a web link's scheme, and so does a browser's address bar.
+const WEB_LINK_PATTERN =
+  /(?:(?<origin>https?:\/\/[^\s/]+)|(?:^|[\s<("])(?<host>[\w.:-]+))\/app\/(?<path>activate|pair)\/?[?#](?<query>\S+)/i;
+// Any other scheme is the app's or Expo Go's. Such a link names its server in a parameter, if at all.
+const APP_LINK_PATTERN = /\b(?!https?:)\w+:\/\/(?:\S*\/)?(?<path>activate|pair)\/?[?#](?<query>\S+)/i;
+// Outlook's Safe Links and Gmail replace a link with a redirect that has it in a parameter.
+const REDIRECT_PARAMETER_PATTERN = /[?&](?:url|q)=(https?[^\s&]+)/i;
 
 const DAMAGED_LINK = { kind: "damaged" };
 
+/** Returns the decoded target of the redirect in `text`, or `text` if it has none. */
+const unwrapRedirect = (text) => {
+  const encodedUrl = text.match(REDIRECT_PARAMETER_PATTERN)?.[1];
+  // Unlike `decodeURIComponent`, `URLSearchParams` does not throw on a truncated escape sequence.
+  return encodedUrl ? new URLSearchParams(`url=${encodedUrl}`).get("url") : text;
+};
+
 /** Returns the complete `SignInLink` in `text`, which may have other text around it, or null. */
 export const findSignInLink = (text) => {
-  const match = text.match(LINK_PATTERN);
+  const linkText = unwrapRedirect(text);
+  const match = WEB_LINK_PATTERN.exec(linkText) ?? APP_LINK_PATTERN.exec(linkText);
   if (!match) return null;
-  const [, origin, path, parameterText] = match;
+  const { origin, host, path, query } = match.groups;
   const kind = path.toLowerCase() === LINK_FORMATS.pairing.path ? "pairing" : "activation";
-  const parameters = new URLSearchParams(parameterText.replace("#", "&"));
+  const parameters = new URLSearchParams(query.replace("#", "&"));
   const secret = parameters.get(LINK_FORMATS[kind].parameterName)?.match(/^[\w-]+/)?.[0];
   if (!secret) return null;
-  const serverAddress = origin ?? parameters.get("server");
+  const serverAddress = origin ?? host ?? parameters.get("server");
   if (serverAddress === null) return { kind, secret, serverUrl: null };
   const serverUrl = parseServerAddress(serverAddress);
-  return serverUrl && { kind, secret, serverUrl };
+  return serverUrl ? { kind, secret, serverUrl } : null;
 };
 
 /** True if `url` has a token, or its path ends in a truncated or extended link path. */
@@ -46,7 +59,7 @@ const resemblesSignInLink = (url) => {
   return hasLinkPath || /token(=|%3d)/i.test(url);
 };
 
-/** Returns the `SignInLink` for a `url` that opened the app, or null if it is an ordinary address. */
+/** Returns the `SignInLink` for a `url` that the system passed to the app, or null if it is an ordinary address. */
 export const parseOpenedUrl = (url) => {
   if (!url) return null;
   const link = findSignInLink(url);

@@ -7,6 +7,7 @@ test.each([
   "004\u00A0217",
   "００４２１７",
   "Your code is 004217. It lasts 10 minutes.",
+  "5th Avenue Dental: 004217",
 ])("the code %j keeps its leading zeros", (text) => {
   expect(parseCode(text)).toBe("004217");
 });

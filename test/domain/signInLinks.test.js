@@ -6,6 +6,10 @@ test.each([
   "https://clinic.example.com/app/activate#token=a-B_9",
   "Open <https://clinic.example.com/app/activate#token=a-B_9>.",
   "https://clinic.example.com/app/activate?utm_source=mail#token=a-B_9",
+  "clinic.example.com/app/activate#token=a-B_9",
+  "Your link (clinic.example.com/app/activate#token=a-B_9)",
+  "https://scanner.example.com/?url=https%3A%2F%2Fclinic.example.com%2Fapp%2Factivate%23token%3Da-B_9&data=05",
+  "https://mail.example.com/url?q=https://clinic.example.com/app/activate%23token%3Da-B_9&source=mail",
   "roomcue://activate?token=a-B_9&server=https%3A%2F%2Fclinic.example.com",
 ])("%j holds an activation link with its server", (text) => {
   expect(findSignInLink(text)).toEqual({ kind: "activation", secret: "a-B_9", serverUrl: SERVER_URL });
@@ -38,6 +42,7 @@ test.each([
   "https://clinic.example.com/app/activate%23token=abc",
   "https://clinic.example.com/app/activate#token%3Dabc",
   "https://clinic.example.com/app/acti%20vate#token=abc",
+  "https://clinic.example.com/ap/activate#token=abc",
   "https://clinic.example.com/app/pair#co",
   "roomcue://activate",
   "roomcue://activate?token=abc&server=https%3A%2",
