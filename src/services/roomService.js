@@ -8,6 +8,3 @@ export const updateRoom = (httpClient, roomId, changes) => httpClient.patch(`/ro
 
 /** Resolves to the archived room when it is in use, and to an empty body when it was deleted. */
 export const deleteRoom = (httpClient, roomId) => httpClient.delete(`/rooms/${roomId}`);
-
-/** Revokes the calling session, and resolves to `{ sessionToken, member }` for the room's computer. */
-export const createRoomSession = (httpClient, roomId) => httpClient.post(`/rooms/${roomId}/computer`);

@@ -1,3 +1,4 @@
+import { waitFor } from "@testing-library/react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { openSettings } from "../support/openSettings";
@@ -71,6 +72,27 @@ test("a room’s computer replaces the admin’s session", async () => {
     /^Use as this room’s computer/,
     "Use for this room",
   );
+
+  expect(await app.findByRole("tab", { name: "Room 2", selected: true })).toBeOnTheScreen();
+});
+
+test("becoming a room’s computer revokes the admin’s token", async () => {
+  const app = await openAdminSettings("Rooms", /^Room 2/, /^Use as this room’s computer/);
+  const { httpClient } = app.device.getSession();
+
+  await app.press("Use for this room");
+
+  await waitFor(() => expect(httpClient.get("/office")).rejects.toMatchObject({ status: 401 }));
+});
+
+test("becoming a room’s computer can be retried after a lost response", async () => {
+  const app = await openAdminSettings("Rooms", /^Room 2/, /^Use as this room’s computer/);
+  app.device.proxy.dropNextResponse(/^POST \/pair$/);
+  await app.press("Use for this room");
+  await app.findByText(/^Can’t reach Roomcue/);
+
+  await app.press(/^Use as this room’s computer/);
+  await app.press("Use for this room");
 
   expect(await app.findByRole("tab", { name: "Room 2", selected: true })).toBeOnTheScreen();
 });

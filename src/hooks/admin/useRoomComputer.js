@@ -1,5 +1,5 @@
 import { appendPendingWarning } from "../../domain/pendingActions";
-import { createRoomSession } from "../../services/roomService";
+import { createPairingCode, pairDevice } from "../../services/pairingService";
 import { useRuntime } from "../useRuntime";
 import { useServerAction } from "../useServerAction";
 import { useSessionState } from "../useSession";
@@ -9,6 +9,12 @@ export const useRoomComputer = () => {
   const { client } = useRuntime();
   const outboxEntries = useSessionState((state) => state.outboxEntries);
   const { runAction } = useServerAction();
+
+  // Unlike `POST /rooms/{id}/computer`, pairing leaves the admin signed in if its response is lost.
+  const pairAsComputer = async (httpClient, roomId) => {
+    const { code } = await createPairingCode(httpClient, { roomId });
+    await client.replaceSession((deviceIds) => pairDevice(httpClient, { code, ...deviceIds }));
+  };
 
   return (room) =>
     runAction({
@@ -20,6 +26,6 @@ export const useRoomComputer = () => {
         ),
         confirmLabel: "Use for this room",
       },
-      callServer: (httpClient) => client.replaceSession(() => createRoomSession(httpClient, room.id)),
+      callServer: (httpClient) => pairAsComputer(httpClient, room.id),
     });
 };
