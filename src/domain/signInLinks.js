@@ -60,7 +60,7 @@ const resemblesSignInLink = (url) => {
 };
 
 /** Returns the `SignInLink` for a `url` that the system passed to the app, or null if it is an ordinary address. */
-export const parseOpenedUrl = (url) => {
+export const parseIncomingUrl = (url) => {
   if (!url) return null;
   const link = findSignInLink(url);
   if (link) return link;

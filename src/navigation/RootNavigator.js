@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import WindowFrame from "../components/layouts/WindowFrame";
-import OpenedLinkDialog from "../components/links/OpenedLinkDialog";
+import IncomingLinkDialog from "../components/links/IncomingLinkDialog";
 import SessionProviders from "../components/providers/SessionProviders";
-import { useOpenedLink } from "../hooks/auth/useOpenedLink";
+import { useIncomingLink } from "../hooks/auth/useIncomingLink";
 import { useMarkAppOpened } from "../hooks/useMarkAppOpened";
 import { useClientState, useRuntime } from "../hooks/useRuntime";
 import { createStylesHook } from "../hooks/useTheme";
@@ -17,7 +17,7 @@ const CurrentNavigator = () => {
   const lockStatus = useStore(useRuntime().store, (state) => state.lockStatus);
   const isStarted = useClientState((state) => state.isStarted);
   const session = useClientState((state) => state.session);
-  const { link, clearLink } = useOpenedLink();
+  const { link, clearLink } = useIncomingLink();
 
   if (lockStatus === "waiting" || lockStatus === "unavailable")
     return <InactiveTabScreen lockStatus={lockStatus} />;
@@ -29,7 +29,7 @@ const CurrentNavigator = () => {
         <SignedInNavigator />
       </UpdateGate>
       {link && (
-        <OpenedLinkDialog key={`${link.serverUrl} ${link.secret}`} link={link} onDismiss={clearLink} />
+        <IncomingLinkDialog key={`${link.serverUrl} ${link.secret}`} link={link} onDismiss={clearLink} />
       )}
     </SessionProviders>
   );

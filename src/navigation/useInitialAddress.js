@@ -1,6 +1,6 @@
 import { findFocusedRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from "react";
-import { parseOpenedUrl } from "../domain/signInLinks";
+import { parseIncomingUrl } from "../domain/signInLinks";
 import { useRuntime } from "../hooks/useRuntime";
 
 /** Returns the routes that lead to `path`. For `/settings/rooms` they are Settings and Rooms. */
@@ -50,7 +50,7 @@ export const useInitialAddress = ({ navigationRef, isReady, linking, tabNames })
 
   useEffect(() => {
     const url = initialUrlRef.current;
-    const isSignInLink = parseOpenedUrl(url) !== null;
+    const isSignInLink = parseIncomingUrl(url) !== null;
     if (!isReady || !url || isSignInLink) return;
     navigateToUrl(url).catch((error) => logError(error, "Navigating to the page's address failed"));
   }, [isReady, logError]);

@@ -1,4 +1,4 @@
-import { findSignInLink, formatSignInLink, parseOpenedUrl } from "../../src/domain/signInLinks";
+import { findSignInLink, formatSignInLink, parseIncomingUrl } from "../../src/domain/signInLinks";
 
 const SERVER_URL = "https://clinic.example.com";
 
@@ -47,7 +47,7 @@ test.each([
   "roomcue://activate",
   "roomcue://activate?token=abc&server=https%3A%2",
 ])("%j is a damaged link", (url) => {
-  expect(parseOpenedUrl(url)).toEqual({ kind: "damaged" });
+  expect(parseIncomingUrl(url)).toEqual({ kind: "damaged" });
 });
 
 test.each([
@@ -57,5 +57,5 @@ test.each([
   "https://clinic.example.com/app/account",
   "roomcue://",
 ])("%j is not a link", (url) => {
-  expect(parseOpenedUrl(url)).toBeNull();
+  expect(parseIncomingUrl(url)).toBeNull();
 });

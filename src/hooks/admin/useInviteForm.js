@@ -38,5 +38,5 @@ export const useInviteForm = () => {
     },
   });
 
-  return { ...listForm, issuedInvites, isComplete, reopenForm: () => setIsComplete(false) };
+  return { ...listForm, issuedInvites, isComplete, showForm: () => setIsComplete(false) };
 };

@@ -13,7 +13,7 @@ const formatSubmitLabel = ({ isSaving, progressText, newEntryCount }) => {
 
 const InviteFormScreen = () => {
   const form = useInviteForm();
-  if (form.isComplete) return <InviteResult invites={form.issuedInvites} onInviteMore={form.reopenForm} />;
+  if (form.isComplete) return <InviteResult invites={form.issuedInvites} onInviteMore={form.showForm} />;
 
   return (
     <FormLayout title="Invite by email" form={form} submitLabel={formatSubmitLabel(form)}>

@@ -7,8 +7,8 @@ import ActivationLinkDialog from "./ActivationLinkDialog";
 import LinkErrorDialog from "./LinkErrorDialog";
 import PairingLinkDialog from "./PairingLinkDialog";
 
-/** Handles a `SignInLink` that is opened while someone is signed in on this device. */
-const OpenedLinkDialog = ({ link, onDismiss }) => {
+/** Handles a `SignInLink` that arrives while someone is signed in on this device. */
+const IncomingLinkDialog = ({ link, onDismiss }) => {
   const getLinkServer = useLinkServer();
   const { serverUrl, isNewServer } = getLinkServer(link);
   const check = useServerCheck();
@@ -32,4 +32,4 @@ const OpenedLinkDialog = ({ link, onDismiss }) => {
   return <LinkDialog link={link} serverUrl={serverUrl} onDismiss={onDismiss} />;
 };
 
-export default OpenedLinkDialog;
+export default IncomingLinkDialog;

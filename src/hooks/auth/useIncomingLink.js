@@ -1,14 +1,14 @@
 import { useCallback, useEffect, useState } from "react";
-import { parseOpenedUrl } from "../../domain/signInLinks";
+import { parseIncomingUrl } from "../../domain/signInLinks";
 import { useRuntime } from "../useRuntime";
 
-/** Returns the `SignInLink` that opened the app, until `clearLink` is called. */
-export const useOpenedLink = () => {
+/** Returns the `SignInLink` that the system last passed to the app, until `clearLink` is called. */
+export const useIncomingLink = () => {
   const { links } = useRuntime().adapters;
-  const [link, setLink] = useState(() => parseOpenedUrl(links.getInitialUrl()));
+  const [link, setLink] = useState(() => parseIncomingUrl(links.getInitialUrl()));
 
   useEffect(
-    () => links.subscribe((url) => setLink((previousLink) => parseOpenedUrl(url) ?? previousLink)),
+    () => links.subscribe((url) => setLink((previousLink) => parseIncomingUrl(url) ?? previousLink)),
     [links],
   );
 
