@@ -4,8 +4,30 @@ const { defineConfig } = require("@playwright/test");
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context preloads the address bar's popups, which is two thirds of its start-up CPU time.
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // This list replaces Playwright's, so it repeats the features that affect a page or use the network.
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 module.exports = defineConfig({
   testDir: "test/e2e",
+  projects: [
+    { name: "browser", testIgnore: "**/e2e/screens/**" },
+    { name: "screens", testDir: "test/e2e/screens" },
+  ],
   globalSetup: "./test/e2e/support/exportWebApp.js",
   reporter: "list",
   timeout: 180000,
@@ -14,6 +36,9 @@ module.exports = defineConfig({
     viewport: { width: 360, height: 780 },
     timezoneId: "America/Chicago",
     actionTimeout: 20000,
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`],
+    },
   },
 });

@@ -1,5 +1,6 @@
 import { expect, test } from "./support/adminFixtures";
 import { clickButtons } from "./support/clickButtons";
+import { serveSampleReports } from "./support/sampleReport";
 
 test("a request's history shows 24-hour times in the locale en-GB", async ({ office, openApp }) => {
   const request = await office.createRequest({ target: office.admin.target });
@@ -13,4 +14,13 @@ test("a request's history shows 24-hour times in the locale en-GB", async ({ off
   await clickButtons(page, /^Patient seated/);
 
   await expect(page.getByText("14:19", { exact: true })).toBeVisible();
+});
+
+test("the wait-time chart's hours follow the browser's locale", async ({ office, showSettings }) => {
+  const { page } = await showSettings(office.admin, { locale: "en-GB" });
+  await serveSampleReports(page, office);
+
+  await clickButtons(page, "Wait times");
+
+  await expect(page.getByRole("img", { name: /; 14:00, 2 min 18 s;/ })).toBeVisible();
 });

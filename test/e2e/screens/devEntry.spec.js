@@ -32,15 +32,26 @@ test("the test login of a room's computer shows its room screen", async ({ openD
   await expect(page.getByRole("button", { name: "Send Urgent to Next available" })).toBeVisible();
 });
 
-test("Watch settings with a watch", async ({ openDevApp }) => {
-  const page = await openDevApp("Dr. Haddad");
-  await page.getByRole("tab", { name: "Settings" }).click();
-  await page.getByRole("button", { name: /^Watch Connected · Pulse vibration/ }).click();
-  await checkScreen(page, "settings-watch");
+test.describe("Watch settings", () => {
+  let page;
 
-  await page.getByRole("button", { name: "Open dev tools" }).click();
-  await page.getByRole("switch", { name: "In range of the phone" }).click();
-  await page.getByRole("button", { name: "Close dev tools" }).click();
-  await expect(page.getByText("Pair your watch")).toBeVisible();
-  await checkScreen(page, "settings-watch-setup");
+  test.beforeEach(async ({ openDevApp }) => {
+    page = await openDevApp("Dr. Haddad");
+    await page.getByRole("tab", { name: "Settings" }).click();
+    await page.getByRole("button", { name: /^Watch Connected · Pulse vibration/ }).click();
+  });
+
+  test("show the vibration of a connected watch", async () => {
+    await expect(page.getByRole("radio", { name: /^Pulse/ })).toBeChecked();
+    await checkScreen(page, "settings-watch");
+  });
+
+  test("explain pairing when the watch is out of range", async () => {
+    await page.getByRole("button", { name: "Open dev tools" }).click();
+    await page.getByRole("switch", { name: "In range of the phone" }).click();
+    await page.getByRole("button", { name: "Close dev tools" }).click();
+
+    await expect(page.getByText("Pair your watch")).toBeVisible();
+    await checkScreen(page, "settings-watch-setup");
+  });
 });

@@ -11,7 +11,7 @@ const createFigures = (count, medianSeconds) => ({
 });
 
 /** A wait-time report with believable figures for an `office` from `createSampleOffice`. */
-export const createSampleReport = (office, { startDate, endDate, count, medianSeconds }) => ({
+const createSampleReport = (office, { startDate, endDate, count, medianSeconds }) => ({
   startDate,
   endDate,
   ...createFigures(count, medianSeconds),
@@ -32,3 +32,20 @@ export const createSampleReport = (office, { startDate, endDate, count, medianSe
     { memberId: office.providerC.id, ...createFigures(112, 110) },
   ],
 });
+
+export const REPORT_URL_PATTERN = "**/reports/wait-times?*";
+
+/** Responds to `page` with sample reports. The app fetches the chosen period first, then the previous one. */
+export const serveSampleReports = (page, office) => {
+  const totals = [
+    { count: 412, medianSeconds: 108 },
+    { count: 388, medianSeconds: 127 },
+  ];
+  let callCount = 0;
+  return page.route(REPORT_URL_PATTERN, (route) => {
+    const dates = Object.fromEntries(new URL(route.request().url()).searchParams);
+    const report = createSampleReport(office, { ...dates, ...totals[callCount % totals.length] });
+    callCount += 1;
+    return route.fulfill({ json: report });
+  });
+};
