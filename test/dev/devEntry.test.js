@@ -17,6 +17,10 @@ jest.mock("expo-notifications", () => jest.requireActual("../fakes/fakeExpoNotif
 jest.mock("expo-audio", () => ({}));
 jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 jest.mock("expo-intent-launcher", () => ({}));
+jest.mock("expo-secure-store", () => {
+  const { getItem, setItem, removeItem } = jest.requireActual("../fakes/fakeStorage").createFakeStorage();
+  return { getItemAsync: getItem, setItemAsync: setItem, deleteItemAsync: removeItem };
+});
 
 const startDevServer = async () => {
   const databaseName = createDatabaseName();
