@@ -1,3 +1,10 @@
+const babelOptions = {
+  // The `caller` of Metro's Android bundle. Hermes needs fewer transforms than the default engine.
+  caller: { name: "metro", bundler: "jest", platform: "android", engine: "hermes" },
+  configFile: require.resolve("./test/babel.config.js"),
+  babelrc: false,
+};
+
 module.exports = {
   preset: "jest-expo/android",
   roots: ["<rootDir>/test"],
@@ -6,6 +13,7 @@ module.exports = {
   globalTeardown: "<rootDir>/test/support/stopWorkerServers.js",
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeMocks.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
+  transform: { "\\.[jt]sx?$": ["babel-jest", babelOptions] },
   moduleNameMapper: {
     // The builds for Node, which reach a real server; Jest has no native networking module.
     "^axios$": require.resolve("axios"),
@@ -18,6 +26,6 @@ module.exports = {
   // A file's first render also loads and transforms React Native.
   testTimeout: 120000,
   maxWorkers: "75%",
-  // A worker's exit time grows with its heap, and Jest warns of a leak when it exceeds 500 ms.
-  workerIdleMemoryLimit: "500MB",
+  // A worker above this heap size is restarted, and then resolves and reads every module again.
+  workerIdleMemoryLimit: "1GB",
 };

@@ -9,6 +9,9 @@ const platformConstants = {
 };
 NativeModules.PlatformConstants.getConstants = () => platformConstants;
 
+// React's development build captures a stack trace for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 const consoleMessages = [];
 
 for (const method of ["warn", "error"]) {
