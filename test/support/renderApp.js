@@ -4,11 +4,12 @@ import App from "../../App";
 import { PRESS_GUARD_MS } from "../../src/utils/pressGuard";
 import { registerCleanup } from "./cleanup";
 import { startDevice } from "./device";
-import { WAIT_TIMEOUT_MS } from "./waitUntil";
 
+// With an empty Babel cache, a `findBy` query also waits while the next screen's modules are transformed.
+const FIND_TIMEOUT_MS = 45000;
 const PHONE_DIMENSIONS = { width: 360, height: 780, scale: 3, fontScale: 1 };
 
-configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
+configure({ asyncUtilTimeout: FIND_TIMEOUT_MS });
 Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 AppState.currentState = "active";
 

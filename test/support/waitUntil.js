@@ -1,7 +1,7 @@
 import { performance } from "node:perf_hooks";
 import { setTimeout as sleep } from "node:timers/promises";
 
-export const WAIT_TIMEOUT_MS = 15000;
+const WAIT_TIMEOUT_MS = 15000;
 const POLL_INTERVAL_MS = 10;
 
 /** Resolves to the first truthy result of `getValue`. It works while the global timers are frozen. */
