@@ -1,8 +1,8 @@
-import EntryPreview from "../../components/admin/EntryPreview";
-import InviteResult from "../../components/admin/InviteResult";
-import IssuedInvites from "../../components/admin/IssuedInvites";
-import ListField from "../../components/admin/ListField";
-import RoleField from "../../components/admin/RoleField";
+import InviteResult from "../../components/admin/invites/InviteResult";
+import IssuedInvites from "../../components/admin/invites/IssuedInvites";
+import RoleField from "../../components/admin/members/RoleField";
+import EntryPreview from "../../components/admin/pastedLists/EntryPreview";
+import ListField from "../../components/admin/pastedLists/ListField";
 import FormLayout from "../../components/layouts/FormLayout";
 import { useInviteForm } from "../../hooks/admin/useInviteForm";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { Controller } from "react-hook-form";
-import MemberActions from "../../components/admin/MemberActions";
-import PairingCodeDialog from "../../components/admin/PairingCodeDialog";
-import RoleField, { ROLE_DESCRIPTIONS } from "../../components/admin/RoleField";
+import MemberActions from "../../components/admin/members/MemberActions";
+import RoleField, { ROLE_DESCRIPTIONS } from "../../components/admin/members/RoleField";
+import PairingCodeDialog from "../../components/admin/pairing/PairingCodeDialog";
 import Banner from "../../components/common/Banner";
 import Panel from "../../components/common/Panel";
 import SwitchRow from "../../components/common/SwitchRow";

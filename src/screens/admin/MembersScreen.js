@@ -1,7 +1,7 @@
 import { useState } from "react";
-import InviteDialog from "../../components/admin/InviteDialog";
-import InviteRow from "../../components/admin/InviteRow";
-import MemberRow from "../../components/admin/MemberRow";
+import InviteDialog from "../../components/admin/invites/InviteDialog";
+import InviteRow from "../../components/admin/invites/InviteRow";
+import MemberRow from "../../components/admin/members/MemberRow";
 import ActionButton from "../../components/common/ActionButton";
 import ErrorBanner from "../../components/common/ErrorBanner";
 import ScreenLayout from "../../components/layouts/ScreenLayout";

@@ -1,7 +1,7 @@
 import { Controller } from "react-hook-form";
 import ItemActions from "../../components/admin/ItemActions";
 import ItemBanner from "../../components/admin/ItemBanner";
-import PairingCodeRow from "../../components/admin/PairingCodeRow";
+import PairingCodeRow from "../../components/admin/pairing/PairingCodeRow";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import SwitchRow from "../../components/common/SwitchRow";

@@ -1,4 +1,4 @@
-import PairingCodeRow from "../../components/admin/PairingCodeRow";
+import PairingCodeRow from "../../components/admin/pairing/PairingCodeRow";
 import ListRow from "../../components/common/ListRow";
 import ListSection from "../../components/common/ListSection";
 import TextField from "../../components/common/TextField";

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { getDistinguishingEmail } from "../../domain/duplicateNames";
-import { formatRole } from "../../domain/members";
-import { UNREACHABLE_LABELS, getUnreachableReason } from "../../domain/reachability";
-import { useServerTime } from "../../hooks/useServerTime";
-import { useCurrentMember, useDirectory } from "../../hooks/useSession";
-import ListRow from "../common/ListRow";
-import MemberAvatar from "../members/MemberAvatar";
+import { getDistinguishingEmail } from "../../../domain/duplicateNames";
+import { formatRole } from "../../../domain/members";
+import { UNREACHABLE_LABELS, getUnreachableReason } from "../../../domain/reachability";
+import { useServerTime } from "../../../hooks/useServerTime";
+import { useCurrentMember, useDirectory } from "../../../hooks/useSession";
+import ListRow from "../../common/ListRow";
+import MemberAvatar from "../../members/MemberAvatar";
 
 const formatDetails = (member, now) => {
   const role = formatRole(member);

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { radius } from "../../constants/theme";
-import { formatServerHost } from "../../domain/serverAddress";
-import { useServerTime } from "../../hooks/useServerTime";
-import { createStylesHook } from "../../hooks/useTheme";
-import { formatWaitTime } from "../../utils/time";
-import ThemedText from "../common/ThemedText";
-import ShareableLink from "./ShareableLink";
+import { radius } from "../../../constants/theme";
+import { formatServerHost } from "../../../domain/serverAddress";
+import { useServerTime } from "../../../hooks/useServerTime";
+import { createStylesHook } from "../../../hooks/useTheme";
+import { formatWaitTime } from "../../../utils/time";
+import ThemedText from "../../common/ThemedText";
+import ShareableLink from "../ShareableLink";
 
 const ExpiryCountdown = ({ expiresAt }) => {
   const remainingTime = useServerTime((now) => formatWaitTime(Date.parse(expiresAt) - now));

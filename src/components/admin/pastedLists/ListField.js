@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import TextField from "../common/TextField";
+import TextField from "../../common/TextField";
 
 /** The text area of a `form` from `useListForm`. It is locked during a save, which rewrites its text. */
 const ListField = ({ form, ...fieldProps }) => (

@@ -1,9 +1,9 @@
-import { formatInviteStatus, isInviteExpired } from "../../domain/invites";
-import { formatRole } from "../../domain/members";
-import { useServerMinute } from "../../hooks/useServerTime";
-import Avatar from "../common/Avatar";
-import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
+import { formatInviteStatus, isInviteExpired } from "../../../domain/invites";
+import { formatRole } from "../../../domain/members";
+import { useServerMinute } from "../../../hooks/useServerTime";
+import Avatar from "../../common/Avatar";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
 
 const getAvatarProps = (invite, now) => {
   if (isInviteExpired(invite, now)) return { icon: "time-outline", intent: "warning" };

@@ -1,6 +1,6 @@
-import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
-import ListSection from "../common/ListSection";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
+import ListSection from "../../common/ListSection";
 
 const MAX_ROW_COUNT = 20;
 

@@ -1,7 +1,7 @@
-import { getUsedColumnIndexes } from "../../pastedLists/pastedTable";
-import { EVERY_CELL_CHOICE } from "../../pastedLists/roomList";
-import ListSection from "../common/ListSection";
-import OptionRow from "../common/OptionRow";
+import { getUsedColumnIndexes } from "../../../pastedLists/pastedTable";
+import { EVERY_CELL_CHOICE } from "../../../pastedLists/roomList";
+import ListSection from "../../common/ListSection";
+import OptionRow from "../../common/OptionRow";
 
 const MAX_OPTION_COUNT = 26;
 const SAMPLE_COUNT = 2;

@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { formatRole } from "../../domain/members";
-import ListSection from "../common/ListSection";
-import OptionRow from "../common/OptionRow";
-import ChoiceField from "./ChoiceField";
+import { formatRole } from "../../../domain/members";
+import ListSection from "../../common/ListSection";
+import OptionRow from "../../common/OptionRow";
+import ChoiceField from "../ChoiceField";
 
 export const ROLE_DESCRIPTIONS = {
   staff: "Sends and answers signals",

@@ -1,13 +1,13 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { size } from "../../constants/theme";
-import { createStylesHook } from "../../hooks/useTheme";
-import { getUsedColumnIndexes } from "../../pastedLists/pastedTable";
-import { EVERY_CELL_CHOICE, createColumnChoice } from "../../pastedLists/roomList";
-import Icon from "../common/Icon";
-import Panel from "../common/Panel";
-import SwitchRow from "../common/SwitchRow";
-import ThemedText from "../common/ThemedText";
-import Touchable from "../common/Touchable";
+import { size } from "../../../constants/theme";
+import { createStylesHook } from "../../../hooks/useTheme";
+import { getUsedColumnIndexes } from "../../../pastedLists/pastedTable";
+import { EVERY_CELL_CHOICE, createColumnChoice } from "../../../pastedLists/roomList";
+import Icon from "../../common/Icon";
+import Panel from "../../common/Panel";
+import SwitchRow from "../../common/SwitchRow";
+import ThemedText from "../../common/ThemedText";
+import Touchable from "../../common/Touchable";
 
 const MAX_ROW_COUNT = 6;
 const MAX_COLUMN_COUNT = 26;

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import ActionButton from "../common/ActionButton";
-import Panel from "../common/Panel";
-import ScreenLayout from "../layouts/ScreenLayout";
+import ActionButton from "../../common/ActionButton";
+import Panel from "../../common/Panel";
+import ScreenLayout from "../../layouts/ScreenLayout";
 import InviteLink from "./InviteLink";
 import IssuedInvites from "./IssuedInvites";
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import DialogLayout from "../layouts/DialogLayout";
+import DialogLayout from "../../layouts/DialogLayout";
 import InviteLink from "./InviteLink";
 
 const InviteLinkDialog = ({ invite, onDismiss }) => (

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { getErrorMessage } from "../../domain/errorMessages";
-import { useResendInvite } from "../../hooks/admin/useInvites";
-import ActionButton from "../common/ActionButton";
-import ErrorBanner from "../common/ErrorBanner";
-import DialogLayout from "../layouts/DialogLayout";
+import { getErrorMessage } from "../../../domain/errorMessages";
+import { useResendInvite } from "../../../hooks/admin/useInvites";
+import ActionButton from "../../common/ActionButton";
+import ErrorBanner from "../../common/ErrorBanner";
+import DialogLayout from "../../layouts/DialogLayout";
 import InviteLinkDialog from "./InviteLinkDialog";
 
 /** Offers to resend or revoke a pending invite, and shows the new link after a resend. */

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { getErrorMessage } from "../../domain/errorMessages";
-import { usePairingCode } from "../../hooks/admin/usePairingCode";
-import { useServerTime } from "../../hooks/useServerTime";
-import { useDirectory } from "../../hooks/useSession";
-import ActionButton from "../common/ActionButton";
-import EmptyState from "../common/EmptyState";
-import LoadingSpinner from "../common/LoadingSpinner";
-import DialogLayout from "../layouts/DialogLayout";
+import { getErrorMessage } from "../../../domain/errorMessages";
+import { usePairingCode } from "../../../hooks/admin/usePairingCode";
+import { useServerTime } from "../../../hooks/useServerTime";
+import { useDirectory } from "../../../hooks/useSession";
+import ActionButton from "../../common/ActionButton";
+import EmptyState from "../../common/EmptyState";
+import LoadingSpinner from "../../common/LoadingSpinner";
+import DialogLayout from "../../layouts/DialogLayout";
 import PairingCode from "./PairingCode";
 
 const PairingProgress = ({ name, memberId, roomId }) => {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import Banner from "../common/Banner";
-import ShareableLink from "./ShareableLink";
+import Banner from "../../common/Banner";
+import ShareableLink from "../ShareableLink";
 
 /** The link of an invite that was just created or resent. */
 const InviteLink = ({ invite: { email, emailSent, activationUrl }, style }) => (

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import ListRow from "../common/ListRow";
+import ListRow from "../../common/ListRow";
 import PairingCodeDialog from "./PairingCodeDialog";
 
 /** `dialogProps` are the `name` and the `memberId` or `roomId` for `PairingCodeDialog`. */

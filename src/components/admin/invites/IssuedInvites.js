@@ -1,8 +1,8 @@
 import { useState } from "react";
-import Avatar from "../common/Avatar";
-import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
-import ListSection from "../common/ListSection";
+import Avatar from "../../common/Avatar";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
+import ListSection from "../../common/ListSection";
 import InviteLinkDialog from "./InviteLinkDialog";
 
 /** The invites that were just created. A row shows its link. */

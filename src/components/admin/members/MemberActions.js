@@ -1,12 +1,12 @@
 import { useState } from "react";
-import { canAccessAccount } from "../../domain/memberAdministration";
-import { formatOffDutyTitle, isOffDuty } from "../../domain/members";
-import { useServerTime } from "../../hooks/useServerTime";
-import { useDirectory, useSession } from "../../hooks/useSession";
-import ListRow from "../common/ListRow";
-import ListSection from "../common/ListSection";
-import OffDutyDialog from "../members/OffDutyDialog";
-import PairingCodeRow from "./PairingCodeRow";
+import { canAccessAccount } from "../../../domain/memberAdministration";
+import { formatOffDutyTitle, isOffDuty } from "../../../domain/members";
+import { useServerTime } from "../../../hooks/useServerTime";
+import { useDirectory, useSession } from "../../../hooks/useSession";
+import ListRow from "../../common/ListRow";
+import ListSection from "../../common/ListSection";
+import OffDutyDialog from "../../members/OffDutyDialog";
+import PairingCodeRow from "../pairing/PairingCodeRow";
 
 /** Pairing, time off duty and deactivation for an active member. `actions` comes from `useMemberActions`. */
 const MemberActions = ({ member, actions }) => {
