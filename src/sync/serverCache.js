@@ -4,7 +4,7 @@ import { createQueryClient } from "./queryClient";
 import { CACHE_MIGRATIONS } from "./recordMigrations";
 import { cacheSchema } from "./recordSchemas";
 
-const QUERY_KEY_PREFIX = "sync";
+const QUERY_KEY = ["sync"];
 
 const EMPTY_CACHE = {
   queue: { requests: [], cursor: null },
@@ -15,8 +15,8 @@ const EMPTY_CACHE = {
 };
 
 /**
- * The server's state as this device last saw it: one React Query entry for each key of `EMPTY_CACHE`.
- * Only sync writes them. They are stored as one record, so the cursor always matches the requests.
+ * The server's state as this device last received it, in one React Query entry that only sync writes. It is
+ * stored as one record, so the cursor always matches the requests.
  */
 export const createServerCache = ({ memberStorage, memberId }) => {
   const record = memberStorage.createRecord("cache", cacheSchema, CACHE_MIGRATIONS);
@@ -25,21 +25,12 @@ export const createServerCache = ({ memberStorage, memberId }) => {
   // A locked phone has no observer, so nothing may be garbage-collected.
   const queryClient = createQueryClient({ gcTime: Infinity });
   // Structural sharing compares by index, and would copy every request that moved in the list.
-  queryClient.setQueryDefaults([QUERY_KEY_PREFIX], { structuralSharing: false });
+  queryClient.setQueryDefaults(QUERY_KEY, { structuralSharing: false });
 
-  const getState = () =>
-    Object.fromEntries(
-      Object.entries(EMPTY_CACHE).map(([name, emptyValue]) => [
-        name,
-        queryClient.getQueryData([QUERY_KEY_PREFIX, name]) ?? emptyValue,
-      ]),
-    );
+  const getState = () => queryClient.getQueryData(QUERY_KEY) ?? EMPTY_CACHE;
 
-  /** Listeners run once, after all of `changes`, so none sees a queue without its directory. */
-  const setEntries = (changes) => {
-    for (const [name, value] of Object.entries(changes)) {
-      queryClient.setQueryData([QUERY_KEY_PREFIX, name], value);
-    }
+  const applyChanges = (changes) => {
+    queryClient.setQueryData(QUERY_KEY, { ...getState(), ...changes });
     emit();
   };
 
@@ -56,11 +47,11 @@ export const createServerCache = ({ memberStorage, memberId }) => {
 
   /** Takes effect at once, and resolves when the change is stored. */
   const update = (changes) => {
-    setEntries(changes);
+    applyChanges(changes);
     return save();
   };
 
-  const load = async () => setEntries((await record.load()) ?? {});
+  const load = async () => applyChanges((await record.load()) ?? {});
 
   return { queryClient, getState, update, load, subscribe };
 };
