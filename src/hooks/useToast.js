@@ -4,7 +4,10 @@ import { createContext, useContext } from "react";
 
 export const ToastContext = createContext(null);
 
-/** @returns {(content: ToastContent | null) => void} Replaces the current toast. Null removes it. */
+/**
+ * Returns `showToast(content)`, which replaces the current toast. `content` is a `ToastContent`, null for no
+ * toast, or a selector of either from the `SessionState`, which keeps a visible toast up to date.
+ */
 export const useToast = () => useContext(ToastContext);
 
 export const VisibleToastContext = createContext(null);

@@ -24,10 +24,20 @@ const formatPendingMessage = ({ kind, action, request }, directory) => {
   return `Pending: ${formatRequestTitle(request, directory)} ${phrase} when you’re online`;
 };
 
+/** Returns the toast's texts for the entry `entryId`, or null if it is neither accepted nor in the outbox. */
+const describeEntry = ({ outboxEntries, outboxResults, directory }, entryId, acceptedDetail) => {
+  const result = outboxResults.find(({ clientId }) => clientId === entryId);
+  if (result?.status === "accepted") {
+    return { message: formatAcceptedMessage(result, directory), detail: acceptedDetail };
+  }
+  const entry = outboxEntries.find(({ clientId }) => clientId === entryId);
+  return entry ? { message: formatPendingMessage(entry, directory) } : null;
+};
+
 /**
  * Returns a stable `showResultToast(entryId, toastAction, acceptedDetail)` for the outbox entry of a send or a
- * transition. The toast confirms the entry once the server has accepted it, or says that it is Pending. A
- * rejection has its own toast.
+ * transition. The toast confirms the entry once the server has accepted it, and until then says that it is
+ * Pending. A rejection has its own toast.
  */
 export const useResultToast = () => {
   const session = useSession();
@@ -35,19 +45,11 @@ export const useResultToast = () => {
 
   return useCallback(
     async (entryId, toastAction, acceptedDetail) => {
-      await session.waitForResult(entryId);
-      const { outboxEntries, outboxResults, directory } = session.store.getState();
-      const result = outboxResults.find(({ clientId }) => clientId === entryId);
-      const entry = outboxEntries.find(({ clientId }) => clientId === entryId);
-      if (result?.status === "accepted") {
-        showToast({
-          message: formatAcceptedMessage(result, directory),
-          detail: acceptedDetail,
-          action: toastAction,
-        });
-      } else if (entry) {
-        showToast({ message: formatPendingMessage(entry, directory), action: toastAction });
-      }
+      if ((await session.waitForResult(entryId)) === "rejected") return;
+      showToast((state) => {
+        const texts = describeEntry(state, entryId, acceptedDetail);
+        return texts && { ...texts, action: toastAction };
+      });
     },
     [session, showToast],
   );
