@@ -1,6 +1,6 @@
 import { SECOND_MS } from "../constants/durations";
 import { UNREACHABLE_LABELS, getUnattendedReason, getUnreachableReason } from "./reachability";
-import { getMemberName } from "./requestLabels";
+import { getMemberName, getNameForViewer } from "./requestLabels";
 import { isTimed } from "./requestRules";
 
 /**
@@ -21,13 +21,25 @@ const createWarning = (text, icon) => ({ text, icon, isWarning: true });
 const describeUnreachableReason = (reason) =>
   createWarning(UNREACHABLE_LABELS[reason], UNREACHABLE_ICONS[reason]);
 
-/** @returns {Delivery | null} The words for `getUnattendedReason`, or null when somebody can answer. */
-export const describeUnattended = (request, directory, now) => {
+/** Returns null if `memberId` is null, or names a member who is reachable. */
+const describeUnreachableMember = (memberId, directory, now) => {
+  const member = directory.membersById[memberId];
+  const reason = member && getUnreachableReason(member, now);
+  return reason ? describeUnreachableReason(reason) : null;
+};
+
+/**
+ * Says why nobody can answer a request, now or at the end of its timer. `viewerId` is optional.
+ * @returns {Delivery | null} Null when somebody can answer.
+ */
+export const describeUnattended = (request, directory, now, viewerId) => {
+  if (isTimed(request)) return describeUnreachableMember(request.targetMemberId, directory, now);
   const reason = getUnattendedReason(request, directory, now);
   if (reason === null) return null;
   if (reason === "nobody") return createWarning("Nobody can be reached", "warning");
   if (reason === "returned") {
-    return createWarning(`Returned by ${getMemberName(request.releasedById, directory)}`, "arrow-undo");
+    const name = getNameForViewer(request.releasedById, directory, viewerId);
+    return createWarning(`Returned by ${name}`, "arrow-undo");
   }
   return describeUnreachableReason(reason);
 };
@@ -49,15 +61,15 @@ const formatDelivered = (request, receipts, directory) => {
 const getRoutingTime = ({ createdAt, releasedAt, reassignedAt }) =>
   Math.max(...[createdAt, releasedAt, reassignedAt].filter(Boolean).map(Date.parse));
 
-/** @returns {Delivery | null} What the sender reads. Null unless the request is Waiting and has been routed. */
+/** @returns {Delivery | null} What the sender reads. Null unless the request is Waiting on the server. */
 export const describeDelivery = (request, directory, now) => {
-  if (request.status !== "waiting" || request.isUnconfirmed || isTimed(request)) return null;
+  if (request.status !== "waiting" || request.isUnconfirmed) return null;
 
-  const unattended = describeUnattended(request, directory, now);
-  if (unattended) return unattended;
-  const candidate = directory.membersById[request.candidateId];
-  const candidateReason = candidate && getUnreachableReason(candidate, now);
-  if (candidateReason) return describeUnreachableReason(candidateReason);
+  const warning =
+    describeUnattended(request, directory, now) ??
+    describeUnreachableMember(request.candidateId, directory, now);
+  if (warning) return warning;
+  if (isTimed(request)) return null;
 
   const receipts = getAwaitedReceipts(request);
   const attendedReceipts = receipts.filter(({ deliveryKind }) => deliveryKind === "attended");

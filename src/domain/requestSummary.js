@@ -100,7 +100,7 @@ export const summarizeRequest = (request, view, state, now) => {
   if (view === "recipient") return createSummary(listRecipientFacts(request, state, now), null);
 
   const facts = listProgressFacts(request, state, now);
-  const unattended = describeUnattended(request, directory, now);
+  const unattended = describeUnattended(request, directory, now, member.id);
   if (view === "office") return createSummary([formatSender(request, directory), ...facts], unattended);
   const delivery = describeDelivery(request, directory, now);
   if (view !== "detail") return createSummary(facts, delivery);

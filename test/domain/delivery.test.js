@@ -2,6 +2,7 @@ import { describeDelivery } from "../../src/domain/delivery";
 
 const SENT_TIME = Date.parse("2027-01-08T14:00:00Z");
 const GROUP_FIELDS = { targetMemberId: null, recipientIds: ["haddad", "maya", "okafor", "sender"] };
+const TIMED_FIELDS = { sentAt: "2027-01-08T14:00:00Z", createdAt: "2027-01-08T14:10:00Z", recipientIds: [] };
 
 const createMember = (id, displayName, fields) => [
   id,
@@ -70,6 +71,12 @@ test.each([
     "no reachable member in a group",
     { recipientIds: ["haddad", "lindqvist"], haddadFields: { isSignedIn: false } },
     "Nobody can be reached",
+  ],
+  ["a running timer", TIMED_FIELDS, null],
+  [
+    "a running timer for an off-duty person",
+    { ...TIMED_FIELDS, haddadFields: { offDutyUntil: "2027-01-09T06:00:00Z" } },
+    "Off duty",
   ],
   ["an unconfirmed send", { isUnconfirmed: true }, null],
 ])("a request with %s has the expected delivery text", (_, fields, expectedText) => {
