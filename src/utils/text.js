@@ -16,3 +16,7 @@ export const formatOrdinal = (number) => {
   const isTeen = Math.floor(number / 10) % 10 === 1;
   return `${number}${isTeen ? "th" : (ORDINAL_SUFFIXES[number % 10] ?? "th")}`;
 };
+
+/** Replaces the space in "Room 4", "8:35 AM" and "Dr. Haddad" with a no-break space. */
+export const insertNoBreakSpaces = (text) =>
+  text.replace(/(\w) (?=\d|[AP]M\b)/g, "$1\u00A0").replace(/\bDr\. /g, "Dr.\u00A0");

@@ -1,4 +1,4 @@
-import { formatOrdinal, sortNaturally } from "../../src/utils/text";
+import { formatOrdinal, insertNoBreakSpaces, sortNaturally } from "../../src/utils/text";
 
 test("names sort by their numbers, whatever their letter case", () => {
   const rooms = [{ name: "Room 10" }, { name: "room 2" }, { name: "Consult" }];
@@ -16,4 +16,12 @@ test("ordinals get their English suffixes", () => {
     "21st",
     "113th",
   ]);
+});
+
+test.each([
+  ["Urgent · Room 4", "Urgent · Room\u00A04"],
+  ["Busy until 8:35 AM · 2nd in line", "Busy until\u00A08:35\u00A0AM · 2nd in line"],
+  ["Passed on by Dr. Haddad", "Passed on by Dr.\u00A0Haddad"],
+])("a line cannot break inside the name or the time in %s", (text, expectedText) => {
+  expect(insertNoBreakSpaces(text)).toBe(expectedText);
 });

@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 import { maxFontScale, radius, size, typography } from "../../constants/theme";
 import { useRuntime } from "../../hooks/useRuntime";
+import { insertNoBreakSpaces } from "../../utils/text";
 import { useIsPressBlocked } from "../../utils/usePressGuard";
 import ThemedText from "./ThemedText";
 
@@ -27,11 +28,11 @@ const Toast = ({ message, detail, action = { label: "OK" }, onDismiss }) => {
       style={styles.toast}
     >
       <ThemedText variant="label" color="onInverseSurface" maxFontSizeMultiplier={maxFontScale.compact}>
-        {message}
+        {insertNoBreakSpaces(message)}
       </ThemedText>
       {detail && (
         <ThemedText color="onInverseSurface" maxFontSizeMultiplier={maxFontScale.compact}>
-          {detail}
+          {insertNoBreakSpaces(detail)}
         </ThemedText>
       )}
     </Snackbar>

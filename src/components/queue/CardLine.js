@@ -1,4 +1,6 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
+import { typography } from "../../constants/theme";
+import { insertNoBreakSpaces } from "../../utils/text";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 
@@ -8,12 +10,12 @@ const CardLine = ({ icon, intent, children }) => {
   return (
     <View style={styles.line}>
       {icon && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, { height: typography.body.lineHeight * PixelRatio.getFontScale() }]}>
           <Icon name={icon} size={16} color={color} />
         </View>
       )}
       <ThemedText color={color} style={[styles.text, intent && styles.emphasizedText]}>
-        {children}
+        {insertNoBreakSpaces(children)}
       </ThemedText>
     </View>
   );
@@ -21,7 +23,7 @@ const CardLine = ({ icon, intent, children }) => {
 
 const styles = StyleSheet.create({
   line: { maxWidth: "100%", flexDirection: "row", gap: 6 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: "center" },
   text: { flexShrink: 1 },
   emphasizedText: { fontWeight: "500" },
 });

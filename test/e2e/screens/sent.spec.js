@@ -45,7 +45,7 @@ test("Sent with a delivered, an unreachable and a timed request", async ({ openA
 
   const { page } = await showSent(openApp);
 
-  await expect(page.getByText(/^Delivered · Busy until .* · 2nd in line$/)).toBeVisible();
+  await expect(page.getByText(/^Delivered · Busy until.* · 2nd in line$/)).toBeVisible();
   await checkScreen(page, "sent");
 });
 
@@ -54,7 +54,7 @@ test("Sent with requests that have ended", async ({ openApp }) => {
 
   const { page } = await showSent(openApp);
 
-  await expect(page.getByText(/^Cancelled by Dr. Okafor/)).toBeVisible();
+  await expect(page.getByText("Cancelled by Dr. Okafor")).toBeVisible();
   await checkScreen(page, "sent-ended");
 });
 
