@@ -2,19 +2,24 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { maxFontScale, size } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsNarrowLayout } from "../../hooks/useLayout";
 import { createStylesHook } from "../../hooks/useTheme";
 import IconButton from "../common/IconButton";
 import ThemedText from "../common/ThemedText";
 
+const LABELLED_ACTION_WIDTH = 124;
+
+/** In the narrow layout, `action` has to fit the width of an icon button. */
 const TitleBar = ({ title, onBack, isCloseButton, action }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const actionWidth = useIsNarrowLayout() ? size.touchTarget : LABELLED_ACTION_WIDTH;
   // A screen reader has already announced a tab's title from its button.
   useAnnouncement(onBack && title);
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
-      <View style={styles.side}>
+      <View style={[styles.side, onBack && styles.buttonSide]}>
         {onBack && (
           <IconButton
             icon={isCloseButton ? "close" : "chevron-back"}
@@ -34,7 +39,7 @@ const TitleBar = ({ title, onBack, isCloseButton, action }) => {
       >
         {title}
       </ThemedText>
-      <View style={[styles.side, action && styles.actionSide]}>{action}</View>
+      <View style={[styles.side, styles.actionSide, action && { minWidth: actionWidth }]}>{action}</View>
     </View>
   );
 };
@@ -47,8 +52,9 @@ const useStyles = createStylesHook((colors) =>
       paddingHorizontal: 4,
       backgroundColor: colors.titleBar,
     },
-    side: { flex: 1, minWidth: size.touchTarget, height: size.titleBar, justifyContent: "center" },
-    actionSide: { minWidth: 124, alignItems: "flex-end" },
+    side: { flex: 1, minWidth: 12, height: size.titleBar, justifyContent: "center" },
+    buttonSide: { minWidth: size.touchTarget },
+    actionSide: { alignItems: "flex-end" },
     title: { flexShrink: 1 },
   }),
 );

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { maxFontScale, radius, size } from "../../constants/theme";
 import { useRequestExport } from "../../hooks/admin/useRequestExport";
+import { useIsNarrowLayout } from "../../hooks/useLayout";
 import { useColors } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
@@ -9,6 +10,7 @@ import Touchable from "../common/Touchable";
 /** The title bar's button that exports the requests of `period`. */
 const ExportButton = ({ period }) => {
   const colors = useColors();
+  const isNarrowLayout = useIsNarrowLayout();
   const { exportRequests, isExporting } = useRequestExport();
   return (
     <Touchable
@@ -23,9 +25,11 @@ const ExportButton = ({ period }) => {
       ) : (
         <Icon name="download-outline" color="onPrimary" />
       )}
-      <ThemedText variant="label" color="onPrimary" maxFontSizeMultiplier={maxFontScale.titleBar}>
-        Export
-      </ThemedText>
+      {!isNarrowLayout && (
+        <ThemedText variant="label" color="onPrimary" maxFontSizeMultiplier={maxFontScale.titleBar}>
+          Export
+        </ThemedText>
+      )}
     </Touchable>
   );
 };
