@@ -10,7 +10,7 @@ const Addressee = ({ request, isHeadline }) => {
   return (
     <View style={styles.addressee}>
       <TargetAvatar target={addressee} diameter={isHeadline ? 28 : 24} />
-      <ThemedText variant={isHeadline ? "title" : "item"} style={styles.name}>
+      <ThemedText variant={isHeadline ? "heading" : "item"} style={styles.name}>
         {addressee.name}
       </ThemedText>
     </View>

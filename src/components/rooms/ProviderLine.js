@@ -17,9 +17,12 @@ const ProviderLine = ({ provider }) => {
     <View accessible style={styles.line}>
       <MemberAvatar member={provider} diameter={32} />
       <View style={styles.texts}>
-        <ThemedText variant="heading" numberOfLines={1}>
-          {provider.displayName}
-        </ThemedText>
+        <View style={styles.nameRow}>
+          <ThemedText variant="heading" numberOfLines={1} style={styles.texts}>
+            {provider.displayName}
+          </ThemedText>
+          {!isStacked && countText}
+        </View>
         <ThemedText
           variant={isReachable ? "body" : "label"}
           color={isReachable ? "mutedText" : "warning"}
@@ -30,7 +33,6 @@ const ProviderLine = ({ provider }) => {
         </ThemedText>
         {isStacked && countText}
       </View>
-      {!isStacked && countText}
     </View>
   );
 };
@@ -38,6 +40,7 @@ const ProviderLine = ({ provider }) => {
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: 10, paddingHorizontal: 14, paddingVertical: 6 },
   texts: { flex: 1 },
+  nameRow: { flexDirection: "row", alignItems: "baseline", gap: 8 },
   status: { fontSize: 13, lineHeight: 18 },
 });
 

@@ -18,6 +18,8 @@ const SHORTCUT_KEYS = [..."123456789"];
 /** The share of a wide window's height that the signal buttons fill. */
 const BUTTON_AREA_RATIO = 0.58;
 const MAX_TWO_COLUMN_SIGNAL_COUNT = 6;
+/** The panel width, at font scale 1, from which four targets fit one row without a truncated name. */
+const MIN_FOUR_TARGET_WIDTH = 600;
 
 /** A room's targets, and one button for each signal. */
 const RoomSendPanel = ({ roomId }) => {
@@ -25,16 +27,22 @@ const RoomSendPanel = ({ roomId }) => {
   const directory = useDirectory();
   const sendSignal = useSendSignal();
   const { targets, selectedTarget, selectTarget } = useRoomTarget(roomId);
-  const { height: windowHeight } = useWindowDimensions();
+  const { height: windowHeight, fontScale } = useWindowDimensions();
   const isWideLayout = useIsWideLayout();
   const phoneColumnCount = useIsStackedLayout() ? 1 : 2;
   const areKeysShown = useHasKeyboard() && isWideLayout;
-  const [chipsHeight, setChipsHeight] = useState(0);
+  const [chipsLayout, setChipsLayout] = useState({ width: Infinity, height: 0 });
 
   const signals = omitArchived(directory.signals);
   const hasThreeColumns = isWideLayout && signals.length > MAX_TWO_COLUMN_SIGNAL_COUNT;
   const columnCount = hasThreeColumns ? 3 : phoneColumnCount;
+  const hasFourTargetColumns = isWideLayout && chipsLayout.width / fontScale >= MIN_FOUR_TARGET_WIDTH;
   const rowCount = Math.ceil(signals.length / columnCount);
+
+  const recordChipsLayout = ({ nativeEvent: { layout } }) => {
+    // A browser reports a size of 0 while another screen covers this one.
+    if (layout.width > 0) setChipsLayout(layout);
+  };
 
   const getButtonTarget = (signal) => getSignalTarget(signal, selectedTarget, directory);
 
@@ -56,19 +64,19 @@ const RoomSendPanel = ({ roomId }) => {
       shortcutKey={areKeysShown ? SHORTCUT_KEYS[index] : undefined}
       isLarge={isWideLayout && !hasThreeColumns}
       minHeight={isWideLayout ? (windowHeight * BUTTON_AREA_RATIO) / rowCount : undefined}
-      positionKey={`${index}/${chipsHeight}`}
+      positionKey={`${index}/${chipsLayout.height}`}
       onSend={() => sendToRoom(signal)}
     />
   );
 
   return (
     <View style={styles.panel}>
-      <View onLayout={({ nativeEvent }) => setChipsHeight(nativeEvent.layout.height)} style={styles.targets}>
+      <View onLayout={recordChipsLayout} style={styles.targets}>
         <SectionHeading>Send to</SectionHeading>
         <TargetChips
           targets={targets}
           selectedTarget={selectedTarget}
-          columnCount={isWideLayout ? 4 : phoneColumnCount}
+          columnCount={hasFourTargetColumns ? 4 : phoneColumnCount}
           onSelect={selectTarget}
         />
       </View>

@@ -34,23 +34,28 @@ const SignalButton = ({ signal, target, shortcutKey, isLarge, minHeight, positio
           {signal.label}
         </ThemedText>
       </View>
-      <View style={[styles.row, styles.targetRow]}>
-        <View style={styles.text}>
-          {/* The line is kept while it is empty, so that a new warning moves no button. */}
-          <ThemedText variant="caption" color={warning ? "warning" : "neutral"} numberOfLines={1}>
-            {warning ?? delayText ?? "\u00A0"}
-          </ThemedText>
-          <ThemedText variant={isLarge ? "item" : "body"} color="neutral" numberOfLines={1}>
+      <View>
+        {/* The line is kept while it is empty, so that a new warning moves no button. */}
+        <ThemedText variant="caption" color={warning ? "warning" : "neutral"} numberOfLines={1}>
+          {warning ?? delayText ?? "\u00A0"}
+        </ThemedText>
+        <View style={styles.row}>
+          <ThemedText
+            variant={isLarge ? "item" : "body"}
+            color="neutral"
+            numberOfLines={1}
+            style={styles.text}
+          >
             {name}
           </ThemedText>
+          {shortcutKey ? (
+            <ThemedText variant="label" color="neutral" style={[styles.shortcutKey, { borderColor }]}>
+              {shortcutKey}
+            </ThemedText>
+          ) : (
+            <Icon name="paper-plane" size={16} color={textColor} />
+          )}
         </View>
-        {shortcutKey ? (
-          <ThemedText variant="label" color="neutral" style={[styles.shortcutKey, { borderColor }]}>
-            {shortcutKey}
-          </ThemedText>
-        ) : (
-          <Icon name="paper-plane" size={16} color={textColor} />
-        )}
       </View>
     </OneTapSend>
   );
@@ -67,7 +72,6 @@ const useStyles = createStylesHook((colors) =>
     },
     largeButton: { paddingHorizontal: 20, paddingVertical: 16 },
     row: { flexDirection: "row", alignItems: "center", gap: 6 },
-    targetRow: { alignItems: "flex-end" },
     text: { flex: 1 },
     shortcutKey: {
       minWidth: 28,
