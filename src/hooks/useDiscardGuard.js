@@ -24,7 +24,7 @@ export const useDiscardGuard = (hasChanges, onDiscard) => {
     navigation.dispatch(action);
   });
 
-  // In an effect, so that the guard is lifted first, and a save that outlives its screen closes no other.
+  // An effect, so that `goBack` is called after `usePreventRemove` is disabled, and never after unmount.
   useEffect(() => {
     if (isClosing) navigation.goBack();
   }, [isClosing, navigation]);

@@ -12,9 +12,9 @@ const URGENCY_OPTIONS = Object.entries(URGENCY_NAMES).map(([urgency, name]) => (
 }));
 
 const URGENCY_HINTS = {
-  1: "Last in the queue, like Patient seated",
-  2: "Ahead of routine signals, like Ready for check",
-  3: "Behind urgent signals only, like Step out first",
+  1: "Like Patient seated: last in the queue",
+  2: "Like Ready for check: ahead of routine signals",
+  3: "Like Step out first: behind urgent signals only",
   4: "First in the queue, with its own tone, and repeats every minute",
 };
 

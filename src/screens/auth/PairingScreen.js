@@ -8,6 +8,7 @@ import AuthLayout from "../../components/auth/AuthLayout";
 import ActionButton from "../../components/common/ActionButton";
 import ErrorBanner from "../../components/common/ErrorBanner";
 import TextField from "../../components/common/TextField";
+import { maxFontScale } from "../../constants/theme";
 import { pairingCodeSchema } from "../../domain/codes";
 import { getErrorMessage } from "../../domain/errorMessages";
 import { findSignInLink } from "../../domain/signInLinks";
@@ -57,6 +58,7 @@ const PairingScreen = ({ navigation, route }) => {
         autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
+        maxFontSizeMultiplier={maxFontScale.compact}
         style={styles.code}
       />
       <ErrorBanner message={pairing.error && getErrorMessage(pairing.error)} />
