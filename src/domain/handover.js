@@ -12,12 +12,8 @@ export const getRequestsToHandOver = (openRequests, memberId) =>
   );
 
 /**
- * Whether passing `request` on to `target` would route it again. Each member can pass a Next available request
- * on to Next available once.
+ * Whether passing `request` on to `target` would route it again. Choosing Next available again restarts the
+ * offers, unless it repeats the member's own hand-over.
  */
-export const isNewTarget = (target, request, memberId) => {
-  if (!isSameTarget(target, request)) return true;
-  return (
-    target.targetKind === "next" && !wasPassedOnBy(request, memberId) && request.releasedById !== memberId
-  );
-};
+export const isNewTarget = (target, request, memberId) =>
+  !isSameTarget(target, request) || (target.targetKind === "next" && !wasPassedOnBy(request, memberId));

@@ -35,7 +35,8 @@ const getTransitionChanges = (request, { action, payload, queuedAt }, member, di
   // A room's computer answers on behalf of `payload.memberId`.
   const actor = directory.membersById[payload.memberId] ?? member;
   const { isAllowed, getChanges } = REQUEST_ACTIONS[action];
-  if (!isAllowed(request, actor)) return null;
+  const hasAssigneeChanged = Boolean(payload.assigneeId) && payload.assigneeId !== request.assigneeId;
+  if (hasAssigneeChanged || !isAllowed(request, actor)) return null;
   return getChanges({ memberId: actor.id, time: formatIsoTime(queuedAt), payload });
 };
 

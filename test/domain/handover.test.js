@@ -10,7 +10,7 @@ test("a request's own group is not a new target", () => {
 test.each([
   ["for the first time", {}, true],
   ["after passing it on", { reassignReason: "handover", reassignedById: "viewer" }, false],
-  ["after returning it", { releasedById: "viewer" }, false],
+  ["after returning it", { releasedById: "viewer" }, true],
 ])("passing a Next available request on %s has the expected effect", (_, fields, expectedIsNew) => {
   const request = { ...NEXT_AVAILABLE_TARGET, ...fields };
 

@@ -129,6 +129,22 @@ test("an admin's delayed return does not remove a later assignee", async () => {
   expect(await office.admin.getRequest(request)).toMatchObject({ assigneeId: office.providerC.id });
 });
 
+test("an admin's stalled return does not hide a later assignee", async () => {
+  await office.providerB.postTransition(request, "ack");
+  device = await startDevice(server, { member: office.admin });
+  device.proxy.stubResponse(/transition$/, {});
+  await transitionRequest("release");
+
+  await office.providerB.postTransition(request, "release");
+  await office.providerC.postTransition(request, "ack");
+  await device.getSession().refresh();
+
+  expect(device.findRequest(request)).toMatchObject({
+    status: "acknowledged",
+    assigneeId: office.providerC.id,
+  });
+});
+
 describe("a send whose room was archived", () => {
   let clientId;
 

@@ -61,10 +61,9 @@ describe("handing over", () => {
     },
   );
 
-  test("a Next available request that I have returned has no Pass to next available", async () => {
-    const request = await office.createRequest({ sender: office.providerC, target: office.nextTarget });
-    await office.providerB.postTransition(request, "ack");
-    await office.providerB.postTransition(request, "release");
+  test("a request that I passed on, and that shows to all providers, has no Pass to next available", async () => {
+    const request = await office.createRequest({ sender: office.providerC });
+    await office.providerB.postTransition(request, "reassign", office.nextTarget);
 
     const { watch } = await startPhoneAndWatch(server, { member: office.providerB });
 
