@@ -17,7 +17,8 @@ const checkPortIsFree = async (port, variableName) => {
   const server = net.createServer().listen(port);
   try {
     await once(server, "listening");
-  } catch {
+  } catch (error) {
+    if (error.code !== "EADDRINUSE") throw error;
     exitWithMessage(`Port ${port} is in use: stop the program that listens on it, or set ${variableName}.`);
   }
   await once(server.close(), "close");

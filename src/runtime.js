@@ -13,7 +13,10 @@ import { createWatchRelay } from "./watchRelay/watchRelay";
  * @property {() => void} steal Takes the lock from its holder.
  */
 
-/** Joins everything that runs without React. The entry point hands in the `adapters`. */
+/**
+ * Creates the parts of the app that run without React.
+ * @param {import("./adapters/platformAdapters").Adapters} adapters
+ */
 export const createRuntime = (adapters) => {
   const store = createStore(() => ({ lockStatus: null }));
   const client = createClient(adapters);

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
+import { INTERRUPTION_FILTERS, RINGER_MODES } from "../../src/constants/android";
 import { CHANNEL_IMPORTANCE } from "../../src/watchProtocol/notifications";
-import { INTERRUPTION_FILTERS, RINGER_MODES } from "../../src/watchRelay/systemState";
 
 /**
  * Stands in for the watch's notification tray and system settings. It is a JavaScript copy of the logic of

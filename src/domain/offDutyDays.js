@@ -1,4 +1,5 @@
 import dayjs from "dayjs";
+import { splitIntoRows } from "../utils/grid";
 
 const MAX_OFF_DUTY_DAY_COUNT = 60;
 const WEEK_LENGTH = 7;
@@ -17,10 +18,4 @@ export const getNextMonday = (today) =>
   listReturnDates(today).find((date) => dayjs(date).day() === MONDAY_INDEX);
 
 /** Splits `listReturnDates` into pages of seven days. */
-export const listReturnWeeks = (today) => {
-  const dates = listReturnDates(today);
-  const weekCount = Math.ceil(dates.length / WEEK_LENGTH);
-  return Array.from({ length: weekCount }, (_, index) =>
-    dates.slice(index * WEEK_LENGTH, (index + 1) * WEEK_LENGTH),
-  );
-};
+export const listReturnWeeks = (today) => splitIntoRows(listReturnDates(today), WEEK_LENGTH);

@@ -13,8 +13,8 @@ import { createUpdateGuard } from "./updateGuard";
 export const INVITES_QUERY_KEY = ["invites"];
 
 /**
- * One member's time signed in on this device. Its token, cache, outbox and socket belong to it alone, so
- * a late response cannot reach the next member's screen.
+ * The state of one sign-in on this device. Each session has its own token, cache, outbox and socket, so a
+ * late response cannot change the state of the next session.
  */
 export const createSession = ({ credentials, device, adapters, onUnauthorized }) => {
   const { sessionToken, memberId, serverUrl } = credentials;

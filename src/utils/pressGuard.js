@@ -4,7 +4,7 @@
 export const PRESS_GUARD_MS = 500;
 
 /** Longer, because the system redraws a notification some time after the app has posted it. */
-export const NOTIFICATION_PRESS_GUARD_MS = 1000;
+const NOTIFICATION_PRESS_GUARD_MS = 1000;
 
 /**
  * The duration for a dialog or a step that the member opened, where only a double tap has to be ignored.

@@ -26,7 +26,7 @@ const getDefaultSummary = ({ senderName, assigneeText, targetText }) =>
  * @param {(description: string) => void} reportUnknownValue Called during parsing, for each such value.
  */
 export const createPhoneMessageSchema = (reportUnknownValue) => {
-  const createOpenEnum = (name, knownValues, fallbackValue = "unknown") =>
+  const createExtensibleEnum = (name, knownValues, fallbackValue = "unknown") =>
     z.string().transform((value) => {
       if (knownValues.includes(value)) return value;
       reportUnknownValue(`${name} "${value}"`);
@@ -47,7 +47,7 @@ export const createPhoneMessageSchema = (reportUnknownValue) => {
   const signalAndRoomShape = {
     signalLabel: z.string(),
     signalColor: z.string(),
-    signalIcon: createOpenEnum("icon", ICON_NAMES, DEFAULT_SIGNAL_ICON).default(DEFAULT_SIGNAL_ICON),
+    signalIcon: createExtensibleEnum("icon", ICON_NAMES, DEFAULT_SIGNAL_ICON).default(DEFAULT_SIGNAL_ICON),
     roomName: z.string(),
     roomShortName: optionalTextSchema,
   };
@@ -56,7 +56,7 @@ export const createPhoneMessageSchema = (reportUnknownValue) => {
     .object({
       ...signalAndRoomShape,
       clientId: z.string(),
-      status: createOpenEnum("request status", REQUEST_STATUSES),
+      status: createExtensibleEnum("request status", REQUEST_STATUSES),
       isPending: z.boolean(),
       isUrgent: z.boolean().default(false),
       createdAt: z.iso.datetime({ offset: true }),
@@ -78,19 +78,19 @@ export const createPhoneMessageSchema = (reportUnknownValue) => {
     key: z.string(),
     targetName: z.string(),
     targetWarning: optionalTextSchema,
-    status: createOpenEnum("send status", SEND_STATUSES, "ready"),
+    status: createExtensibleEnum("send status", SEND_STATUSES, "ready"),
     draft: opaqueSchema,
   });
 
   const availabilitySchema = z.object({
-    status: createOpenEnum("availability", AVAILABILITIES),
+    status: createExtensibleEnum("availability", AVAILABILITIES),
     text: z.string(),
     isPending: z.boolean(),
   });
 
   const resultShape = {
     clientId: z.string(),
-    status: createOpenEnum("result status", RESULT_STATUSES),
+    status: createExtensibleEnum("result status", RESULT_STATUSES),
     text: z.string(),
     detail: z.string(),
     // A question's buttons. Each repeats the tap with `changes` applied, or with null only closes the question.
@@ -98,7 +98,7 @@ export const createPhoneMessageSchema = (reportUnknownValue) => {
   };
 
   const queueSchema = z.object({
-    connection: createOpenEnum("connection", CONNECTIONS, "connecting"),
+    connection: createExtensibleEnum("connection", CONNECTIONS, "connecting"),
     lastSyncText: optionalTextSchema,
     isMotionReduced: z.boolean(),
     availability: availabilitySchema.nullable().default(null),
@@ -113,7 +113,7 @@ export const createPhoneMessageSchema = (reportUnknownValue) => {
     relayId: z.string(),
     version: z.number(),
     serverTime: z.number(),
-    status: createOpenEnum("session status", SESSION_STATUSES),
+    status: createExtensibleEnum("session status", SESSION_STATUSES),
     memberId: z.string().nullable(),
     failureChannel: z
       .looseObject({ vibrationPattern: z.array(z.number()) })

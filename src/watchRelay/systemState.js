@@ -1,11 +1,6 @@
 import { z } from "zod";
+import { INTERRUPTION_FILTERS, RINGER_MODES } from "../constants/android";
 import { CHANNEL_IMPORTANCE } from "../watchProtocol/notifications";
-
-/** Android's `NotificationManager.INTERRUPTION_FILTER_*` values. */
-export const INTERRUPTION_FILTERS = { all: 1, priority: 2, none: 3, alarms: 4 };
-
-/** Android's `AudioManager.RINGER_MODE_*` values. */
-export const RINGER_MODES = { silent: 0, vibrate: 1, normal: 2 };
 
 /** The response to a notification update, as `SystemState.kt` writes it. */
 const systemStateSchema = z.object({

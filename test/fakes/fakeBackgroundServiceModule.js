@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "node:events";
+import { RINGER_MODES } from "../../src/constants/android";
 import { createFakeNativeTimer } from "./fakeNativeTimer";
-
-const RINGER_MODE_NORMAL = 2;
 
 /** Has the functions of the Kotlin module, and `system`, through which a test acts as Android. */
 export const createFakeBackgroundServiceModule = () => {
@@ -25,7 +24,7 @@ export const createFakeBackgroundServiceModule = () => {
     },
     startService: jest.fn(),
     stopService: jest.fn(),
-    getRingerMode: jest.fn(() => RINGER_MODE_NORMAL),
+    getRingerMode: jest.fn(() => RINGER_MODES.normal),
     listButtonPresses: () => [...presses.values()],
     removeButtonPress: (clientId) => presses.delete(clientId),
     system: { ...timerControls, storeButtonPress },

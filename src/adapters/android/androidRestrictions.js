@@ -3,14 +3,10 @@ import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { AppState } from "react-native";
+import { INTERRUPTION_FILTERS, RINGER_MODES } from "../../constants/android";
 import application from "../../constants/application.json";
 import { getAlertChannel, isSilent } from "../../domain/alertPrefs";
 import { loadChannel, registerChannel } from "./androidChannels";
-
-// Android's `NotificationManager.INTERRUPTION_FILTER_PRIORITY`. Higher values allow no exceptions.
-const INTERRUPTION_FILTER_PRIORITY = 2;
-// Android's `AudioManager.RINGER_MODE_SILENT`, in which a notification neither sounds nor vibrates.
-const RINGER_MODE_SILENT = 0;
 
 const RESOLVERS = {
   permissionNeeded: () => Notifications.requestPermissionsAsync(),
@@ -45,10 +41,10 @@ const getChannelRestriction = (channel, prefs) => {
 
 /** While Do Not Disturb is on, Android reports a silent `ringerMode` whatever the member has chosen. */
 const getSoundRestriction = ({ interruptionFilter, ringerMode, channel }) => {
-  if (interruptionFilter < INTERRUPTION_FILTER_PRIORITY) {
-    return ringerMode === RINGER_MODE_SILENT ? "ringerSilent" : null;
+  if (interruptionFilter < INTERRUPTION_FILTERS.priority) {
+    return ringerMode === RINGER_MODES.silent ? "ringerSilent" : null;
   }
-  const isChannelExempt = interruptionFilter === INTERRUPTION_FILTER_PRIORITY && channel?.bypassDnd;
+  const isChannelExempt = interruptionFilter === INTERRUPTION_FILTERS.priority && channel?.bypassDnd;
   return isChannelExempt ? null : "doNotDisturb";
 };
 

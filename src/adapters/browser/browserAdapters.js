@@ -48,7 +48,7 @@ export const createBrowserAdapters = ({ logError }) => {
     page: browserPage,
     webExport: createWebExport(logError),
     appVisibility,
-    instanceLock: createTabLock(),
+    instanceLock: createTabLock(logError),
     notifier: createBrowserNotifier(sound),
     notificationResponses: createBrowserResponses(logError),
     alertRestrictions: createBrowserRestrictions(sound),

@@ -2,10 +2,10 @@ const LOCK_NAME = "roomcue.instance";
 
 /**
  * A Web Lock that one tab holds until it closes or another steals it. A tab without it stays in the lock's
- * queue, so alerts go on when the holder closes.
+ * queue, so alerts continue when the holder closes.
  * @returns {import("../../runtime").InstanceLock}
  */
-export const createTabLock = () => {
+export const createTabLock = (logError) => {
   let onStatusChange = null;
   let queuedRequest = null;
 
@@ -18,9 +18,13 @@ export const createTabLock = () => {
 
   const requestLock = (options) => {
     navigator.locks.request(LOCK_NAME, options, holdLock).catch((error) => {
-      // An AbortError means that the lock was stolen, or that `steal` withdrew this request from the queue.
-      if (error.name !== "AbortError") onStatusChange("unavailable");
-      else if (!options.signal?.aborted) joinQueue();
+      if (error.name === "AbortError") {
+        // Another tab has stolen the lock, unless `steal` has aborted this request's `signal`.
+        if (!options.signal?.aborted) joinQueue();
+      } else {
+        logError(error, "Requesting the tab lock failed");
+        onStatusChange("unavailable");
+      }
     });
   };
 

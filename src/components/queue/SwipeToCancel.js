@@ -30,7 +30,7 @@ const SwipeToCancel = ({ isEnabled, onCancel, children }) => {
   const swipeableRef = useRef(null);
   const [isSwiping, setIsSwiping] = useState(false);
 
-  const handleOpen = () => {
+  const handleSwipeEnd = () => {
     onCancel();
     // The row stays in the list until the server has accepted the cancellation.
     swipeableRef.current?.close();
@@ -44,7 +44,7 @@ const SwipeToCancel = ({ isEnabled, onCancel, children }) => {
       rightThreshold={ACTION_WIDTH}
       renderRightActions={renderCancelAction}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableOpen={handleOpen}
+      onSwipeableOpen={handleSwipeEnd}
       onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={[styles.container, isSwiping && styles.swipingContainer]}
       childrenContainerStyle={styles.content}
