@@ -22,12 +22,15 @@ export const getMemberStatus = (member, { openRequests, directory }, now) => {
 };
 
 /** Counts the reachable providers who qualify for an offer of the signed-in member's Next available signal. */
-export const countFreeProviders = ({ openRequests, directory, member: sender }, now) =>
-  directory.members.filter(
+export const countFreeProviders = ({ openRequests, directory, member: sender }, now) => {
+  const acknowledgedRequests = openRequests.filter(({ status }) => status === "acknowledged");
+  const assigneeIds = new Set(acknowledgedRequests.map(({ assigneeId }) => assigneeId));
+  return directory.members.filter(
     (member) =>
       member.isProvider &&
       member.id !== sender.id &&
       isReachable(member, now) &&
       getAvailability(member, now) === "available" &&
-      !findAcknowledgedRequest(member, openRequests),
+      !assigneeIds.has(member.id),
   ).length;
+};
