@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useRuntime } from "./useRuntime";
 
@@ -13,8 +13,8 @@ export const useKeyPress = (onKeyPress) => {
 
 /** As `useKeyPress`, but only while the calling screen is focused. */
 export const useShortcutKeys = (onKeyPress) => {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   useKeyPress((keyName) => {
-    if (isFocused) onKeyPress(keyName);
+    if (navigation.isFocused()) onKeyPress(keyName);
   });
 };

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +21,7 @@ const TABS = {
 };
 const BADGE_SIZE = 18;
 
-const TabButton = ({ label, icon, badgeCount, isSelected, onPress, style }) => {
+const TabButton = ({ name, label, icon, badgeCount, isSelected, onSelect, style }) => {
   const styles = useStyles();
   const color = isSelected ? "info" : "mutedText";
   return (
@@ -28,7 +29,7 @@ const TabButton = ({ label, icon, badgeCount, isSelected, onPress, style }) => {
       role="tab"
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} waiting` : label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
       style={[styles.tab, style]}
     >
       <View>
@@ -52,6 +53,8 @@ const TabButton = ({ label, icon, badgeCount, isSelected, onPress, style }) => {
     </Touchable>
   );
 };
+
+const MemoizedTabButton = memo(TabButton);
 
 /** A bar at the bottom of a phone, and a rail at the side of a computer. */
 const QueueTabBar = ({ isRail, tabNames, selectedName, onSelect }) => {
@@ -77,13 +80,14 @@ const QueueTabBar = ({ isRail, tabNames, selectedName, onSelect }) => {
       )}
       <View role="tablist" style={!isRail && styles.barTabs}>
         {tabNames.map((name) => (
-          <TabButton
+          <MemoizedTabButton
             key={name}
+            name={name}
             label={TABS[name].label ?? ownRoomName}
             icon={TABS[name].icon}
             badgeCount={name === "Received" ? waitingCount : 0}
             isSelected={name === selectedName}
-            onPress={() => onSelect(name)}
+            onSelect={onSelect}
             style={isRail ? styles.railTab : styles.barTab}
           />
         ))}
@@ -115,4 +119,4 @@ const useStyles = createStylesHook((colors) =>
   }),
 );
 
-export default QueueTabBar;
+export default memo(QueueTabBar);

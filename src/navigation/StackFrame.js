@@ -1,4 +1,5 @@
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { useKeyPress } from "../hooks/useKeyboard";
 import { useIsWideLayout } from "../hooks/useLayout";
@@ -9,6 +10,7 @@ import QueueTabBar from "./QueueTabBar";
 const StackFrame = ({ state, navigation, tabNames, children }) => {
   const isWideLayout = useIsWideLayout();
   const [queueRoute] = state.routes;
+  const selectTab = useCallback((tabName) => navigateToTab(navigation, tabName), [navigation]);
 
   useKeyPress((keyName) => {
     if (keyName === "Escape" && state.index > 0) navigation.pop();
@@ -21,7 +23,7 @@ const StackFrame = ({ state, navigation, tabNames, children }) => {
           isRail
           tabNames={tabNames}
           selectedName={getFocusedRouteNameFromRoute(queueRoute) ?? tabNames[0]}
-          onSelect={(tabName) => navigateToTab(navigation, tabName)}
+          onSelect={selectTab}
         />
       )}
       <View style={styles.stack}>{children}</View>

@@ -4,7 +4,8 @@ import { useIsWideLayout } from "../hooks/useLayout";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import { useRequestedTab } from "../hooks/useRequestedTab";
 import { useRuntime } from "../hooks/useRuntime";
-import { renderFocusBoundary } from "./FocusBoundary";
+import FocusBoundary from "./FocusBoundary";
+import PauseBoundary from "./PauseBoundary";
 import QueueTabBar from "./QueueTabBar";
 import { createTabTransition } from "./tabTransitions";
 
@@ -21,6 +22,12 @@ const renderBottomBar = ({ state, navigation }) => (
 // The wide layout's rail is in `StackFrame`.
 const renderNoBar = () => null;
 
+const renderScreen = ({ children }) => (
+  <FocusBoundary>
+    <PauseBoundary>{children}</PauseBoundary>
+  </FocusBoundary>
+);
+
 /** `screens` maps route names to components, in the order of their tabs. */
 const TabNavigator = ({ screens }) => {
   const isMotionReduced = useIsMotionReduced();
@@ -34,7 +41,7 @@ const TabNavigator = ({ screens }) => {
       tabBar={isWideLayout ? renderNoBar : renderBottomBar}
       // A browser's Back returns to the previous tab, and Android's to the first.
       backBehavior={page ? "fullHistory" : "firstRoute"}
-      screenLayout={renderFocusBoundary}
+      screenLayout={renderScreen}
       screenOptions={{
         headerShown: false,
         ...createTabTransition({ isMotionReduced, screenWidth }),

@@ -83,3 +83,24 @@ test("a change of queue position under Whole office renders no other row", async
   expect(provider.queryByText(/3rd in line$/)).toBeNull();
   expect(getRenderedRequestIds()).toEqual([requests[0].id]);
 });
+
+describe("while Received is hidden", () => {
+  beforeEach(async () => {
+    await provider.press("Settings", "tab");
+    RequestCard.mockClear();
+    await office.providerB.postTransition(requests[1], "ack");
+    await waitUntil(() =>
+      provider.device.getState().requests.some(({ status }) => status === "acknowledged"),
+    );
+  });
+
+  test("an update renders no row", () => {
+    expect(getRenderedRequestIds()).toEqual([]);
+  });
+
+  test("an update is shown on the return to Received", async () => {
+    await provider.press(/^Received/, "tab");
+
+    expect(provider.getByText("Acknowledged")).toBeTruthy();
+  });
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useSession, useSessionState } from "../../hooks/useSession";
 import Banner from "../common/Banner";
 import AlertBanners from "./AlertBanners";
@@ -35,4 +36,4 @@ const StatusBanners = () => {
   );
 };
 
-export default StatusBanners;
+export default memo(StatusBanners);

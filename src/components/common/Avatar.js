@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Avatar as PaperAvatar } from "react-native-paper";
 import { useColors } from "../../hooks/useTheme";
 import { getTintColor } from "../../utils/color";
@@ -42,4 +43,4 @@ const Avatar = ({ icon, initials, intent = "info", color, fillColor, diameter = 
   );
 };
 
-export default Avatar;
+export default memo(Avatar);

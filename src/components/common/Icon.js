@@ -1,4 +1,5 @@
 import { Ionicons } from "@react-native-vector-icons/ionicons";
+import { memo } from "react";
 import { useColors } from "../../hooks/useTheme";
 
 /** Hidden from screen readers, so its control needs a name. `color` is as for `ThemedText`. */
@@ -7,4 +8,4 @@ const Icon = ({ name, size = 20, color = "text" }) => (
   <Ionicons key={name} name={name} size={size} color={useColors()[color] ?? color} aria-hidden />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Circle, Path, Svg } from "react-native-svg";
 import { useColors } from "../../hooks/useTheme";
 
@@ -18,4 +19,4 @@ const Logo = ({ size }) => {
   );
 };
 
-export default Logo;
+export default memo(Logo);

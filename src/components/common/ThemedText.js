@@ -1,4 +1,4 @@
-import { Children } from "react";
+import { Children, memo } from "react";
 import { Text } from "react-native";
 import { typography } from "../../constants/theme";
 import { useColors } from "../../hooks/useTheme";
@@ -32,4 +32,4 @@ const ThemedText = ({ variant = "body", color = "text", isLive, style, children,
   </Text>
 );
 
-export default ThemedText;
+export default memo(ThemedText);

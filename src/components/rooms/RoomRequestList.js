@@ -65,7 +65,8 @@ const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
       }
       ListEmptyComponent={areRowsRendered ? NoRequests : null}
       ListFooterComponent={areRowsRendered ? footer : null}
-      initialNumToRender={3}
+      // Beyond this count, inserting a row at the top unmounts the last row and mounts it again.
+      initialNumToRender={8}
       windowSize={5}
       {...listProps}
     />

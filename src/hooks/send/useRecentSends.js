@@ -16,8 +16,8 @@ export const useRecentSends = () => {
   const isForeground = useIsForeground();
   const [shownKeys, setShownKeys] = useState([]);
 
-  const recentSends = getRecentSends({ ...state, requests }, now, isFocused && isForeground ? shownKeys : []);
-  const keys = recentSends.map(({ key }) => key);
+  const recentSends = getRecentSends({ ...state, requests }, now, shownKeys);
+  const keys = isFocused && isForeground ? recentSends.map(({ key }) => key) : [];
   if (!shallow(keys, shownKeys)) setShownKeys(keys);
   return recentSends;
 };
