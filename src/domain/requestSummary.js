@@ -14,7 +14,7 @@ import {
   formatUnconfirmedAction,
 } from "./requestProgress";
 import { isOpen, isTimed } from "./requestRules";
-import { createPersonTarget, getTarget, getTargetName } from "./targets";
+import { getCurrentTarget } from "./targets";
 
 /**
  * Where a request's card is shown: under "For me", in Sent, under "Whole office", on a room's screen, or on
@@ -27,22 +27,17 @@ import { createPersonTarget, getTarget, getTargetName } from "./targets";
  * @typedef {{ text: ?string, icon: ?string, warningText: ?string, warningIcon: ?string }} RequestSummary
  */
 
-/** Returns the fields of the `Target` that the request is with now, and its `name`. */
+/** Returns the result of `getCurrentTarget`, with the `name` that a card shows. */
 export const describeAddressee = (request, { directory, member }, now) => {
   const { assigneeId, candidateId } = request;
+  const target = getCurrentTarget(request, directory);
   if (assigneeId) {
     // The assignee reads this beside the Done button, and "since" is part of the summary.
     const isOnTheWayShown = assigneeId !== member.id && !formatSince(request, now);
     const onTheWayText = isOnTheWayShown ? formatAssignee(request, directory, member.id, now) : null;
-    return { ...createPersonTarget(assigneeId), name: onTheWayText ?? getMemberName(assigneeId, directory) };
+    return { ...target, name: onTheWayText ?? target.name };
   }
-  if (candidateId) {
-    return {
-      ...createPersonTarget(candidateId),
-      name: `Offered to ${getMemberName(candidateId, directory)}`,
-    };
-  }
-  return { ...getTarget(request), name: getTargetName(request, directory) };
+  return candidateId ? { ...target, name: `Offered to ${target.name}` } : target;
 };
 
 const formatSender = ({ senderId }, directory) => `From ${getMemberName(senderId, directory)}`;

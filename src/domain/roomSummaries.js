@@ -1,6 +1,6 @@
 import { describeUnattended } from "./delivery";
 import { isTimed } from "./requestRules";
-import { createPersonTarget, getTarget, getTargetName } from "./targets";
+import { getCurrentTarget } from "./targets";
 
 /**
  * @typedef {object} RoomSummary
@@ -55,9 +55,7 @@ const getTileStatus = (request, directory, now) => {
 
 /** Returns the status of a tile's request, with the fields and the `name` of the `Target` that it is with now. */
 export const describeTileRequest = (request, directory, now) => {
-  const memberId = request.assigneeId ?? request.candidateId;
-  const target = memberId ? createPersonTarget(memberId) : getTarget(request);
-  const name = getTargetName(target, directory);
+  const { name, ...target } = getCurrentTarget(request, directory);
   return {
     ...target,
     ...getTileStatus(request, directory, now),

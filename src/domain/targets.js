@@ -49,6 +49,19 @@ export const getTargetName = ({ targetKind, targetMemberId, targetGroupId }, dir
   return "Next available";
 };
 
+/**
+ * Returns the fields and the `name` of the `Target` that `request` is with now: its assignee, its candidate, all
+ * providers while they replace its person or group, or else its own target.
+ */
+export const getCurrentTarget = (request, directory) => {
+  const memberId = request.assigneeId ?? request.candidateId;
+  if (!memberId && request.fallbackReason && request.targetKind !== "next") {
+    return { ...createGroupTarget(null), name: "All providers" };
+  }
+  const target = memberId ? createPersonTarget(memberId) : getTarget(request);
+  return { ...target, name: getTargetName(target, directory) };
+};
+
 /** Returns the active members that a signal to the target could be routed to. */
 export const getTargetMembers = ({ targetKind, targetMemberId, targetGroupId }, directory) => {
   if (targetKind === "person") {

@@ -1,4 +1,4 @@
-import { summarizeRooms } from "../../src/domain/roomSummaries";
+import { describeTileRequest, summarizeRooms } from "../../src/domain/roomSummaries";
 
 const SENT_AT = "2027-01-08T10:00:00Z";
 const BASE_REQUEST = { roomId: "room", sentAt: SENT_AT, createdAt: SENT_AT, recipientIds: ["provider"] };
@@ -29,3 +29,16 @@ test("lastDoneTime is the latest Done, and ignores a cancellation", () => {
 
   expect(summarizeRooms([], requests).room.lastDoneTime).toBe(Date.parse("2027-01-08T10:20:00Z"));
 });
+
+test.each([
+  { fallbackReason: null, expectedName: "Riley" },
+  { fallbackReason: "deactivation", expectedName: "All providers" },
+])(
+  "a tile names $expectedName for the fallbackReason $fallbackReason",
+  ({ fallbackReason, expectedName }) => {
+    const request = { ...REQUESTS.waiting, targetKind: "person", targetMemberId: "riley", fallbackReason };
+    const directory = { membersById: { riley: { displayName: "Riley" } } };
+
+    expect(describeTileRequest(request, directory, Date.parse(SENT_AT)).name).toBe(expectedName);
+  },
+);
