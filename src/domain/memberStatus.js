@@ -3,13 +3,17 @@ import { formatBusy, getAvailability } from "./members";
 import { UNREACHABLE_LABELS, getUnreachableReason, isReachable } from "./reachability";
 import { formatSince } from "./requestProgress";
 
+const UNREACHABLE_STYLE = { intent: "warning", icon: "warning", labelColor: "warning" };
+
 const findAcknowledgedRequest = (member, openRequests) =>
   openRequests.find(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id);
 
-/** Returns the `label` and the `intent` that are shown beside a person who can be chosen. */
+/** Returns the props of `MemberStatus` for a person who can be chosen. */
 export const getMemberStatus = (member, { openRequests, directory }, now) => {
   const unreachableReason = getUnreachableReason(member, now);
-  if (unreachableReason) return { label: UNREACHABLE_LABELS[unreachableReason], intent: "neutral" };
+  if (unreachableReason) {
+    return { label: UNREACHABLE_LABELS[unreachableReason], ...UNREACHABLE_STYLE };
+  }
   if (getAvailability(member, now) === "busy")
     return { ...AVAILABILITY_STYLES.busy, label: formatBusy(member) };
 

@@ -12,6 +12,7 @@ const ListRow = ({
   leading,
   title,
   subtitle,
+  subtitleColor = "mutedText",
   trailing,
   isDestructive,
   onPress,
@@ -26,7 +27,7 @@ const ListRow = ({
         <ThemedText variant="item" color={isDestructive ? "error" : titleColor}>
           {title}
         </ThemedText>
-        {Boolean(subtitle) && <ThemedText color="mutedText">{subtitle}</ThemedText>}
+        {Boolean(subtitle) && <ThemedText color={subtitleColor}>{subtitle}</ThemedText>}
       </View>
       {trailing === undefined && onPress ? <Icon name="chevron-forward" color="mutedText" /> : trailing}
     </>

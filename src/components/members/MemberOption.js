@@ -23,6 +23,7 @@ const MemberOption = ({ member, status, ...rowProps }) => {
       leading={<MemberAvatar member={member} />}
       title={member.displayName}
       subtitle={email ? `${details}\n${email}` : details}
+      subtitleColor={isStatusBelowName ? status?.labelColor : undefined}
       trailing={status && !isStatusBelowName && <MemberStatus {...status} />}
       {...rowProps}
     />

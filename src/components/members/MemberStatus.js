@@ -4,11 +4,11 @@ import Icon from "../common/Icon";
 import StatusDot from "../common/StatusDot";
 import ThemedText from "../common/ThemedText";
 
-const MemberStatus = ({ label, spokenLabel, intent, icon }) => (
+const MemberStatus = ({ label, spokenLabel, intent, icon, labelColor = "mutedText" }) => (
   <View role={spokenLabel && "img"} aria-label={spokenLabel} style={styles.status}>
     {icon ? <Icon name={icon} size={16} color={intent} /> : <StatusDot intent={intent} />}
     <ThemedText
-      color="mutedText"
+      color={labelColor}
       numberOfLines={2}
       maxFontSizeMultiplier={maxFontScale.compact}
       style={styles.label}
