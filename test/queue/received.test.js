@@ -35,6 +35,16 @@ test("the list puts the longest wait first within one urgency", async () => {
   expect(getTexts(provider.getAllByText(/^Room \d$/))).toEqual(["Room 4", "Room 2"]);
 });
 
+test("an empty list says that no signal can arrive while the device is offline", async () => {
+  const [provider] = await openApps(server, [office.providerB]);
+
+  await provider.device.goOffline();
+
+  expect(
+    await provider.findByText("New signals can’t reach this device until it’s back online."),
+  ).toBeOnTheScreen();
+});
+
 test("the list leaves another member's request out of For me", async () => {
   await office.createRequest();
 

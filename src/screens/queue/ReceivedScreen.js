@@ -8,6 +8,7 @@ import { FLOATING_TOAST_OFFSET } from "../../components/queue/SendButton";
 import RoomBoard, { BOARD_TOAST_OFFSET } from "../../components/rooms/RoomBoard";
 import SetupPrompt from "../../components/settings/SetupPrompt";
 import { useReceivedView } from "../../hooks/queue/useReceivedView";
+import { useIsOffline } from "../../hooks/useConnection";
 import { useIsWideLayout } from "../../hooks/useLayout";
 
 const VIEW_OPTIONS = [
@@ -21,8 +22,11 @@ const EMPTY_MESSAGES = {
   office: "Everyone’s signals will show up here.",
 };
 
+const OFFLINE_MESSAGE = "New signals can’t reach this device until it’s back online.";
+
 const ReceivedScreen = () => {
   const [view, setView] = useReceivedView();
+  const isOffline = useIsOffline();
   const isWideLayout = useIsWideLayout();
 
   const viewSelector = (
@@ -49,7 +53,11 @@ const ReceivedScreen = () => {
           filter={view}
           header={viewSelector}
           emptyState={
-            <EmptyState icon="checkmark-done" title="Nothing waiting" message={EMPTY_MESSAGES[view]}>
+            <EmptyState
+              icon={isOffline ? "cloud-offline" : "checkmark-done"}
+              title="Nothing waiting"
+              message={isOffline ? OFFLINE_MESSAGE : EMPTY_MESSAGES[view]}
+            >
               <SetupPrompt />
             </EmptyState>
           }
