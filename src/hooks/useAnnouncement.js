@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has TalkBack speak `text`, if any. A new screen or step removes the focused control and is otherwise silent. */
+/** Announces `text`, if any, because TalkBack announces nothing when a new screen unmounts the focused control. */
 export const useAnnouncement = (text) => {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text);

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useRuntime } from "./useRuntime";
 
-/** Ends the setup message that a watch shows until the phone app has been opened once. */
+/** Records that the phone app has been launched. Until then, a watch shows its setup message. */
 export const useMarkAppOpened = () => {
   const { watchRelay } = useRuntime();
   useEffect(() => {

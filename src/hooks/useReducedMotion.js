@@ -14,7 +14,7 @@ export const useIsSystemMotionReduced = () => {
   return isEnabled;
 };
 
-/** True when the member's switch or the system's setting asks for it. */
+/** True when reduced motion is enabled in the device's preferences or in the system's settings. */
 export const useIsMotionReduced = () => {
   const isSystemEnabled = useIsSystemMotionReduced();
   const isPrefEnabled = useSessionState((state) => state.devicePrefs.reducedMotion);

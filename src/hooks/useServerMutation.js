@@ -12,7 +12,7 @@ export const useServerMutation = (callServer, { onSuccess, onError } = {}) => {
     },
     onSuccess,
     onError: (error) => {
-      // The lists may be behind the server, or the connection may be gone.
+      // The error can mean stale lists or a lost connection, and a refresh detects both.
       session.refresh();
       onError?.(error);
     },

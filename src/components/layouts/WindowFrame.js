@@ -11,7 +11,7 @@ const WindowFrame = ({ children, ...viewProps }) => {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.window, { paddingLeft: insets.left, paddingRight: insets.right }]} {...viewProps}>
-      {/* Every screen ends in the bottom inset, which the keyboard may cover. */}
+      {/* Every screen has the bottom inset as padding, and the keyboard may cover that padding. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.content}>
         {children}
       </KeyboardAvoidingView>

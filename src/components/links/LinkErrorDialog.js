@@ -9,7 +9,7 @@ const LinkErrorDialog = ({ error, onRetry, onDismiss }) => {
   return (
     <DialogLayout
       title={title}
-      // On a shared device, the queue behind the dialog is a colleague's. `member` is null before the first fetch.
+      // Names the signed-in `member`, because the device can be shared. It is null before the first fetch.
       message={member ? `${message}\n\n${member.displayName} is still signed in here.` : message}
       actions={canRetry && <ActionButton label="Try again" onPress={() => onRetry()} />}
       dismissLabel="Close"

@@ -5,7 +5,7 @@ import RequestActionButton from "./RequestActionButton";
 
 /** The buttons of `actions`, one below the other. The action "done" stands for both answer buttons. */
 const RequestButtons = ({ request, actions }) => (
-  // After "I’ll take it", Done has its position although the card has not moved.
+  // The guard restarts when `actions` change, because Done replaces "I’ll take it" at the same position.
   <PressGuard positionKey={actions.join()} style={styles.buttons}>
     {actions.map((action) =>
       action === "done" ? (

@@ -23,7 +23,7 @@ const SendButton = ({ isCompact }) => {
   const styles = useStyles();
 
   const navigateToSend = () => {
-    // The previous signal's toast, with its Undo, does not belong on the next one's steps.
+    // Removes the previous send's toast, whose Undo would appear to apply to the new draft.
     showToast(null);
     navigation.navigate("Send");
   };

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 import ActionButton from "../common/ActionButton";
 
-/** Leads a new office's admin to the setup checklist. Renders nothing for anyone else. */
+/** A button that navigates to the setup checklist. Renders nothing except for a new office's admin. */
 const SetupPrompt = () => {
   const navigation = useNavigation();
   if (!useSetupProgress().isVisible) return null;

@@ -8,7 +8,7 @@ const REMOVAL_MESSAGE =
 const getName = ({ name, label }) => name ?? label;
 
 /**
- * What the forms of rooms, groups and custom signals share: add or save, delete or archive, and restore.
+ * The shared form logic of rooms, groups and custom signals: add or save, delete or archive, and restore.
  * `item` is undefined for a new one, and once another admin has deleted it; saving then adds it again.
  * `getValues(item)` gives the form's values. `getCreateBody(values, deletedItem)` and `getUpdateBody(changes)`
  * turn them into API fields. `removalWarning` is appended to the confirmation of a deletion.

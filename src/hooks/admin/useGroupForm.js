@@ -6,7 +6,7 @@ import { useDirectory } from "../useSession";
 import { useCatalogForm } from "./useCatalogForm";
 
 // `memberChanges` maps a member's id to true (added) or false (removed). Only these changes are saved, which
-// keeps what another admin changed while the form was open.
+// keeps what another admin changed while the form was mounted.
 const groupSchema = z.object({
   name: createNameSchema("Enter the group’s name"),
   memberChanges: z.record(z.string(), z.boolean()),

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useSession } from "../useSession";
 import { useResultToast } from "./useResultToast";
 
-// The row itself confirms these, and a toast would cover the row below it.
+// The card shows the result of these actions, and a toast would cover the next card.
 const ACTIONS_WITHOUT_TOAST = ["ack", "claim"];
 
 /** Returns a stable `transitionRequest(request, action, payload)` that also shows the result in a toast. */
