@@ -10,6 +10,7 @@ import {
 import { expect, test } from "./support/fixtures";
 import { goOnline } from "./support/goOnline";
 import { createSampleOffice } from "./support/sampleOffice";
+import { waitForServiceWorker } from "./support/serviceWorker";
 
 const SIGNAL_TITLE = "Patient seated · Room 2";
 
@@ -19,10 +20,11 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-/** Resolves when the app has loaded the queue, with the permission for notifications. */
+/** Resolves when the app has loaded the queue and can show notifications. */
 const openNotifyingApp = async (openApp, member = office.providerB) => {
   const app = await openApp({ member, permissions: ["notifications"] });
   await app.page.getByText("Nothing waiting").waitFor();
+  await waitForServiceWorker(app.page);
   return app;
 };
 
