@@ -23,8 +23,8 @@ module.exports = {
     "^react-native-gesture-handler/jest-utils$":
       "<rootDir>/node_modules/react-native-gesture-handler/src/jestUtils",
   },
-  // A file's first render also loads and transforms React Native.
-  testTimeout: 120000,
+  // With an empty Babel cache, the first render also transforms React Native, while two other suites run.
+  testTimeout: 300000,
   maxWorkers: "75%",
   // A worker above this heap size is restarted, and then resolves and reads every module again.
   workerIdleMemoryLimit: "1GB",
