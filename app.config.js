@@ -54,6 +54,7 @@ module.exports = {
     ["./plugins/withBundleInputs", { repositoryPath: "." }],
     "./plugins/withNetworkSecurity",
     "./plugins/withReleaseSigning",
+    "./plugins/withStaleLinkRemoval",
     ["./modules/watch-bridge/plugins/withWatchBridge", { device: "phone" }],
   ],
 };

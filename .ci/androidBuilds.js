@@ -151,6 +151,12 @@ describe("only the phone app", () => {
   });
 });
 
+test("the phone app's activity removes a stale link before expo-linking reads it", () => {
+  const activityPath = path.join(PHONE_DIRECTORY, "android/app/src/main/java/app/roomcue/MainActivity.kt");
+
+  assert.match(fs.readFileSync(activityPath, "utf8"), /intent\.setData\(null\).*super\.onCreate\(/s);
+});
+
 describe("the phone app's network security configuration", () => {
   const readConfiguration = (sourceSet) => {
     const resourceName = apps.phone.application.$["android:networkSecurityConfig"].replace("@", "");
