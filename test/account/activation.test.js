@@ -1,8 +1,16 @@
+import { act } from "@testing-library/react-native";
 import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
 import { findSignInLink } from "../../src/domain/signInLinks";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { createInvite, readCode, restartApp, startSignedOutApp, submitActivationForm } from "./signInSteps";
+import {
+  UNCONFIGURED_PHONE,
+  createInvite,
+  readCode,
+  restartApp,
+  startSignedOutApp,
+  submitActivationForm,
+} from "./signInSteps";
 
 const INVITE_LIFETIME_MS = 7 * 24 * HOUR_MS;
 
@@ -114,4 +122,35 @@ test("an activation's code can be entered after a restart", async () => {
   await app.enterText("6-digit code", await readCode(server, invite.email));
 
   expect(await app.findByText("Nothing waiting")).toBeOnTheScreen();
+});
+
+describe("on an activation's code screen", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await startSignedOutApp(server, {
+      ...UNCONFIGURED_PHONE,
+      serverUrl: server.url,
+      url: invite.activationUrl,
+    });
+    await submitActivationForm(app, invite.email);
+    await app.findByText("Check your email");
+  });
+
+  test("the code can be entered after the same link is followed again", async () => {
+    await act(async () => app.device.links.openUrl(invite.activationUrl));
+
+    await app.enterText("6-digit code", await readCode(server, invite.email));
+
+    expect(await app.findByText("Nothing waiting")).toBeOnTheScreen();
+  });
+
+  test("another server's link discards the stored invite token", async () => {
+    const otherServerUrl = app.device.proxy.url;
+
+    await act(async () => app.device.links.openUrl(`${otherServerUrl}/app/activate#token=abc`));
+    await app.findByText("Is this your office’s address?");
+
+    expect(app.device.runtime.client.signInState.store.getState().codeRequest).toBeNull();
+  });
 });
