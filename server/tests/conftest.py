@@ -10,6 +10,7 @@ from dev.smtp_server import run_smtp_server
 from roomcue.cli import main
 from tests.support.harness import create_harness
 from tests.support.live_server import run_live_server
+from tests.support.office_snapshot import create_office_snapshot, restore_office
 
 settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=list(HealthCheck)
@@ -69,13 +70,19 @@ def run_command(harness, database_url, smtp_server):
     return run_command
 
 
-@pytest.fixture
-async def office(harness):
-    return await harness.create_office()
+@pytest.fixture(scope="session")
+async def office_snapshot(shared_harness):
+    return await create_office_snapshot(shared_harness)
 
 
 @pytest.fixture
-async def other_office(harness):
+async def office(harness, office_snapshot):
+    return await restore_office(harness, office_snapshot)
+
+
+@pytest.fixture
+async def other_office(harness, office):
+    """Depends on `office`, whose members must have the first email domain."""
     return await harness.create_office("Oak Park Vets")
 
 

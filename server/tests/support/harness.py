@@ -21,6 +21,7 @@ from roomcue.members.models import Member
 from roomcue.offices import service as offices
 from roomcue.offices.schemas import OfficeCreate, OfficeUpdate
 from roomcue.offices.transaction import begin_office_transaction
+from roomcue.presence.tracker import PresenceTracker
 from roomcue.realtime.listener import LISTENER_APPLICATION_NAME
 from tests.support.clients import MemberClient, OfficeClient, expect_success, get_invite_token
 
@@ -53,6 +54,7 @@ class Harness:
     async def reset_state(self):
         await self.context.background.drain_tasks(timeout_seconds=0.1)
         self.clock.set_time(START_TIME)
+        self.context.presence = PresenceTracker(self.clock)
         self.context.mailer = Mailbox()
         self.context.push_gateway = FakePushGateway()
         async with self.context.engine.begin() as connection:
