@@ -13,7 +13,7 @@ const WatchSetupSteps = ({ currentIndex }) => (
   <ListSection title="Set up">
     {STEPS.map(({ title, help }, index) => {
       const isDone = index < currentIndex;
-      const avatarProps = isDone ? { icon: "checkmark", intent: "success" } : { name: String(index + 1) };
+      const avatarProps = isDone ? { icon: "checkmark", intent: "success" } : { initials: String(index + 1) };
       return (
         <ListRow
           key={title}
