@@ -1,15 +1,17 @@
 /**
- * Merges two lists by `id`; the higher `version` wins, whatever the order of arrival.
- * Unchanged items keep their identity, and so does the list, so their rows do not render again.
+ * Merges two lists by `id`, and keeps the higher `version` whatever the order of arrival.
+ * Unchanged items keep their identity, and so does an unchanged list, so their rows do not render again.
  */
 export const mergeByVersion = (currentItems, incomingItems) => {
-  const itemsById = new Map(currentItems.map((item) => [item.id, item]));
+  const items = [...currentItems];
   let hasChanged = false;
+  // `incomingItems` is usually one recent item, so a search from the end is faster than building an index.
   for (const item of incomingItems) {
-    const currentItem = itemsById.get(item.id);
-    if (currentItem && currentItem.version >= item.version) continue;
-    itemsById.set(item.id, item);
+    const index = items.findLastIndex(({ id }) => id === item.id);
+    if (index !== -1 && items[index].version >= item.version) continue;
+    if (index === -1) items.push(item);
+    else items[index] = item;
     hasChanged = true;
   }
-  return hasChanged ? [...itemsById.values()] : currentItems;
+  return hasChanged ? items : currentItems;
 };

@@ -46,21 +46,20 @@ const getTransitionChanges = (request, { action, payload, queuedAt }, member, di
  */
 export const applyOutboxToRequests = (cachedRequests, entries, member, directory, isPending) => {
   if (entries.length === 0) return cachedRequests;
-  const cachedRequestsByClientId = new Map(cachedRequests.map((request) => [request.clientId, request]));
-  const requestsByClientId = new Map(cachedRequestsByClientId);
+  const changedClientIds = new Set(entries.map(({ request }) => request?.clientId));
+  const isChanged = ({ clientId }) => changedClientIds.has(clientId);
+  const confirmedRequests = new Map(
+    cachedRequests.filter(isChanged).map((request) => [request.clientId, request]),
+  );
+  const displayedRequests = new Map(confirmedRequests);
 
   const setUnconfirmedRequest = (request) => {
-    const confirmedRequest = cachedRequestsByClientId.get(request.clientId);
-    requestsByClientId.set(request.clientId, {
-      ...request,
-      isUnconfirmed: true,
-      isPending,
-      confirmedRequest,
-    });
+    const confirmedRequest = confirmedRequests.get(request.clientId);
+    displayedRequests.set(request.clientId, { ...request, isUnconfirmed: true, isPending, confirmedRequest });
   };
 
   for (const entry of entries) {
-    const request = requestsByClientId.get(entry.request?.clientId);
+    const request = displayedRequests.get(entry.request?.clientId);
     if (entry.kind === "send" && !request) {
       setUnconfirmedRequest(createUnsentRequest(entry, member, directory));
     }
@@ -69,7 +68,7 @@ export const applyOutboxToRequests = (cachedRequests, entries, member, directory
       if (changes) setUnconfirmedRequest({ ...request, ...changes });
     }
   }
-  return [...requestsByClientId.values()];
+  return [...cachedRequests.filter((request) => !isChanged(request)), ...displayedRequests.values()];
 };
 
 const applyChanges = (value, entries) =>

@@ -62,7 +62,7 @@ export const planRequestAlerts = (context) => {
 
   const records = {};
   // The server can still reject an unconfirmed action, and the request must not sound again if it does.
-  for (const { clientId, isUnconfirmed } of state.requests) {
+  for (const { clientId, isUnconfirmed } of state.openRequests) {
     if (isUnconfirmed && history.requests[clientId]) records[clientId] = history.requests[clientId];
   }
   for (const { request, record } of plans) records[request.clientId] = record;
