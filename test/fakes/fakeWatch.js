@@ -16,7 +16,7 @@ const parseMessage = (text) => {
  * An in-memory watch with a clock of its own, on a link that a test can break. `messages` records every message
  * of either device. The response to a notification update has no `type` and is recorded as "systemState".
  */
-export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) => {
+export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled, unrecordedTypes = [] } = {}) => {
   const scheduler = createFakeScheduler({ clockErrorMs });
   const messages = [];
   const holdRules = [];
@@ -24,7 +24,7 @@ export const createFakeWatch = ({ clockErrorMs, areNotificationsEnabled } = {}) 
 
   const transmit = (text, deliver) => {
     const message = parseMessage(text);
-    messages.push(message);
+    if (!unrecordedTypes.includes(message.type)) messages.push(message);
     if (droppedTypes.includes(message.type) || Buffer.byteLength(text) > MAX_DATA_LAYER_BYTES) return;
     const ruleIndex = holdRules.findIndex(({ type }) => type === message.type);
     if (ruleIndex === -1) deliver();

@@ -1,7 +1,21 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { describeDelivery } from "../../src/domain/delivery";
+import { createFakeStorage } from "../fakes/fakeStorage";
 import { startDevice } from "../support/device";
 import { startPhoneAndWatch } from "../support/watch";
 import { startFreezableProxy } from "./freezableProxy";
+
+const WRITE_LATENCY_MS = 50;
+
+/** Each write takes time, as on a phone, so that events and faults also occur during a write. */
+const createSlowStorage = () => {
+  const storage = createFakeStorage();
+  const setItem = async (key, value) => {
+    await sleep(WRITE_LATENCY_MS);
+    await storage.setItem(key, value);
+  };
+  return { ...storage, setItem };
+};
 
 /** Appends a `{ requestId, responseTime }` to `receiptCalls` for each receipt that `session` posts. */
 const recordReceiptCalls = ({ httpClient }, receiptCalls) => {
@@ -19,9 +33,12 @@ const recordReceiptCalls = ({ httpClient }, receiptCalls) => {
 /** Starts one phone, with or without a watch, and records what it sends and what it shows its member. */
 export const startActor = async (server, member, hasWatch) => {
   const serverProxy = await startFreezableProxy(server.port);
+  const phoneOptions = { member, storage: createSlowStorage() };
+  // A full run's snapshots would take gigabytes of memory.
+  const watchOptions = { unrecordedTypes: ["snapshot"] };
   const { phone, watch } = hasWatch
-    ? await startPhoneAndWatch(serverProxy, { member })
-    : { phone: await startDevice(serverProxy, { member }), watch: null };
+    ? await startPhoneAndWatch(serverProxy, { ...phoneOptions, watchOptions })
+    : { phone: await startDevice(serverProxy, phoneOptions), watch: null };
   // The outbox keeps only its latest results.
   const results = new Map();
   const toastClientIds = new Set();
