@@ -34,7 +34,8 @@ export const createRejectionAlerts = ({ session, device, postNotification }) => 
     const clientIds = results.map(({ clientId }) => clientId);
     const notification = createRejectionNotification(id, results, state);
     const restrictions = await postNotification({ ...notification, alertKey: clientIds.join() });
-    if (isOutputBlocked("display", restrictions)) return;
+    // The response to a post can show that the watch is not worn, which makes the phone the reporter.
+    if (isOutputBlocked("display", restrictions) || !results.some(device.shouldReportRejection)) return;
     notificationCount += 1;
     await Promise.all(clientIds.map((clientId) => session.markResultReported(clientId)));
   };

@@ -33,12 +33,11 @@ export const createWatchAlerts = ({ getSession, relayStore, adapters, sendUpdate
     };
   };
 
-  /** Whether a notification that is posted now appears on the watch. */
+  /** Whether a notification that is posted now appears on a watch that the member is wearing. */
   const canNotify = () => {
     const { session, isReachable, areNotificationsEnabled } = getWatchState();
-    return (
-      session !== null && isReachable && areNotificationsEnabled && session.store.getState().watchPrefs.notify
-    );
+    if (!session || !isReachable || !relayStore.getState().isWorn) return false;
+    return areNotificationsEnabled && session.store.getState().watchPrefs.notify;
   };
 
   /** Whether an `OutboxResult` belongs to a tap on the watch whose response has already been sent. */

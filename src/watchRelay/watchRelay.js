@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import { createButtonGuard } from "../alerts/buttonGuard";
 import { serializeTask } from "../sync/serializeTask";
 import { WATCH_REQUEST_TIMEOUT_MS } from "../watchProtocol/constants";
@@ -16,13 +17,14 @@ const INCOMPATIBLE_RESPONSE = { type: "incompatible", text: "Update Roomcue on y
 /**
  * The phone's side of the watch: responds to its requests, and sends it snapshots and notifications. It does
  * nothing when `adapters.watchBridge` is null. Its store holds the watch's `peerStatus`, whether the watch
- * app may post notifications, and the `awaitedTaps`, whose responses have not been sent yet.
+ * app may post notifications, whether it `isWorn`, and the `awaitedTaps`, which have no response yet.
  */
 export const createWatchRelay = ({ client, adapters }) => {
   const { watchBridge: bridge, scheduler, createId, logError } = adapters;
   const store = createStore(() => ({
     peerStatus: "disconnected",
     areNotificationsEnabled: true,
+    isWorn: true,
     awaitedTaps: [],
   }));
   const appOpenedFlag = createAppOpenedFlag(adapters);
@@ -64,14 +66,16 @@ export const createWatchRelay = ({ client, adapters }) => {
     }
   });
 
+  const recordSystemState = ({ areNotificationsEnabled, isCharging, isLocked }) => {
+    const state = { ...store.getState(), areNotificationsEnabled, isWorn: !isCharging && !isLocked };
+    if (!shallow(state, store.getState())) store.setState(state);
+  };
+
   const sendUpdate = async (update) => {
     const text = encodeVersionedMessage("notifications", update);
     // The bridge holds a wake lock until the response or the timeout.
     const systemState = parseSystemState(await bridge.sendRequest(text, WATCH_REQUEST_TIMEOUT_MS));
-    const { areNotificationsEnabled } = systemState;
-    if (areNotificationsEnabled !== store.getState().areNotificationsEnabled) {
-      store.setState({ areNotificationsEnabled });
-    }
+    recordSystemState(systemState);
     return systemState;
   };
 
@@ -80,11 +84,11 @@ export const createWatchRelay = ({ client, adapters }) => {
 
   const updateWatch = () => Promise.all([pushSnapshot(), alerts.update()]);
 
-  const handleSync = ({ areNotificationsEnabled, isCharging, isLocked }) => {
-    store.setState({ areNotificationsEnabled });
+  const handleSync = (message) => {
+    recordSystemState(message);
     peerMonitor.refresh();
     const content = getSnapshotContent();
-    if (content.queue && !isCharging && !isLocked) alerts.recordShownRows(content.queue.rows);
+    if (content.queue && store.getState().isWorn) alerts.recordShownRows(content.queue.rows);
     return encodeVersionedMessage("snapshot", { ...content, rejections: alerts.takeUnreportedRejections() });
   };
 

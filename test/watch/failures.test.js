@@ -179,6 +179,7 @@ describe("after taps on two notifications out of range", () => {
 
 describe.each([
   ["has left range", ({ watch }) => watch.setPeerStatus("disconnected")],
+  ["is on its charger", ({ watch }) => watch.tray.store.setState({ isCharging: true })],
   ["has notifications off", ({ phone }) => phone.getSession().updateWatchPrefs({ notify: false })],
 ])("with a Pending tap from a watch that %s", (_, disableWatchAlerts) => {
   let devices;
