@@ -1,7 +1,7 @@
 """Endpoints through which the app's tests arrange offices, presence, time and push delivery."""
 
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter
 from pydantic import AwareDatetime
@@ -37,6 +37,10 @@ class OfficeFixture(ResponseModel):
     sessions: list[SessionResponse]
 
 
+class ProvidersFixtureCreate(ApiModel):
+    display_names: list[Name]
+
+
 class SessionFixtureCreate(ApiModel):
     member_id: UUID
 
@@ -66,6 +70,24 @@ async def _get_member(context: AppContext, member_id: UUID) -> Member:
     if member is None:
         raise build_reference_error("memberId", member_id)
     return member
+
+
+async def _insert_providers(context: AppContext, office_id: UUID, display_names: list[str]) -> None:
+    """Insert providers without sessions. Signing in hundreds would exceed the call's deadline."""
+    async with begin_office_transaction(context, office_id) as transaction:
+        transaction.session.add_all(
+            Member(
+                office_id=office_id,
+                email=f"{uuid4().hex}@example.com",
+                display_name=display_name,
+                role="provider",
+                is_provider=True,
+                is_signed_in=True,
+                last_active_at=transaction.now,
+                version=transaction.version,
+            )
+            for display_name in display_names
+        )
 
 
 async def _delete_all_rows(context: AppContext) -> None:
@@ -99,6 +121,12 @@ def create_fixture_router(
     async def update_office(office_id: PathId, body: OfficeUpdate, context: Context) -> Office:
         async with begin_office_transaction(context, office_id) as transaction:
             return await offices.update_office(transaction, body)
+
+    @router.post("/offices/{id}/providers", status_code=204)
+    async def add_providers(
+        office_id: PathId, body: ProvidersFixtureCreate, context: Context
+    ) -> None:
+        await _insert_providers(context, office_id, body.display_names)
 
     @router.post("/sessions", status_code=201)
     async def create_session(body: SessionFixtureCreate, context: Context) -> SessionResponse:

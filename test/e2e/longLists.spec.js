@@ -8,11 +8,11 @@ const MAX_RENDERED_COUNT = 100;
 let office;
 
 test.beforeAll(async ({ server }) => {
-  const members = Array.from({ length: OFFICE_ITEM_LIMIT }, (_, index) => ({
-    displayName: `Member ${index + 1}`,
-    role: index === 0 ? "admin" : "provider",
-  }));
-  office = await createOffice(server, { members });
+  const displayNames = Array.from({ length: OFFICE_ITEM_LIMIT }, (_, index) => `Member ${index + 1}`);
+  office = await createOffice(server);
+  await server.httpClient.post(`/fixtures/offices/${office.id}/providers`, {
+    displayNames: displayNames.slice(office.members.length),
+  });
   // The office starts with two rooms.
   for (let number = 3; number <= OFFICE_ITEM_LIMIT; number += 1) {
     await office.admin.httpClient.post("/rooms", { name: `Exam ${number}` });
