@@ -1,16 +1,17 @@
-import memoizeOne from "memoize-one";
 import { getTargetableMembers } from "./members";
 
 const getNameKey = ({ displayName }) => displayName.normalize().toLowerCase();
 
-// Memoized, because each row of a list of people calls it.
-const countMembersByNameKey = memoizeOne((directory) => {
+const countMembersByNameKey = (directory) => {
   const counts = new Map();
   for (const nameKey of getTargetableMembers(directory).map(getNameKey)) {
     counts.set(nameKey, (counts.get(nameKey) ?? 0) + 1);
   }
   return counts;
-});
+};
+
+// A cache, because each row of a list of people needs the counts.
+const countsByDirectory = new WeakMap();
 
 /**
  * Returns the email address of `person` if another active member has the same name, and otherwise null.
@@ -18,5 +19,6 @@ const countMembersByNameKey = memoizeOne((directory) => {
  */
 export const getDistinguishingEmail = (person, { directory, member }) => {
   if (member.roomId) return null;
-  return countMembersByNameKey(directory).get(getNameKey(person)) > 1 ? person.email : null;
+  if (!countsByDirectory.has(directory)) countsByDirectory.set(directory, countMembersByNameKey(directory));
+  return countsByDirectory.get(directory).get(getNameKey(person)) > 1 ? person.email : null;
 };
