@@ -53,7 +53,7 @@ export const useRowPositions = (keys) => {
     positionKeys.push(`${index}/${offset}/${height}`);
     offset += height;
   }
-  return { positionKeys, recordLayout };
+  return { positionKeys, heightsByKey, recordLayout };
 };
 
 const pickKeys = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));

@@ -24,7 +24,10 @@ const listRows = (sections) =>
 const RequestCollection = ({ sections, header, emptyState }) => {
   const Layout = useIsWideLayout() ? RequestGrid : RequestList;
   const rows = listRows(sections);
-  const { positionKeys, recordLayout } = useRowPositions([HEADER_KEY, ...rows.map(({ key }) => key)]);
+  const { positionKeys, heightsByKey, recordLayout } = useRowPositions([
+    HEADER_KEY,
+    ...rows.map(({ key }) => key),
+  ]);
   const [, ...rowPositionKeys] = positionKeys;
   const { isNearEnd, scrollProps } = useScrollEnd(SEND_BUTTON_MARGIN);
 
@@ -45,6 +48,7 @@ const RequestCollection = ({ sections, header, emptyState }) => {
     <>
       <Layout
         rows={rows}
+        heightsByKey={heightsByKey}
         renderRow={renderRow}
         header={<View onLayout={(event) => recordLayout(HEADER_KEY, event)}>{header}</View>}
         emptyState={emptyState}

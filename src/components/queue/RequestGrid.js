@@ -8,17 +8,29 @@ const OVERSCAN_ROW_COUNT = 1;
 
 const countRows = (height) => Math.ceil(height / MIN_ROW_HEIGHT);
 
+/** Returns how many of `rows` fill `height` of the grid. A row that is not measured yet has `MIN_ROW_HEIGHT`. */
+const countCellsInHeight = (rows, heightsByKey, columnCount, height) => {
+  let filledHeight = 0;
+  for (const [index, { key }] of rows.entries()) {
+    if (filledHeight >= height) return index;
+    filledHeight += (heightsByKey[key] ?? MIN_ROW_HEIGHT) / columnCount;
+  }
+  return rows.length;
+};
+
 /**
  * The wide layout of a `RequestCollection`. Cards wrap in one container, because a `FlatList` with columns
  * remounts every card that changes its row, which drops the keyboard focus. Cards below the viewport are not
  * rendered.
  */
-const RequestGrid = ({ rows, renderRow, header, emptyState, scrollProps }) => {
+const RequestGrid = ({ rows, heightsByKey, renderRow, header, emptyState, scrollProps }) => {
   const { fontScale } = useWindowDimensions();
   const [columnCount, setColumnCount] = useState(2);
   const [viewportRowCount, setViewportRowCount] = useState(6);
   const [scrolledRowCount, setScrolledRowCount] = useState(0);
-  const renderedCount = columnCount * (scrolledRowCount + viewportRowCount + OVERSCAN_ROW_COUNT);
+  const viewportBottom = (scrolledRowCount + viewportRowCount) * MIN_ROW_HEIGHT;
+  const renderedCount =
+    countCellsInHeight(rows, heightsByKey, columnCount, viewportBottom) + columnCount * OVERSCAN_ROW_COUNT;
   const cellStyle = [styles.cell, { width: `${100 / columnCount}%`, minHeight: MIN_ROW_HEIGHT }];
 
   const handleLayout = (event) => {
