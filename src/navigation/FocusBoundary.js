@@ -1,12 +1,18 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 /** Removes a mounted but unfocused screen from the tab order. */
-const FocusBoundary = ({ children }) => (
-  <View inert={!useIsFocused()} style={styles.screen}>
-    {children}
-  </View>
-);
+const FocusBoundary = ({ children }) => {
+  const isFocused = useIsFocused();
+  // A browser restyles every descendant for `inert`, which must not delay the next screen's first frame.
+  const wasFocused = useDeferredValue(isFocused);
+  return (
+    <View inert={!isFocused && !wasFocused} style={styles.screen}>
+      {children}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },

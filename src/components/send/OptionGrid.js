@@ -12,6 +12,7 @@ import { contentStyle } from "../layouts/ScreenLayout";
 
 const CELL_PADDING = 5;
 const WIDE_CONTENT_WIDTH = 1120;
+const VIEWPORT_ROW_COUNT = 8;
 
 const createRows = (sections, columnCount) =>
   sections.flatMap(({ title, options }) =>
@@ -23,6 +24,14 @@ const createRows = (sections, columnCount) =>
   );
 
 const getEnabledIds = ({ options }) => options.filter(({ isDisabled }) => !isDisabled).map(({ id }) => id);
+
+/** The first render fills the viewport, and extends to a nearby `selectedId`, which gets the focus on mount. */
+const countInitialRows = (rows, selectedId) => {
+  const selectedIndex = rows
+    .slice(0, VIRTUALIZED_FORM_PROPS.initialNumToRender)
+    .findIndex((row) => getEnabledIds(row).includes(selectedId));
+  return Math.max(VIEWPORT_ROW_COUNT, selectedIndex + 1);
+};
 
 /**
  * A virtualized grid of choices that is one tab stop. A section is `{ title, options }`, and an option has an `id`
@@ -58,6 +67,7 @@ const OptionGrid = ({ sections, columnCount, selectedId, header, renderOption, .
   return (
     <FlatList
       {...VIRTUALIZED_FORM_PROPS}
+      initialNumToRender={countInitialRows(rows, selectedId)}
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
