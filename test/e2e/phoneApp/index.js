@@ -12,7 +12,8 @@ import { createFakeNotifier, createFakeRestrictions } from "../../fakes/fakeAler
 const adapters = createPlatformAdapters({ logError: logToConsole });
 const alertRestrictions = createFakeRestrictions();
 const watch = createMemoryWatch({ ...adapters, areNotificationsEnabled: false });
-window.phone = { alertRestrictions, watch };
+const linkEvents = createEmitter();
+window.phone = { alertRestrictions, linkEvents, watch };
 
 const runtime = createRuntime({
   ...adapters,
@@ -22,6 +23,7 @@ const runtime = createRuntime({
   notifier: createFakeNotifier(),
   notificationResponses: createEmitter(),
   alertRestrictions,
+  links: { ...adapters.links, subscribe: linkEvents.subscribe },
   page: null,
   webExport: null,
   watchBridge: watch.watchBridge,

@@ -91,5 +91,6 @@ test("Watch settings when the watch lacks the app", async ({ openApp }) => {
   await clickButtons(page, /^Watch/);
 
   await expect(page.getByText("it needs its own Roomcue app")).toBeVisible();
+  await expect(page.getByText(/^\d$/)).toHaveText(["2", "3"]);
   await checkScreen(page, "phone-watch-missing-app");
 });

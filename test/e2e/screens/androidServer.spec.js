@@ -43,6 +43,19 @@ test("a link to another server asks for confirmation", async ({ openApp }) => {
   await checkScreen(page, "phone-link-server");
 });
 
+test("a link to another server asks for confirmation on a signed-in phone", async ({ server, openApp }) => {
+  const { staff } = await createSampleOffice(server);
+  const { page } = await openApp({ member: staff });
+  await page.getByText("Nothing waiting").waitFor();
+
+  await page.evaluate(() =>
+    window.phone.linkEvents.emit("https://roomcue.oakroad.example/app/activate#token=abc"),
+  );
+
+  await expect(page.getByText("This link leads to roomcue.oakroad.example")).toBeVisible();
+  await checkScreen(page, "phone-signed-in-link-server");
+});
+
 test("Settings offers a newer app", async ({ server, openApp }) => {
   const page = await startOutdatedApp({ server, openApp }, "1.0.0");
 

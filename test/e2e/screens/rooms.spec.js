@@ -48,6 +48,24 @@ for (const layout of ["phone", "computer"]) {
   });
 }
 
+test("the title is not truncated on a zoomed phone", async ({ showRoomBoard }) => {
+  const { page } = await showRoomBoard(ZOOMED_PHONE);
+
+  const title = page.getByRole("heading", { name: "Received" });
+
+  expect(await title.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+});
+
+test("the room screen on a tablet", async ({ office, showRoomBoard }) => {
+  await office.fillRooms();
+  const { page } = await showRoomBoard({ viewport: { width: 960, height: 600 } });
+
+  await clickButtons(page, /^Op 8/);
+
+  await expect(page.getByRole("heading", { name: "In this room" })).toBeVisible();
+  await checkScreen(page, "room-screen-tablet");
+});
+
 test("the room screen with long names and no request", async ({ office, showRoomBoard }) => {
   await setLongNames(office);
   const { page } = await showRoomBoard();
