@@ -50,5 +50,6 @@ export const getUnattendedReason = (request, directory, now) => {
     const [member] = awaitedMembers;
     return member.id === request.releasedById ? "returned" : getUnreachableReason(member, now);
   }
-  return awaitedMembers.some((member) => isReachable(member, now)) ? null : "nobody";
+  const canAnswer = (member) => member.id !== request.releasedById && isReachable(member, now);
+  return awaitedMembers.some(canAnswer) ? null : "nobody";
 };

@@ -7,6 +7,7 @@ const OFFER = { ...NEXT_AVAILABLE_TARGET, candidateId: "other", recipientIds: ["
 
 test.each([
   ["is in its group", null, {}],
+  ["is in its group and returned it", "nobody", { releasedById: "me" }],
   ["is its next candidate", null, OFFER],
   [
     "changed its room and is its next candidate",
