@@ -26,6 +26,6 @@ module.exports = {
   // With an empty Babel cache, the first render also transforms React Native, while two other suites run.
   testTimeout: 300000,
   maxWorkers: "75%",
-  // A worker above this heap size is restarted, and then resolves and reads every module again.
-  workerIdleMemoryLimit: "1GB",
+  // A worker's exit time grows with its heap, and Jest warns of a leak when it exceeds 500 ms.
+  workerIdleMemoryLimit: "500MB",
 };
