@@ -62,8 +62,8 @@ describe.each([12, 60, 500])("with %i rooms", (roomCount) => {
 
     expect(getRenderedTexts().filter((text) => !TIMER_PATTERN.test(text))).toEqual([
       "Provider C",
-      "Busy",
       "2 waiting",
+      "Busy",
     ]);
   });
 });
