@@ -1,9 +1,15 @@
-import asyncio
+from contextlib import AsyncExitStack
 
 from roomcue.push.socket_gateway import SocketPushGateway
 from tests.support.clients import get_error
 from tests.support.harness import wait_until
 from tests.support.live_server import run_live_server
+
+
+async def fill_connection_pool(engine):
+    async with AsyncExitStack() as stack:
+        while engine.pool.checkedout() < engine.pool.size():
+            await stack.enter_async_context(engine.connect())
 
 
 async def test_calls_report_unreachable_database(office, proxy, proxied_staff):
@@ -82,8 +88,8 @@ async def test_pushes_resume_while_idle_connections_fill_connection_limit(
     context = proxied_server.harness.context
     context.push_gateway = SocketPushGateway(context.autocommit_engine)
     old_socket = await proxied_server.connect_socket(first_provider)
-    await asyncio.gather(*(proxied_staff.get("/health") for _ in range(5)))
-    proxy.reject_new_connections()
+    await fill_connection_pool(context.autocommit_engine)
+    proxy.connection_limit = proxy.count_connections()
     await harness.terminate_listen_connections()
 
     socket = await proxied_server.reconnect_socket(old_socket, first_provider)

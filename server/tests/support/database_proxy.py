@@ -1,6 +1,7 @@
 """A loopback TCP proxy that injects database faults without changing PostgreSQL."""
 
 import asyncio
+import math
 from contextlib import closing, suppress
 
 import psycopg
@@ -43,6 +44,8 @@ class DatabaseProxy:
             self._target = connection.info.host, connection.info.port
         self._port = find_free_port()
         self._connections = []
+        # Acts as the connection limit of a PostgreSQL role.
+        self.connection_limit = math.inf
         self.freezes_new_connections = False
         # Applies to the connections that are made afterwards.
         self.drops_notifications = False
@@ -53,12 +56,11 @@ class DatabaseProxy:
     async def start_forwarding(self):
         self._server = await asyncio.start_server(self._handle_client, LOOPBACK_HOST, self._port)
 
-    def reject_new_connections(self):
-        """Act as PostgreSQL does when the role has reached its connection limit."""
-        self._server.close()
+    def count_connections(self):
+        return sum(not connection.client_writer.is_closing() for connection in self._connections)
 
     def stop_forwarding(self):
-        self.reject_new_connections()
+        self._server.close()
         for connection in self._connections:
             connection.client_writer.close()
 
@@ -72,6 +74,9 @@ class DatabaseProxy:
             connection.is_frozen = True
 
     async def _handle_client(self, client_reader, client_writer):
+        if self.count_connections() >= self.connection_limit:
+            client_writer.close()
+            return
         connection = ProxiedConnection(
             client_writer,
             is_frozen=self.freezes_new_connections,
