@@ -16,6 +16,8 @@ const generateServiceWorker = async (exportDirectory) => {
     maximumFileSizeToCacheInBytes: MAX_FILE_SIZE_BYTES,
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     navigateFallback: "index.html",
+    // As on the server, a path with a file extension is not a route of the app.
+    navigateFallbackDenylist: [/^[^?]*\.\w+(\?|$)/],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     skipWaiting: true,

@@ -100,7 +100,13 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
     // The top border is drawn behind the status bar, whose icons are white.
-    rail: { width: size.rail, borderTopColor: colors.titleBar, backgroundColor: colors.surface },
+    rail: {
+      width: size.rail,
+      borderRightWidth: 1,
+      borderRightColor: colors.divider,
+      borderTopColor: colors.titleBar,
+      backgroundColor: colors.surface,
+    },
     logo: { alignItems: "center", paddingVertical: 12 },
     barTabs: { flexDirection: "row" },
     tab: { minHeight: 64, alignItems: "center", justifyContent: "center", gap: 2 },

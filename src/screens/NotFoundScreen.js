@@ -11,7 +11,7 @@ const NotFoundScreen = () => {
       <EmptyState
         icon="compass"
         title="Nothing at this address"
-        message="It may have been removed, or it isn’t available to you."
+        message="What was here may have been removed, or it isn’t available to this account."
       >
         <ActionButton label="Go back" variant="outlined" onPress={navigation.goBack} />
       </EmptyState>

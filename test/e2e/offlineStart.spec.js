@@ -67,6 +67,20 @@ test("On my way with no tab and no server goes out when the server is back", asy
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });
 
+test("a reconnection registers a missing service worker again", async ({ openApp }) => {
+  const { page, proxy } = await openCachedApp(openApp);
+  proxy.setOnline(false);
+  await expect(page).toHaveTitle(/^Offline/);
+  // A failed first installation also leaves the page without a registration.
+  await page.evaluate(async () => (await navigator.serviceWorker.ready).unregister());
+
+  await goOnline(page, proxy);
+
+  const getWorkerState = () =>
+    page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
+  await expect.poll(getWorkerState).toBe("activated");
+});
+
 test("the service worker caches nothing but files of the export", async ({ openApp }) => {
   await office.createRequest({ note: "Bring the chart" });
   const { page } = await openCachedApp(openApp);
