@@ -1,7 +1,3 @@
-const path = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
+const createMetroConfig = require("../scripts/createMetroConfig");
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, "..")];
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

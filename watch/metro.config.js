@@ -1,4 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
+const createMetroConfig = require("../scripts/createMetroConfig");
 
-// The watch app also imports parts of the phone app's `src/`, and the bridge module.
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [require("node:path").dirname(__dirname)] };
+module.exports = createMetroConfig(__dirname);

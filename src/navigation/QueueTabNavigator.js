@@ -4,7 +4,7 @@ import SentScreen from "../screens/queue/SentScreen";
 import SettingsScreen from "../screens/settings/SettingsScreen";
 import TabNavigator from "./TabNavigator";
 
-const SCREENS = { Received: ReceivedScreen, Sent: SentScreen, Settings: SettingsScreen };
+const SCREENS = { Received: () => ReceivedScreen, Sent: () => SentScreen, Settings: () => SettingsScreen };
 
 export const QUEUE_TAB_NAMES = Object.keys(SCREENS);
 

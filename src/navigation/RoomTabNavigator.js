@@ -6,7 +6,11 @@ import RoomScreen from "../screens/rooms/RoomScreen";
 import RoomSettingsScreen from "../screens/rooms/RoomSettingsScreen";
 import TabNavigator from "./TabNavigator";
 
-const SCREENS = { Room: RoomScreen, RoomBoard: RoomBoardScreen, Settings: RoomSettingsScreen };
+const SCREENS = {
+  Room: () => RoomScreen,
+  RoomBoard: () => RoomBoardScreen,
+  Settings: () => RoomSettingsScreen,
+};
 
 export const ROOM_TAB_NAMES = Object.keys(SCREENS);
 

@@ -8,8 +8,9 @@ import { renderFocusBoundary } from "./FocusBoundary";
 const Stack = createStackNavigator();
 
 /**
- * A navigation container with one stack. `screens` maps route names to components, and the first is the initial
- * route. `layout` and `screenLayout` are those of the stack's navigator.
+ * A navigation container with one stack. `screens` maps each route name to a function that returns its component,
+ * so that a screen's modules are evaluated when it is first shown. The first is the initial route.
+ * `layout` and `screenLayout` are those of the stack's navigator.
  */
 const ScreenStack = ({
   screens,
@@ -45,8 +46,8 @@ const ScreenStack = ({
           cardStyle: styles.card,
         }}
       >
-        {Object.entries(screens).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(screens).map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -2,6 +2,7 @@ import { useNavigationContainerRef } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useAlertSetup } from "../hooks/alerts/useAlertSetup";
 import { useNotificationNavigation } from "../hooks/alerts/useNotificationNavigation";
+import { useUnloadWarning } from "../hooks/browser/useUnloadWarning";
 import { useExportCheck } from "../hooks/browser/useWebExport";
 import { useIsMotionReduced } from "../hooks/useReducedMotion";
 import { useRuntime } from "../hooks/useRuntime";
@@ -28,23 +29,23 @@ import StackFrame from "./StackFrame";
 import { useInitialAddress } from "./useInitialAddress";
 
 const SHARED_SCREENS = {
-  Send: SendScreen,
-  RequestDetail: RequestDetailScreen,
-  Handover: HandoverScreen,
-  RoomChange: RoomChangeScreen,
-  NotFound: NotFoundScreen,
+  Send: () => SendScreen,
+  RequestDetail: () => RequestDetailScreen,
+  Handover: () => HandoverScreen,
+  RoomChange: () => RoomChangeScreen,
+  NotFound: () => NotFoundScreen,
 };
 
-const ROOM_COMPUTER_SCREENS = { Queue: RoomTabNavigator, ...SHARED_SCREENS };
+const ROOM_COMPUTER_SCREENS = { Queue: () => RoomTabNavigator, ...SHARED_SCREENS };
 
 const MEMBER_SCREENS = {
-  Queue: QueueTabNavigator,
+  Queue: () => QueueTabNavigator,
   ...SHARED_SCREENS,
-  Room: RoomScreen,
-  HandoverQuestion: HandoverQuestionScreen,
-  Account: AccountScreen,
-  DeviceAlerts: DeviceAlertsScreen,
-  WatchSettings: WatchSettingsScreen,
+  Room: () => RoomScreen,
+  HandoverQuestion: () => HandoverQuestionScreen,
+  Account: () => AccountScreen,
+  DeviceAlerts: () => DeviceAlertsScreen,
+  WatchSettings: () => WatchSettingsScreen,
 };
 
 const getScreens = ({ member }) => {
@@ -73,6 +74,10 @@ const SignedInNavigator = () => {
   const isMotionReduced = useIsMotionReduced();
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const hasUnsavedActions = useSessionState(
+    (state) => state.hasUnsavedData && state.outboxEntries.length > 0,
+  );
+  useUnloadWarning(hasUnsavedActions);
   useExportCheck();
   useAlertSetup(isReady);
   useInitialAddress({ navigationRef, isReady, linking, tabNames });

@@ -16,15 +16,15 @@ import WelcomeScreen from "../screens/auth/WelcomeScreen";
 import ScreenStack from "./ScreenStack";
 
 const SCREENS = {
-  Welcome: WelcomeScreen,
-  ServerAddress: ServerAddressScreen,
-  LinkServer: LinkServerScreen,
-  PasteLink: PasteLinkScreen,
-  DamagedLink: DamagedLinkScreen,
-  SignIn: SignInScreen,
-  Activation: ActivationScreen,
-  CodeEntry: CodeEntryScreen,
-  Pairing: PairingScreen,
+  Welcome: () => WelcomeScreen,
+  ServerAddress: () => ServerAddressScreen,
+  LinkServer: () => LinkServerScreen,
+  PasteLink: () => PasteLinkScreen,
+  DamagedLink: () => DamagedLinkScreen,
+  SignIn: () => SignInScreen,
+  Activation: () => ActivationScreen,
+  CodeEntry: () => CodeEntryScreen,
+  Pairing: () => PairingScreen,
 };
 
 const createNavigationState = (route) => ({ routes: [{ name: "Welcome" }, route] });

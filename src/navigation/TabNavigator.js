@@ -28,7 +28,7 @@ const renderScreen = ({ children }) => (
   </FocusBoundary>
 );
 
-/** `screens` maps route names to components, in the order of their tabs. */
+/** `screens` is as for `ScreenStack`, in the order of the tabs. */
 const TabNavigator = ({ screens }) => {
   const isMotionReduced = useIsMotionReduced();
   const isWideLayout = useIsWideLayout();
@@ -47,8 +47,8 @@ const TabNavigator = ({ screens }) => {
         ...createTabTransition({ isMotionReduced, screenWidth }),
       }}
     >
-      {Object.entries(screens).map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {Object.entries(screens).map(([name, getComponent]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tab.Navigator>
   );

@@ -13,16 +13,16 @@ import WaitTimesScreen from "../screens/admin/WaitTimesScreen";
 
 /** The routes that exist only while the member is an admin. */
 export const ADMIN_SCREENS = {
-  Members: MembersScreen,
-  MemberForm: MemberFormScreen,
-  InviteForm: InviteFormScreen,
-  Groups: GroupsScreen,
-  GroupForm: GroupFormScreen,
-  Rooms: RoomsScreen,
-  RoomForm: RoomFormScreen,
-  RoomListForm: RoomListFormScreen,
-  Signals: SignalsScreen,
-  SignalForm: SignalFormScreen,
-  ReadyMadeSignals: ReadyMadeSignalsScreen,
-  WaitTimes: WaitTimesScreen,
+  Members: () => MembersScreen,
+  MemberForm: () => MemberFormScreen,
+  InviteForm: () => InviteFormScreen,
+  Groups: () => GroupsScreen,
+  GroupForm: () => GroupFormScreen,
+  Rooms: () => RoomsScreen,
+  RoomForm: () => RoomFormScreen,
+  RoomListForm: () => RoomListFormScreen,
+  Signals: () => SignalsScreen,
+  SignalForm: () => SignalFormScreen,
+  ReadyMadeSignals: () => ReadyMadeSignalsScreen,
+  WaitTimes: () => WaitTimesScreen,
 };

@@ -143,6 +143,22 @@ test.describe("a reload", () => {
     expect(await declineReload(page)).toBe("beforeunload");
   });
 
+  test("warns about a Pending answer that the full storage does not hold", async ({ office, openApp }) => {
+    await office.createRequest();
+    const { page, proxy } = await openApp({ member: office.providerB, expectedError: "Saving the record" });
+    await page.getByText("For me").click();
+    proxy.setOnline(false);
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException("The storage is full", "QuotaExceededError");
+      };
+    });
+    await page.getByRole("button", { name: /^On my way/ }).click();
+    await page.getByText(/storage is full/).waitFor();
+
+    expect(await declineReload(page)).toBe("beforeunload");
+  });
+
   test("does not warn after the note was sent", async ({ openComputer }) => {
     const page = await openComputer("/app/send");
     await showTargetStep(page, "Bring the chart");

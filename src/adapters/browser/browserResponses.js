@@ -1,5 +1,3 @@
-import { registerServiceWorker } from "./serviceWorker";
-
 // public/notification-clicks.js stores each click in this cache before it passes the click to the open pages.
 const CLICK_CACHE_NAME = "roomcue-notification-clicks";
 
@@ -33,7 +31,6 @@ export const createBrowserResponses = (logError) => ({
 
     const handleMessage = ({ data }) => reportClick(data);
     navigator.serviceWorker.addEventListener("message", handleMessage);
-    registerServiceWorker().catch((error) => logError(error, "Registering the service worker failed"));
     reportStoredClicks().catch((error) => logError(error, "Reading the stored notification clicks failed"));
     return () => navigator.serviceWorker.removeEventListener("message", handleMessage);
   },

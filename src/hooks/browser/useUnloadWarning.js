@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { useRuntime } from "../useRuntime";
 
-/** Makes a browser ask before a reload or the closing of its tab, while the screen `hasUnsavedText`. */
-export const useUnloadWarning = (hasUnsavedText) => {
+/** Makes a browser ask before a reload or the closing of its tab, while the caller `hasUnsavedData`. */
+export const useUnloadWarning = (hasUnsavedData) => {
   const { page } = useRuntime().adapters;
   useEffect(() => {
-    if (hasUnsavedText) return page?.warnBeforeUnload();
-  }, [hasUnsavedText, page]);
+    if (hasUnsavedData) return page?.warnBeforeUnload();
+  }, [hasUnsavedData, page]);
 };

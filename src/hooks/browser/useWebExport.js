@@ -16,16 +16,18 @@ export const useIsExportOutdated = () => {
 /**
  * Checks for a new web export at each reconnection, because an upgrade restarts the server. The hourly check
  * repeats a download that failed, and finds an export that was replaced without a restart.
+ * The first check installs the service worker. It waits for `isLoaded`, so that it does not delay the first rows.
  */
 export const useExportCheck = () => {
   const { webExport } = useRuntime().adapters;
   const connectionStatus = useSessionState((state) => state.connectionStatus);
+  const isLoaded = useSessionState((state) => state.isLoaded);
 
   useEffect(() => {
     const hasServer = connectionStatus === "online" || connectionStatus === "polling";
-    if (!webExport || !hasServer) return;
+    if (!webExport || !hasServer || !isLoaded) return;
     webExport.checkForUpdate();
     const intervalId = setInterval(webExport.checkForUpdate, HOUR_MS);
     return () => clearInterval(intervalId);
-  }, [connectionStatus, webExport]);
+  }, [connectionStatus, isLoaded, webExport]);
 };

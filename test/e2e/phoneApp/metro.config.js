@@ -1,0 +1,3 @@
+const createMetroConfig = require("../../../scripts/createMetroConfig");
+
+module.exports = createMetroConfig(__dirname);
