@@ -1,7 +1,7 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
-import { openApps } from "../support/renderApp";
+import { showSettings } from "../support/showSettings";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 test("a member changes their own name", async () => {
-  const app = await openSettings(server, office.staff, /^Staff A/);
+  const app = await showSettings(server, office.staff, /^Staff A/);
 
   await app.enterText("Name your team will see", "Sam");
   await app.press("Save");
@@ -21,7 +21,7 @@ test("a member changes their own name", async () => {
 });
 
 test("signing out other devices revokes only their sessions", async () => {
-  const app = await openSettings(server, office.staff, /^Staff A/, /^Sign out my other/, "Sign them out");
+  const app = await showSettings(server, office.staff, /^Staff A/, /^Sign out my other/, "Sign them out");
   await app.findByText("Your other devices are signed out");
 
   await expect(office.staff.httpClient.get("/members/me")).rejects.toMatchObject({ status: 401 });
@@ -29,10 +29,10 @@ test("signing out other devices revokes only their sessions", async () => {
 });
 
 test("signing out warns of a Pending action", async () => {
-  const [app] = await openApps(server, [office.staff]);
+  const [app] = await launchApps(server, [office.staff]);
   await app.device.goOffline();
   await app.device.getSession().sendSignal(office.createDraft());
-  await app.openTab("Settings");
+  await app.selectTab("Settings");
 
   await app.press("Sign out");
 
@@ -40,7 +40,7 @@ test("signing out warns of a Pending action", async () => {
 });
 
 test("a member of an inactive office is signed out and told why", async () => {
-  const [app] = await openApps(server, [office.staff]);
+  const [app] = await launchApps(server, [office.staff]);
 
   await office.update({ active: false });
 

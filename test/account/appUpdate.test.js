@@ -37,7 +37,7 @@ const startApp = async (serverInfoFields) => {
 test("Settings shows the server and both versions", async () => {
   const app = await startApp();
 
-  await app.openTab("Settings");
+  await app.selectTab("Settings");
 
   expect(await app.findByText("App 1.1.0 · Server 1.1.0")).toBeOnTheScreen();
   expect(app.getByText(new URL(app.device.proxy.url).host)).toBeOnTheScreen();
@@ -55,7 +55,7 @@ test("a server upgrade is announced after the reconnection", async () => {
 
 test("Settings on an older phone offers the download", async () => {
   const app = await startApp({});
-  await app.openTab("Settings");
+  await app.selectTab("Settings");
 
   await app.press("Get it");
 

@@ -2,7 +2,7 @@ import { fireEvent } from "@testing-library/react-native";
 import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -15,9 +15,9 @@ beforeEach(async () => {
 const getServerMember = () => office.providerB.httpClient.get("/members/me");
 
 test("Busy chosen offline reaches the server after reconnecting", async () => {
-  const [app] = await openApps(server, [office.providerB]);
+  const [app] = await launchApps(server, [office.providerB]);
   await app.device.goOffline();
-  await app.openTab("Settings");
+  await app.selectTab("Settings");
   await app.press("Busy", "radio");
 
   await app.device.replayOutbox();
@@ -27,7 +27,7 @@ test("Busy chosen offline reaches the server after reconnecting", async () => {
 
 /** Chooses the buttons `names` in Provider B's status sheet, and waits until the server has the result. */
 const chooseStatus = async (...names) => {
-  const [app] = await openApps(server, [office.providerB]);
+  const [app] = await launchApps(server, [office.providerB]);
   await app.press(/^Your status/);
   for (const name of names) await app.press(name);
   await app.device.waitForEmptyOutbox();
@@ -64,7 +64,7 @@ test("Busy ends on a device that is offline", async () => {
 });
 
 test("a status that was chosen offline reads Pending", async () => {
-  const [app] = await openApps(server, [office.providerB]);
+  const [app] = await launchApps(server, [office.providerB]);
   await app.device.goOffline();
   await app.press("Your status: Available");
 
@@ -96,7 +96,7 @@ test("a Busy member who goes off duty is Available afterwards", async () => {
 
 test("Off duty ends by itself", async () => {
   await office.providerB.httpClient.patch("/members/me", { offDutyUntil: "2027-01-09" });
-  const [app] = await openApps(server, [office.providerB]);
+  const [app] = await launchApps(server, [office.providerB]);
   await app.findByRole("button", { name: "Your status: Off duty" });
 
   await server.advanceClock(9 * HOUR_MS);
@@ -106,7 +106,7 @@ test("Off duty ends by itself", async () => {
 });
 
 test("Android's back button closes the status sheet", async () => {
-  const [app] = await openApps(server, [office.providerB]);
+  const [app] = await launchApps(server, [office.providerB]);
   await app.press("Your status: Available");
 
   fireEvent(await app.findByText("Your status"), "requestClose");

@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { restartApp } from "./signInSteps";
 
 const LOST_SEND_MESSAGE = "Not sent, so tell your team yourself:\n• Patient seated · Room 2, for Provider B";
@@ -12,7 +12,7 @@ let app;
 /** Each test starts offline, with one Pending send. */
 beforeEach(async () => {
   office = await createOffice(server);
-  [app] = await openApps(server, [office.staff]);
+  [app] = await launchApps(server, [office.staff]);
   await app.device.goOffline();
   await app.device.getSession().sendSignal(office.createDraft({ note: "Private note" }));
 });

@@ -2,7 +2,7 @@ import { pressAndroidBackButton } from "../support/backButton";
 import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 let office;
@@ -13,10 +13,10 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => showSettings(server, office.admin, ...names);
 
 test("a saved room is in the list at once, also without a socket", async () => {
-  const app = await openAdminSettings("Rooms", "Add");
+  const app = await showAdminSettings("Rooms", "Add");
   app.device.proxy.stallWebSockets();
 
   await app.enterText("Room name", "  Room  10 ");
@@ -27,7 +27,7 @@ test("a saved room is in the list at once, also without a socket", async () => {
 });
 
 test("a server error is shown at its field", async () => {
-  const app = await openAdminSettings("Rooms", "Add");
+  const app = await showAdminSettings("Rooms", "Add");
 
   await app.enterText("Room name", "room 2");
   await app.press("Save");
@@ -37,7 +37,7 @@ test("a server error is shown at its field", async () => {
 });
 
 test("a form that went offline can be saved after reconnecting", async () => {
-  const app = await openAdminSettings("Rooms", "Add");
+  const app = await showAdminSettings("Rooms", "Add");
   await app.enterText("Room name", "Lab");
 
   await app.device.goOffline();
@@ -49,7 +49,7 @@ test("a form that went offline can be saved after reconnecting", async () => {
 });
 
 test("Android’s back button asks before it leaves a changed form", async () => {
-  const app = await openAdminSettings("Rooms", "Add");
+  const app = await showAdminSettings("Rooms", "Add");
   await app.enterText("Room name", "Lab");
 
   pressAndroidBackButton();
@@ -59,7 +59,7 @@ test("Android’s back button asks before it leaves a changed form", async () =>
 });
 
 test("Discard leaves a changed form without saving", async () => {
-  const app = await openAdminSettings("Rooms", /^Room 2/);
+  const app = await showAdminSettings("Rooms", /^Room 2/);
   await app.enterText("Room name", "Lab");
 
   await app.press("Back");
@@ -69,7 +69,7 @@ test("Discard leaves a changed form without saving", async () => {
 });
 
 test("saving keeps another admin’s change that has not arrived yet", async () => {
-  const app = await openAdminSettings("Rooms", /^Room 2/);
+  const app = await showAdminSettings("Rooms", /^Room 2/);
   app.device.proxy.stallWebSockets();
   await adminClient.patch(`/rooms/${office.room.id}`, { locationHint: "Upstairs" });
 
@@ -81,7 +81,7 @@ test("saving keeps another admin’s change that has not arrived yet", async () 
 });
 
 test("another admin’s change updates only the untouched fields", async () => {
-  const app = await openAdminSettings("Rooms", /^Room 2/);
+  const app = await showAdminSettings("Rooms", /^Room 2/);
   await app.enterText("Room name", "Lab");
 
   await adminClient.patch(`/rooms/${office.room.id}`, { name: "Surgery", locationHint: "Upstairs" });
@@ -91,7 +91,7 @@ test("another admin’s change updates only the untouched fields", async () => {
 });
 
 test("a room that is deleted while its form is open can be added again", async () => {
-  const app = await openAdminSettings("Rooms", /^Room 2/);
+  const app = await showAdminSettings("Rooms", /^Room 2/);
   await adminClient.delete(`/rooms/${office.room.id}`);
   await app.findByText("Someone just deleted this room. Save to add it again.");
 

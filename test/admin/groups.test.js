@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 let office;
@@ -11,10 +11,10 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => showSettings(server, office.admin, ...names);
 
 test("a new group has the selected members", async () => {
-  const app = await openAdminSettings("Groups", "Add");
+  const app = await showAdminSettings("Groups", "Add");
 
   await app.enterText("Group name", "Assistants");
   await app.press(/^Staff A/, "checkbox");
@@ -29,7 +29,7 @@ test("a new group has the selected members", async () => {
 
 test("removing one member keeps the member that another admin added", async () => {
   const { providerB, providerC, staff, group } = office;
-  const app = await openAdminSettings("Groups", /^Doctors/);
+  const app = await showAdminSettings("Groups", /^Doctors/);
   await app.press(/^Provider C/, "checkbox");
   await adminClient.patch(`/groups/${group.id}`, { memberIds: [providerB.id, providerC.id, staff.id] });
   await app.findByRole("checkbox", { name: /^Staff A/, checked: true });
@@ -42,7 +42,7 @@ test("removing one member keeps the member that another admin added", async () =
 });
 
 test("adding one member keeps a removal that has not arrived yet", async () => {
-  const app = await openAdminSettings("Groups", /^Doctors/);
+  const app = await showAdminSettings("Groups", /^Doctors/);
   app.device.proxy.stallWebSockets();
   await adminClient.patch(`/groups/${office.group.id}`, { memberIds: [] });
 
@@ -54,7 +54,7 @@ test("adding one member keeps a removal that has not arrived yet", async () => {
 });
 
 test("a save sends only the added and the removed members", async () => {
-  const app = await openAdminSettings("Groups", /^Doctors/);
+  const app = await showAdminSettings("Groups", /^Doctors/);
   const patchSpy = jest.spyOn(app.device.getSession().httpClient, "patch");
   await app.press(/^Staff A/, "checkbox");
   await app.press(/^Provider C/, "checkbox");
@@ -71,7 +71,7 @@ test("a save sends only the added and the removed members", async () => {
 });
 
 test("a group that is deleted while its form is open is added again with the selected members", async () => {
-  const app = await openAdminSettings("Groups", /^Doctors/);
+  const app = await showAdminSettings("Groups", /^Doctors/);
   await app.press(/^Provider C/, "checkbox");
   await adminClient.delete(`/groups/${office.group.id}`);
   await app.findByText(/^Someone just deleted this group/);

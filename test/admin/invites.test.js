@@ -2,7 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import { findSignInLink } from "../../src/domain/signInLinks";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const showAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => showSettings(server, office.admin, ...names);
 
 const getInvitedEmails = async () => (await adminClient.get("/invites")).map(({ email }) => email);
 

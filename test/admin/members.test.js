@@ -1,7 +1,7 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings, openSettingsPath } from "../support/openSettings";
-import { openApps } from "../support/renderApp";
+import { showSettings, showSettingsPath } from "../support/showSettings";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -12,7 +12,7 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const showAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => showSettings(server, office.admin, ...names);
 
 const getMember = async ({ id }) => (await adminClient.get("/members")).find((member) => member.id === id);
 
@@ -27,7 +27,7 @@ test("search ignores letter case and accents", async () => {
 });
 
 test("staff have no admin entries in Settings", async () => {
-  const app = await openSettings(server, office.staff);
+  const app = await showSettings(server, office.staff);
 
   await app.findByText("Sign out");
 
@@ -35,10 +35,10 @@ test("staff have no admin entries in Settings", async () => {
 });
 
 test("a promotion reaches the member’s device live", async () => {
-  const [admin, staff] = await openApps(server, [office.admin, office.staff]);
-  await staff.openTab("Settings");
+  const [admin, staff] = await launchApps(server, [office.admin, office.staff]);
+  await staff.selectTab("Settings");
 
-  await openSettingsPath(admin, "Members", /^Staff A/);
+  await showSettingsPath(admin, "Members", /^Staff A/);
   await admin.press(/^Admin/, "radio");
   await admin.press("Save");
 
@@ -47,7 +47,7 @@ test("a promotion reaches the member’s device live", async () => {
 
 test("a demotion removes the admin screen that is shown", async () => {
   await adminClient.patch(`/members/${office.staff.id}`, { role: "admin" });
-  const app = await openSettings(server, office.staff, "Rooms", "Add");
+  const app = await showSettings(server, office.staff, "Rooms", "Add");
   await app.enterText("Room name", "Lab");
 
   await adminClient.patch(`/members/${office.staff.id}`, { role: "staff" });
@@ -72,9 +72,9 @@ test("the deactivation dialog says what happens to requests", async () => {
 });
 
 test("deactivation signs the member out", async () => {
-  const [admin, provider] = await openApps(server, [office.admin, office.providerB]);
+  const [admin, provider] = await launchApps(server, [office.admin, office.providerB]);
 
-  await openSettingsPath(admin, "Members", /^Provider B/, "Deactivate member", "Deactivate");
+  await showSettingsPath(admin, "Members", /^Provider B/, "Deactivate member", "Deactivate");
 
   expect(await provider.findByText(/^Your office has deactivated your account/)).toBeOnTheScreen();
 });

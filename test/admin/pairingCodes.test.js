@@ -2,7 +2,7 @@ import { act } from "@testing-library/react-native";
 import { MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 const SHOW_CODE_LABEL = /^Show a pairing code/;
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const showAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => showSettings(server, office.admin, ...names);
 
 /** Enters the shown code as another device would, and resolves to the name of the member that it signs in. */
 const redeemShownCode = async (app) => {

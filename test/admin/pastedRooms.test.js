@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 let office;
@@ -9,7 +9,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const showForm = () => openSettings(server, office.admin, "Rooms", "Add several");
+const showForm = () => showSettings(server, office.admin, "Rooms", "Add several");
 
 const getRoomNames = async () => (await office.admin.httpClient.get("/rooms")).map(({ name }) => name);
 

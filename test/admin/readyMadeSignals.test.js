@@ -1,7 +1,7 @@
 import { CLINIC_KINDS } from "../../src/constants/readyMadeSignals";
 import { setUpTestServer } from "../support/jestServer";
 import { createNewOfficeAdmin } from "../support/newOffice";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 let admin;
@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 const showEyeCareSignals = async () => {
-  const app = await openSettings(server, admin, /^Add ready-made signals/);
+  const app = await showSettings(server, admin, /^Add ready-made signals/);
   await app.press("Eye care", "radio");
   return app;
 };

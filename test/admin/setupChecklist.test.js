@@ -3,15 +3,15 @@ import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createNewOfficeAdmin } from "../support/newOffice";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 import { renderApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 
-const openNewOfficeSettings = async () => openSettings(server, await createNewOfficeAdmin(server));
+const showNewOfficeSettings = async () => showSettings(server, await createNewOfficeAdmin(server));
 
 test("answering Yes makes the admin a provider", async () => {
-  const app = await openNewOfficeSettings();
+  const app = await showNewOfficeSettings();
 
   await app.press("Yes", "radio");
 
@@ -19,20 +19,20 @@ test("answering Yes makes the admin a provider", async () => {
 });
 
 test("progress survives a restart", async () => {
-  const { device, ...app } = await openNewOfficeSettings();
+  const { device, ...app } = await showNewOfficeSettings();
   await app.press("No", "radio");
   await app.press(/^Send a test alert/);
   await app.findByText("2 of 4 done");
 
   await device.restart();
   const [restartedApp] = renderApps([device]);
-  await restartedApp.openTab("Settings");
+  await restartedApp.selectTab("Settings");
 
   expect(await restartedApp.findByText("2 of 4 done")).toBeOnTheScreen();
 });
 
 test("the checklist can be hidden", async () => {
-  const app = await openNewOfficeSettings();
+  const app = await showNewOfficeSettings();
 
   await app.press("Hide the checklist");
 
@@ -41,7 +41,7 @@ test("the checklist can be hidden", async () => {
 
 test("an office with rooms and a team has no checklist", async () => {
   const { admin } = await createOffice(server);
-  const app = await openSettings(server, admin, "Rooms", "Back");
+  const app = await showSettings(server, admin, "Rooms", "Back");
 
   await app.findByText("Wait times");
 
@@ -55,7 +55,7 @@ test("progress that was stored in format version 1 is read", async () => {
   await device.storage.setItem(`roomcue.member.${admin.id}.setupProgress`, JSON.stringify(record));
 
   const [app] = renderApps([device]);
-  await app.openTab("Settings");
+  await app.selectTab("Settings");
 
   expect(await app.findByText("1 of 4 done")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 let office;
@@ -11,7 +11,7 @@ beforeEach(async () => {
   adminClient = office.admin.httpClient;
 });
 
-const openAdminSettings = (...names) => openSettings(server, office.admin, ...names);
+const showAdminSettings = (...names) => showSettings(server, office.admin, ...names);
 
 const createSignal = (label, fields) =>
   adminClient.post("/signals", { label, colour: "#5E35B1", urgency: 2, ...fields });
@@ -20,7 +20,7 @@ test("at the plan’s limit Add is disabled with a message", async () => {
   await office.update({ plan: "basic" });
   await Promise.all(["First", "Second", "Third"].map((label) => createSignal(label)));
 
-  const app = await openAdminSettings("Custom signals");
+  const app = await showAdminSettings("Custom signals");
 
   expect(await app.findByRole("button", { name: "Add" })).toBeDisabled();
   expect(app.getByText("Your plan includes 3 custom signals. Remove one to add another.")).toBeOnTheScreen();
@@ -29,7 +29,7 @@ test("at the plan’s limit Add is disabled with a message", async () => {
 test("after a downgrade the message counts the unarchived signals to remove", async () => {
   const signals = await Promise.all(["A", "B", "C", "D", "E"].map((label) => createSignal(label)));
   await adminClient.patch(`/signals/${signals[0].id}`, { archived: true });
-  const app = await openAdminSettings("Custom signals");
+  const app = await showAdminSettings("Custom signals");
 
   await office.update({ plan: "basic" });
 
@@ -39,7 +39,7 @@ test("after a downgrade the message counts the unarchived signals to remove", as
 });
 
 test("a new signal has the chosen icon, colour, urgency and default target", async () => {
-  const app = await openAdminSettings("Custom signals", "Add");
+  const app = await showAdminSettings("Custom signals", "Add");
 
   await app.enterText("Label", "X-rays ready");
   await app.press("Green", "radio");
@@ -62,7 +62,7 @@ test("a new signal has the chosen icon, colour, urgency and default target", asy
 
 test("a default target can be removed while another admin renames the signal", async () => {
   const signal = await createSignal("X-rays ready", { defaultTargetKind: "next" });
-  const app = await openAdminSettings("Custom signals", /^X-rays ready/, "Default target: Next available");
+  const app = await showAdminSettings("Custom signals", /^X-rays ready/, "Default target: Next available");
   await app.press("No default", "radio");
   await adminClient.patch(`/signals/${signal.id}`, { label: "Scans ready" });
   await app.findByDisplayValue("Scans ready");
@@ -74,7 +74,7 @@ test("a default target can be removed while another admin renames the signal", a
 });
 
 test("a new signal has the typed timers", async () => {
-  const app = await openAdminSettings("Custom signals", "Add");
+  const app = await showAdminSettings("Custom signals", "Add");
 
   await app.enterText("Label", "Dilating");
   await app.enterText("Alert after (minutes)", "20 min");
@@ -89,7 +89,7 @@ test("a new signal has the typed timers", async () => {
 });
 
 test("a timer outside its range stays in the form, with a message that names the range", async () => {
-  const app = await openAdminSettings("Custom signals", "Add");
+  const app = await showAdminSettings("Custom signals", "Add");
 
   await app.enterText("Label", "Dilating");
   await app.enterText("Alert after (minutes)", "200");
@@ -100,7 +100,7 @@ test("a timer outside its range stays in the form, with a message that names the
 });
 
 test("a built-in signal’s Late after can be changed", async () => {
-  const app = await openAdminSettings("Custom signals", /^Ready for check/);
+  const app = await showAdminSettings("Custom signals", /^Ready for check/);
 
   await app.enterText("Late after (minutes)", "4");
   await app.press("Save");
@@ -110,7 +110,7 @@ test("a built-in signal’s Late after can be changed", async () => {
 });
 
 test("a built-in signal’s form has no other field", async () => {
-  const app = await openAdminSettings("Custom signals", /^Ready for check/);
+  const app = await showAdminSettings("Custom signals", /^Ready for check/);
 
   await app.findByLabelText("Late after (minutes)");
 
@@ -125,7 +125,7 @@ test("the list marks a signal whose default target is deactivated", async () => 
   });
   await adminClient.patch(`/members/${office.providerB.id}`, { active: false });
 
-  const app = await openAdminSettings("Custom signals");
+  const app = await showAdminSettings("Custom signals");
 
   expect(await app.findByText(/Provider B is deactivated/)).toBeOnTheScreen();
 });
@@ -134,7 +134,7 @@ test("the list marks a signal whose default group is archived", async () => {
   await createSignal("X-rays ready", { defaultTargetKind: "group", defaultTargetGroupId: office.group.id });
   await adminClient.delete(`/groups/${office.group.id}`);
 
-  const app = await openAdminSettings("Custom signals");
+  const app = await showAdminSettings("Custom signals");
 
   expect(await app.findByText(/Doctors is archived/)).toBeOnTheScreen();
 });

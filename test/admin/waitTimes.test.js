@@ -1,7 +1,7 @@
 import { waitFor } from "@testing-library/react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 import { findAncestor } from "../support/renderApp";
 
 const server = setUpTestServer();
@@ -12,7 +12,7 @@ beforeEach(async () => {
   office = await createOffice(server, { timeZone: "UTC" });
 });
 
-const showWaitTimes = () => openSettings(server, office.admin, "Wait times");
+const showWaitTimes = () => showSettings(server, office.admin, "Wait times");
 
 // The clock keeps running, so the waits are long enough to be shown in whole minutes.
 const createAnsweredRequest = async (waitMinutes, fields) => {
@@ -142,7 +142,7 @@ test("the report refreshes when it is shown again", async () => {
 });
 
 test("a failed load can be tried again", async () => {
-  const app = await openSettings(server, office.admin);
+  const app = await showSettings(server, office.admin);
   app.device.proxy.dropNextResponse(/^GET \/reports/);
   await app.press("Wait times");
 
@@ -152,7 +152,7 @@ test("a failed load can be tried again", async () => {
 });
 
 test("the report loads when the connection returns", async () => {
-  const app = await openSettings(server, office.admin);
+  const app = await showSettings(server, office.admin);
   await app.device.goOffline();
   await app.press("Wait times");
   await app.findByText("Wait times need a connection");

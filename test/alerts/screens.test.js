@@ -2,8 +2,8 @@ import { fireEvent } from "@testing-library/react-native";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
-import { openApps, renderApps } from "../support/renderApp";
+import { showSettings } from "../support/showSettings";
+import { launchApps, renderApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
@@ -13,7 +13,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const openPhoneSettings = () => openSettings(server, office.providerB, /^This phone/);
+const showPhoneSettings = () => showSettings(server, office.providerB, /^This phone/);
 
 describe("after a sign-in", () => {
   const signInWithRestrictions = async () => {
@@ -54,7 +54,7 @@ test.each([
   ["doNotDisturb", "Do Not Disturb is silencing signals.", "Open settings"],
   ["batteryOptimization", "Battery saving can delay signals while this phone is locked.", "Fix this"],
 ])("Settings shows %s until its link has resolved it", async (name, message, linkLabel) => {
-  const app = await openSettings(server, office.providerB);
+  const app = await showSettings(server, office.providerB);
   app.device.alertRestrictions.setNames([name]);
   expect(await app.findByText(message)).toBeOnTheScreen();
 
@@ -65,7 +65,7 @@ test.each([
 
 describe("This phone", () => {
   test("stores the choices for this device", async () => {
-    const app = await openPhoneSettings();
+    const app = await showPhoneSettings();
 
     await app.press("Pulse", "radio");
     await app.press("Bell", "radio");
@@ -78,7 +78,7 @@ describe("This phone", () => {
   });
 
   test("previews a tone when it is pressed", async () => {
-    const app = await openPhoneSettings();
+    const app = await showPhoneSettings();
 
     await app.press("Marimba", "radio");
 
@@ -86,7 +86,7 @@ describe("This phone", () => {
   });
 
   test("previews the tone of urgency 4", async () => {
-    const app = await openPhoneSettings();
+    const app = await showPhoneSettings();
 
     await app.press(/^Hear an urgent signal/);
 
@@ -97,7 +97,7 @@ describe("This phone", () => {
     [{ sound: false }, "Plays only when Sound is on"],
     [{ sound: false, vibration: "off" }, "With sound and vibration both off, you could miss signals."],
   ])("with the preferences %j reads: %s", async (prefs, expectedText) => {
-    const app = await openPhoneSettings();
+    const app = await showPhoneSettings();
 
     await app.device.getSession().updateDevicePrefs(prefs);
 
@@ -105,7 +105,7 @@ describe("This phone", () => {
   });
 
   test("previews a vibration when it is pressed", async () => {
-    const app = await openPhoneSettings();
+    const app = await showPhoneSettings();
 
     await app.press("Long", "radio");
 
@@ -128,10 +128,10 @@ test("a tap on a notification shows its request when the app has started", async
 });
 
 test("a touch on a phone that cannot alert shows Delivered to the sender", async () => {
-  const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
+  const [sender, provider] = await launchApps(server, [office.staff, office.providerB]);
   provider.device.alertRestrictions.setNames(["permissionDenied"]);
   await office.createRequest();
-  await sender.openTab("Sent");
+  await sender.selectTab("Sent");
 
   fireEvent(await provider.findByText("Room 2"), "touchStart");
 
@@ -140,7 +140,7 @@ test("a touch on a phone that cannot alert shows Delivered to the sender", async
 
 test("a notifier that throws shows a banner until a test alert succeeds", async () => {
   const message = "Roomcue couldn’t show a notification, so you may miss signals.";
-  const [app] = await openApps(server, [office.providerB]);
+  const [app] = await launchApps(server, [office.providerB]);
   app.device.scheduler.pauseTime();
   const post = jest
     .spyOn(app.device.notifier, "post")
@@ -158,7 +158,7 @@ test("a notifier that throws shows a banner until a test alert succeeds", async 
 test("a sender whose recipient disconnects gets one toast for all their requests, and no notification", async () => {
   await office.createRequest();
   await office.createRequest({ roomId: office.otherRoom.id });
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await office.providerB.disconnect();
 

@@ -3,7 +3,7 @@ import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createNewOfficeAdmin } from "../support/newOffice";
 import { createOffice } from "../support/office";
-import { openSettings } from "../support/openSettings";
+import { showSettings } from "../support/showSettings";
 import { waitUntil } from "../support/waitUntil";
 import { waitForRequestVersion } from "./deviceHelpers";
 
@@ -93,7 +93,7 @@ describe("a phone's test alert", () => {
 });
 
 test("an offline test alert says that it needs a connection", async () => {
-  const app = await openSettings(server, office.providerB, /^This phone/);
+  const app = await showSettings(server, office.providerB, /^This phone/);
   await app.device.goOffline();
 
   await app.press("Send me a test alert");
@@ -102,7 +102,7 @@ test("an offline test alert says that it needs a connection", async () => {
 });
 
 test("a failed test alert names what is off, and leaves the checklist's step unfinished", async () => {
-  const app = await openSettings(server, await createNewOfficeAdmin(server));
+  const app = await showSettings(server, await createNewOfficeAdmin(server));
   app.device.alertRestrictions.setNames(["permissionDenied"]);
   await app.device.getSession().updateDevicePrefs({ sound: false });
 

@@ -15,13 +15,13 @@ const HEADINGS_BY_PATH = {
 };
 
 for (const [pathPattern, heading] of Object.entries(HEADINGS_BY_PATH)) {
-  test(`a reload at ${pathPattern} shows ${heading} again`, async ({ office, openComputer }) => {
+  test(`a reload at ${pathPattern} shows ${heading} again`, async ({ office, launchComputer }) => {
     const { clientId } = await office.createRequest();
     const path = pathPattern
       .replace(":clientId", clientId)
       .replace(":roomId", office.room.id)
       .replace(":memberId", office.staff.id);
-    const page = await openComputer(path);
+    const page = await launchComputer(path);
     await getHeading(page, heading).waitFor();
     await expect.poll(() => getPath(page)).toBe(path);
 
@@ -37,21 +37,21 @@ for (const path of [
   "/app/settings/signals/edit/constructor",
   "/app/rooms/%E0%A4%A",
 ]) {
-  test(`${path} shows Not found`, async ({ openComputer }) => {
-    const page = await openComputer(path);
+  test(`${path} shows Not found`, async ({ launchComputer }) => {
+    const page = await launchComputer(path);
 
     await expect(getHeading(page, "Nothing at this address")).toBeVisible();
   });
 }
 
-test("the address of an unknown request shows No longer in the queue", async ({ openComputer }) => {
-  const page = await openComputer("/app/requests/unknown");
+test("the address of an unknown request shows No longer in the queue", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/requests/unknown");
 
   await expect(getHeading(page, "No longer in the queue")).toBeVisible();
 });
 
-test("an admin's address shows Not found to a staff member", async ({ office, openComputer }) => {
-  const page = await openComputer("/app/settings/members", { member: office.staff });
+test("an admin's address shows Not found to a staff member", async ({ office, launchComputer }) => {
+  const page = await launchComputer("/app/settings/members", { member: office.staff });
 
   await expect(getHeading(page, "Nothing at this address")).toBeVisible();
 });
@@ -69,26 +69,26 @@ test.describe("the computer of Op 7", () => {
     "/app/requests/:clientId",
     "/app/requests/:clientId/hand-over",
   ]) {
-    test(`shows Not found at ${pathPattern} of another room`, async ({ office, openComputer }) => {
+    test(`shows Not found at ${pathPattern} of another room`, async ({ office, launchComputer }) => {
       const { clientId, roomId } = await office.createRequest();
       const path = pathPattern.replace(":clientId", clientId).replace(":roomId", roomId);
 
-      const page = await openComputer(path, options);
+      const page = await launchComputer(path, options);
 
       await expect(getHeading(page, "Nothing at this address")).toBeVisible();
     });
   }
 
-  test("ignores another room in the query", async ({ office, openComputer }) => {
-    const page = await openComputer(`/app/?roomId=${office.room.id}`, options);
+  test("ignores another room in the query", async ({ office, launchComputer }) => {
+    const page = await launchComputer(`/app/?roomId=${office.room.id}`, options);
 
     await expect(getHeading(page, "Op 7")).toBeVisible();
     await expect.poll(() => getPath(page)).toBe("/app/");
   });
 });
 
-test("Send's address holds nothing of its draft", async ({ office, openComputer }) => {
-  const page = await openComputer(`/app/rooms/${office.room.id}`);
+test("Send's address holds nothing of its draft", async ({ office, launchComputer }) => {
+  const page = await launchComputer(`/app/rooms/${office.room.id}`);
 
   await page.getByRole("button", { name: "Add a note or choose someone else" }).click();
 
@@ -97,21 +97,21 @@ test("Send's address holds nothing of its draft", async ({ office, openComputer 
 
 test("a signed-in page removes an activation link's token from its address", async ({
   office,
-  openComputer,
+  launchComputer,
 }) => {
   const { activationUrl } = await office.admin.httpClient.post("/invites", {
     email: "sam@example.com",
     role: "staff",
   });
 
-  const page = await openComputer(`/app/activate${new URL(activationUrl).hash}`);
+  const page = await launchComputer(`/app/activate${new URL(activationUrl).hash}`);
 
   await expect(page.getByRole("dialog")).toBeVisible();
   expect(getPath(page)).toBe("/app/");
 });
 
-test("signing out resets the address", async ({ openComputer }) => {
-  const page = await openComputer("/app/settings");
+test("signing out resets the address", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/settings");
 
   await page.getByRole("button", { name: "Sign out" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
@@ -129,23 +129,23 @@ test.describe("a reload", () => {
     return dialog.type();
   };
 
-  test("warns about a note in Send", async ({ openComputer }) => {
-    const page = await openComputer("/app/send");
+  test("warns about a note in Send", async ({ launchComputer }) => {
+    const page = await launchComputer("/app/send");
     await showTargetStep(page, "Bring the chart");
 
     expect(await declineReload(page)).toBe("beforeunload");
   });
 
-  test("warns about an unsaved form", async ({ openComputer }) => {
-    const page = await openComputer("/app/settings/rooms/edit");
+  test("warns about an unsaved form", async ({ launchComputer }) => {
+    const page = await launchComputer("/app/settings/rooms/edit");
     await page.getByLabel("Room name").pressSequentially("Lab");
 
     expect(await declineReload(page)).toBe("beforeunload");
   });
 
-  test("warns about a Pending answer that the full storage does not hold", async ({ office, openApp }) => {
+  test("warns about a Pending answer that the full storage does not hold", async ({ office, launchApp }) => {
     await office.createRequest();
-    const { page, proxy } = await openApp({ member: office.providerB, expectedError: "Saving the record" });
+    const { page, proxy } = await launchApp({ member: office.providerB, expectedError: "Saving the record" });
     await page.getByText("For me").click();
     proxy.setOnline(false);
     await page.evaluate(() => {
@@ -159,8 +159,8 @@ test.describe("a reload", () => {
     expect(await declineReload(page)).toBe("beforeunload");
   });
 
-  test("does not warn after the note was sent", async ({ openComputer }) => {
-    const page = await openComputer("/app/send");
+  test("does not warn after the note was sent", async ({ launchComputer }) => {
+    const page = await launchComputer("/app/send");
     await showTargetStep(page, "Bring the chart");
     await page.getByRole("button", { name: /^Send to/ }).click();
     await getHeading(page, "Sent").waitFor();

@@ -3,12 +3,12 @@ import { createOffice } from "../support/office";
 import { clickButtons } from "./support/clickButtons";
 import { expect, test } from "./support/fixtures";
 
-test("Open in the app passes the token and the server to the Android app", async ({ server, openApp }) => {
+test("Open in the app passes the token and the server to the Android app", async ({ server, launchApp }) => {
   const { admin } = await createOffice(server);
   const invite = await admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
   const [, token] = invite.activationUrl.split("#token=");
   const activationPath = `/app/activate#token=${token}`;
-  const { page, proxy } = await openApp({ path: activationPath, userAgent: devices["Pixel 7"].userAgent });
+  const { page, proxy } = await launchApp({ path: activationPath, userAgent: devices["Pixel 7"].userAgent });
   const devTools = await page.context().newCDPSession(page);
   await devTools.send("Page.enable");
   const navigation = new Promise((resolve) => devTools.once("Page.frameRequestedNavigation", resolve));

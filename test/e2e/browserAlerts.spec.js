@@ -21,20 +21,20 @@ test.beforeEach(async ({ server }) => {
 });
 
 /** Resolves when the app has loaded the queue and can show notifications. */
-const openNotifyingApp = async (openApp, member = office.providerB) => {
-  const app = await openApp({ member, permissions: ["notifications"] });
+const launchNotifyingApp = async (launchApp, member = office.providerB) => {
+  const app = await launchApp({ member, permissions: ["notifications"] });
   await app.page.getByText("Nothing waiting").waitFor();
   await waitForServiceWorker(app.page);
   return app;
 };
 
-const openHiddenApp = async (openApp) => {
-  const app = await openNotifyingApp(openApp);
+const launchHiddenApp = async (launchApp) => {
+  const app = await launchNotifyingApp(launchApp);
   await hideTab(app.page);
   return app;
 };
 
-const openSecondTab = async (page) => {
+const launchSecondTab = async (page) => {
   await page.getByRole("tab", { name: "Settings" }).waitFor();
   const secondPage = await page.context().newPage();
   await secondPage.goto(page.url());
@@ -42,16 +42,16 @@ const openSecondTab = async (page) => {
   return secondPage;
 };
 
-test("a reloaded page that nobody clicked offers Turn on sound", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("a reloaded page that nobody clicked offers Turn on sound", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
 
   await page.reload();
 
   await expect(page.getByRole("button", { name: "Turn on sound" })).toBeVisible();
 });
 
-test("a page that nobody clicked counts signals in its title", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("a page that nobody clicked counts signals in its title", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
 
   await office.createRequest();
 
@@ -62,8 +62,8 @@ for (const [signal, expectedTone] of [
   ["Patient seated", "chime"],
   ["Urgent", "urgent"],
 ]) {
-  test(`after Turn on sound, ${signal} plays the tone ${expectedTone}`, async ({ openApp }) => {
-    const { page } = await openApp({ member: office.providerB });
+  test(`after Turn on sound, ${signal} plays the tone ${expectedTone}`, async ({ launchApp }) => {
+    const { page } = await launchApp({ member: office.providerB });
     await page.getByRole("button", { name: "Turn on sound" }).click();
     await page.getByRole("button", { name: "Turn on sound" }).waitFor({ state: "hidden" });
     const listTones = await recordTones(page);
@@ -74,8 +74,8 @@ for (const [signal, expectedTone] of [
   });
 }
 
-test("a signal to a hidden tab shows a notification without the note", async ({ openApp }) => {
-  const { page } = await openHiddenApp(openApp);
+test("a signal to a hidden tab shows a notification without the note", async ({ launchApp }) => {
+  const { page } = await launchHiddenApp(launchApp);
 
   await office.createRequest({ note: "Private" });
 
@@ -88,8 +88,8 @@ test("a signal to a hidden tab shows a notification without the note", async ({ 
   });
 });
 
-test("cancelling a request closes its notification", async ({ openApp }) => {
-  const { page } = await openHiddenApp(openApp);
+test("cancelling a request closes its notification", async ({ launchApp }) => {
+  const { page } = await launchHiddenApp(launchApp);
   const request = await office.createRequest();
   await waitForNotification(page, SIGNAL_TITLE);
 
@@ -98,8 +98,8 @@ test("cancelling a request closes its notification", async ({ openApp }) => {
   await expect.poll(() => listNotifications(page)).toEqual([]);
 });
 
-test("a notification has the system's sound when the tone is blocked", async ({ openApp }) => {
-  const { page } = await openHiddenApp(openApp);
+test("a notification has the system's sound when the tone is blocked", async ({ launchApp }) => {
+  const { page } = await launchHiddenApp(launchApp);
   await blockAutoplay(page);
 
   await office.createRequest({ signal: "Urgent" });
@@ -107,8 +107,8 @@ test("a notification has the system's sound when the tone is blocked", async ({ 
   expect(await waitForNotification(page, "Urgent · Room 2")).toMatchObject({ silent: false });
 });
 
-test("after three routine signals, only the first and an urgent one are persistent", async ({ openApp }) => {
-  const { page } = await openHiddenApp(openApp);
+test("after three routine signals, only the first and an urgent one are persistent", async ({ launchApp }) => {
+  const { page } = await launchHiddenApp(launchApp);
 
   for (const signal of ["Patient seated", "Ready for check", "Step out first", "Urgent"]) {
     await office.createRequest({ signal });
@@ -122,8 +122,8 @@ test("after three routine signals, only the first and an urgent one are persiste
   ]);
 });
 
-test("a signal to the focused page plays the tone and shows no notification", async ({ openApp }) => {
-  const { page } = await openNotifyingApp(openApp);
+test("a signal to the focused page plays the tone and shows no notification", async ({ launchApp }) => {
+  const { page } = await launchNotifyingApp(launchApp);
   const listTones = await recordTones(page);
 
   await office.createRequest();
@@ -135,9 +135,9 @@ test("a signal to the focused page plays the tone and shows no notification", as
   expect(await listNotifications(page)).toEqual([]);
 });
 
-test("a click on the reminder leaves Settings for Received", async ({ openApp }) => {
+test("a click on the reminder leaves Settings for Received", async ({ launchApp }) => {
   await office.providerB.httpClient.patch("/members/me", { available: false });
-  const { page } = await openNotifyingApp(openApp);
+  const { page } = await launchNotifyingApp(launchApp);
   await page.getByRole("tab", { name: "Settings" }).click();
   await page.getByRole("button", { name: /^This browser/ }).click();
   await hideTab(page);
@@ -152,8 +152,8 @@ test("a click on the reminder leaves Settings for Received", async ({ openApp })
   await expect(page.getByRole("tab", { name: /^Received/, selected: true })).toBeVisible();
 });
 
-test("switching Notifications off and on repeats no sound", async ({ openApp }) => {
-  const { page } = await openNotifyingApp(openApp, office.staff);
+test("switching Notifications off and on repeats no sound", async ({ launchApp }) => {
+  const { page } = await launchNotifyingApp(launchApp, office.staff);
   await page.getByRole("tab", { name: "Settings" }).click();
   await page.getByRole("button", { name: /^This browser/ }).click();
   const listTones = await recordTones(page);
@@ -169,16 +169,16 @@ test("switching Notifications off and on repeats no sound", async ({ openApp }) 
   expect(await listTones()).toEqual(["chime"]);
 });
 
-test("the title of an offline tab starts with Offline", async ({ openApp }) => {
-  const { page, proxy } = await openHiddenApp(openApp);
+test("the title of an offline tab starts with Offline", async ({ launchApp }) => {
+  const { page, proxy } = await launchHiddenApp(launchApp);
 
   proxy.setOnline(false);
 
   await expect(page).toHaveTitle("Offline · Roomcue");
 });
 
-test("a hidden tab that has had no server for 2 minutes shows Not receiving signals", async ({ openApp }) => {
-  const { page, proxy } = await openHiddenApp(openApp);
+test("a hidden tab that has had no server for 2 minutes shows Not receiving signals", async ({ launchApp }) => {
+  const { page, proxy } = await launchHiddenApp(launchApp);
   await page.clock.install();
   proxy.setOnline(false);
   await expect(page).toHaveTitle(/^Offline/);
@@ -188,8 +188,8 @@ test("a hidden tab that has had no server for 2 minutes shows Not receiving sign
   await expect.poll(() => listNotifications(page)).toMatchObject([{ title: "Not receiving signals" }]);
 });
 
-test("On my way on a browser notification acknowledges the request", async ({ openApp }) => {
-  const { page } = await openHiddenApp(openApp);
+test("On my way on a browser notification acknowledges the request", async ({ launchApp }) => {
+  const { page } = await launchHiddenApp(launchApp);
   const request = await office.createRequest();
   await waitForNotification(page, SIGNAL_TITLE);
 
@@ -199,9 +199,9 @@ test("On my way on a browser notification acknowledges the request", async ({ op
 });
 
 test("On my way after every tab has closed acknowledges the request when the app starts", async ({
-  openApp,
+  launchApp,
 }) => {
-  const { page } = await openHiddenApp(openApp);
+  const { page } = await launchHiddenApp(launchApp);
   const request = await office.createRequest();
   await waitForNotification(page, SIGNAL_TITLE);
   const appUrl = page.url();
@@ -213,20 +213,20 @@ test("On my way after every tab has closed acknowledges the request when the app
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });
 
-test("Use here removes the count from the first tab's title", async ({ openApp }) => {
+test("Use here removes the count from the first tab's title", async ({ launchApp }) => {
   await office.createRequest();
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
   await expect(page).toHaveTitle("(1) Roomcue");
-  const secondPage = await openSecondTab(page);
+  const secondPage = await launchSecondTab(page);
 
   await secondPage.getByRole("button", { name: "Use here" }).click();
 
   await expect(page).toHaveTitle("Roomcue");
 });
 
-test("Use here moves the app, with its Pending answer, to the second tab", async ({ openApp }) => {
-  const { page, proxy } = await openApp({ member: office.providerB });
-  const secondPage = await openSecondTab(page);
+test("Use here moves the app, with its Pending answer, to the second tab", async ({ launchApp }) => {
+  const { page, proxy } = await launchApp({ member: office.providerB });
+  const secondPage = await launchSecondTab(page);
   const request = await office.createRequest();
   await page.getByText("Room 2").click();
   await page.getByText("Sent by Jordan").waitFor();
@@ -241,9 +241,9 @@ test("Use here moves the app, with its Pending answer, to the second tab", async
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });
 
-test("the second tab takes over when the first one closes", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
-  const secondPage = await openSecondTab(page);
+test("the second tab takes over when the first one closes", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
+  const secondPage = await launchSecondTab(page);
 
   await page.close();
 

@@ -8,9 +8,9 @@ const pressBack = async (page) => {
   await waitForTransitions(page);
 };
 
-test("Back from a request shows Received", async ({ office, openComputer }) => {
+test("Back from a request shows Received", async ({ office, launchComputer }) => {
   await office.createRequest({ target: office.admin.target });
-  const page = await openComputer("/app/");
+  const page = await launchComputer("/app/");
   await page.getByText("Op 1").click();
   await getHeading(page, "Request").waitFor();
 
@@ -19,9 +19,9 @@ test("Back from a request shows Received", async ({ office, openComputer }) => {
   await expect(getHeading(page, "Received")).toBeVisible();
 });
 
-test("Forward shows the request again", async ({ office, openComputer }) => {
+test("Forward shows the request again", async ({ office, launchComputer }) => {
   const { clientId } = await office.createRequest();
-  const page = await openComputer(`/app/requests/${clientId}`);
+  const page = await launchComputer(`/app/requests/${clientId}`);
   await getHeading(page, "Request").waitFor();
   await pressBack(page);
 
@@ -30,8 +30,8 @@ test("Forward shows the request again", async ({ office, openComputer }) => {
   await expect(getHeading(page, "Request")).toBeVisible();
 });
 
-test("Back shows the previous tab", async ({ openComputer }) => {
-  const page = await openComputer("/app/sent");
+test("Back shows the previous tab", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/sent");
   await page.getByRole("tab", { name: "Settings" }).click();
   await getHeading(page, "Settings").waitFor();
 
@@ -40,8 +40,8 @@ test("Back shows the previous tab", async ({ openComputer }) => {
   await expect(getHeading(page, "Sent")).toBeVisible();
 });
 
-test("Back from a bookmark passes through its parent screens", async ({ office, openComputer }) => {
-  const page = await openComputer(`/app/settings/members/${office.staff.id}`);
+test("Back from a bookmark passes through its parent screens", async ({ office, launchComputer }) => {
+  const page = await launchComputer(`/app/settings/members/${office.staff.id}`);
   await getHeading(page, "Edit member").waitFor();
 
   for (const heading of ["Members", "Settings", "Received"]) {
@@ -51,8 +51,8 @@ test("Back from a bookmark passes through its parent screens", async ({ office, 
   }
 });
 
-test("Back in Send goes one step at a time, also after a reload", async ({ openComputer }) => {
-  const page = await openComputer("/app/");
+test("Back in Send goes one step at a time, also after a reload", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/");
   await page.getByRole("button", { name: "Send a signal" }).click();
   await expect.poll(() => getPath(page)).toBe("/app/send");
   await page.reload();
@@ -65,8 +65,8 @@ test("Back in Send goes one step at a time, also after a reload", async ({ openC
   }
 });
 
-test("Back after a send shows Received", async ({ openComputer }) => {
-  const page = await openComputer("/app/send");
+test("Back after a send shows Received", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/send");
   await showTargetStep(page);
   await page.getByRole("button", { name: /^Send to/ }).click();
   await expect.poll(() => getPath(page)).toBe("/app/sent");
@@ -80,8 +80,8 @@ for (const [answer, expectedPath] of [
   ["Keep editing", "/app/settings/rooms/edit"],
   ["Discard", "/app/settings/rooms"],
 ]) {
-  test(`Back from an unsaved form and ${answer} ends at ${expectedPath}`, async ({ openComputer }) => {
-    const page = await openComputer("/app/settings/rooms/edit");
+  test(`Back from an unsaved form and ${answer} ends at ${expectedPath}`, async ({ launchComputer }) => {
+    const page = await launchComputer("/app/settings/rooms/edit");
     await page.getByLabel("Room name").fill("Lab");
 
     await pressBack(page);

@@ -1,9 +1,9 @@
 import { expect, getHeading, showTargetStep, test } from "./support/computerFixtures";
 import { waitForTransitions } from "./support/waitForTransitions";
 
-test("Escape closes only the top screen", async ({ office, openComputer }) => {
+test("Escape closes only the top screen", async ({ office, launchComputer }) => {
   const { clientId } = await office.createRequest();
-  const page = await openComputer(`/app/requests/${clientId}/change-room`);
+  const page = await launchComputer(`/app/requests/${clientId}/change-room`);
   await getHeading(page, "Change room").waitFor();
 
   await page.keyboard.press("Escape");
@@ -11,8 +11,8 @@ test("Escape closes only the top screen", async ({ office, openComputer }) => {
   await expect(getHeading(page, "Request")).toBeVisible();
 });
 
-test("Escape closes Send from its third step", async ({ openComputer }) => {
-  const page = await openComputer("/app/send");
+test("Escape closes Send from its third step", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/send");
   await showTargetStep(page);
 
   await page.keyboard.press("Escape");
@@ -20,8 +20,8 @@ test("Escape closes Send from its third step", async ({ openComputer }) => {
   await expect(getHeading(page, "Received")).toBeVisible();
 });
 
-test("a held Escape in an edited field asks before the form closes", async ({ openComputer }) => {
-  const page = await openComputer("/app/settings/rooms/edit");
+test("a held Escape in an edited field asks before the form closes", async ({ launchComputer }) => {
+  const page = await launchComputer("/app/settings/rooms/edit");
   await page.getByLabel("Room name").fill("Lab");
 
   await page.keyboard.down("Escape");
@@ -32,8 +32,8 @@ test("a held Escape in an edited field asks before the form closes", async ({ op
   await expect(getHeading(page, "Discard your changes?")).toBeVisible();
 });
 
-test("Escape closes a dialog and leaves its screen", async ({ office, openComputer }) => {
-  const page = await openComputer(`/app/settings/rooms/edit/${office.room.id}`);
+test("Escape closes a dialog and leaves its screen", async ({ office, launchComputer }) => {
+  const page = await launchComputer(`/app/settings/rooms/edit/${office.room.id}`);
   await page.getByRole("button", { name: /^Delete/ }).click();
   await page.getByRole("dialog").waitFor();
 

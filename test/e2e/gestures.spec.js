@@ -5,10 +5,10 @@ let office;
 let request;
 let page;
 
-test.beforeEach(async ({ server, openApp }) => {
+test.beforeEach(async ({ server, launchApp }) => {
   office = await createOffice(server);
   request = await office.createRequest();
-  ({ page } = await openApp({ member: office.staff }));
+  ({ page } = await launchApp({ member: office.staff }));
 });
 
 const swipeSentRow = async (roomName, startX) => {

@@ -15,10 +15,10 @@ const pressByKeyboard = async (page, role, name) => {
   await page.keyboard.press("Enter");
 };
 
-test("a request is opened and answered by keyboard alone", async ({ server, openApp }) => {
+test("a request is opened and answered by keyboard alone", async ({ server, launchApp }) => {
   const office = await createSampleOffice(server);
   await office.createRequest();
-  const { page } = await openApp({ member: office.providerB, viewport: COMPUTER_VIEWPORT });
+  const { page } = await launchApp({ member: office.providerB, viewport: COMPUTER_VIEWPORT });
 
   await pressByKeyboard(page, "button", /^Patient seated/);
   await page.getByText("Sent by Jordan").waitFor();
@@ -27,9 +27,9 @@ test("a request is opened and answered by keyboard alone", async ({ server, open
   await expect.poll(office.staff.getRequests).toMatchObject([{ status: "acknowledged" }]);
 });
 
-test("the tone is changed by keyboard alone", async ({ server, openApp }) => {
+test("the tone is changed by keyboard alone", async ({ server, launchApp }) => {
   const { staff } = await createSampleOffice(server);
-  const { page } = await openApp({ member: staff, viewport: COMPUTER_VIEWPORT });
+  const { page } = await launchApp({ member: staff, viewport: COMPUTER_VIEWPORT });
 
   await pressByKeyboard(page, "tab", "Settings");
   await pressByKeyboard(page, "button", /^This browser/);

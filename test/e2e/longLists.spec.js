@@ -38,8 +38,8 @@ for (const { listName, showList, itemName } of [
 ]) {
   const itemPattern = new RegExp(`^${itemName} \\d+$`);
 
-  test(`${listName} renders only a part of 500 items`, async ({ openApp }) => {
-    const { page } = await openApp({ member: office.admin });
+  test(`${listName} renders only a part of 500 items`, async ({ launchApp }) => {
+    const { page } = await launchApp({ member: office.admin });
 
     await showList(page);
 
@@ -47,8 +47,8 @@ for (const { listName, showList, itemName } of [
     expect(await page.getByText(itemPattern).count()).toBeLessThan(MAX_RENDERED_COUNT);
   });
 
-  test(`${listName} finds the last of 500 items`, async ({ openApp }) => {
-    const { page } = await openApp({ member: office.admin });
+  test(`${listName} finds the last of 500 items`, async ({ launchApp }) => {
+    const { page } = await launchApp({ member: office.admin });
     await showList(page);
 
     await page.getByRole("searchbox").pressSequentially("500");

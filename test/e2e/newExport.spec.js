@@ -21,8 +21,8 @@ const reconnectToNewExport = async ({ page, proxy }) => {
 test.describe("a member's tab", () => {
   let app;
 
-  test.beforeEach(async ({ office, openApp }) => {
-    app = await openApp({
+  test.beforeEach(async ({ office, launchApp }) => {
+    app = await launchApp({
       member: office.staff,
       viewport: COMPUTER_VIEWPORT,
       permissions: ["notifications"],

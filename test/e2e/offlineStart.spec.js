@@ -15,8 +15,8 @@ test.beforeEach(async ({ server }) => {
 });
 
 /** Resolves when the app's files and the queue are both cached. */
-const openCachedApp = async (openApp) => {
-  const app = await openApp({ member: office.providerB, permissions: ["notifications"] });
+const launchCachedApp = async (launchApp) => {
+  const app = await launchApp({ member: office.providerB, permissions: ["notifications"] });
   await waitForServiceWorker(app.page);
   await waitForStoredText(app.page, office.room.id);
   return app;
@@ -25,9 +25,9 @@ const openCachedApp = async (openApp) => {
 const waitForStoredText = (page, expectedText) =>
   page.waitForFunction((text) => JSON.stringify(localStorage).includes(text), expectedText);
 
-test("a reload without the server shows the cached queue and the offline banner", async ({ openApp }) => {
+test("a reload without the server shows the cached queue and the offline banner", async ({ launchApp }) => {
   await office.createRequest();
-  const { page, proxy } = await openCachedApp(openApp);
+  const { page, proxy } = await launchCachedApp(launchApp);
   proxy.setOnline(false);
 
   await page.reload();
@@ -36,8 +36,8 @@ test("a reload without the server shows the cached queue and the offline banner"
   await expect(page.getByText(/^Offline\. Last synced at/)).toBeVisible();
 });
 
-test("the tones play after a reload without the server", async ({ openApp }) => {
-  const { page, proxy } = await openCachedApp(openApp);
+test("the tones play after a reload without the server", async ({ launchApp }) => {
+  const { page, proxy } = await launchCachedApp(launchApp);
   proxy.setOnline(false);
   await page.reload();
   const listTones = await recordTones(page);
@@ -49,8 +49,8 @@ test("the tones play after a reload without the server", async ({ openApp }) => 
   await expect.poll(listTones).toEqual(["marimba"]);
 });
 
-test("On my way with no tab and no server goes out when the server is back", async ({ openApp }) => {
-  const { page, proxy } = await openCachedApp(openApp);
+test("On my way with no tab and no server goes out when the server is back", async ({ launchApp }) => {
+  const { page, proxy } = await launchCachedApp(launchApp);
   await hideTab(page);
   const request = await office.createRequest();
   await waitForNotification(page, SIGNAL_TITLE);
@@ -67,8 +67,8 @@ test("On my way with no tab and no server goes out when the server is back", asy
   await expect.poll(async () => (await office.staff.getRequest(request)).status).toBe("acknowledged");
 });
 
-test("a reconnection registers a missing service worker again", async ({ openApp }) => {
-  const { page, proxy } = await openCachedApp(openApp);
+test("a reconnection registers a missing service worker again", async ({ launchApp }) => {
+  const { page, proxy } = await launchCachedApp(launchApp);
   proxy.setOnline(false);
   await expect(page).toHaveTitle(/^Offline/);
   // A failed first installation also leaves the page without a registration.
@@ -81,9 +81,9 @@ test("a reconnection registers a missing service worker again", async ({ openApp
   await expect.poll(getWorkerState).toBe("activated");
 });
 
-test("the service worker caches nothing but files of the export", async ({ openApp }) => {
+test("the service worker caches nothing but files of the export", async ({ launchApp }) => {
   await office.createRequest({ note: "Bring the chart" });
-  const { page } = await openCachedApp(openApp);
+  const { page } = await launchCachedApp(launchApp);
   await page.getByText("Room 2").click();
   await page.getByText("Sent by Jordan").waitFor();
 

@@ -14,10 +14,10 @@ const translatePage = (page) =>
     }
   });
 
-test("a translated row of Sent follows its request", async ({ server, openApp }) => {
+test("a translated row of Sent follows its request", async ({ server, launchApp }) => {
   const office = await createSampleOffice(server);
   const request = await office.createRequest();
-  const { page } = await openApp({ member: office.staff });
+  const { page } = await launchApp({ member: office.staff });
   await page.getByRole("tab", { name: "Sent" }).click();
   await page.getByText("Waiting", { exact: true }).waitFor();
 
@@ -30,10 +30,10 @@ test("a translated row of Sent follows its request", async ({ server, openApp })
   await expect(page.getByText("Dr. Haddad is on the way")).toBeVisible();
 });
 
-test("a translated row follows a room that loses its location hint", async ({ server, openApp }) => {
+test("a translated row follows a room that loses its location hint", async ({ server, launchApp }) => {
   const office = await createSampleOffice(server);
   await office.createRequest({ roomId: office.otherRoom.id });
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
   await page.getByText("Back hall").waitFor();
   await translatePage(page);
 

@@ -6,12 +6,12 @@ let office;
 let page;
 
 // A list of group requests that is longer than the screen, so that every overlay covers a row.
-test.beforeEach(async ({ server, openApp }) => {
+test.beforeEach(async ({ server, launchApp }) => {
   office = await createOffice(server);
   for (let count = 0; count < 6; count += 1) {
     await office.createRequest({ signal: "Urgent", target: office.groupTarget });
   }
-  ({ page } = await openApp({ member: office.providerB }));
+  ({ page } = await launchApp({ member: office.providerB }));
   // The first click on a page removes the banner about its sound, which moves the rows.
   await page.getByRole("radio", { name: "For me" }).click();
 });

@@ -13,8 +13,8 @@ test.beforeAll(async ({ server }) => {
   await office.createRequest({ roomId: office.otherRoom.id });
 });
 
-test("the grid renders only the cards near the viewport", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB, viewport: COMPUTER_VIEWPORT });
+test("the grid renders only the cards near the viewport", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB, viewport: COMPUTER_VIEWPORT });
 
   await expect(page.getByRole("timer").nth(8)).toBeInViewport();
 
@@ -22,8 +22,8 @@ test("the grid renders only the cards near the viewport", async ({ openApp }) =>
   await expect(page.getByRole("timer").last()).not.toBeInViewport();
 });
 
-test("scrolling the grid reaches the last request", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB, viewport: COMPUTER_VIEWPORT });
+test("scrolling the grid reaches the last request", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB, viewport: COMPUTER_VIEWPORT });
   await page.getByRole("timer").first().hover();
 
   await expect(async () => {

@@ -3,8 +3,8 @@ import { COMPUTER_VIEWPORT } from "./support/viewports";
 
 let page;
 
-test.beforeEach(async ({ office, openApp }) => {
-  ({ page } = await openApp({ member: office.staff, viewport: COMPUTER_VIEWPORT }));
+test.beforeEach(async ({ office, launchApp }) => {
+  ({ page } = await launchApp({ member: office.staff, viewport: COMPUTER_VIEWPORT }));
   await page.getByText("Nothing waiting").waitFor();
 });
 

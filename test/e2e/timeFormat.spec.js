@@ -2,9 +2,9 @@ import { expect, test } from "./support/adminFixtures";
 import { clickButtons } from "./support/clickButtons";
 import { serveSampleReports } from "./support/sampleReport";
 
-test("a request's history shows 24-hour times in the locale en-GB", async ({ office, openApp }) => {
+test("a request's history shows 24-hour times in the locale en-GB", async ({ office, launchApp }) => {
   const request = await office.createRequest({ target: office.admin.target });
-  const { page } = await openApp({ member: office.admin, locale: "en-GB", timezoneId: "UTC" });
+  const { page } = await launchApp({ member: office.admin, locale: "en-GB", timezoneId: "UTC" });
   await page.route(`**/requests/${request.id}`, async (route) => {
     const detail = await office.admin.getRequest(request);
     const events = detail.events.map((event) => ({ ...event, at: `${event.at.slice(0, 10)}T14:19:00Z` }));

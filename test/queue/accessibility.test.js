@@ -1,7 +1,7 @@
 import { AccessibilityInfo, Dimensions, StyleSheet } from "react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { findAncestor, openApps } from "../support/renderApp";
+import { findAncestor, launchApps } from "../support/renderApp";
 import { showRoomStep, showTargetStep } from "./sendSteps";
 
 const server = setUpTestServer();
@@ -22,7 +22,7 @@ describe("TalkBack", () => {
   beforeEach(() => AccessibilityInfo.announceForAccessibility.mockClear());
 
   test("speaks a new screen's title and each step's question", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showRoomStep(sender);
 
@@ -34,7 +34,7 @@ describe("TalkBack", () => {
   });
 
   test("gets a field's name from its visible label", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showRoomStep(sender);
 
@@ -43,7 +43,7 @@ describe("TalkBack", () => {
   });
 
   test("gets a field's error as a live region", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     await showRoomStep(sender);
 
     await sender.enterText("Add a note (optional)", "a".repeat(141));
@@ -59,14 +59,14 @@ test("at font scale 2 the tab's count keeps the height of its badge", async () =
   setFontScale(2);
   await office.createRequest();
 
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   expect(provider.getByText("1")).toHaveStyle({ height: 18, lineHeight: 18 });
 });
 
 test("at font scale 2 a person's status in Send is below their name", async () => {
   setFontScale(2);
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await showTargetStep(sender);
 
@@ -82,7 +82,7 @@ test.each([
     setFontScale(fontScale);
     await office.createRequest();
 
-    const [provider] = await openApps(server, [office.providerB]);
+    const [provider] = await launchApps(server, [office.providerB]);
 
     const container = findAncestor(
       provider.getByRole("button", { name: /^Done/ }).parent,

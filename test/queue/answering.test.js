@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -11,8 +11,8 @@ beforeEach(async () => {
 
 test("On my way shows Acknowledged on every device, with the provider on the sender's row", async () => {
   await office.createRequest();
-  const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
-  await sender.openTab("Sent");
+  const [sender, provider] = await launchApps(server, [office.staff, office.providerB]);
+  await sender.selectTab("Sent");
 
   await provider.press(/^On my way/);
 
@@ -23,7 +23,7 @@ test("On my way shows Acknowledged on every device, with the provider on the sen
 
 test("Done finishes a Waiting request in one tap", async () => {
   const request = await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   await provider.press(/^Done/);
   await provider.device.waitForEmptyOutbox();
@@ -36,7 +36,7 @@ test("Done finishes a Waiting request in one tap", async () => {
 
 test("Done confirms what it finished, in a toast", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   await provider.press(/^Done/);
 
@@ -45,7 +45,7 @@ test("Done confirms what it finished, in a toast", async () => {
 
 test("On my way reads Sending until the server responds", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   provider.device.proxy.setOnline(false);
 
   await provider.press(/^On my way/);
@@ -56,7 +56,7 @@ test("On my way reads Sending until the server responds", async () => {
 
 test("an offline On my way reads You’re on the way after the server has accepted it", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   await provider.device.goOffline();
   await provider.press(/^On my way/);
 
@@ -67,7 +67,7 @@ test("an offline On my way reads You’re on the way after the server has accept
 
 test("an offline Done keeps its row, as Pending", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   await provider.device.goOffline();
 
   await provider.press(/^Done/);
@@ -78,7 +78,7 @@ test("an offline Done keeps its row, as Pending", async () => {
 
 test("the loser of a simultaneous On my way reads the winner's name", async () => {
   const request = await office.createRequest({ target: office.groupTarget });
-  const providers = await openApps(server, [office.providerB, office.providerC]);
+  const providers = await launchApps(server, [office.providerB, office.providerC]);
   for (const provider of providers) {
     await provider.device.goOffline();
     await provider.press(/^On my way/);
@@ -95,7 +95,7 @@ test("the loser of a simultaneous On my way reads the winner's name", async () =
 
 test("a tap on a cancelled request names who cancelled it, the signal and the room", async () => {
   const request = await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   await provider.device.goOffline();
   await office.staff.postTransition(request, "cancel");
 

@@ -2,7 +2,7 @@ import { act } from "@testing-library/react-native";
 import { SECOND_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";
 import { waitUntil } from "../support/waitUntil";
 
@@ -14,7 +14,7 @@ let request;
 beforeEach(async () => {
   office = await createOffice(server);
   request = await office.createRequest();
-  [app] = await openApps(server, [office.providerB]);
+  [app] = await launchApps(server, [office.providerB]);
   await app.findByText("Room 2");
 });
 
@@ -83,7 +83,7 @@ test("a server that fails every call shows the banner after 2 seconds", async ()
 test("Sign out does not warn of tones that were chosen offline", async () => {
   await app.device.goOffline();
   for (const tone of ["bell", "marimba", "ping"]) await app.device.getSession().updateDevicePrefs({ tone });
-  await app.openTab("Settings");
+  await app.selectTab("Settings");
 
   await app.press("Sign out");
 

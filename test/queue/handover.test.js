@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -9,7 +9,7 @@ beforeEach(async () => {
   office = await createOffice(server);
 });
 
-const startApp = async (member) => (await openApps(server, [member]))[0];
+const startApp = async (member) => (await launchApps(server, [member]))[0];
 
 /** Passes the only listed request on, in three taps. */
 const passRequestOn = async (app, targetName) => {
@@ -54,7 +54,7 @@ describe("Send to someone else", () => {
     await office.providerB.disconnect();
     const request = await office.createRequest();
     const sender = await startApp(office.staff);
-    await sender.openTab("Sent");
+    await sender.selectTab("Sent");
 
     await sender.press(/^Send to someone else/);
     await sender.press("Provider C", "radio");

@@ -1,7 +1,7 @@
 import { act, fireEvent } from "@testing-library/react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -15,7 +15,7 @@ const advanceTime = (durationMs) => act(() => provider.device.scheduler.advanceT
 
 /** Shows Provider B's Received with every guard ended and the device's time paused. */
 const showReceived = async () => {
-  [provider] = await openApps(server, [office.providerB]);
+  [provider] = await launchApps(server, [office.providerB]);
   provider.device.scheduler.pauseTime();
   advanceTime(500);
 };

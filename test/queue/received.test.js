@@ -5,7 +5,7 @@ import { startDevice } from "../support/device";
 import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { findAncestor, openApps, renderApps } from "../support/renderApp";
+import { findAncestor, launchApps, renderApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -18,7 +18,7 @@ test("the list puts a newer Urgent request before an older Ready for check", asy
   await office.createRequest({ signal: "Ready for check", queuedSeconds: 300 });
   await office.createRequest({ signal: "Urgent" });
 
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   expect(getTexts(provider.getAllByText(/^(Urgent|Ready for check)$/))).toEqual([
     "Urgent",
@@ -30,13 +30,13 @@ test("the list puts the longest wait first within one urgency", async () => {
   await office.createRequest();
   await office.createRequest({ roomId: office.otherRoom.id, queuedSeconds: 60 });
 
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   expect(getTexts(provider.getAllByText(/^Room \d$/))).toEqual(["Room 4", "Room 2"]);
 });
 
 test("an empty list says that no signal can arrive while the device is offline", async () => {
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   await provider.device.goOffline();
 
@@ -48,14 +48,14 @@ test("an empty list says that no signal can arrive while the device is offline",
 test("the list leaves another member's request out of For me", async () => {
   await office.createRequest();
 
-  const [provider] = await openApps(server, [office.providerC]);
+  const [provider] = await launchApps(server, [office.providerC]);
 
   expect(provider.getByText("Nothing waiting")).toBeOnTheScreen();
 });
 
 test("the list shows another member's request without answer buttons under Whole office", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerC]);
+  const [provider] = await launchApps(server, [office.providerC]);
 
   await provider.press("Whole office", "radio");
 
@@ -90,7 +90,7 @@ test("the list stays readable after a restart without a connection", async () =>
 
 test("a row that came by a deactivation says so", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerC]);
+  const [provider] = await launchApps(server, [office.providerC]);
 
   await office.admin.httpClient.patch(`/members/${office.providerB.id}`, { active: false });
 
@@ -107,7 +107,7 @@ test.each([
 ])("after $queuedSeconds s, $signal is on the fill $expectedColor", async ({ expectedColor, ...fields }) => {
   await office.createRequest(fields);
 
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   const getFill = ({ props }) => StyleSheet.flatten(props.style)?.backgroundColor;
   expect(getFill(findAncestor(provider.getByText(fields.signal), getFill))).toBe(expectedColor);

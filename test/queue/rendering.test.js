@@ -2,7 +2,7 @@ import TitleBar from "../../src/components/layouts/TitleBar";
 import RequestCard from "../../src/components/queue/RequestCard";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 
 // The real components, wrapped so that their renders can be counted.
@@ -22,7 +22,7 @@ beforeEach(async () => {
   office = await createOffice(server);
   requests = [await office.createRequest(), await office.createRequest(), await office.createRequest()];
   for (const { id } of requests) await office.providerB.httpClient.post(`/requests/${id}/receipt`);
-  [provider] = await openApps(server, [office.providerB]);
+  [provider] = await launchApps(server, [office.providerB]);
   // The load of the stored view renders the screen once more.
   await waitUntil(() => provider.device.getSession().queryClient.isFetching() === 0);
   await provider.findByRole("radio", { name: "For me", checked: true });

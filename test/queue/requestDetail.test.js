@@ -1,7 +1,7 @@
 import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 test("the history lists each new event", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   await provider.press(/From Staff A/);
 
   await provider.press(/^On my way/);
@@ -28,7 +28,7 @@ test("the history lists each new event", async () => {
 
 test("Return to queue lets the other recipient take the request", async () => {
   await office.providerB.postTransition(await office.createRequest({ target: office.groupTarget }), "ack");
-  const [assignee, otherProvider] = await openApps(server, [office.providerB, office.providerC]);
+  const [assignee, otherProvider] = await launchApps(server, [office.providerB, office.providerC]);
   await assignee.press(/From Staff A/);
 
   await assignee.press("Return to queue");
@@ -38,7 +38,7 @@ test("Return to queue lets the other recipient take the request", async () => {
 
 test("an acknowledged request names who is on the way, also offline", async () => {
   await office.providerB.postTransition(await office.createRequest({ target: office.groupTarget }), "ack");
-  const [otherProvider] = await openApps(server, [office.providerC]);
+  const [otherProvider] = await launchApps(server, [office.providerC]);
   await otherProvider.device.goOffline();
 
   await otherProvider.press(/From Staff A/);
@@ -48,7 +48,7 @@ test("an acknowledged request names who is on the way, also offline", async () =
 
 test("a double tap on a row does not answer on the screen that it opens", async () => {
   const request = await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   provider.device.scheduler.pauseTime();
 
   await provider.press(/From Staff A/);
@@ -61,7 +61,7 @@ test("a double tap on a row does not answer on the screen that it opens", async 
 
 test("the detail names the sender after From", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
 
   await provider.press(/From Staff A/);
 
@@ -70,7 +70,7 @@ test("the detail names the sender after From", async () => {
 
 test("an event with an unknown reason is shown generically and logged", async () => {
   await office.createRequest();
-  const [provider] = await openApps(server, [office.providerB]);
+  const [provider] = await launchApps(server, [office.providerB]);
   provider.device
     .getSession()
     .httpClient.interceptors.response.use((body) =>

@@ -2,7 +2,7 @@ import { act, fireEvent } from "@testing-library/react-native";
 import { HOUR_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();
@@ -15,8 +15,8 @@ beforeEach(async () => {
 });
 
 const showSentTab = async () => {
-  const [sender] = await openApps(server, [office.staff]);
-  await sender.openTab("Sent");
+  const [sender] = await launchApps(server, [office.staff]);
+  await sender.selectTab("Sent");
   await sender.findByText("Send again");
   return sender;
 };
@@ -119,8 +119,8 @@ describe("with two tiles", () => {
     await sender.press(/^Send again: Patient seated/);
     await sender.findByText("Sent Patient seated · Room 2");
 
-    await sender.openTab("Received");
-    await sender.openTab("Sent");
+    await sender.selectTab("Received");
+    await sender.selectTab("Sent");
 
     expect(getTiles(sender)[0]).toHaveAccessibleName("Send again: Patient seated, Room 2, Provider B");
   });

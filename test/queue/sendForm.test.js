@@ -3,7 +3,7 @@ import { pressAndroidBackButton } from "../support/backButton";
 import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { showRoomStep, showTargetStep, sendSignal } from "./sendSteps";
 
 const server = setUpTestServer();
@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 describe("the note", () => {
   const enterNoteAndChooseRoom = async (note) => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     await showRoomStep(sender);
     await sender.enterText("Add a note (optional)", note);
     await sender.press(/^Room 2/, "radio");
@@ -40,7 +40,7 @@ describe("the note", () => {
   });
 
   test("is not discarded without a confirmation", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     await showRoomStep(sender);
     await sender.enterText("Add a note (optional)", "Bring gauze");
 
@@ -54,7 +54,7 @@ describe("the note", () => {
 describe("the target step", () => {
   test("does not preselect Next available for the only provider", async () => {
     await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { active: false });
-    const [sender] = await openApps(server, [office.providerB]);
+    const [sender] = await launchApps(server, [office.providerB]);
 
     await showTargetStep(sender);
 
@@ -69,7 +69,7 @@ describe("the target step", () => {
       defaultTargetKind: "group",
       defaultTargetGroupId: office.group.id,
     });
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showTargetStep(sender, /^X-rays ready/);
 
@@ -84,7 +84,7 @@ describe("the target step", () => {
   ])("shows %s with the status %s", async (name, expectedStatus) => {
     await office.providerB.postTransition(await office.createRequest({ sender: office.admin }), "ack");
     await office.admin.httpClient.patch("/members/me", { available: false });
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showTargetStep(sender);
 
@@ -92,7 +92,7 @@ describe("the target step", () => {
   });
 
   test("lists the providers before the groups and the staff", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showTargetStep(sender);
 
@@ -108,7 +108,7 @@ describe("the target step", () => {
       ["Next available", /1 provider is free now/],
       ["Doctors", /1 person can be reached/],
     ])("shows %s with the status %s", async (name, expectedStatus) => {
-      const [sender] = await openApps(server, [office.staff]);
+      const [sender] = await launchApps(server, [office.staff]);
 
       await showTargetStep(sender);
 
@@ -116,7 +116,7 @@ describe("the target step", () => {
     });
 
     test("warns when they are chosen", async () => {
-      const [sender] = await openApps(server, [office.staff]);
+      const [sender] = await launchApps(server, [office.staff]);
       await showTargetStep(sender);
 
       await sender.press("Provider B", "radio");
@@ -125,7 +125,7 @@ describe("the target step", () => {
     });
 
     test("still sends to them", async () => {
-      const [sender] = await openApps(server, [office.staff]);
+      const [sender] = await launchApps(server, [office.staff]);
 
       await sendSignal(sender, "Provider B");
 
@@ -138,7 +138,7 @@ describe("the target step", () => {
   test("says that nobody can be reached when every other provider is off duty", async () => {
     const offDutyUntil = dayjs().add(3, "day").format("YYYY-MM-DD");
     await office.providerC.httpClient.patch("/members/me", { offDutyUntil });
-    const [sender] = await openApps(server, [office.providerB]);
+    const [sender] = await launchApps(server, [office.providerB]);
 
     await showTargetStep(sender);
 
@@ -151,7 +151,7 @@ describe("the target step", () => {
     for (const { id } of [office.providerB, office.providerC]) {
       await office.admin.httpClient.patch(`/members/${id}`, { displayName: "Maria" });
     }
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showTargetStep(sender);
 
@@ -160,7 +160,7 @@ describe("the target step", () => {
   });
 
   test("goes back one step with Android's back button", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     await showTargetStep(sender);
 
     pressAndroidBackButton();
@@ -169,7 +169,7 @@ describe("the target step", () => {
   });
 
   test("goes back to the room step when the chosen room is archived", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     await showTargetStep(sender);
 
     await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { archived: true });
@@ -180,7 +180,7 @@ describe("the target step", () => {
 
 describe("the second half of a double tap", () => {
   test("chooses no signal after Send", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
     await sender.press("Send a signal");
 
@@ -190,7 +190,7 @@ describe("the second half of a double tap", () => {
   });
 
   test("chooses no room after the signal", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
     await showRoomStep(sender);
 
@@ -200,7 +200,7 @@ describe("the second half of a double tap", () => {
   });
 
   test("chooses no target after the room", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
     await showTargetStep(sender);
 
@@ -210,7 +210,7 @@ describe("the second half of a double tap", () => {
   });
 
   test("does not send to the preselected target", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     sender.device.scheduler.pauseTime();
     await showTargetStep(sender);
 
@@ -225,7 +225,7 @@ describe("the second half of a double tap", () => {
 });
 
 test("the signal step does not show urgency", async () => {
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await sender.press("Send a signal");
 
@@ -233,7 +233,7 @@ test("the signal step does not show urgency", async () => {
 });
 
 test("the room step shows the rooms before the note", async () => {
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await showRoomStep(sender);
 

@@ -1,6 +1,6 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { findAncestor, openApps } from "../support/renderApp";
+import { findAncestor, launchApps } from "../support/renderApp";
 import { waitUntil } from "../support/waitUntil";
 import { showTargetStep, sendSignal } from "./sendSteps";
 
@@ -17,7 +17,7 @@ const waitForPush = (request) =>
   waitUntil(async () => (await server.getPushes()).find(({ payload }) => payload.requestId === request.id));
 
 test("a signal sent in five taps appears as Waiting for its recipient", async () => {
-  const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
+  const [sender, provider] = await launchApps(server, [office.staff, office.providerB]);
 
   await sendSignal(sender, "Provider B");
 
@@ -26,7 +26,7 @@ test("a signal sent in five taps appears as Waiting for its recipient", async ()
 });
 
 test("a send gives the push gateway a push for its recipient", async () => {
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await sendSignal(sender, "Provider B");
 
@@ -36,7 +36,7 @@ test("a send gives the push gateway a push for its recipient", async () => {
 });
 
 test("submitting returns to Sent with a confirmation", async () => {
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await sendSignal(sender, "Doctors");
 
@@ -46,7 +46,7 @@ test("submitting returns to Sent with a confirmation", async () => {
 
 test("Next available offers the request to the provider who is not busy", async () => {
   await office.providerB.httpClient.patch("/members/me", { available: false });
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
 
   await sendSignal(sender, "Next available");
 
@@ -55,7 +55,7 @@ test("Next available offers the request to the provider who is not busy", async 
 });
 
 test("a signal sent offline is Pending, and exists once after reconnecting", async () => {
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
   await sender.device.goOffline();
   await sendSignal(sender, "Provider B");
   await sender.findByText("Pending");
@@ -67,7 +67,7 @@ test("a signal sent offline is Pending, and exists once after reconnecting", asy
 });
 
 test("the toast says Sent only after the server has accepted", async () => {
-  const [sender] = await openApps(server, [office.staff]);
+  const [sender] = await launchApps(server, [office.staff]);
   await sender.device.goOffline();
 
   await sendSignal(sender, "Provider B");
@@ -87,7 +87,7 @@ describe("a timed signal", () => {
   });
 
   test("shows its delay in the signal step", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await sender.press("Send a signal");
 
@@ -95,7 +95,7 @@ describe("a timed signal", () => {
   });
 
   test("shows its alert time in the toast", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
     await showTargetStep(sender, "Dilating");
 
     await sender.press("Send to next available");
@@ -105,7 +105,7 @@ describe("a timed signal", () => {
   });
 
   test("shows its alert time before it is sent", async () => {
-    const [sender] = await openApps(server, [office.staff]);
+    const [sender] = await launchApps(server, [office.staff]);
 
     await showTargetStep(sender, "Dilating");
 

@@ -4,7 +4,7 @@ import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 import { HOUR_MS, MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { findAncestor, openApps } from "../support/renderApp";
+import { findAncestor, launchApps } from "../support/renderApp";
 import { startStubServer } from "../support/stubServer";
 import { showSentTab } from "./sentTab";
 
@@ -38,8 +38,8 @@ const swipeLeft = (element) => {
 describe("cancelling", () => {
   test("a swipe removes the request from the recipient's queue and records the event", async () => {
     const request = await office.createRequest();
-    const [sender, provider] = await openApps(server, [office.staff, office.providerB]);
-    await sender.openTab("Sent");
+    const [sender, provider] = await launchApps(server, [office.staff, office.providerB]);
+    await sender.selectTab("Sent");
 
     swipeLeft(await sender.findByText("Waiting"));
 

@@ -1,8 +1,8 @@
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 /** Renders the app of `member`, and selects its Sent tab. */
 export const showSentTab = async (server, member) => {
-  const [app] = await openApps(server, [member]);
-  await app.openTab("Sent");
+  const [app] = await launchApps(server, [member]);
+  await app.selectTab("Sent");
   return app;
 };

@@ -2,7 +2,7 @@ import { AccessibilityInfo, StyleSheet } from "react-native";
 import { registerCleanup } from "../support/cleanup";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { findAncestor, openApps } from "../support/renderApp";
+import { findAncestor, launchApps } from "../support/renderApp";
 
 const server = setUpTestServer();
 let office;
@@ -22,20 +22,20 @@ const getTransitionStart = (app) => {
 };
 
 test("a tab slides by default", async () => {
-  const [app] = await openApps(server, [office.staff]);
+  const [app] = await launchApps(server, [office.staff]);
 
-  await app.openTab("Sent");
+  await app.selectTab("Sent");
 
   expect(getTransitionStart(app)).toEqual({ opacity: 1, translateX: 360 });
 });
 
 test("a tab fades with Reduce motion on", async () => {
-  const [app] = await openApps(server, [office.staff]);
-  await app.openTab("Settings");
+  const [app] = await launchApps(server, [office.staff]);
+  await app.selectTab("Settings");
   await app.press("Reduce motion", "switch");
-  await app.openTab("Received");
+  await app.selectTab("Received");
 
-  await app.openTab("Sent");
+  await app.selectTab("Sent");
 
   expect(getTransitionStart(app)).toEqual({ opacity: 0, translateX: 0 });
 });
@@ -43,9 +43,9 @@ test("a tab fades with Reduce motion on", async () => {
 test("a tab fades when the system reduces motion", async () => {
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   registerCleanup(() => AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false));
-  const [app] = await openApps(server, [office.staff]);
+  const [app] = await launchApps(server, [office.staff]);
 
-  await app.openTab("Sent");
+  await app.selectTab("Sent");
 
   expect(getTransitionStart(app)).toEqual({ opacity: 0, translateX: 0 });
 });

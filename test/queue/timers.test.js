@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "../../src/constants/durations";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { showSentTab } from "./sentTab";
 
 const server = setUpTestServer();
@@ -27,7 +27,7 @@ test("a timed request counts down under Timers in Sent", async () => {
 });
 
 test("a timed request cannot be taken under Timers in Whole office", async () => {
-  const [provider] = await openApps(server, [office.providerC]);
+  const [provider] = await launchApps(server, [office.providerC]);
 
   await provider.press("Whole office", "radio");
 

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 const REJECTION_TEXT = "Staff A cancelled this request";
 
@@ -12,7 +12,7 @@ let provider;
 beforeEach(async () => {
   const office = await createOffice(server);
   const request = await office.createRequest();
-  [provider] = await openApps(server, [office.providerB]);
+  [provider] = await launchApps(server, [office.providerB]);
   await provider.device.goOffline();
   await office.staff.postTransition(request, "cancel");
   await provider.press(/^Done/);

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync } from "expo-keep-awake";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 import { createRoomComputer } from "../support/roomComputer";
 
 jest.mock("expo-keep-awake", () => ({
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 const startComputer = async () => {
-  const [app] = await openApps(server, [computer]);
+  const [app] = await launchApps(server, [computer]);
   await app.findByText("Send to");
   await app.findAllByText(/^(No signal|Waiting|Acknowledged)$/);
   return app;
@@ -95,7 +95,7 @@ test("it shows a rejected send on the room screen", async () => {
 test("another room's tile is not a button", async () => {
   const app = await startComputer();
 
-  await app.openTab("Rooms");
+  await app.selectTab("Rooms");
 
   await app.findByText("Room 4");
   expect(app.queryByRole("button", { name: "Room 4" })).not.toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe("its Settings", () => {
 
   beforeEach(async () => {
     app = await startComputer();
-    await app.openTab("Settings");
+    await app.selectTab("Settings");
     await app.findByText("Room computer");
   });
 

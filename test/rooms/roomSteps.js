@@ -1,8 +1,8 @@
-import { openApps } from "../support/renderApp";
+import { launchApps } from "../support/renderApp";
 
 /** Renders the app of `member` with Received's Rooms view selected. */
 export const showRoomBoard = async (server, member) => {
-  const [app] = await openApps(server, [member]);
+  const [app] = await launchApps(server, [member]);
   await app.press("Rooms", "radio");
   return app;
 };

@@ -27,7 +27,7 @@ const createScreen = (element) => {
     press: async (name, role = "button") => {
       fireEvent.press(await queries.findByRole(role, { name, disabled: false }));
     },
-    openTab: async (name) =>
+    selectTab: async (name) =>
       fireEvent.press(await queries.findByRole("tab", { name: new RegExp(`^${name}`) })),
     enterText: async (label, text) => fireEvent.changeText(await queries.findByLabelText(label), text),
   };
@@ -69,7 +69,7 @@ export const renderApps = (devices) =>
   );
 
 /** Starts a signed-in phone for each of `members`, and renders the app on it. */
-export const openApps = async (server, members) =>
+export const launchApps = async (server, members) =>
   renderApps(await Promise.all(members.map((member) => startDevice(server, { member }))));
 
 export const findAncestor = (element, predicate) =>

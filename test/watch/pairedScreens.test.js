@@ -32,7 +32,7 @@ const getStatuses = async () => (await office.staff.getRequests()).map(({ status
 test("On my way on the watch shows the provider on the sender's row", async () => {
   const { watch } = await startPhoneAndWatch(server, { member: office.providerB });
   const [screen, sender] = renderWatch(watch, [await startDevice(server, { member: office.staff })]);
-  await sender.openTab("Sent");
+  await sender.selectTab("Sent");
   await office.createRequest();
 
   await screen.pressReadyButton(/^On my way/);

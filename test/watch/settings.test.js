@@ -13,7 +13,7 @@ beforeEach(async () => {
 const showWatchSettings = async (watchOptions) => {
   const { phone, watch } = await startPhoneAndWatch(server, { member: office.providerB, watchOptions });
   const [screen] = renderApps([phone]);
-  await screen.openTab("Settings");
+  await screen.selectTab("Settings");
   await screen.press(/^Watch/);
   return { phone, watch, screen };
 };

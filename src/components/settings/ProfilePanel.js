@@ -20,7 +20,7 @@ const ProfilePanel = () => {
   const member = useCurrentMember();
   const { office } = useDirectory();
   const { availability, offDutyTitle, setAvailable, setBusy, setOffDutyUntil } = useAvailability();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   return (
     <Panel>
@@ -42,9 +42,9 @@ const ProfilePanel = () => {
         icon="moon-outline"
         title={offDutyTitle}
         subtitle={availability === "offDuty" && "Choose Available to come back sooner"}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
-      {isDialogOpen && <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={() => setIsDialogOpen(false)} />}
+      {isDialogVisible && <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={() => setIsDialogVisible(false)} />}
     </Panel>
   );
 };

@@ -18,8 +18,8 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-const openSettings = async (openApp) => {
-  const { page } = await openApp({ member: office.providerB });
+const showSettings = async (launchApp) => {
+  const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("tab", { name: "Settings" }).click();
   return page;
 };
@@ -27,15 +27,15 @@ const openSettings = async (openApp) => {
 const setRestrictions = (page, names) =>
   page.evaluate((value) => window.phone.alertRestrictions.setNames(value), names);
 
-test("Settings summarizes the phone's tone and vibration", async ({ openApp }) => {
-  const page = await openSettings(openApp);
+test("Settings summarizes the phone's tone and vibration", async ({ launchApp }) => {
+  const page = await showSettings(launchApp);
 
   await expect(page.getByText("Chime · Short vibration")).toBeVisible();
   await checkScreen(page, "phone-settings");
 });
 
-test("switching off sound and vibration shows a warning", async ({ openApp }) => {
-  const page = await openSettings(openApp);
+test("switching off sound and vibration shows a warning", async ({ launchApp }) => {
+  const page = await showSettings(launchApp);
   await clickButtons(page, /^This phone/);
 
   await page.getByRole("switch", { name: "Sound" }).click();
@@ -45,8 +45,8 @@ test("switching off sound and vibration shows a warning", async ({ openApp }) =>
   await checkScreen(page, "phone-alerts-silent");
 });
 
-test("a phone's alert preferences include the vibration", async ({ openApp }) => {
-  const page = await openSettings(openApp);
+test("a phone's alert preferences include the vibration", async ({ launchApp }) => {
+  const page = await showSettings(launchApp);
 
   await clickButtons(page, /^This phone/);
 
@@ -55,8 +55,8 @@ test("a phone's alert preferences include the vibration", async ({ openApp }) =>
 });
 
 for (const { name, screenName, expectedText } of RESTRICTION_CASES) {
-  test(`Settings reports the restriction ${name}`, async ({ openApp }) => {
-    const page = await openSettings(openApp);
+  test(`Settings reports the restriction ${name}`, async ({ launchApp }) => {
+    const page = await showSettings(launchApp);
 
     await setRestrictions(page, [name]);
 
@@ -65,8 +65,8 @@ for (const { name, screenName, expectedText } of RESTRICTION_CASES) {
   });
 }
 
-test("the reason for running in the background after a sign-in", async ({ server, openApp }) => {
-  const { page } = await openApp();
+test("the reason for running in the background after a sign-in", async ({ server, launchApp }) => {
+  const { page } = await launchApp();
   await setRestrictions(page, ["batteryOptimization"]);
 
   await signIn(page, server, office.staff);
@@ -75,8 +75,8 @@ test("the reason for running in the background after a sign-in", async ({ server
   await checkScreen(page, "phone-background-reason");
 });
 
-test("Watch settings when the watch may not post notifications", async ({ openApp }) => {
-  const page = await openSettings(openApp);
+test("Watch settings when the watch may not post notifications", async ({ launchApp }) => {
+  const page = await showSettings(launchApp);
 
   await clickButtons(page, /^Watch/);
 
@@ -84,8 +84,8 @@ test("Watch settings when the watch may not post notifications", async ({ openAp
   await checkScreen(page, "phone-watch-alerts-off");
 });
 
-test("Watch settings when the watch lacks the app", async ({ openApp }) => {
-  const page = await openSettings(openApp);
+test("Watch settings when the watch lacks the app", async ({ launchApp }) => {
+  const page = await showSettings(launchApp);
   await page.evaluate(() => window.phone.watch.setPeerStatus("missingApp"));
 
   await clickButtons(page, /^Watch/);

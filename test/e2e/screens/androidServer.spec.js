@@ -5,23 +5,23 @@ import { createSampleOffice } from "../support/sampleOffice";
 
 const SERVER_INFO_CALL = /^GET \/server-info$/;
 
-const startOutdatedApp = async ({ server, openApp }, minimumAppVersion) => {
+const startOutdatedApp = async ({ server, launchApp }, minimumAppVersion) => {
   const { staff } = await createSampleOffice(server);
-  const { page, proxy } = await openApp({ member: staff, path: "/health" });
+  const { page, proxy } = await launchApp({ member: staff, path: "/health" });
   proxy.stubResponse(SERVER_INFO_CALL, { version: "9.0.0", minimumAppVersion, androidAppUrl: proxy.url });
   await page.goto(`${proxy.url}/app/`);
   return page;
 };
 
-test("Welcome shows the preset server", async ({ openApp }) => {
-  const { page, proxy } = await openApp();
+test("Welcome shows the preset server", async ({ launchApp }) => {
+  const { page, proxy } = await launchApp();
 
   await expect(page.getByText(new URL(proxy.url).host)).toBeVisible();
   await checkScreen(page, "phone-welcome");
 });
 
-test("an address that is not a Roomcue server is explained", async ({ openApp }) => {
-  const { page, proxy } = await openApp();
+test("an address that is not a Roomcue server is explained", async ({ launchApp }) => {
+  const { page, proxy } = await launchApp();
   proxy.stubResponse(SERVER_INFO_CALL, {});
   await clickButtons(page, "Change");
   await page.getByLabel("Roomcue address").fill(proxy.url);
@@ -32,8 +32,8 @@ test("an address that is not a Roomcue server is explained", async ({ openApp })
   await checkScreen(page, "phone-server-address");
 });
 
-test("a link to another server asks for confirmation", async ({ openApp }) => {
-  const { page } = await openApp();
+test("a link to another server asks for confirmation", async ({ launchApp }) => {
+  const { page } = await launchApp();
   await clickButtons(page, "Paste my activation link");
   await page.getByRole("textbox").fill("https://roomcue.maplestreetdental.example/app/activate#token=abc");
 
@@ -43,9 +43,9 @@ test("a link to another server asks for confirmation", async ({ openApp }) => {
   await checkScreen(page, "phone-link-server");
 });
 
-test("a link to another server asks for confirmation on a signed-in phone", async ({ server, openApp }) => {
+test("a link to another server asks for confirmation on a signed-in phone", async ({ server, launchApp }) => {
   const { staff } = await createSampleOffice(server);
-  const { page } = await openApp({ member: staff });
+  const { page } = await launchApp({ member: staff });
   await page.getByText("Nothing waiting").waitFor();
 
   await page.evaluate(() =>
@@ -56,8 +56,8 @@ test("a link to another server asks for confirmation on a signed-in phone", asyn
   await checkScreen(page, "phone-signed-in-link-server");
 });
 
-test("Settings offers a newer app", async ({ server, openApp }) => {
-  const page = await startOutdatedApp({ server, openApp }, "1.0.0");
+test("Settings offers a newer app", async ({ server, launchApp }) => {
+  const page = await startOutdatedApp({ server, launchApp }, "1.0.0");
 
   await page.getByRole("tab", { name: "Settings" }).click();
 
@@ -65,8 +65,8 @@ test("Settings offers a newer app", async ({ server, openApp }) => {
   await checkScreen(page, "phone-update-available");
 });
 
-test("Settings shows both versions", async ({ server, openApp }) => {
-  const page = await startOutdatedApp({ server, openApp }, "1.0.0");
+test("Settings shows both versions", async ({ server, launchApp }) => {
+  const page = await startOutdatedApp({ server, launchApp }, "1.0.0");
   await page.getByRole("tab", { name: "Settings" }).click();
 
   await page.getByRole("button", { name: "Sign out" }).scrollIntoViewIfNeeded();
@@ -75,8 +75,8 @@ test("Settings shows both versions", async ({ server, openApp }) => {
   await checkScreen(page, "phone-about");
 });
 
-test("an app below the server's minimum asks for the update", async ({ server, openApp }) => {
-  const page = await startOutdatedApp({ server, openApp }, "9.0.0");
+test("an app below the server's minimum asks for the update", async ({ server, launchApp }) => {
+  const page = await startOutdatedApp({ server, launchApp }, "9.0.0");
 
   await expect(page.getByRole("button", { name: "Get the update" })).toBeVisible();
   await checkScreen(page, "phone-update-required");

@@ -3,26 +3,26 @@ import { expect, test } from "../support/fixtures";
 import { createSampleOffice } from "../support/sampleOffice";
 import { COMPUTER_VIEWPORT } from "../support/viewports";
 
-test("Welcome on a computer", async ({ openApp }) => {
-  const { page } = await openApp({ viewport: COMPUTER_VIEWPORT });
+test("Welcome on a computer", async ({ launchApp }) => {
+  const { page } = await launchApp({ viewport: COMPUTER_VIEWPORT });
 
   await expect(page.getByRole("heading", { name: "Welcome" })).toBeVisible();
   await checkScreen(page, "computer-welcome");
 });
 
 test.describe("an admin's computer", () => {
-  let openComputer;
+  let launchComputer;
 
-  test.beforeEach(async ({ server, openApp }) => {
+  test.beforeEach(async ({ server, launchApp }) => {
     const office = await createSampleOffice(server);
     await office.fillQueue();
     await office.createRequest({ signal: "Step out first", queuedSeconds: 700 });
-    openComputer = (path) =>
-      openApp({ member: office.admin, path, viewport: COMPUTER_VIEWPORT, permissions: ["notifications"] });
+    launchComputer = (path) =>
+      launchApp({ member: office.admin, path, viewport: COMPUTER_VIEWPORT, permissions: ["notifications"] });
   });
 
   test("Whole office", async () => {
-    const { page } = await openComputer("/app/");
+    const { page } = await launchComputer("/app/");
 
     await page.getByRole("radio", { name: "Whole office" }).click();
 
@@ -31,7 +31,7 @@ test.describe("an admin's computer", () => {
   });
 
   test("a request", async () => {
-    const { page } = await openComputer("/app/");
+    const { page } = await launchComputer("/app/");
 
     await page.getByText("Hygiene 1").click();
 
@@ -45,7 +45,7 @@ test.describe("an admin's computer", () => {
     ["computer-not-found", "/app/unknown", "Nothing at this address"],
   ]) {
     test(heading, async () => {
-      const { page } = await openComputer(path);
+      const { page } = await launchComputer(path);
 
       await expect(page.getByRole("heading", { name: heading, exact: true })).toBeVisible();
       await checkScreen(page, screenName);

@@ -5,10 +5,10 @@ import { expect } from "../support/fixtures";
 const ANSWER_BUTTON = { name: "On my way: Patient seated, Consult" };
 
 test("a signal reaches another member's phone and watch preview, whose answer changes the sender's row", async ({
-  openDevApp,
+  launchDevApp,
 }) => {
-  const sender = await openDevApp("Priya");
-  const provider = await openDevApp("Dr. Lindqvist", { viewport: { width: 1100, height: 780 } });
+  const sender = await launchDevApp("Priya");
+  const provider = await launchDevApp("Dr. Lindqvist", { viewport: { width: 1100, height: 780 } });
   const watchButton = provider
     .getByRole("region", { name: "Watch preview" })
     .getByRole("button", ANSWER_BUTTON);
@@ -26,8 +26,8 @@ test("a signal reaches another member's phone and watch preview, whose answer ch
   await expect(sender.getByText("Dr. Lindqvist is on the way")).toBeVisible();
 });
 
-test("the test login of a room's computer shows its room screen", async ({ openDevApp }) => {
-  const page = await openDevApp("Room 2", { permissions: ["screen-wake-lock"] });
+test("the test login of a room's computer shows its room screen", async ({ launchDevApp }) => {
+  const page = await launchDevApp("Room 2", { permissions: ["screen-wake-lock"] });
 
   await expect(page.getByRole("button", { name: "Send Urgent to Next available" })).toBeVisible();
 });
@@ -35,8 +35,8 @@ test("the test login of a room's computer shows its room screen", async ({ openD
 test.describe("Watch settings", () => {
   let page;
 
-  test.beforeEach(async ({ openDevApp }) => {
-    page = await openDevApp("Dr. Haddad");
+  test.beforeEach(async ({ launchDevApp }) => {
+    page = await launchDevApp("Dr. Haddad");
     await page.getByRole("tab", { name: "Settings" }).click();
     await page.getByRole("button", { name: /^Watch Connected · Pulse vibration/ }).click();
   });

@@ -4,9 +4,9 @@ import { clickButtons } from "../support/clickButtons";
 import { goOnline } from "../support/goOnline";
 import { createProviderRequests } from "../support/sampleRequests";
 
-test("a render error shows the error screen", async ({ office, openApp }) => {
+test("a render error shows the error screen", async ({ office, launchApp }) => {
   await office.createRequest({ note: "invalid" });
-  const { page, proxy } = await openApp({
+  const { page, proxy } = await launchApp({
     member: office.providerB,
     path: "/health",
     expectedError: "React error #31",
@@ -23,9 +23,9 @@ test("a render error shows the error screen", async ({ office, openApp }) => {
   await checkScreen(page, "render-error");
 });
 
-test("a Done without a response stays in the list, below a banner", async ({ office, openApp }) => {
+test("a Done without a response stays in the list, below a banner", async ({ office, launchApp }) => {
   await createProviderRequests(office);
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("radio", { name: "For me" }).click();
   await page.route("**/transition", () => {});
 
@@ -36,8 +36,8 @@ test("a Done without a response stays in the list, below a banner", async ({ off
   await checkScreen(page, "received-not-responding");
 });
 
-test("a link without a response shows progress on a signed-in device", async ({ office, openApp }) => {
-  const { page, proxy } = await openApp({ member: office.staff, path: "/health" });
+test("a link without a response shows progress on a signed-in device", async ({ office, launchApp }) => {
+  const { page, proxy } = await launchApp({ member: office.staff, path: "/health" });
   await page.route("**/invites/lookup", () => {});
 
   await page.goto(`${proxy.url}/app/activate#token=abc`);

@@ -11,27 +11,27 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-test("Received with a late, a passed-on and a new request", async ({ openApp }) => {
+test("Received with a late, a passed-on and a new request", async ({ launchApp }) => {
   await createProviderRequests(office);
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("radio", { name: "For me" }).click();
 
   await expect(page.getByText("From Jordan · Passed on by Dr. Okafor")).toBeVisible();
   await checkScreen(page, "received-lateness");
 });
 
-test("Received with an urgent and an acknowledged request", async ({ openApp }) => {
+test("Received with an urgent and an acknowledged request", async ({ launchApp }) => {
   await office.fillQueue();
-  const { page } = await openApp({ member: office.admin });
+  const { page } = await launchApp({ member: office.admin });
   await page.getByRole("radio", { name: "For me" }).click();
 
   await expect(page.getByText("You’re on the way")).toBeVisible();
   await checkScreen(page, "received");
 });
 
-test("Whole office", async ({ openApp }) => {
+test("Whole office", async ({ launchApp }) => {
   await createOfficeRequests(office);
-  const { page } = await openApp({ member: office.admin });
+  const { page } = await launchApp({ member: office.admin });
 
   await page.getByRole("radio", { name: "Whole office" }).click();
 
@@ -39,10 +39,10 @@ test("Whole office", async ({ openApp }) => {
   await checkScreen(page, "received-whole-office");
 });
 
-test("Whole office on a computer has cards of one height in a row", async ({ openApp }) => {
+test("Whole office on a computer has cards of one height in a row", async ({ launchApp }) => {
   await createOfficeRequests(office);
   await office.fillQueue();
-  const { page } = await openApp({ member: office.admin, viewport: COMPUTER_VIEWPORT });
+  const { page } = await launchApp({ member: office.admin, viewport: COMPUTER_VIEWPORT });
 
   await page.getByRole("radio", { name: "Whole office" }).click();
 
@@ -53,10 +53,10 @@ test("Whole office on a computer has cards of one height in a row", async ({ ope
   expect(new Set(cardHeights.slice(0, 3)).size).toBe(1);
 });
 
-test("a small window shows three requests with their buttons", async ({ openApp }) => {
+test("a small window shows three requests with their buttons", async ({ launchApp }) => {
   await createProviderRequests(office);
   await office.createRequest({ signal: "Urgent" });
-  const { page } = await openApp({ member: office.providerB, viewport: { width: 400, height: 600 } });
+  const { page } = await launchApp({ member: office.providerB, viewport: { width: 400, height: 600 } });
 
   await page.getByRole("radio", { name: "For me" }).click();
 
@@ -64,8 +64,8 @@ test("a small window shows three requests with their buttons", async ({ openApp 
   await expect(page.getByRole("button", { name: /^On my way/ }).nth(2)).toBeInViewport({ ratio: 1 });
 });
 
-test("Received without requests or a connection", async ({ openApp }) => {
-  const { page, proxy } = await openApp({ member: office.staff });
+test("Received without requests or a connection", async ({ launchApp }) => {
+  const { page, proxy } = await launchApp({ member: office.staff });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
   await page.evaluate(() => document.fonts.ready);
 
@@ -75,16 +75,16 @@ test("Received without requests or a connection", async ({ openApp }) => {
   await checkScreen(page, "received-empty-offline");
 });
 
-test("Received in a new office", async ({ server, openApp }) => {
-  const { page } = await openApp({ member: await createNewOfficeAdmin(server) });
+test("Received in a new office", async ({ server, launchApp }) => {
+  const { page } = await launchApp({ member: await createNewOfficeAdmin(server) });
 
   await expect(page.getByText("Set up your office")).toBeVisible();
   await checkScreen(page, "received-new-office");
 });
 
-test("Received with a Pending Done and its toast", async ({ openApp }) => {
+test("Received with a Pending Done and its toast", async ({ launchApp }) => {
   await createProviderRequests(office);
-  const { page, proxy } = await openApp({ member: office.providerB });
+  const { page, proxy } = await launchApp({ member: office.providerB });
   await page.getByRole("radio", { name: "For me" }).click();
   proxy.setOnline(false);
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -97,17 +97,17 @@ test("Received with a Pending Done and its toast", async ({ openApp }) => {
   await checkScreen(page, "received-pending");
 });
 
-test("Received with long names and a long note", async ({ openApp }) => {
+test("Received with long names and a long note", async ({ launchApp }) => {
   await createLongRequest(office);
 
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
 
   await expect(page.getByText(LONG_NOTE)).toBeVisible();
   await checkScreen(page, "received-long-text");
 });
 
-test("Received with full device storage", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB, expectedError: "QuotaExceededError" });
+test("Received with full device storage", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB, expectedError: "QuotaExceededError" });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -121,8 +121,8 @@ test("Received with full device storage", async ({ openApp }) => {
   await checkScreen(page, "received-storage-full");
 });
 
-test("Received with a corrupt outbox", async ({ openApp }) => {
-  const { page } = await openApp({
+test("Received with a corrupt outbox", async ({ launchApp }) => {
+  const { page } = await launchApp({
     member: office.providerB,
     expectedError: "Loading the record outbox failed",
   });

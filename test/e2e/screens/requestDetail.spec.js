@@ -12,29 +12,29 @@ test.beforeEach(async ({ server }) => {
 });
 
 /** Shows the detail of Dr. Haddad's only request. */
-const showDetail = async (openApp) => {
-  const app = await openApp({ member: office.providerB });
+const showDetail = async (launchApp) => {
+  const app = await launchApp({ member: office.providerB });
   await clickButtons(app.page, /From /);
   await expect(app.page.getByText(/^Sent by/)).toBeVisible();
   return app;
 };
 
-test("the detail of a request that was passed on", async ({ openApp }) => {
+test("the detail of a request that was passed on", async ({ launchApp }) => {
   const note = "Polish finished, one question for you";
   const request = await office.createRequest({ target: office.admin.target, note, queuedSeconds: 95 });
   await office.admin.postTransition(request, "reassign", office.providerB.target);
 
-  const { page } = await showDetail(openApp);
+  const { page } = await showDetail(launchApp);
 
   await expect(page.getByText("Passed on by Dr. Okafor to you")).toBeVisible();
   await checkScreen(page, "request-detail");
 });
 
-test("the detail while its history loads", async ({ openApp }) => {
+test("the detail while its history loads", async ({ launchApp }) => {
   const { id } = await office.createRequest();
   // A later receipt would change the request's version, which fetches its history a second time.
   await office.providerB.httpClient.post(`/requests/${id}/receipt`);
-  const { page, proxy } = await openApp({ member: office.providerB });
+  const { page, proxy } = await launchApp({ member: office.providerB });
   proxy.holdNextResponse(new RegExp(`^GET /requests/${id}`));
 
   await clickButtons(page, /From Jordan/);
@@ -43,9 +43,9 @@ test("the detail while its history loads", async ({ openApp }) => {
   await checkScreen(page, "request-detail-loading");
 });
 
-test("the detail without a connection", async ({ openApp }) => {
+test("the detail without a connection", async ({ launchApp }) => {
   await office.createRequest();
-  const { page, proxy } = await openApp({ member: office.providerB });
+  const { page, proxy } = await launchApp({ member: office.providerB });
   await expect(page.getByText("Room 2")).toBeVisible();
   proxy.setOnline(false);
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
@@ -56,9 +56,9 @@ test("the detail without a connection", async ({ openApp }) => {
   await checkScreen(page, "request-detail-offline");
 });
 
-test("the detail with a Pending answer", async ({ openApp }) => {
+test("the detail with a Pending answer", async ({ launchApp }) => {
   await office.createRequest();
-  const { page, proxy } = await showDetail(openApp);
+  const { page, proxy } = await showDetail(launchApp);
   proxy.setOnline(false);
 
   await clickButtons(page, /^On my way/);
@@ -67,9 +67,9 @@ test("the detail with a Pending answer", async ({ openApp }) => {
   await checkScreen(page, "request-detail-pending");
 });
 
-test("the detail after an answer has lost the race", async ({ openApp }) => {
+test("the detail after an answer has lost the race", async ({ launchApp }) => {
   const request = await office.createRequest({ target: office.groupTarget });
-  const { page, proxy } = await showDetail(openApp);
+  const { page, proxy } = await showDetail(launchApp);
   proxy.setOnline(false);
   await clickButtons(page, /^On my way/);
   await office.providerC.postTransition(request, "ack");
@@ -80,16 +80,16 @@ test("the detail after an answer has lost the race", async ({ openApp }) => {
   await checkScreen(page, "request-detail-conflict");
 });
 
-test("the detail with long names and a long note", async ({ openApp }) => {
+test("the detail with long names and a long note", async ({ launchApp }) => {
   await createLongRequest(office);
 
-  const { page } = await showDetail(openApp);
+  const { page } = await showDetail(launchApp);
 
   await checkScreen(page, "request-detail-long-text");
 });
 
-test("the detail of a notification's request that the device no longer has", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("the detail of a notification's request that the device no longer has", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
 
   await page.evaluate(
@@ -101,9 +101,9 @@ test("the detail of a notification's request that the device no longer has", asy
   await checkScreen(page, "request-detail-ended");
 });
 
-test("Send to someone else", async ({ openApp }) => {
+test("Send to someone else", async ({ launchApp }) => {
   await office.createRequest();
-  const { page } = await showDetail(openApp);
+  const { page } = await showDetail(launchApp);
 
   await clickButtons(page, "Send to someone else");
 
@@ -111,9 +111,9 @@ test("Send to someone else", async ({ openApp }) => {
   await checkScreen(page, "handover");
 });
 
-test("Change room", async ({ openApp }) => {
+test("Change room", async ({ launchApp }) => {
   await office.createRequest();
-  const { page } = await showDetail(openApp);
+  const { page } = await showDetail(launchApp);
 
   await clickButtons(page, "Change room");
 

@@ -23,9 +23,9 @@ for (const [layout, contextOptions] of Object.entries({
   computer: { viewport: COMPUTER_VIEWPORT },
 })) {
   for (const { name, question, showStep } of STEPS) {
-    test(`the ${name} step on a ${layout}`, async ({ office, openApp }) => {
+    test(`the ${name} step on a ${layout}`, async ({ office, launchApp }) => {
       await office.fillRooms();
-      const { page } = await openApp({ member: office.staff, ...contextOptions });
+      const { page } = await launchApp({ member: office.staff, ...contextOptions });
 
       await showStep(page);
 
@@ -35,8 +35,8 @@ for (const [layout, contextOptions] of Object.entries({
   }
 }
 
-test("Send in an office without rooms", async ({ server, openApp }) => {
-  const { page } = await openApp({ member: await createNewOfficeAdmin(server) });
+test("Send in an office without rooms", async ({ server, launchApp }) => {
+  const { page } = await launchApp({ member: await createNewOfficeAdmin(server) });
 
   await clickButtons(page, "Send a signal");
 
@@ -44,8 +44,8 @@ test("Send in an office without rooms", async ({ server, openApp }) => {
   await checkScreen(page, "send-no-rooms");
 });
 
-test("Send when the chosen room is archived", async ({ office, openApp }) => {
-  const { page } = await openApp({ member: office.staff });
+test("Send when the chosen room is archived", async ({ office, launchApp }) => {
+  const { page } = await launchApp({ member: office.staff });
   await showTargetStep(page);
 
   await office.admin.httpClient.patch(`/rooms/${office.otherRoom.id}`, { archived: true });
@@ -54,10 +54,10 @@ test("Send when the chosen room is archived", async ({ office, openApp }) => {
   await checkScreen(page, "send-room-removed");
 });
 
-test("the room step with a long name and a note that is too long", async ({ office, openApp }) => {
+test("the room step with a long name and a note that is too long", async ({ office, launchApp }) => {
   await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { locationHint: LONG_ROOM_NAME });
   await office.admin.httpClient.patch(`/rooms/${office.otherRoom.id}`, { name: LONG_ROOM_NAME });
-  const { page } = await openApp({ member: office.staff });
+  const { page } = await launchApp({ member: office.staff });
   await showRoomStep(page);
 
   await page.getByLabel("Add a note (optional)").fill(`${LONG_NOTE} More`);
@@ -66,10 +66,10 @@ test("the room step with a long name and a note that is too long", async ({ offi
   await checkScreen(page, "send-room-long-text");
 });
 
-test("the target step with an unreachable person who has a long name", async ({ office, openApp }) => {
+test("the target step with an unreachable person who has a long name", async ({ office, launchApp }) => {
   await office.admin.httpClient.patch(`/members/${office.providerB.id}`, { displayName: LONG_NAME });
   await office.providerB.disconnect();
-  const { page } = await openApp({ member: office.staff });
+  const { page } = await launchApp({ member: office.staff });
   await showTargetStep(page);
 
   await page.getByRole("radio", { name: LONG_NAME }).click();
@@ -78,9 +78,9 @@ test("the target step with an unreachable person who has a long name", async ({ 
   await checkScreen(page, "send-target-unreachable");
 });
 
-test("the duplicate question", async ({ office, openApp }) => {
+test("the duplicate question", async ({ office, launchApp }) => {
   await office.createRequest();
-  const { page } = await openApp({ member: office.staff });
+  const { page } = await launchApp({ member: office.staff });
 
   await clickButtons(page, "Send a signal", /^Send again/);
 

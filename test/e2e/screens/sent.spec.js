@@ -12,8 +12,8 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-const showSent = async (openApp, contextOptions) => {
-  const app = await openApp({ member: office.staff, ...contextOptions });
+const showSent = async (launchApp, contextOptions) => {
+  const app = await launchApp({ member: office.staff, ...contextOptions });
   await app.page.getByRole("tab", { name: "Sent" }).click();
   return app;
 };
@@ -33,34 +33,34 @@ const repeatSendOffline = async ({ page, proxy }) => {
   await clickButtons(page, /^Send again: Patient seated/);
 };
 
-test("Sent without requests", async ({ openApp }) => {
-  const { page } = await showSent(openApp);
+test("Sent without requests", async ({ launchApp }) => {
+  const { page } = await showSent(launchApp);
 
   await expect(page.getByText("Nothing sent today")).toBeVisible();
   await checkScreen(page, "sent-empty");
 });
 
-test("Sent with a delivered, an unreachable and a timed request", async ({ openApp }) => {
+test("Sent with a delivered, an unreachable and a timed request", async ({ launchApp }) => {
   await createOfficeRequests(office);
 
-  const { page } = await showSent(openApp);
+  const { page } = await showSent(launchApp);
 
   await expect(page.getByText(/^Delivered · Busy until.* · 2nd in line$/)).toBeVisible();
   await checkScreen(page, "sent");
 });
 
-test("Sent with requests that have ended", async ({ openApp }) => {
+test("Sent with requests that have ended", async ({ launchApp }) => {
   await createEndedRequests();
 
-  const { page } = await showSent(openApp);
+  const { page } = await showSent(launchApp);
 
   await expect(page.getByText("Cancelled by Dr. Okafor")).toBeVisible();
   await checkScreen(page, "sent-ended");
 });
 
-test("Sent with a Pending send", async ({ openApp }) => {
+test("Sent with a Pending send", async ({ launchApp }) => {
   await createEndedRequests();
-  const app = await showSent(openApp);
+  const app = await showSent(launchApp);
 
   await repeatSendOffline(app);
 
@@ -68,9 +68,9 @@ test("Sent with a Pending send", async ({ openApp }) => {
   await checkScreen(app.page, "sent-pending");
 });
 
-test("Sent with a rejected send", async ({ openApp }) => {
+test("Sent with a rejected send", async ({ launchApp }) => {
   await createEndedRequests();
-  const app = await showSent(openApp);
+  const app = await showSent(launchApp);
   await repeatSendOffline(app);
   await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { archived: true });
 
@@ -80,20 +80,20 @@ test("Sent with a rejected send", async ({ openApp }) => {
   await checkScreen(app.page, "sent-rejected");
 });
 
-test("Sent with long names and a long note", async ({ openApp }) => {
+test("Sent with long names and a long note", async ({ launchApp }) => {
   await createLongRequest(office);
 
-  const { page } = await showSent(openApp);
+  const { page } = await showSent(launchApp);
 
   await expect(page.getByText(LONG_NOTE)).toBeVisible();
   await checkScreen(page, "sent-long-text");
 });
 
-test("Sent on a computer is a grid whose cards in a row have one height", async ({ openApp }) => {
+test("Sent on a computer is a grid whose cards in a row have one height", async ({ launchApp }) => {
   await createOfficeRequests(office);
   await createEndedRequests();
 
-  const { page } = await showSent(openApp, { viewport: COMPUTER_VIEWPORT });
+  const { page } = await showSent(launchApp, { viewport: COMPUTER_VIEWPORT });
 
   await checkScreen(page, "computer-sent-grid");
   const getCardBox = (name) => page.getByRole("button", { name }).locator("..").boundingBox();

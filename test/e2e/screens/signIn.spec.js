@@ -16,15 +16,15 @@ const requestCode = async (page, email = office.staff.email) => {
   await clickButtons(page, "Email me a code");
 };
 
-test("the first start shows Welcome", async ({ openApp }) => {
-  const { page } = await openApp();
+test("the first start shows Welcome", async ({ launchApp }) => {
+  const { page } = await launchApp();
 
   await expect(page.getByRole("heading", { name: "Welcome" })).toBeVisible();
   await checkScreen(page, "welcome");
 });
 
-test("a sign-in without a connection shows the network error", async ({ openApp }) => {
-  const { page } = await openApp();
+test("a sign-in without a connection shows the network error", async ({ launchApp }) => {
+  const { page } = await launchApp();
   await page.route("**/sign-in", (route) => route.abort());
 
   await requestCode(page);
@@ -33,8 +33,8 @@ test("a sign-in without a connection shows the network error", async ({ openApp 
   await checkScreen(page, "sign-in-offline");
 });
 
-test("the code screen survives a reload", async ({ openApp }) => {
-  const { page } = await openApp();
+test("the code screen survives a reload", async ({ launchApp }) => {
+  const { page } = await launchApp();
   await requestCode(page);
   await page.getByLabel("6-digit code").fill("0");
 
@@ -44,8 +44,8 @@ test("the code screen survives a reload", async ({ openApp }) => {
   await checkScreen(page, "code-entry");
 });
 
-test("a wrong code is explained", async ({ openApp }) => {
-  const { page } = await openApp();
+test("a wrong code is explained", async ({ launchApp }) => {
+  const { page } = await launchApp();
   await requestCode(page, `${randomUUID()}@example.com`);
 
   await page.getByLabel("6-digit code").fill("042000");
@@ -54,10 +54,10 @@ test("a wrong code is explained", async ({ openApp }) => {
   await checkScreen(page, "code-entry-error");
 });
 
-test("the code screen names the limit on codes", async ({ server, openApp }) => {
+test("the code screen names the limit on codes", async ({ server, launchApp }) => {
   const { email } = office.staff;
   await Promise.all(Array.from({ length: 5 }, () => server.httpClient.post("/sign-in", { email })));
-  const { page } = await openApp();
+  const { page } = await launchApp();
 
   await requestCode(page);
 
@@ -65,8 +65,8 @@ test("the code screen names the limit on codes", async ({ server, openApp }) => 
   await checkScreen(page, "code-entry-limit");
 });
 
-test("Welcome leads to the pairing code's field", async ({ openApp }) => {
-  const { page } = await openApp();
+test("Welcome leads to the pairing code's field", async ({ launchApp }) => {
+  const { page } = await launchApp();
 
   await clickButtons(page, "Use a pairing code");
 
@@ -74,8 +74,8 @@ test("Welcome leads to the pairing code's field", async ({ openApp }) => {
   await checkScreen(page, "pairing");
 });
 
-test("a pairing link with an unknown code is explained", async ({ openApp }) => {
-  const { page } = await openApp({ path: "/app/pair#code=7KQ2-M9XD-04TB" });
+test("a pairing link with an unknown code is explained", async ({ launchApp }) => {
+  const { page } = await launchApp({ path: "/app/pair#code=7KQ2-M9XD-04TB" });
 
   await clickButtons(page, "Continue");
 
@@ -83,8 +83,8 @@ test("a pairing link with an unknown code is explained", async ({ openApp }) => 
   await checkScreen(page, "pairing-error");
 });
 
-test("the first sync shows progress", async ({ openApp }) => {
-  const { page, proxy } = await openApp({ member: office.staff, path: "/health" });
+test("the first sync shows progress", async ({ launchApp }) => {
+  const { page, proxy } = await launchApp({ member: office.staff, path: "/health" });
   proxy.holdNextResponse(/^GET \/requests/);
 
   await page.goto(`${proxy.url}/app/`);
@@ -93,8 +93,8 @@ test("the first sync shows progress", async ({ openApp }) => {
   await checkScreen(page, "first-sync-loading");
 });
 
-test("a failed first sync says that the office is unreachable", async ({ openApp }) => {
-  const { page, proxy } = await openApp({ member: office.staff, path: "/health" });
+test("a failed first sync says that the office is unreachable", async ({ launchApp }) => {
+  const { page, proxy } = await launchApp({ member: office.staff, path: "/health" });
   await page.route("**/directory", (route) => route.abort());
 
   await page.goto(`${proxy.url}/app/`);
@@ -103,9 +103,9 @@ test("a failed first sync says that the office is unreachable", async ({ openApp
   await checkScreen(page, "first-sync-offline");
 });
 
-test("Welcome names the action that a deactivation left unsent", async ({ openApp }) => {
+test("Welcome names the action that a deactivation left unsent", async ({ launchApp }) => {
   await office.createRequest();
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
   await page.route("**/transition", (route) => route.abort());
   await clickButtons(page, /^On my way/);
 

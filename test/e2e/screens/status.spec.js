@@ -10,9 +10,9 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-test("the status sheet", async ({ openApp }) => {
+test("the status sheet", async ({ launchApp }) => {
   await office.createRequest({ signal: "Urgent", target: office.groupTarget });
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
 
   await clickButtons(page, "Your status: Available");
 
@@ -20,8 +20,8 @@ test("the status sheet", async ({ openApp }) => {
   await checkScreen(page, "status");
 });
 
-test("the status sheet of a Busy member", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("the status sheet of a Busy member", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
 
   await clickButtons(page, "Your status: Available", "Busy for 10 min", "Your status: Busy");
 
@@ -29,8 +29,8 @@ test("the status sheet of a Busy member", async ({ openApp }) => {
   await checkScreen(page, "status-busy");
 });
 
-test("Pick a day", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("Pick a day", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
 
   await clickButtons(page, "Your status: Available", "Pick a day");
 
@@ -38,8 +38,8 @@ test("Pick a day", async ({ openApp }) => {
   await checkScreen(page, "status-pick-a-day");
 });
 
-test("Off duty's choices in Settings", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("Off duty's choices in Settings", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("tab", { name: "Settings" }).click();
 
   await clickButtons(page, "Off duty until…");
@@ -48,8 +48,8 @@ test("Off duty's choices in Settings", async ({ openApp }) => {
   await checkScreen(page, "off-duty");
 });
 
-test("Settings while off duty", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("Settings while off duty", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
   await clickButtons(page, "Your status: Available", "Off duty until Tomorrow");
 
   await page.getByRole("tab", { name: "Settings" }).click();
@@ -58,9 +58,9 @@ test("Settings while off duty", async ({ openApp }) => {
   await checkScreen(page, "settings-off-duty");
 });
 
-test("the hand-over question after going off duty", async ({ openApp }) => {
+test("the hand-over question after going off duty", async ({ launchApp }) => {
   await createProviderRequests(office);
-  const { page } = await openApp({ member: office.providerB });
+  const { page } = await launchApp({ member: office.providerB });
 
   await clickButtons(page, "Your status: Available", "Off duty until Tomorrow");
 
@@ -68,8 +68,8 @@ test("the hand-over question after going off duty", async ({ openApp }) => {
   await checkScreen(page, "handover-question");
 });
 
-test("the question before signing out", async ({ openApp }) => {
-  const { page } = await openApp({ member: office.providerB });
+test("the question before signing out", async ({ launchApp }) => {
+  const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("tab", { name: "Settings" }).click();
 
   await clickButtons(page, "Sign out");

@@ -10,9 +10,9 @@ export const test = baseTest.extend({
   newOfficeAdmin: async ({ server }, provide) => provide(await createNewOfficeAdmin(server)),
 
   /** Shows the Settings tab, signed in as `member`. Resolves to `{ page, proxy }`. */
-  showSettings: async ({ openApp }, provide) =>
+  showSettings: async ({ launchApp }, provide) =>
     provide(async (member, contextOptions) => {
-      const app = await openApp({ member, permissions: ["notifications"], ...contextOptions });
+      const app = await launchApp({ member, permissions: ["notifications"], ...contextOptions });
       await app.page.getByRole("tab", { name: "Settings" }).click();
       return app;
     }),

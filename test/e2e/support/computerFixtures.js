@@ -5,9 +5,9 @@ export { expect };
 
 export const test = baseTest.extend({
   /** Resolves to a computer's page at `path`, by default signed in as the admin. */
-  openComputer: async ({ office, openApp }, provide) => {
+  launchComputer: async ({ office, launchApp }, provide) => {
     await provide(async (path, options) => {
-      const { page } = await openApp({
+      const { page } = await launchApp({
         member: office.admin,
         path,
         viewport: COMPUTER_VIEWPORT,

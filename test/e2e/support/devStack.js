@@ -50,7 +50,7 @@ export const test = baseTest.extend({
   ],
 
   /** Opens the dev app and uses the test login of `displayName`. Resolves to the page. */
-  openDevApp: async ({ devUrl, createPage }, provide) => {
+  launchDevApp: async ({ devUrl, createPage }, provide) => {
     await provide(async (displayName, contextOptions) => {
       const page = await createPage({ permissions: ["notifications"], ...contextOptions });
       await page.goto(devUrl, { timeout: START_TIMEOUT_MS });

@@ -46,7 +46,7 @@ export const test = baseTest.extend({
   },
 
   /** Opens the app, signed in as `member` if one is given. Resolves to `{ page, proxy }`. */
-  openApp: async ({ server, createPage }, provide) => {
+  launchApp: async ({ server, createPage }, provide) => {
     const apps = [];
     await provide(async ({ member, path = "/app/", ...contextOptions } = {}) => {
       const proxy = await startNetworkProxy(server.port);

@@ -10,20 +10,20 @@ export const test = baseTest.extend({
     await provide(await createDentalOffice(server));
   },
 
-  /** As `openApp`, by default for Jordan, with Received's Rooms view selected. */
-  showRoomBoard: async ({ office, openApp }, provide) => {
+  /** As `launchApp`, by default for Jordan, with Received's Rooms view selected. */
+  showRoomBoard: async ({ office, launchApp }, provide) => {
     await provide(async (options) => {
-      const app = await openApp({ member: office.staff, ...options });
+      const app = await launchApp({ member: office.staff, ...options });
       await app.page.getByRole("radio", { name: "Rooms" }).click();
       return app;
     });
   },
 
-  /** As `openApp`, for the computer of Op 7. */
-  startRoomComputer: async ({ server, office, openApp }, provide) => {
+  /** As `launchApp`, for the computer of Op 7. */
+  startRoomComputer: async ({ server, office, launchApp }, provide) => {
     await provide(async () => {
       const member = await createRoomComputer(server, office, office.roomsByName["Op 7"]);
-      const app = await openApp({ member, viewport: COMPUTER_VIEWPORT, permissions: ["screen-wake-lock"] });
+      const app = await launchApp({ member, viewport: COMPUTER_VIEWPORT, permissions: ["screen-wake-lock"] });
       await app.page.getByRole("radiogroup", { name: "Send to" }).waitFor();
       return app;
     });

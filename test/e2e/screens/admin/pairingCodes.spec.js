@@ -19,11 +19,11 @@ test("a room's pairing code has a QR code", async ({ office, showSettings }) => 
 test("a room's computer is set up with the code that an admin shows", async ({
   office,
   showSettings,
-  openApp,
+  launchApp,
 }) => {
   const { page: adminPage } = await showSettings(office.admin);
   await showRoomCode(adminPage, office);
-  const { page: computerPage } = await openApp();
+  const { page: computerPage } = await launchApp();
   await clickButtons(computerPage, "Use a pairing code");
 
   await computerPage.getByRole("textbox").fill(await adminPage.getByText(CODE_PATTERN).innerText());
