@@ -29,7 +29,7 @@ const SCREENS = {
 
 const createNavigationState = (route) => ({ routes: [{ name: "Welcome" }, route] });
 
-/** `link` is the `SignInLink` that opened the app, or null. */
+/** `link` is the `SignInLink` with which the system started the app, or null. */
 const SignedOutNavigator = ({ link, onLinkShown }) => {
   const { queryClient, signInState } = useRuntime().client;
   const navigationRef = useNavigationContainerRef();

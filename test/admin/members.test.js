@@ -1,7 +1,7 @@
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { showSettings, showSettingsPath } from "../support/showSettings";
 import { launchApps } from "../support/renderApp";
+import { showSettings, showSettingsPath } from "../support/showSettings";
 
 const server = setUpTestServer();
 let office;

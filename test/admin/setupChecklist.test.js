@@ -3,8 +3,8 @@ import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createNewOfficeAdmin } from "../support/newOffice";
 import { createOffice } from "../support/office";
-import { showSettings } from "../support/showSettings";
 import { renderApps } from "../support/renderApp";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 

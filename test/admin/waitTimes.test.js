@@ -1,8 +1,8 @@
 import { waitFor } from "@testing-library/react-native";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { showSettings } from "../support/showSettings";
 import { findAncestor } from "../support/renderApp";
+import { showSettings } from "../support/showSettings";
 
 const server = setUpTestServer();
 let office;

@@ -2,8 +2,8 @@ import { fireEvent } from "@testing-library/react-native";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { showSettings } from "../support/showSettings";
 import { launchApps, renderApps } from "../support/renderApp";
+import { showSettings } from "../support/showSettings";
 import { waitUntil } from "../support/waitUntil";
 
 const server = setUpTestServer();

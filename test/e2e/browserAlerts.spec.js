@@ -107,7 +107,9 @@ test("a notification has the system's sound when the tone is blocked", async ({ 
   expect(await waitForNotification(page, "Urgent · Room 2")).toMatchObject({ silent: false });
 });
 
-test("after three routine signals, only the first and an urgent one are persistent", async ({ launchApp }) => {
+test("after three routine signals, only the first and an urgent one are persistent", async ({
+  launchApp,
+}) => {
   const { page } = await launchHiddenApp(launchApp);
 
   for (const signal of ["Patient seated", "Ready for check", "Step out first", "Urgent"]) {
@@ -177,7 +179,9 @@ test("the title of an offline tab starts with Offline", async ({ launchApp }) =>
   await expect(page).toHaveTitle("Offline · Roomcue");
 });
 
-test("a hidden tab that has had no server for 2 minutes shows Not receiving signals", async ({ launchApp }) => {
+test("a hidden tab that has had no server for 2 minutes shows Not receiving signals", async ({
+  launchApp,
+}) => {
   const { page, proxy } = await launchHiddenApp(launchApp);
   await page.clock.install();
   proxy.setOnline(false);

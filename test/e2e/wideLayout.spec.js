@@ -4,7 +4,10 @@ for (const [path, heading] of [
   ["/app/send", "Send a signal"],
   ["/app/settings/members", "Members"],
 ]) {
-  test(`the rail and its count are visible beside ${heading} at 900 dp`, async ({ office, launchComputer }) => {
+  test(`the rail and its count are visible beside ${heading} at 900 dp`, async ({
+    office,
+    launchComputer,
+  }) => {
     const page = await launchComputer(path, { viewport: { width: 900, height: 720 } });
     await getHeading(page, heading).waitFor();
 

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useScrollEnd } from "../../hooks/useScrollEnd";
-import { useRowPositions } from "../../utils/usePressGuard";
+import { useRowPositions } from "../../utils/useRowPositions";
 import PressGuard from "../common/PressGuard";
 import SectionHeading from "../common/SectionHeading";
 import RequestGrid from "./RequestGrid";

@@ -1,7 +1,7 @@
 import { useDeferredValue } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useSessionState } from "../../hooks/useSession";
-import { useRowPositions } from "../../utils/usePressGuard";
+import { useRowPositions } from "../../utils/useRowPositions";
 import Avatar from "../common/Avatar";
 import ListRow from "../common/ListRow";
 import Panel from "../common/Panel";

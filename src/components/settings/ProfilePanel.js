@@ -44,7 +44,9 @@ const ProfilePanel = () => {
         subtitle={availability === "offDuty" && "Choose Available to come back sooner"}
         onPress={() => setIsDialogVisible(true)}
       />
-      {isDialogVisible && <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={() => setIsDialogVisible(false)} />}
+      {isDialogVisible && (
+        <OffDutyDialog onConfirm={setOffDutyUntil} onDismiss={() => setIsDialogVisible(false)} />
+      )}
     </Panel>
   );
 };

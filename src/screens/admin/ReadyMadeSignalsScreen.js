@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import ClinicKindPicker from "../../components/admin/ClinicKindPicker";
-import ReadyMadeSignalRow from "../../components/admin/ReadyMadeSignalRow";
+import ClinicKindPicker from "../../components/admin/signals/ClinicKindPicker";
+import ReadyMadeSignalRow from "../../components/admin/signals/ReadyMadeSignalRow";
 import SectionHeading from "../../components/common/SectionHeading";
 import ThemedText from "../../components/common/ThemedText";
 import FormLayout from "../../components/layouts/FormLayout";

@@ -1,6 +1,6 @@
 import { createCatalogSections } from "../../components/admin/catalogSections";
-import PlanMeter from "../../components/admin/PlanMeter";
-import SignalRow from "../../components/admin/SignalRow";
+import PlanMeter from "../../components/admin/signals/PlanMeter";
+import SignalRow from "../../components/admin/signals/SignalRow";
 import ActionButton from "../../components/common/ActionButton";
 import FooterNote from "../../components/common/FooterNote";
 import ListRow from "../../components/common/ListRow";

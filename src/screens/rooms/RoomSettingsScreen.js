@@ -5,15 +5,14 @@ import TwoColumnLayout from "../../components/layouts/TwoColumnLayout";
 import MemberSummary from "../../components/members/MemberSummary";
 import AboutSection from "../../components/settings/AboutSection";
 import ReducedMotionRow from "../../components/settings/ReducedMotionRow";
+import SignOutSection from "../../components/settings/SignOutSection";
 import UpdateBanner from "../../components/settings/UpdateBanner";
-import { useSignOut } from "../../hooks/auth/useSignOut";
 import { useCurrentMember, useDirectory } from "../../hooks/useSession";
 
 /** The Settings of a room's computer, which has no availability, alerts or watch. */
 const RoomSettingsScreen = () => {
   const member = useCurrentMember();
   const allowsAnswers = useDirectory().roomsById[member.roomId]?.allowsAnswers;
-  const signOut = useSignOut();
 
   return (
     <TwoColumnLayout
@@ -36,15 +35,7 @@ const RoomSettingsScreen = () => {
       secondColumn={
         <>
           <AboutSection />
-          <ListSection>
-            <ListRow
-              icon="log-out-outline"
-              title="Sign out"
-              isDestructive
-              trailing={null}
-              onPress={signOut}
-            />
-          </ListSection>
+          <SignOutSection />
         </>
       }
     />

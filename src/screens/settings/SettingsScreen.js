@@ -1,20 +1,17 @@
 import AppleDeviceBanner from "../../components/auth/AppleDeviceBanner";
 import Disclaimer from "../../components/banners/Disclaimer";
-import ListRow from "../../components/common/ListRow";
-import ListSection from "../../components/common/ListSection";
 import TwoColumnLayout from "../../components/layouts/TwoColumnLayout";
 import AboutSection from "../../components/settings/AboutSection";
 import AlertsSection from "../../components/settings/AlertsSection";
 import OfficeSection from "../../components/settings/OfficeSection";
 import ProfilePanel from "../../components/settings/ProfilePanel";
 import SetupChecklist from "../../components/settings/SetupChecklist";
+import SignOutSection from "../../components/settings/SignOutSection";
 import SystemRestrictionBanner from "../../components/settings/SystemRestrictionBanner";
 import UpdateBanner from "../../components/settings/UpdateBanner";
-import { useSignOut } from "../../hooks/auth/useSignOut";
 import { useSetupProgress } from "../../hooks/settings/useSetupProgress";
 
 const SettingsScreen = () => {
-  const signOut = useSignOut();
   const { isVisible: isChecklistVisible } = useSetupProgress();
   return (
     <TwoColumnLayout
@@ -34,15 +31,7 @@ const SettingsScreen = () => {
         <>
           <OfficeSection />
           <AboutSection />
-          <ListSection>
-            <ListRow
-              icon="log-out-outline"
-              title="Sign out"
-              isDestructive
-              trailing={null}
-              onPress={signOut}
-            />
-          </ListSection>
+          <SignOutSection />
         </>
       }
     />

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useRowPositions } from "../../../src/utils/usePressGuard";
+import { useRowPositions } from "../../../src/utils/useRowPositions";
 import IconText from "../components/IconText";
 import ScalingItem from "../components/ScalingItem";
 import SignalCard from "../components/SignalCard";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useRowPositions } from "../../../src/utils/usePressGuard";
+import { useRowPositions } from "../../../src/utils/useRowPositions";
 import PillButton from "../components/PillButton";
 import ScalingItem from "../components/ScalingItem";
 import StaleQueueBanner, { STALE_QUEUE_TITLES, formatLastSync } from "../components/StaleQueueBanner";

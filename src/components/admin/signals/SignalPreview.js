@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { getSignalIcon, omitArchived } from "../../domain/directory";
-import { NEXT_AVAILABLE_TARGET } from "../../domain/targets";
-import { normalizeText } from "../../domain/validation";
-import { useServerMinute } from "../../hooks/useServerTime";
-import { useDirectory, useSession } from "../../hooks/useSession";
-import SectionHeading from "../common/SectionHeading";
-import RequestCard from "../queue/RequestCard";
+import { getSignalIcon, omitArchived } from "../../../domain/directory";
+import { NEXT_AVAILABLE_TARGET } from "../../../domain/targets";
+import { normalizeText } from "../../../domain/validation";
+import { useServerMinute } from "../../../hooks/useServerTime";
+import { useDirectory, useSession } from "../../../hooks/useSession";
+import SectionHeading from "../../common/SectionHeading";
+import RequestCard from "../../queue/RequestCard";
 
 /** The row that a request with the form's `draft` signal would have in the queue. */
 const SignalPreview = ({ draft: { label, icon, colour, urgency, defaultTarget } }) => {

@@ -1,13 +1,13 @@
-import { omitArchived } from "../../domain/directory";
-import { getTargetableMembers } from "../../domain/members";
+import { omitArchived } from "../../../domain/directory";
+import { getTargetableMembers } from "../../../domain/members";
 import {
   NEXT_AVAILABLE_TARGET,
   createGroupTarget,
   createPersonTarget,
   getTargetName,
-} from "../../domain/targets";
-import { useDirectory } from "../../hooks/useSession";
-import SearchableList from "../layouts/SearchableList";
+} from "../../../domain/targets";
+import { useDirectory } from "../../../hooks/useSession";
+import SearchableList from "../../layouts/SearchableList";
 
 const GENERAL_OPTIONS = [
   { id: "none", target: null },

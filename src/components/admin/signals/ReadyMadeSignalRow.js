@@ -1,11 +1,11 @@
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { URGENCY_NAMES } from "../../constants/signals";
-import ListRow from "../common/ListRow";
-import OptionRow from "../common/OptionRow";
-import Panel from "../common/Panel";
-import TextField from "../common/TextField";
-import SignalAvatar from "../signals/SignalAvatar";
+import { URGENCY_NAMES } from "../../../constants/signals";
+import ListRow from "../../common/ListRow";
+import OptionRow from "../../common/OptionRow";
+import Panel from "../../common/Panel";
+import TextField from "../../common/TextField";
+import SignalAvatar from "../../signals/SignalAvatar";
 
 /** The checkbox of the row at `index` of `useReadyMadeSignalsForm`, and its timer's field if it has one. */
 const ReadyMadeSignalRow = ({ control, index, row: { signal, skipReason, isSelected } }) => {

@@ -1,9 +1,9 @@
-import { getDefaultTarget, getTargetMembers, getTargetName } from "../../domain/targets";
-import { useDirectory } from "../../hooks/useSession";
-import Icon from "../common/Icon";
-import ListRow from "../common/ListRow";
-import ThemedText from "../common/ThemedText";
-import SignalAvatar from "../signals/SignalAvatar";
+import { getDefaultTarget, getTargetMembers, getTargetName } from "../../../domain/targets";
+import { useDirectory } from "../../../hooks/useSession";
+import Icon from "../../common/Icon";
+import ListRow from "../../common/ListRow";
+import ThemedText from "../../common/ThemedText";
+import SignalAvatar from "../../signals/SignalAvatar";
 
 /** Returns why nobody can receive a signal that is sent to `target`, or null if somebody can. */
 const getTargetProblem = (target, directory) => {

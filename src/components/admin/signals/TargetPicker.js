@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { Modal } from "react-native";
-import { getTargetMembers, getTargetName, isSameTarget } from "../../domain/targets";
-import { useDirectory } from "../../hooks/useSession";
-import Avatar from "../common/Avatar";
-import ListRow from "../common/ListRow";
-import OptionRow from "../common/OptionRow";
-import Panel from "../common/Panel";
-import ScreenLayout from "../layouts/ScreenLayout";
-import WindowFrame from "../layouts/WindowFrame";
-import MemberOption from "../members/MemberOption";
-import TargetAvatar from "../members/TargetAvatar";
+import { getTargetMembers, getTargetName, isSameTarget } from "../../../domain/targets";
+import { useDirectory } from "../../../hooks/useSession";
+import Avatar from "../../common/Avatar";
+import ListRow from "../../common/ListRow";
+import OptionRow from "../../common/OptionRow";
+import Panel from "../../common/Panel";
+import ScreenLayout from "../../layouts/ScreenLayout";
+import WindowFrame from "../../layouts/WindowFrame";
+import MemberOption from "../../members/MemberOption";
+import TargetAvatar from "../../members/TargetAvatar";
 import TargetOptions from "./TargetOptions";
 
 const getRowProps = (target, directory) => {

@@ -1,7 +1,7 @@
-import { URGENCY_NAMES } from "../../constants/signals";
-import SegmentedControl from "../common/SegmentedControl";
-import TextField from "../common/TextField";
-import ChoiceField from "./ChoiceField";
+import { URGENCY_NAMES } from "../../../constants/signals";
+import SegmentedControl from "../../common/SegmentedControl";
+import TextField from "../../common/TextField";
+import ChoiceField from "../ChoiceField";
 import ColorPicker from "./ColorPicker";
 import IconPicker from "./IconPicker";
 import TargetPicker from "./TargetPicker";

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { CLINIC_KINDS } from "../../constants/readyMadeSignals";
-import { useIsStackedLayout } from "../../hooks/useLayout";
-import Icon from "../common/Icon";
-import RadioTile from "../common/RadioTile";
-import SectionHeading from "../common/SectionHeading";
-import ThemedText from "../common/ThemedText";
+import { CLINIC_KINDS } from "../../../constants/readyMadeSignals";
+import { useIsStackedLayout } from "../../../hooks/useLayout";
+import Icon from "../../common/Icon";
+import RadioTile from "../../common/RadioTile";
+import SectionHeading from "../../common/SectionHeading";
+import ThemedText from "../../common/ThemedText";
 
 const QUESTION = "What kind of clinic is yours?";
 

@@ -1,4 +1,4 @@
-import { SIGNAL_PALETTE } from "../../constants/signalPalette";
+import { SIGNAL_PALETTE } from "../../../constants/signalPalette";
 import SwatchGrid from "./SwatchGrid";
 
 const ColorPicker = ({ value, ...gridProps }) => {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { radius, size } from "../../constants/theme";
-import { useColors } from "../../hooks/useTheme";
-import { getReadableColor } from "../../utils/color";
-import Icon from "../common/Icon";
-import Panel from "../common/Panel";
-import Touchable from "../common/Touchable";
+import { radius, size } from "../../../constants/theme";
+import { useColors } from "../../../hooks/useTheme";
+import { getReadableColor } from "../../../utils/color";
+import Icon from "../../common/Icon";
+import Panel from "../../common/Panel";
+import Touchable from "../../common/Touchable";
 
 /** A radio group of circles. Each of `options` has a `value` and a `label`, and may have a `color` and an `icon`. */
 const SwatchGrid = ({ label, options, columnCount, value, onValueChange }) => {

@@ -1,4 +1,4 @@
-import { SIGNAL_ICONS } from "../../constants/signals";
+import { SIGNAL_ICONS } from "../../../constants/signals";
 import SwatchGrid from "./SwatchGrid";
 
 /** The selected icon is drawn on a circle in the signal's `color`. */

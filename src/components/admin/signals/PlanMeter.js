@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
-import { useColors } from "../../hooks/useTheme";
-import Panel from "../common/Panel";
-import ThemedText from "../common/ThemedText";
+import { useColors } from "../../../hooks/useTheme";
+import Panel from "../../common/Panel";
+import ThemedText from "../../common/ThemedText";
 
 /** `usage` comes from `getPlanUsage`. */
 const PlanMeter = ({ usage: { planName, usageText, signalCount, signalLimit, isAtLimit } }) => {
