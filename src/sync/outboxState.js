@@ -70,12 +70,15 @@ export const acceptEntry = (outbox, acceptedEntry, response) => ({
   ]),
 });
 
-/** Whether the member has yet to be told of a rejection with the same request and `reason`. */
-const isRepeatedRejection = ({ results }, { request }, reason) =>
+/** Whether the member has yet to be told of a rejection with the same request, `source` and `reason`. */
+const isRepeatedRejection = ({ results }, { request, source }, reason) =>
   request !== undefined &&
   results.some(
     (result) =>
-      !result.isReported && result.request?.clientId === request.clientId && result.reason === reason,
+      !result.isReported &&
+      result.request?.clientId === request.clientId &&
+      result.source === source &&
+      result.reason === reason,
   );
 
 /**

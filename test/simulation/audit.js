@@ -42,9 +42,21 @@ const listResults = (actors) =>
       memberId: actor.member.id,
       requestClientId: result.request?.clientId,
       action: getResultAction(result),
-      wasShown: result.status === "rejected" && wasRejectionShown(actor, result),
+      wasShown: result.status === "rejected" && wasRejectionShown(actor, findReportedResult(actor, result)),
     })),
   );
+
+/** A rejection that was created as reported shares the report of the last equal one that was not. */
+const findReportedResult = (actor, result) => {
+  if (!result.isReported) return result;
+  const results = [...actor.results.values()];
+  const isEqual = ({ request, source, reason }) =>
+    request?.clientId === result.request.clientId && source === result.source && reason === result.reason;
+  const earlierResults = results.slice(0, results.indexOf(result));
+  return (
+    earlierResults.findLast((earlierResult) => !earlierResult.isReported && isEqual(earlierResult)) ?? result
+  );
+};
 
 const wasRejectionShown = ({ phone, watch, toastClientIds }, { clientId, source, request, reason }) => {
   if (source === "app") return toastClientIds.has(clientId);
