@@ -13,6 +13,8 @@ module.exports = {
   globalTeardown: "<rootDir>/test/support/stopWorkerServers.js",
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/nativeMocks.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/jestSetup.js"],
+  // Each look-up of a global is slow in Jest's sandbox. These become local variables of each module.
+  sandboxInjectedGlobals: ["Array", "JSON", "Map", "Math", "Object", "Set"],
   transform: { "\\.[jt]sx?$": ["babel-jest", babelOptions] },
   moduleNameMapper: {
     // The builds for Node, which reach a real server; Jest has no native networking module.

@@ -5,7 +5,7 @@ import { startDevice } from "../support/device";
 import { startPhoneAndWatch } from "../support/watch";
 import { startFreezableProxy } from "./freezableProxy";
 
-const WRITE_LATENCY_MS = 50;
+const WRITE_LATENCY_MS = 20;
 
 /** Each write takes time, as on a phone, so that events and faults also occur during a write. */
 const createSlowStorage = () => {

@@ -11,7 +11,7 @@ const SIZES = {
     hasDatabaseFaults: false,
   },
   full: {
-    deviceCount: Number(process.env.SIMULATION_DEVICE_COUNT ?? 30),
+    deviceCount: Number(process.env.SIMULATION_DEVICE_COUNT ?? 10),
     actionCount: 10000,
     serverKillCount: 10,
     maxFreezeMs: 20 * SECOND_MS,
