@@ -4,10 +4,10 @@ import { createTestServer } from "../../support/testServer";
 import { WEB_DIRECTORY } from "./exportWebApp";
 import { createStorageState } from "./storageState";
 
-// Chromium and the app log each call, socket and service worker installation that fails while a test is
-// offline. Paper's animations set `useNativeDriver`, which only a browser lacks.
+// Chromium and the app log each call, socket, font and service worker installation that fails while a test
+// is offline. Paper's animations set `useNativeDriver`, which only a browser lacks.
 const EXPECTED_LOG_PATTERN =
-  /Failed to load resource|when fetching the script|ServiceWorker .*: Not found|WebSocket connection to|ApiError: Network Error|`useNativeDriver` is not supported/;
+  /Failed to load resource|font \w+ NetworkError|when fetching the script|Failed to (register|update) a ServiceWorker|ServiceWorker .*: Not found|WebSocket connection to|ApiError: Network Error|`useNativeDriver` is not supported/;
 
 export const test = baseTest.extend({
   webDirectory: [WEB_DIRECTORY, { scope: "worker" }],
