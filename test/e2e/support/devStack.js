@@ -12,7 +12,7 @@ import { EXPO_TEST_ENVIRONMENT } from "./exportWebApp";
 import { test as baseTest } from "./fixtures";
 
 // Includes Metro's first bundle.
-const START_TIMEOUT_MS = 240000;
+const START_TIMEOUT_MS = 600000;
 
 export const test = baseTest.extend({
   /** The app's address under `npm run dev`, which runs on ports and a database of its own. */

@@ -15,7 +15,7 @@ export const EXPO_TEST_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: "1",
 };
 
-const EXPORT_TIMEOUT_MS = 240000;
+const EXPORT_TIMEOUT_MS = 600000;
 
 const exportProject = (projectDirectory, outputDirectory) =>
   execFileSync("npx", ["expo", "export", "--platform", "web", "--output-dir", outputDirectory], {
