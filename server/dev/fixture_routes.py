@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from fastapi import APIRouter
 from pydantic import AwareDatetime
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from dev.accounts import MemberSeed, add_signed_in_members, sign_in_member
 from dev.clock import AdjustableClock, run_due_jobs
@@ -94,6 +94,8 @@ async def _delete_all_rows(context: AppContext) -> None:
     async with context.engine.begin() as connection:
         # A job locks its office first, so the same order here prevents a deadlock with it.
         await connection.execute(select(Office.id).with_for_update())
+        # Leases are saved without an office's lock.
+        await connection.execute(text("LOCK TABLE presence_leases IN EXCLUSIVE MODE"))
         for table in reversed(Base.metadata.sorted_tables):
             await connection.execute(table.delete())
 
