@@ -1,6 +1,11 @@
 const fs = require("node:fs/promises");
 const path = require("node:path");
-const { CodeGenerator, withAppBuildGradle, withDangerousMod } = require("expo/config-plugins");
+const {
+  CodeGenerator,
+  withAppBuildGradle,
+  withDangerousMod,
+  withMainActivity,
+} = require("expo/config-plugins");
 
 /** Writes `files`, contents by path relative to the generated `android/` directory. */
 const withAndroidFiles = (config, files) =>
@@ -16,18 +21,29 @@ const withAndroidFiles = (config, files) =>
     },
   ]);
 
-/** Adds `source` after the `android` block of `app/build.gradle`, replacing an earlier block with `tag`. */
-const withGradleBlock = (config, { tag, source }) =>
-  withAppBuildGradle(config, (modConfig) => {
+/** Returns a mod that inserts `source` at `offset` lines after `anchor`, replacing an earlier block with `tag`. */
+const createInsertionMod =
+  ({ source, tag, anchor, offset, comment }) =>
+  (modConfig) => {
     modConfig.modResults.contents = CodeGenerator.mergeContents({
       src: modConfig.modResults.contents,
       newSrc: source,
       tag,
-      anchor: /^dependencies \{/,
-      offset: 0,
-      comment: "//",
+      anchor,
+      offset,
+      comment,
     }).contents;
     return modConfig;
-  });
+  };
 
-module.exports = { withAndroidFiles, withGradleBlock };
+/** Adds `source` after the `android` block of `app/build.gradle`. */
+const withGradleBlock = (config, { tag, source }) =>
+  withAppBuildGradle(
+    config,
+    createInsertionMod({ source, tag, anchor: /^dependencies \{/, offset: 0, comment: "//" }),
+  );
+
+/** Adds Kotlin to `MainActivity`. `options` are those of `createInsertionMod`. */
+const withMainActivityBlock = (config, options) => withMainActivity(config, createInsertionMod(options));
+
+module.exports = { withAndroidFiles, withGradleBlock, withMainActivityBlock };

@@ -1,4 +1,4 @@
-const { CodeGenerator, withMainActivity } = require("expo/config-plugins");
+const { withMainActivityBlock } = require("./androidProject");
 
 const KOTLIN_SOURCE = `    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
     if (isFromRecents || savedInstanceState != null) intent.setData(null)`;
@@ -8,16 +8,12 @@ const KOTLIN_SOURCE = `    val isFromRecents = (intent.flags and android.content
  * This removes that intent's link before expo-linking reads it, because the app has already used the link.
  */
 const withStaleLinkRemoval = (config) =>
-  withMainActivity(config, (modConfig) => {
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
-      src: modConfig.modResults.contents,
-      newSrc: KOTLIN_SOURCE,
-      tag: "stale-link-removal",
-      anchor: /super\.onCreate\(/,
-      offset: 0,
-      comment: "    //",
-    }).contents;
-    return modConfig;
+  withMainActivityBlock(config, {
+    source: KOTLIN_SOURCE,
+    tag: "stale-link-removal",
+    anchor: /super\.onCreate\(/,
+    offset: 0,
+    comment: "    //",
   });
 
 module.exports = withStaleLinkRemoval;
