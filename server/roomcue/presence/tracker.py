@@ -43,7 +43,10 @@ class PresenceTracker:
         if abs(now - self._last_renewal_time) >= RENEWAL_INTERVAL:
             self._last_renewal_time = now
             self._unsaved_expiries |= dict.fromkeys(self._socket_counts, now + LEASE_DURATION)
-        saved_expiries = self._unsaved_expiries.copy()
-        await extend_leases(connection, saved_expiries)
-        # Keeps the activity that was recorded while the statement ran.
-        self._unsaved_expiries = dict(self._unsaved_expiries.items() - saved_expiries.items())
+        expiries, self._unsaved_expiries = self._unsaved_expiries, {}
+        try:
+            await extend_leases(connection, expiries)
+        except BaseException:
+            # The next call writes them, with the activity that was recorded in the meantime.
+            self._unsaved_expiries = expiries | self._unsaved_expiries
+            raise
