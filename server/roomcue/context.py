@@ -1,14 +1,11 @@
 """The settings, adapters and connection pool that the calls of one process share."""
 
 import asyncio
-import math
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from uuid import UUID
 from weakref import WeakValueDictionary
 
 import jwt
-from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from roomcue.background import BackgroundRunner
 from roomcue.clock import Clock
@@ -18,6 +15,7 @@ from roomcue.presence.tracker import PresenceTracker
 from roomcue.push.gateway import PushGateway
 from roomcue.push.socket_gateway import SocketPushGateway
 from roomcue.settings import Settings
+from roomcue.sync_access import SyncAccess
 
 # One transaction holds the office's lock, and the next one waits for it in PostgreSQL.
 MAX_TRANSACTIONS_PER_OFFICE = 2
@@ -48,18 +46,10 @@ class AppContext:
         self.engine = self.autocommit_engine.execution_options(isolation_level="READ COMMITTED")
         self.session_factory = async_sessionmaker(self.engine, expire_on_commit=False)
         self.push_gateway = push_gateway or SocketPushGateway(self.autocommit_engine)
+        self.sync_access = SyncAccess(
+            self.autocommit_engine, settings.database_pool_size, self.background
+        )
         self._office_semaphores = WeakValueDictionary[UUID, asyncio.Semaphore]()
-        self._sync_semaphore = asyncio.Semaphore(math.ceil(settings.database_pool_size * 0.7))
-
-    @asynccontextmanager
-    async def connect_for_sync(self) -> AsyncIterator[AsyncConnection]:
-        """Get a connection for a handshake or a queue fetch, of which a restart causes thousands.
-
-        Unlike the pool, the semaphore is FIFO. It also reserves 30% of the pool for sends and
-        transitions.
-        """
-        async with self._sync_semaphore, self.autocommit_engine.connect() as connection:
-            yield connection
 
     def get_office_semaphore(self, office_id: UUID) -> asyncio.Semaphore:
         """Return the semaphore that keeps the writes to a locked office from filling the pool."""

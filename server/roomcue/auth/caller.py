@@ -1,6 +1,5 @@
 """Checks the session of every HTTP call and socket handshake."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
@@ -19,16 +18,18 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # `expires_at` is updated at most this often, so that most reads need no write.
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 
-SELECT_CALLER = (
-    select(
-        Member.role.label("caller_role"),
-        Member.is_provider,
-        Member.room_id,
-        Member.active.label("is_member_active"),
-        Office.active.label("is_office_active"),
-        AuthSession.expires_at.label("session_expires_at"),
-        func.current_setting("transaction_read_only").cast(Boolean).label("is_read_only"),
-    )
+# What `check_caller` and `is_renewal_due` read.
+CALLER_COLUMNS = (
+    Member.role.label("caller_role"),
+    Member.is_provider,
+    Member.room_id,
+    Member.active.label("is_member_active"),
+    Office.active.label("is_office_active"),
+    AuthSession.expires_at.label("session_expires_at"),
+    func.current_setting("transaction_read_only").cast(Boolean).label("is_read_only"),
+)
+_SELECT_CALLER = (
+    select(*CALLER_COLUMNS)
     .join_from(Member, Office)
     .outerjoin(AuthSession, AuthSession.id == bindparam("session_id"))
     .where(Member.id == bindparam("member_id"))
@@ -49,8 +50,10 @@ async def authenticate_caller(
     connection: AsyncConnection, claims: SessionClaims, now: datetime
 ) -> Caller:
     """Check and renew the session that `claims` names. Raise a 401 error that gives the cause."""
-    result = await connection.execute(SELECT_CALLER, claims._asdict())
-    row = await check_caller_rows(connection, claims, result.all(), now)
+    result = await connection.execute(_SELECT_CALLER, claims._asdict())
+    row = check_caller(claims, result.first(), now)
+    if is_renewal_due(row, now):
+        await renew_session(connection, claims.session_id, now)
     return Caller(
         *claims,
         is_admin=row.caller_role == "admin",
@@ -59,25 +62,27 @@ async def authenticate_caller(
     )
 
 
-async def check_caller_rows(
-    connection: AsyncConnection, claims: SessionClaims, rows: Sequence[AnyRow], now: datetime
-) -> AnyRow:
-    """Authenticate from the result of a query built on `SELECT_CALLER`. Return its first row."""
-    if not rows:
+def check_caller(claims: SessionClaims, row: AnyRow | None, now: datetime) -> AnyRow:
+    """Return `row`, which has `CALLER_COLUMNS`, if its session is valid at `now`."""
+    if row is None:
         raise ApiError(ErrorCode.SESSION_EXPIRED, f"member {claims.member_id} does not exist")
-    row = rows[0]
     require_active(is_member_active=row.is_member_active, is_office_active=row.is_office_active)
-    expires_at = row.session_expires_at
-    if expires_at is None or expires_at <= now:
+    if row.session_expires_at is None or row.session_expires_at <= now:
         raise ApiError(ErrorCode.SESSION_EXPIRED, "the session has expired or was revoked")
-    renewed_expiry = now + SESSION_IDLE_TIMEOUT
-    if renewed_expiry - expires_at >= SESSION_RENEWAL_INTERVAL and not row.is_read_only:
-        await connection.execute(
-            update(AuthSession)
-            .where(AuthSession.id == claims.session_id)
-            .values(expires_at=renewed_expiry)
-        )
     return row
+
+
+def is_renewal_due(row: AnyRow, now: datetime) -> bool:
+    last_renewal_time = row.session_expires_at - SESSION_IDLE_TIMEOUT
+    return now - last_renewal_time >= SESSION_RENEWAL_INTERVAL and not row.is_read_only
+
+
+async def renew_session(connection: AsyncConnection, session_id: UUID, now: datetime) -> None:
+    await connection.execute(
+        update(AuthSession)
+        .where(AuthSession.id == session_id)
+        .values(expires_at=now + SESSION_IDLE_TIMEOUT)
+    )
 
 
 def require_active(*, is_member_active: bool, is_office_active: bool) -> None:

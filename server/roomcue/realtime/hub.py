@@ -6,10 +6,9 @@ from uuid import UUID
 
 import socketio
 
-from roomcue.auth.caller import Caller, authenticate_caller
 from roomcue.auth.tokens import SessionClaims, decode_session_token
 from roomcue.context import AppContext
-from roomcue.database import DATABASE_UNAVAILABLE_ERRORS
+from roomcue.database import DATABASE_UNAVAILABLE_ERRORS, AnyRow
 from roomcue.deadline import enforce_deadline
 from roomcue.error_responses import convert_exception
 from roomcue.errors import ApiError, ErrorCode
@@ -47,6 +46,9 @@ class SocketHub:
             max_http_buffer_size=MAX_BODY_BYTES,
             # Disables the Origin check, which only protects cookies. The handshake takes a token.
             cors_allowed_origins=[],
+            # The monitor wakes once for each socket in 20 s, to find silent long-polling clients. A
+            # silent WebSocket is closed by the timeout of its own reader.
+            monitor_clients=False,
         )
         self.server.on("connect", self._handle_connect)
         self.server.on("disconnect", self._handle_disconnect)
@@ -91,7 +93,7 @@ class SocketHub:
         else:
             await self.server.enter_room(sid, get_computer_socket_room(claims.office_id))
 
-    async def _authenticate_socket(self, sid: str, claims: SessionClaims) -> Caller:
+    async def _authenticate_socket(self, sid: str, claims: SessionClaims) -> AnyRow:
         # Socket.IO cannot disconnect a socket during its handshake. A revocation that arrives
         # while the query runs only removes `sid`, which makes the loop check the session again.
         while sid not in self._session_sockets:
@@ -99,8 +101,8 @@ class SocketHub:
                 raise ApiError(ErrorCode.DATABASE_UNAVAILABLE, "the LISTEN connection is down")
             self._session_sockets.add_sid(sid, str(claims.session_id))
             try:
-                async with self._context.connect_for_sync() as connection:
-                    caller = await authenticate_caller(connection, claims, self._context.clock())
+                now = self._context.clock()
+                caller = await self._context.sync_access.authenticate_caller(claims, now)
             except BaseException:
                 self._session_sockets.discard_sid(sid)
                 raise

@@ -6,16 +6,14 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
-from roomcue.auth.caller import SELECT_CALLER, check_caller_rows
 from roomcue.auth.tokens import SessionClaims
 from roomcue.clock import get_day_start, get_local_date
 from roomcue.database import AnyRow
 from roomcue.limits import MAX_SNAPSHOT_REQUEST_COUNT
-from roomcue.offices.models import Office
 from roomcue.redaction import redact_model
-from roomcue.requests.cursor import EPOCH_COLUMNS, build_epoch, decode_cursor, encode_cursor
+from roomcue.requests.cursor import build_epoch, decode_cursor, encode_cursor
 from roomcue.requests.models import IS_OPEN, QUEUE_ORDER, RequestEvent, SignalRequest
 from roomcue.requests.schemas import (
     QueueResponse,
@@ -25,16 +23,10 @@ from roomcue.requests.schemas import (
 )
 from roomcue.rooms.models import Room
 from roomcue.signals.models import SignalType
+from roomcue.sync_access import SyncAccess
 
 RECENT_SEND_COUNT = 5
 RECENT_SEND_SCAN_LIMIT = 200
-
-_SELECT_OFFICE_STATE = SELECT_CALLER.add_columns(
-    Office.version,
-    Office.directory_version,
-    Office.time_zone,
-    *EPOCH_COLUMNS,
-)
 
 _SELECT_REQUESTS = select(
     *(getattr(SignalRequest, name) for name in RequestResponse.model_fields)
@@ -51,22 +43,24 @@ _SELECT_CHANGES = _SELECT_REQUESTS.where(
 
 
 async def fetch_queue(
-    connection: AsyncConnection, claims: SessionClaims, cursor: str, now: datetime
+    sync_access: SyncAccess, claims: SessionClaims, cursor: str, now: datetime
 ) -> QueueResponse:
-    """Authenticate and fetch. A current `cursor` costs one query, as after a restart."""
+    """Authenticate and fetch. A current `cursor` needs no query for the requests."""
     # The version is read before the rows, so a concurrent write is fetched twice, never skipped.
-    result = await connection.execute(_SELECT_OFFICE_STATE, claims._asdict())
-    office = await check_caller_rows(connection, claims, result.all(), now)
+    office = await sync_access.authenticate_caller(claims, now)
     epoch = build_epoch(office.server_started_at, office.table_path)
     since_version = decode_cursor(cursor, epoch, office.version)
     rows: Sequence[AnyRow] = ()
     if since_version != office.version:
         day_start = get_day_start(get_local_date(now, office.time_zone), office.time_zone)
-        result = await connection.execute(
-            _SELECT_SNAPSHOT if since_version is None else _SELECT_CHANGES,
-            {"office_id": claims.office_id, "since_version": since_version, "day_start": day_start},
-        )
-        rows = result.all()
+        statement = _SELECT_SNAPSHOT if since_version is None else _SELECT_CHANGES
+        parameters = {
+            "office_id": claims.office_id,
+            "since_version": since_version,
+            "day_start": day_start,
+        }
+        async with sync_access.connect() as connection:
+            rows = (await connection.execute(statement, parameters)).all()
     queue = QueueResponse(
         # Pydantic reads a dict twice as fast as a row's attributes.
         requests=[row._asdict() for row in rows],

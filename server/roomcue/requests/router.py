@@ -46,8 +46,7 @@ async def get_queue(
 
     A snapshot lists the open requests in queue order, then those that ended today.
     """
-    async with context.connect_for_sync() as connection:
-        queue = await queries.fetch_queue(connection, claims, since, context.clock())
+    queue = await queries.fetch_queue(context.sync_access, claims, since, context.clock())
     context.presence.record_activity(claims.member_id)
     return queue
 

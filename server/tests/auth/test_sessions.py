@@ -1,3 +1,5 @@
+import asyncio
+
 import jwt
 import pytest
 from sqlalchemy import select, update
@@ -33,10 +35,11 @@ async def test_session_expires_after_thirty_idle_days(harness, staff, seconds, s
     assert (await staff.get("/office")).status_code == status
 
 
-@pytest.mark.parametrize("call_kind", ["read", "write", "send"])
+@pytest.mark.parametrize("call_kind", ["read", "write", "send", "fetch"])
 async def test_call_renews_session(harness, office, staff, call_kind):
     calls = {
         "read": lambda: staff.get("/office"),
+        "fetch": lambda: staff.get("/requests"),
         "write": lambda: staff.patch("/members/me", available=False),
         "send": office.send_request,
     }
@@ -146,3 +149,24 @@ async def test_fifty_first_session_ends_least_recently_used(harness, staff, sess
         await harness.add_device(staff)
 
     assert (await staff.get("/office")).status_code == status
+
+
+async def test_concurrent_fetches_are_authenticated_separately(harness, staff):
+    signed_out_device = await harness.add_device(staff)
+    await signed_out_device.post("/sign-out")
+
+    responses = await asyncio.gather(staff.get("/requests"), signed_out_device.get("/requests"))
+
+    assert [response.status_code for response in responses] == [200, 401]
+
+
+async def test_concurrent_fetches_get_their_own_offices(office, other_office):
+    request = await office.send_request()
+
+    queues = await asyncio.gather(office.fetch_queue(), other_office.fetch_queue())
+
+    assert [queue["cursor"] for queue in queues] == [
+        (await office.fetch_queue())["cursor"],
+        (await other_office.fetch_queue())["cursor"],
+    ]
+    assert [queue["requests"] for queue in queues] == [[request], []]

@@ -61,7 +61,7 @@ async def sync_backlog(harness, office):
     is_released = asyncio.Event()
 
     async def hold_connection():
-        async with harness.context.connect_for_sync():
+        async with harness.context.sync_access.connect():
             await is_released.wait()
 
     holders = asyncio.gather(*(hold_connection() for _ in range(30)))

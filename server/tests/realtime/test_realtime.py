@@ -7,8 +7,8 @@ from benchmarks.client import create_api_client
 from roomcue.members.schemas import MemberUpdate
 from roomcue.members.service import update_member
 from roomcue.offices.transaction import begin_office_transaction
-from roomcue.realtime import hub
 from roomcue.realtime.channel import get_office_socket_room
+from roomcue.sync_access import SyncAccess
 from tests.support.harness import wait_until
 
 
@@ -134,7 +134,7 @@ async def test_office_deactivation_closes_socket(harness, office, socket):
 async def test_deactivation_during_handshake_rejects_socket(
     office, live_server, socket, monkeypatch
 ):
-    authenticate_caller = hub.authenticate_caller
+    authenticate_caller = SyncAccess.authenticate_caller
 
     async def authenticate_then_deactivate(*arguments):
         monkeypatch.undo()
@@ -142,7 +142,7 @@ async def test_deactivation_during_handshake_rejects_socket(
         await office.admin.update_member(office.first_provider, active=False)
         await socket.wait_for_event("member:updated")
 
-    monkeypatch.setattr(hub, "authenticate_caller", authenticate_then_deactivate)
+    monkeypatch.setattr(SyncAccess, "authenticate_caller", authenticate_then_deactivate)
 
     rejected_socket = await live_server.connect_socket(office.first_provider)
 
