@@ -1,4 +1,5 @@
 import { getButtonLabel } from "../../alerts/planning/buttons";
+import { NOTIFICATION_LOCK_NAME } from "../../constants/webLocks";
 import { BASE_PATH, getActiveRegistration } from "./serviceWorker";
 
 /** Safari on an iPad has no `Notification` until the app is added to the home screen. */
@@ -8,7 +9,8 @@ const isPageFocused = () => document.visibilityState === "visible" && document.h
 
 const runWithRegistration = async (operation) => {
   if (getNotificationPermission() !== "granted") return;
-  await operation(await getActiveRegistration());
+  const registration = await getActiveRegistration();
+  await navigator.locks.request(NOTIFICATION_LOCK_NAME, () => operation(registration));
 };
 
 /**

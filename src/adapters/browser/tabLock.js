@@ -1,4 +1,4 @@
-const LOCK_NAME = "roomcue.instance";
+import { INSTANCE_LOCK_NAME } from "../../constants/webLocks";
 
 /**
  * A Web Lock that one tab holds until it closes or another steals it. A tab without it stays in the lock's
@@ -17,7 +17,7 @@ export const createTabLock = (logError) => {
   };
 
   const requestLock = (options) => {
-    navigator.locks.request(LOCK_NAME, options, holdLock).catch((error) => {
+    navigator.locks.request(INSTANCE_LOCK_NAME, options, holdLock).catch((error) => {
       if (error.name === "AbortError") {
         // Another tab has stolen the lock, unless `steal` has aborted this request's `signal`.
         if (!options.signal?.aborted) joinQueue();

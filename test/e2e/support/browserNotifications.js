@@ -1,3 +1,4 @@
+import { NOTIFICATION_LOCK_NAME } from "../../../src/constants/webLocks";
 import { waitUntil } from "../../support/waitUntil";
 
 /** Chromium keeps an automated page visible and focused, so the page's own view of both is replaced. */
@@ -9,9 +10,9 @@ export const hideTab = (page) =>
   });
 
 export const listNotifications = (page) =>
-  page.evaluate(async () => {
+  page.evaluate(async (lockName) => {
     const registration = await navigator.serviceWorker.ready;
-    const notifications = await registration.getNotifications();
+    const notifications = await navigator.locks.request(lockName, () => registration.getNotifications());
     return notifications.map(({ title, body, actions, silent, requireInteraction }) => ({
       title,
       body,
@@ -19,7 +20,7 @@ export const listNotifications = (page) =>
       silent,
       requireInteraction,
     }));
-  });
+  }, NOTIFICATION_LOCK_NAME);
 
 /** Resolves to the notification `title` when the browser lists it. */
 export const waitForNotification = (page, title) =>
