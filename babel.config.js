@@ -1,12 +1,25 @@
-// These modules only re-export: all of Paper's components, and all of Zod's locales.
-const INDEX_MODULE_PATTERNS = [
-  /react-native-paper[\\/](src|lib[\\/]module)[\\/]index\./,
-  /zod[\\/]v4[\\/]locales[\\/]index\.js/,
+// Each of these packages declares `"sideEffects": false`, so the order of its imports does not matter.
+const SIDE_EFFECT_FREE_PACKAGES = [
+  "@react-navigation/bottom-tabs",
+  "@react-navigation/elements",
+  "@react-navigation/native",
+  "@react-navigation/stack",
+  "react-native-paper",
 ];
 
+// This module only re-exports all of Zod's locales.
+const ZOD_LOCALES_PATH = "zod/v4/locales/index.js";
+
+const LAZY_PATHS = [...SIDE_EFFECT_FREE_PACKAGES.map((name) => `${name}/`), ZOD_LOCALES_PATH];
+
 /** The other modules in `node_modules` may depend on the order of their imports. */
-const hasLazyImports = (filePath = "") =>
-  !filePath.includes("node_modules") || INDEX_MODULE_PATTERNS.some((pattern) => pattern.test(filePath));
+const hasLazyImports = (filePath = "") => {
+  const posixPath = filePath.replaceAll("\\", "/");
+  return (
+    !posixPath.includes("node_modules") ||
+    LAZY_PATHS.some((path) => posixPath.includes(`node_modules/${path}`))
+  );
+};
 
 // Metro's `inlineRequires` defers only named imports. This defers default imports and re-exports too.
 const LAZY_IMPORTS_OVERRIDE = {

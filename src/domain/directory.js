@@ -1,3 +1,4 @@
+import memoizeOne from "memoize-one";
 import { DEFAULT_SIGNAL_ICON, SIGNAL_ICONS } from "../constants/signals";
 import { getShortNames } from "../utils/shortNames";
 import { sortNaturally } from "../utils/text";
@@ -11,12 +12,15 @@ const sortSignals = (signals) => {
   return [...builtInSignals, ...sortNaturally(customSignals, "label")];
 };
 
-/** Each room gains a `shortName`, for a layout that truncates long names. */
-const indexRooms = (fetchedRooms) => {
+/**
+ * Each room gains a `shortName`, for a layout that truncates long names. It is memoized, because every change of
+ * a member's status indexes the directory again.
+ */
+const indexRooms = memoizeOne((fetchedRooms) => {
   const shortNames = getShortNames(omitArchived(fetchedRooms).map(({ name }) => name));
   const rooms = fetchedRooms.map((room) => ({ ...room, shortName: shortNames.get(room.name) ?? room.name }));
   return { rooms: sortNaturally(rooms, "name"), roomsById: indexById(rooms) };
-};
+});
 
 /** Sorts the office's lists for display and adds a lookup by id for each. */
 export const indexDirectory = ({ office, members, rooms, groups, signals }) => ({

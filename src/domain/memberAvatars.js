@@ -19,14 +19,6 @@ const listInitials = (displayName) => {
 
 export const getInitials = (displayName) => listInitials(displayName)[0];
 
-/** For names that no letter tells apart: returns the first of "M1", "M2" and so on that is not in use. */
-const getNumberedInitial = (displayName, usedInitials) => {
-  const [firstLetter] = getInitials(displayName);
-  let number = 1;
-  while (usedInitials.has(firstLetter + number)) number += 1;
-  return firstLetter + number;
-};
-
 /** Returns different initials for each of `members`, by id: "Maya" and "Marcus" become "My" and "Mr". */
 export const assignInitials = (members) => {
   // Initials are ambiguous when several names have them at the same index of `listInitials`.
@@ -42,9 +34,19 @@ export const assignInitials = (members) => {
   const usedInitials = new Set();
   const isUsable = (initials, index) =>
     nameCounts.get(`${index}/${initials}`) === 1 && !usedInitials.has(initials);
+
+  // Names that no letter tells apart get "M1", "M2" and so on.
+  const lastNumbersByLetter = new Map();
+  const takeNumberedInitial = (displayName) => {
+    const [firstLetter] = getInitials(displayName);
+    let number = (lastNumbersByLetter.get(firstLetter) ?? 0) + 1;
+    while (usedInitials.has(firstLetter + number)) number += 1;
+    lastNumbersByLetter.set(firstLetter, number);
+    return firstLetter + number;
+  };
+
   for (const { id, displayName } of members) {
-    initialsById[id] =
-      listInitials(displayName).find(isUsable) ?? getNumberedInitial(displayName, usedInitials);
+    initialsById[id] = listInitials(displayName).find(isUsable) ?? takeNumberedInitial(displayName);
     usedInitials.add(initialsById[id]);
   }
   return initialsById;

@@ -1,19 +1,17 @@
-import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import Splash from "../components/common/Splash";
 import WindowFrame from "../components/layouts/WindowFrame";
 import IncomingLinkDialog from "../components/links/IncomingLinkDialog";
 import SessionProviders from "../components/providers/SessionProviders";
 import { useIncomingLink } from "../hooks/auth/useIncomingLink";
 import { useMarkAppOpened } from "../hooks/useMarkAppOpened";
 import { useClientState, useRuntime } from "../hooks/useRuntime";
-import { createStylesHook } from "../hooks/useTheme";
 import InactiveTabScreen from "../screens/auth/InactiveTabScreen";
 import SignedInNavigator from "./SignedInNavigator";
 import SignedOutNavigator from "./SignedOutNavigator";
 import UpdateGate from "./UpdateGate";
 
 const CurrentNavigator = () => {
-  const styles = useStyles();
   const lockStatus = useStore(useRuntime().store, (state) => state.lockStatus);
   const isStarted = useClientState((state) => state.isStarted);
   const session = useClientState((state) => state.session);
@@ -21,7 +19,7 @@ const CurrentNavigator = () => {
 
   if (lockStatus === "waiting" || lockStatus === "unavailable")
     return <InactiveTabScreen lockStatus={lockStatus} />;
-  if (!isStarted) return <View style={styles.splash} />;
+  if (!isStarted) return <Splash />;
   if (!session) return <SignedOutNavigator link={link} onLinkShown={clearLink} />;
   return (
     <SessionProviders key={session.id} session={session}>
@@ -45,11 +43,5 @@ const RootNavigator = () => {
     </WindowFrame>
   );
 };
-
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    splash: { flex: 1, backgroundColor: colors.gradientStart },
-  }),
-);
 
 export default RootNavigator;

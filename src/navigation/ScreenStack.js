@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
+import { useIsWideLayout } from "../hooks/useLayout";
 import { useColors } from "../hooks/useTheme";
 import { renderFocusBoundary } from "./FocusBoundary";
 
@@ -20,6 +21,8 @@ const ScreenStack = ({
   ...containerProps
 }) => {
   const colors = useColors();
+  const isWideLayout = useIsWideLayout();
+  const phoneAnimation = isMotionReduced ? "fade" : "fade_from_bottom";
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -42,7 +45,8 @@ const ScreenStack = ({
         screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
-          animation: isMotionReduced ? "fade" : "fade_from_bottom",
+          // Beside the rail, a screen replaces the previous one at once, as a page does.
+          animation: isWideLayout ? "none" : phoneAnimation,
           cardStyle: styles.card,
         }}
       >

@@ -8,7 +8,7 @@ import { mergeByVersion } from "./mergeByVersion";
 /** Writes fetches, socket events and the responses to this device's own actions into `cache`. */
 export const createCacheUpdater = ({ cache, httpClient, scheduler, logError }) => {
   // Null until this process has fetched a snapshot, so a cold start always fetches one.
-  let snapshotDate = null;
+  let snapshotTime = null;
   // A fetched list replaces the cached one, so what arrived during the fetch is merged into it again.
   let concurrentUpdates = null;
 
@@ -40,7 +40,9 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler, logError }) =
 
   const getFetchCursor = () => {
     const { queue, directory } = cache.getState();
-    const isSameDay = directory && getOfficeDate(getServerTime(), directory.office.timeZone) === snapshotDate;
+    if (!snapshotTime) return undefined;
+    const { timeZone } = directory.office;
+    const isSameDay = getOfficeDate(getServerTime(), timeZone) === getOfficeDate(snapshotTime, timeZone);
     return isSameDay ? queue.cursor : undefined;
   };
 
@@ -87,7 +89,7 @@ export const createCacheUpdater = ({ cache, httpClient, scheduler, logError }) =
     }
     if (queueResponse.isSnapshot) {
       changes.sendHistory = sendHistory;
-      snapshotDate = getOfficeDate(queueResponse.serverTime, directory.office.timeZone);
+      snapshotTime = queueResponse.serverTime;
     }
     cache.update(changes);
   };

@@ -1,7 +1,7 @@
 import { Children, memo } from "react";
-import { Text } from "react-native";
-import { typography } from "../../constants/theme";
-import { useColors } from "../../hooks/useTheme";
+import { StyleSheet, Text } from "react-native";
+import { lightColors, typography } from "../../constants/theme";
+import { createStylesHook } from "../../hooks/useTheme";
 
 const isPlainText = (child) => typeof child === "string" || typeof child === "number";
 
@@ -25,11 +25,20 @@ const ThemedText = ({ variant = "body", color = "text", isLive, style, children,
   <Text
     // On Android, `Text` ignores `aria-live`.
     accessibilityLiveRegion={isLive ? "polite" : undefined}
-    style={[typography[variant], { color: useColors()[color] ?? color }, style]}
+    style={[variantStyles[variant], useColorStyles()[color] ?? { color }, style]}
     {...textProps}
   >
     {isolateStrings(children)}
   </Text>
+);
+
+// A browser gets a registered style as a class, which costs less to render than an inline style.
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createStylesHook((colors) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.keys(lightColors).map((name) => [name, { color: colors[name] }])),
+  ),
 );
 
 export default memo(ThemedText);
