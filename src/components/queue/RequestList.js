@@ -12,7 +12,8 @@ const RequestList = ({ rows, renderRow, header, emptyState, scrollProps }) => {
       renderItem={({ item, index }) => renderRow(item, index, rowStyle)}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      initialNumToRender={6}
+      // Four cards fill the screen of a phone.
+      initialNumToRender={4}
       windowSize={5}
       contentContainerStyle={styles.content}
       {...scrollProps}
