@@ -19,6 +19,11 @@ from tests.support.clients import MemberClient
 from tests.support.harness import create_harness
 
 
+@pytest.fixture(autouse=True)
+def short_history(monkeypatch):
+    monkeypatch.setattr("dev.seed.history.DAY_COUNT", 2)
+
+
 @pytest.fixture
 async def seeded_harness(harness, database_url):
     async with create_harness(database_url) as seeded_harness:
