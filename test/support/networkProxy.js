@@ -26,7 +26,9 @@ export const startNetworkProxy = async (initialTargetPort) => {
 
   const forwardCall = (request, response) => {
     if (!isOnline) return response.destroy();
-    const { method, url: path, headers } = request;
+    const { method, url: path } = request;
+    // Compressing the web bundle for each test would be most of the server's CPU time.
+    const headers = { ...request.headers, "accept-encoding": "identity" };
     const call = `${method} ${path}`;
     calls.push(call);
     const stub = stubs.find(({ pattern }) => pattern.test(call));
