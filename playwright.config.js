@@ -29,6 +29,9 @@ module.exports = defineConfig({
     { name: "screens", testDir: "test/e2e/screens" },
   ],
   globalSetup: "./test/e2e/support/exportWebApp.js",
+  workers: "75%",
+  // The report lists a test that passes its retry as flaky, with the first error.
+  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   timeout: 180000,
   expect: { timeout: 15000 },
