@@ -8,6 +8,8 @@ const DISABLED_CHROMIUM_FEATURES = [
   // Each browser context preloads the address bar's popups, which is two thirds of its start-up CPU time.
   "WebUIOmniboxAimPopup",
   "WebUIOmniboxPopup",
+  // Each browser context would also start a renderer process that it never uses.
+  "SpareRendererForSitePerProcess",
   // This list replaces Playwright's, so it repeats the features that affect a page or use the network.
   "AimEnabled",
   "AvoidCorsURLLoaderRestartOnRedirect",
@@ -28,7 +30,7 @@ module.exports = defineConfig({
     { name: "browser", testIgnore: "**/e2e/screens/**" },
     { name: "screens", testDir: "test/e2e/screens" },
   ],
-  globalSetup: "./test/e2e/support/exportWebApp.js",
+  globalSetup: "./test/e2e/support/globalSetup.js",
   workers: "75%",
   // The report lists a test that passes its retry as flaky, with the first error.
   retries: process.env.CI ? 1 : 0,
@@ -41,7 +43,7 @@ module.exports = defineConfig({
     actionTimeout: 20000,
     launchOptions: {
       executablePath: chromiumPath,
-      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`],
+      args: ["--disable-gpu", `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`],
     },
   },
 });

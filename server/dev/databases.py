@@ -58,6 +58,12 @@ def drop_database(database_url: str) -> None:
         connection.execute(sql.SQL("DROP DATABASE {}").format(identifier))
 
 
+def list_database_names(*, prefix: str) -> list[str]:
+    query = "SELECT datname FROM pg_database WHERE starts_with(datname, %s)"
+    with _connect_to_server(get_database_url()) as connection:
+        return [name for (name,) in connection.execute(query, [prefix])]
+
+
 @contextmanager
 def create_temporary_database(prefix: str, *, is_migrated: bool = True) -> Iterator[str]:
     """Yield the address of a new database, and drop it afterwards."""

@@ -10,7 +10,13 @@ import click
 
 from dev.app import add_dev_features
 from dev.clock import AdjustableClock
-from dev.databases import create_database, drop_database, exit_on_database_error, get_database_url
+from dev.databases import (
+    create_database,
+    drop_database,
+    exit_on_database_error,
+    get_database_url,
+    list_database_names,
+)
 from dev.fake_push_gateway import FakePushGateway
 from dev.fixture_routes import create_fixture_router
 from dev.mailbox import Mailbox
@@ -19,6 +25,8 @@ from dev.settings import LOOPBACK_HOST, build_dev_settings
 from roomcue.app import create_app
 from roomcue.migrations import apply_migrations
 from roomcue.server import run_server
+
+TEST_DATABASE_PREFIX = "roomcue_test_"
 
 
 def _terminate_on_stdin_close() -> None:
@@ -48,12 +56,15 @@ def _serve_fixtures(database_url: str, port: int) -> None:
 @click.option("--database", required=True, help="A database name on DATABASE_URL's server.")
 @click.option("--port", type=click.IntRange(1, 65535))
 @click.option("--create", is_flag=True, help="Only create the database and print its address.")
-@click.option("--drop", is_flag=True, help="Only drop the database.")
-def main(database: str, port: int | None, create: bool, drop: bool) -> None:
+@click.option("--drop-all", is_flag=True, help="Only drop every database with this name prefix.")
+def main(database: str, port: int | None, create: bool, drop_all: bool) -> None:
     with exit_on_database_error():
         database_url = get_database_url(database)
-        if drop:
-            drop_database(database_url)
+        if drop_all:
+            if not database.startswith(TEST_DATABASE_PREFIX):
+                raise click.UsageError(f"--drop-all needs a name in {TEST_DATABASE_PREFIX}*")
+            for name in list_database_names(prefix=database):
+                drop_database(get_database_url(name))
         elif create:
             create_database(database_url)
             click.echo(database_url)
@@ -62,7 +73,7 @@ def main(database: str, port: int | None, create: bool, drop: bool) -> None:
             apply_migrations(database_url)
             _serve_fixtures(database_url, port)
         else:
-            raise click.UsageError("Give one of --port, --create and --drop.")
+            raise click.UsageError("Give one of --port, --create and --drop-all.")
 
 
 if __name__ == "__main__":

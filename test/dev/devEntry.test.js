@@ -3,13 +3,8 @@ import Constants from "expo-constants";
 import { androidSystem } from "../fakes/fakeExpoNotifications";
 import { registerCleanup } from "../support/cleanup";
 import { renderScreens } from "../support/renderApp";
-import {
-  createDatabase,
-  createDatabaseName,
-  dropDatabase,
-  findFreePort,
-  startServerProcess,
-} from "../support/serverProcess";
+import { findFreePort, startServerProcess } from "../support/serverProcess";
+import { createDatabase } from "../support/testDatabases";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-constants", () => ({ expoConfig: {} }));
@@ -23,9 +18,7 @@ jest.mock("expo-secure-store", () => {
 });
 
 const startDevServer = async () => {
-  const databaseName = createDatabaseName();
-  const environment = { DATABASE_URL: await createDatabase(databaseName) };
-  registerCleanup(() => dropDatabase(databaseName));
+  const environment = { DATABASE_URL: await createDatabase() };
   const port = await findFreePort();
   registerCleanup(
     await startServerProcess("python", ["-m", "dev", "--host", "127.0.0.1"], { port, environment }),

@@ -21,7 +21,7 @@ const getNoonTimeZone = () => {
 const startServers = async (environment) => {
   const firstServer = createTestServer({ environment });
   await firstServer.start();
-  registerCleanup(firstServer.stop);
+  registerCleanup(firstServer.kill);
   const secondServer = createTestServer({ environment, databaseName: firstServer.databaseName });
   await secondServer.start();
   registerCleanup(secondServer.kill);

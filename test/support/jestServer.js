@@ -12,6 +12,6 @@ export const setUpTestServer = () => {
 export const setUpRestartableServer = () => {
   const server = createTestServer();
   beforeAll(server.start);
-  afterAll(server.stop);
+  afterAll(server.kill);
   return server;
 };

@@ -1,5 +1,5 @@
 import { execFile, spawn } from "node:child_process";
-import { randomInt, randomUUID } from "node:crypto";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:net";
 import path from "node:path";
@@ -35,15 +35,6 @@ export const runServerProgram = async (name, programArguments, environment) => {
   const { stdout } = await promisify(execFile)(getServerProgramPath(name), programArguments, options);
   return stdout.trim();
 };
-
-export const createDatabaseName = () => `roomcue_test_${randomUUID().replaceAll("-", "")}`;
-
-/** Resolves to the empty database's address. */
-export const createDatabase = (name) =>
-  runServerProgram("python", ["-m", "dev.fixture_server", "--create", "--database", name]);
-
-export const dropDatabase = (name) =>
-  runServerProgram("python", ["-m", "dev.fixture_server", "--drop", "--database", name]);
 
 /** Starts a program that listens on `port`, and resolves once it is healthy to a function that kills it. */
 export const startServerProcess = async (name, programArguments, { port, environment }) => {

@@ -1,4 +1,9 @@
+import { dropTestDatabases } from "./testDatabases";
+
 /** Jest's global teardown. */
-const stopWorkerServers = () => Promise.all(globalThis.workerServers.map((server) => server.stop()));
+const stopWorkerServers = async () => {
+  await Promise.all(globalThis.workerServers.map((server) => server.kill()));
+  await dropTestDatabases();
+};
 
 export default stopWorkerServers;

@@ -1,5 +1,6 @@
 import { createHttpClient } from "../../src/services/httpClient";
-import { createDatabaseName, dropDatabase, findFreePort, startServerProcess } from "./serverProcess";
+import { findFreePort, startServerProcess } from "./serverProcess";
+import { createDatabaseName } from "./testDatabases";
 
 /** Calls the fixture routes of the server that listens on `port`. */
 export const createServerClient = (port) => {
@@ -39,10 +40,6 @@ export const createTestServer = ({ databaseName = createDatabaseName(), environm
       killProcess = await startServerProcess("python", programArguments, { port, environment });
     },
     kill: () => killProcess?.(),
-    stop: async () => {
-      await server.kill();
-      await dropDatabase(databaseName);
-    },
   };
   return server;
 };

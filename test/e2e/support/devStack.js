@@ -1,12 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import {
-  PROJECT_DIRECTORY,
-  createDatabase,
-  createDatabaseName,
-  dropDatabase,
-  findFreePort,
-} from "../../support/serverProcess";
+import { PROJECT_DIRECTORY, findFreePort } from "../../support/serverProcess";
+import { createDatabase } from "../../support/testDatabases";
 import { waitUntil } from "../../support/waitUntil";
 import { EXPO_TEST_ENVIRONMENT } from "./exportWebApp";
 import { test as baseTest } from "./fixtures";
@@ -18,11 +13,10 @@ export const test = baseTest.extend({
   /** The app's address under `npm run dev`, which runs on ports and a database of its own. */
   devUrl: [
     async ({}, provide) => {
-      const databaseName = createDatabaseName();
       const environment = {
         APP_PORT: await findFreePort(),
         SERVER_PORT: await findFreePort(),
-        DATABASE_URL: await createDatabase(databaseName),
+        DATABASE_URL: await createDatabase(),
       };
       // A process group of its own, so that one signal stops npm, Expo and the server.
       const child = spawn("npm", ["run", "dev"], {
@@ -43,7 +37,6 @@ export const test = baseTest.extend({
       } finally {
         if (child.exitCode === null) process.kill(-child.pid, "SIGTERM");
         await exit;
-        await dropDatabase(databaseName);
       }
     },
     { scope: "worker", timeout: START_TIMEOUT_MS },

@@ -39,10 +39,8 @@ export const createExportFixture = (projectName) => [
   { scope: "worker", timeout: EXPORT_TIMEOUT_MS },
 ];
 
-/** Playwright's global setup: the browser tests run the production export. */
-const exportWebApp = () => {
+/** The browser tests run the production export. */
+export const exportWebApp = () => {
   exportProject(PROJECT_DIRECTORY, WEB_DIRECTORY);
   generateServiceWorker(WEB_DIRECTORY);
 };
-
-export default exportWebApp;

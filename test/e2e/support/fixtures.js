@@ -17,7 +17,7 @@ export const test = baseTest.extend({
       const server = createTestServer({ environment: { WEB_DIRECTORY: webDirectory } });
       await server.start();
       await provide(server);
-      await server.stop();
+      await server.kill();
     },
     { scope: "worker" },
   ],

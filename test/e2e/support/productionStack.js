@@ -2,14 +2,8 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-import {
-  createDatabase,
-  createDatabaseName,
-  dropDatabase,
-  findFreePort,
-  runServerProgram,
-  startServerProcess,
-} from "../../support/serverProcess";
+import { findFreePort, runServerProgram, startServerProcess } from "../../support/serverProcess";
+import { createDatabase } from "../../support/testDatabases";
 import { waitUntil } from "../../support/waitUntil";
 import { WEB_DIRECTORY } from "./exportWebApp";
 import { test as baseTest, expect } from "./fixtures";
@@ -52,11 +46,10 @@ export const test = baseTest.extend({
   /** What an operator runs: the `roomcue` command, the web export and an SMTP server, with no stand-in. */
   productionStack: [
     async ({}, provide) => {
-      const databaseName = createDatabaseName();
       const mailServer = await startMailServer();
       const port = await findFreePort();
       const environment = {
-        DATABASE_URL: await createDatabase(databaseName),
+        DATABASE_URL: await createDatabase(),
         SECRET_KEY: randomBytes(32).toString("hex"),
         PUBLIC_URL: `http://127.0.0.1:${port}`,
         SMTP_HOST: "127.0.0.1",
@@ -98,7 +91,6 @@ export const test = baseTest.extend({
       await provide({ url: environment.PUBLIC_URL, createOffice, activateMember });
       await killServer();
       await mailServer.close();
-      await dropDatabase(databaseName);
     },
     { scope: "worker" },
   ],
