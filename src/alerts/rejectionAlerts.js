@@ -26,7 +26,7 @@ export const createRejectionAlerts = ({ session, device, postNotification }) => 
   return async () => {
     const state = session.store.getState();
     // The rejections of one replay of the outbox are collected, so that they make one sound.
-    const isReplaying = state.outboxEntries.length > 0 && !state.isOutboxPending;
+    const isReplaying = state.outboxEntries.length > 0 && !state.isOutboxStalled;
     const results = state.outboxResults.filter(device.shouldReportRejection);
     if (isReplaying || results.length === 0) return;
 

@@ -21,6 +21,7 @@ import { OUTBOX_RECORD_NAME } from "./outbox";
  * @property {import("./outboxState").OutboxEntry[]} outboxEntries
  * @property {import("./outboxState").OutboxResult[]} outboxResults Oldest first.
  * @property {import("./outboxState").RejectedSend[]} rejectedSends Oldest first.
+ * @property {boolean} isOutboxStalled The outbox's `isStalled`.
  * @property {boolean} isOutboxPending The outbox has entries, and the device is offline or their delivery
  *   has stalled. They are then shown as Pending.
  * @property {"connecting" | "online" | "polling" | "offline"} connectionStatus
@@ -68,6 +69,7 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
       outboxEntries: entries,
       outboxResults: results,
       rejectedSends,
+      isOutboxStalled: isStalled,
       isOutboxPending,
       connectionStatus,
       lastSyncedAt: cached.clock.lastSyncedAt,

@@ -177,6 +177,17 @@ describe("a rejection", () => {
     ]);
   });
 
+  test("shares its notification when the replay ends before the first fetch", async () => {
+    const requests = await loseRequestsOffline({}, { roomId: office.otherRoom.id });
+    phone.proxy.holdNextResponse(/^GET \/requests(\?|$)/);
+    phone.proxy.setOnline(true);
+
+    for (const { clientId } of requests) phone.getSession().transitionRequest(clientId, "ack");
+    await waitUntil(() => listRejectionPosts().length > 0);
+
+    expect(listRejectionPosts()).toMatchObject([{ title: "2 actions didn’t go through" }]);
+  });
+
   test("is posted although the server keeps failing a later action", async () => {
     const request = await receiveRequest({ target: office.groupTarget });
     await office.providerC.postTransition(request, "ack");
