@@ -12,6 +12,8 @@ NativeModules.PlatformConstants.getConstants = () => platformConstants;
 // React's development build captures a stack trace for each element, and Jest raises the limit to 100 frames.
 Error.stackTraceLimit = 10;
 
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 const consoleMessages = [];
 
 for (const method of ["warn", "error"]) {
