@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { View } from "react-native";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useScrollEnd } from "../../hooks/useScrollEnd";
@@ -30,6 +31,8 @@ const RequestCollection = ({ sections, header, emptyState }) => {
   ]);
   const [, ...rowPositionKeys] = positionKeys;
   const { isNearEnd, scrollProps } = useScrollEnd(SEND_BUTTON_MARGIN);
+  // False in the first render, so that the cards are painted before Paper's `FAB` is loaded.
+  const isButtonRendered = useDeferredValue(true, false);
 
   const renderRow = ({ key, title, item, renderItem }, index, style) => {
     const handleLayout = (event) => recordLayout(key, event);
@@ -54,7 +57,7 @@ const RequestCollection = ({ sections, header, emptyState }) => {
         emptyState={emptyState}
         scrollProps={scrollProps}
       />
-      <SendButton isCompact={!isNearEnd} />
+      {isButtonRendered && <SendButton isCompact={!isNearEnd} />}
     </>
   );
 };
