@@ -1,11 +1,8 @@
 import { Asset } from "expo-asset";
-import memoizeOne from "memoize-one";
 import { createStore } from "zustand/vanilla";
 import { SECOND_MS } from "../../constants/durations";
 import { TONE_ASSETS } from "../toneAssets";
 
-// The download of the tones must not compete with the first fetch of the queue.
-const PRELOAD_DELAY_MS = 2 * SECOND_MS;
 // `play` stays pending while the browser defers a background tab's media, and the notification waits for it.
 const PLAY_TIMEOUT_MS = 2 * SECOND_MS;
 // `play` rejects with the first under the autoplay policy, and with the second when the timeout calls `pause`.
@@ -21,17 +18,14 @@ export const createBrowserSound = (logError) => {
   for (const eventName of ["click", "keyup"])
     window.addEventListener(eventName, handlePressEnd, { capture: true });
 
-  const loadTones = memoizeOne(() =>
-    Object.fromEntries(
-      Object.entries(TONE_ASSETS).map(([tone, asset]) => [tone, new Audio(Asset.fromModule(asset).uri)]),
-    ),
+  // The tones are loaded now, because some alerts have to sound while the server is unreachable.
+  const audioByTone = Object.fromEntries(
+    Object.entries(TONE_ASSETS).map(([tone, asset]) => [tone, new Audio(Asset.fromModule(asset).uri)]),
   );
-  // The tones are loaded before they are needed, because some alerts sound while the server is unreachable.
-  setTimeout(loadTones, PRELOAD_DELAY_MS);
 
   /** Resolves to whether the tone has started. */
   const playTone = async (tone) => {
-    const audio = loadTones()[tone];
+    const audio = audioByTone[tone];
     if (audio.error) audio.load();
     audio.currentTime = 0;
     const timeoutId = setTimeout(() => audio.pause(), PLAY_TIMEOUT_MS);
