@@ -78,6 +78,8 @@ test.describe("a room's computer with a new export", () => {
     await waitForServiceWorker(page);
     newBundleName = replaceExport();
     await reconnectToNewExport({ page, proxy });
+    // The installed clock could not cancel a press guard's timer that is already running.
+    await waitForTransitions(page);
     await page.clock.install();
     // The input restarts the idle timer, now on the installed clock.
     await page.mouse.move(1, 1);
