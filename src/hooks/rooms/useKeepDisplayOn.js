@@ -3,6 +3,17 @@ import { useEffect } from "react";
 import { useIsForeground } from "../useIsForeground";
 import { useRuntime } from "../useRuntime";
 
+/** Resolves to whether the wake lock `tag` was granted. */
+const activateLock = async (tag, logError) => {
+  try {
+    await activateKeepAwakeAsync(tag);
+    return true;
+  } catch (error) {
+    logError(error, "activateKeepAwakeAsync failed");
+    return false;
+  }
+};
+
 /** Unlike Expo's `useKeepAwake`, it requests the wake lock again after a browser released it for a hidden tab. */
 export const useKeepDisplayOn = () => {
   const { createId, logError } = useRuntime().adapters;
@@ -10,14 +21,17 @@ export const useKeepDisplayOn = () => {
 
   useEffect(() => {
     if (!isForeground) return;
-    // A lock cannot be released before it is granted. Its own `tag` keeps a late release from ending the next lock.
+    // A unique `tag` keeps a late release from deactivating the next effect's lock.
     const tag = createId();
-    const activation = activateKeepAwakeAsync(tag);
-    activation.catch((error) => logError(error, "activateKeepAwakeAsync failed"));
-    const releaseLock = () =>
-      deactivateKeepAwake(tag).catch((error) => logError(error, "deactivateKeepAwake failed"));
+    const activation = activateLock(tag, logError);
+
+    // `deactivateKeepAwake` rejects for a lock that is not active yet.
+    const releaseLock = async () => {
+      const isActive = await activation;
+      if (isActive) await deactivateKeepAwake(tag);
+    };
     return () => {
-      Promise.allSettled([activation]).then(([{ status }]) => status === "fulfilled" && releaseLock());
+      releaseLock().catch((error) => logError(error, "deactivateKeepAwake failed"));
     };
   }, [createId, isForeground, logError]);
 };
