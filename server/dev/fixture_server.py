@@ -62,7 +62,9 @@ def main(database: str, port: int | None, create: bool, drop_all: bool) -> None:
         database_url = get_database_url(database)
         if drop_all:
             if not database.startswith(TEST_DATABASE_PREFIX):
-                raise click.UsageError(f"--drop-all needs a name in {TEST_DATABASE_PREFIX}*")
+                raise click.UsageError(
+                    f"--database {database} must start with {TEST_DATABASE_PREFIX} for --drop-all."
+                )
             for name in list_database_names(prefix=database):
                 drop_database(get_database_url(name))
         elif create:

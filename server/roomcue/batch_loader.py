@@ -7,7 +7,7 @@ from typing import Generic, TypeVar
 from roomcue.background import BackgroundRunner
 from roomcue.deadline import enforce_deadline
 
-# With two, one frozen connection does not delay the later lookups.
+# More than 1, so that a batch on a frozen connection does not block the later batches.
 MAX_CONCURRENT_BATCHES = 2
 
 Key = TypeVar("Key", bound=Hashable)

@@ -45,7 +45,7 @@ const ScreenStack = ({
         screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
-          // Beside the rail, a screen replaces the previous one at once, as a page does.
+          // The wide layout has no transition, because compositing two large screens delays the first frame.
           animation: isWideLayout ? "none" : phoneAnimation,
           cardStyle: styles.card,
         }}

@@ -21,7 +21,8 @@ import { OUTBOX_RECORD_NAME } from "./outbox";
  * @property {import("./outboxState").OutboxEntry[]} outboxEntries
  * @property {import("./outboxState").OutboxResult[]} outboxResults Oldest first.
  * @property {import("./outboxState").RejectedSend[]} rejectedSends Oldest first.
- * @property {boolean} isOutboxStalled The outbox's `isStalled`.
+ * @property {boolean} isOutboxStalled The outbox has entries that were loaded from storage, or has settled
+ *   none for its `STALL_TIMEOUT_MS`.
  * @property {boolean} isOutboxPending The outbox has entries, and the device is offline or their delivery
  *   has stalled. They are then shown as Pending.
  * @property {"connecting" | "online" | "polling" | "offline"} connectionStatus

@@ -18,7 +18,7 @@ SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # `expires_at` is updated at most this often, so that most reads need no write.
 SESSION_RENEWAL_INTERVAL = timedelta(hours=1)
 
-# What `check_caller` and `is_renewal_due` read.
+# The columns from which a session is checked and renewed, and a `Caller` is built.
 CALLER_COLUMNS = (
     Member.role.label("caller_role"),
     Member.is_provider,
