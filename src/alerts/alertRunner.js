@@ -36,6 +36,8 @@ import { startTestAlerts } from "./testAlerts";
  */
 
 const POST_WAKE_LOCK_MS = 2 * SECOND_MS;
+/** The delay of the plan after a tap in the app, so that the tap's result is painted first. */
+const TAP_PLAN_DELAY_MS = 200;
 
 /**
  * Applies `planAlerts` and `planReceipts` for one session on one device, until `stop` is called.
@@ -122,7 +124,11 @@ export const startAlertRunner = ({ session, adapters, device }) => {
   const retryTimer = createRetryTimer(scheduler, refresh);
   const reportRejections = createRejectionAlerts({ session, device, postNotification });
   const testAlerts = startTestAlerts({ session, adapters, device, postNotification });
-  const unsubscribeFromStore = session.store.subscribe(() => refresh());
+  const unsubscribeFromStore = session.store.subscribe((state, previousState) => {
+    const hasNewEntry = state.outboxEntries.length > previousState.outboxEntries.length;
+    if (hasNewEntry && appVisibility.isForeground()) planTimer.start(TAP_PLAN_DELAY_MS);
+    else refresh();
+  });
 
   /** Posts every current notification again, without sound. */
   const restore = () => {

@@ -5,7 +5,7 @@ import { registerCleanup } from "../support/cleanup";
 import { startDevice } from "../support/device";
 import { setUpTestServer } from "../support/jestServer";
 import { waitUntil } from "../support/waitUntil";
-import { startLockedPhone, waitForNotification } from "./deviceHelpers";
+import { findNotification, startLockedPhone, waitForNotification } from "./deviceHelpers";
 
 const server = setUpTestServer();
 let office, phone, receiveRequest;
@@ -95,6 +95,19 @@ describe("a signal", () => {
 
     expect(phone.notifier.posts).toEqual([]);
   });
+});
+
+test("an answer in the offline app updates the request's notification within a second", async () => {
+  const { clientId } = await receiveRequest();
+  phone.appVisibility.setForeground(true);
+  await phone.goOffline();
+  phone.scheduler.pauseTime();
+
+  await phone.getSession().transitionRequest(clientId, "ack");
+  phone.scheduler.advanceTime(SECOND_MS);
+  await flushPromises();
+
+  expect(findNotification(phone, `request.${clientId}`)).toMatchObject({ actions: ["done"] });
 });
 
 test("eight missed requests, of which six have ended, make two notifications and one sound", async () => {
