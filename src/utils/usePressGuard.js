@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { PRESS_GUARD_MS } from "./pressGuard";
 
 export const BLOCKED_OPACITY = 0.6;
@@ -33,5 +33,10 @@ export const usePressGuard = ({ style, ...options }) => {
 };
 
 const styles = StyleSheet.create({
-  blocking: { opacity: BLOCKED_OPACITY, pointerEvents: "box-only" },
+  blocking: {
+    opacity: BLOCKED_OPACITY,
+    // In a browser, "box-only" restyles every descendant but does not block all of them. The overlay of
+    // `PressGuard` does.
+    pointerEvents: Platform.select({ native: "box-only" }),
+  },
 });

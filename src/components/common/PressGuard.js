@@ -19,7 +19,6 @@ const PressGuard = ({ positionKey, durationMs, style, children, ...viewProps }) 
   return (
     <View {...viewProps} {...guardProps}>
       {children}
-      {/* In a browser, a descendant with `pointerEvents: "auto"` overrides the view's "box-only". */}
       {guardProps["aria-disabled"] && <View style={styles.overlay} />}
     </View>
   );
