@@ -3,12 +3,12 @@ import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 /** Removes a mounted but unfocused screen from the tab order. */
-const FocusBoundary = ({ children }) => {
+const FocusBoundary = ({ style, children }) => {
   const isFocused = useIsFocused();
   // A browser restyles every descendant for `inert`, which must not delay the next screen's first frame.
   const wasFocused = useDeferredValue(isFocused);
   return (
-    <View inert={!isFocused && !wasFocused} style={styles.screen}>
+    <View inert={!isFocused && !wasFocused} style={[styles.screen, style]}>
       {children}
     </View>
   );
@@ -17,7 +17,5 @@ const FocusBoundary = ({ children }) => {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
 });
-
-export const renderFocusBoundary = ({ children }) => <FocusBoundary>{children}</FocusBoundary>;
 
 export default FocusBoundary;

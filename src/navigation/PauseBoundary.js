@@ -18,7 +18,7 @@ const usePausableStore = (store, isPaused) => {
   return useMemo(() => ({ ...store, subscribe }), [store, subscribe]);
 };
 
-/** A tab stays mounted while it is hidden. In that time, no event or clock tick renders its `children`. */
+/** While its screen is hidden, covered or preloaded, no event or clock tick renders `children`. */
 const PauseBoundary = ({ children }) => {
   const isPaused = !useIsFocused();
   const session = useSession();

@@ -1,12 +1,28 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createStackNavigator } from "@react-navigation/stack";
+import { CardStyleInterpolators, createStackNavigator } from "@react-navigation/stack";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { useIsWideLayout } from "../hooks/useLayout";
 import { useColors } from "../hooks/useTheme";
-import { renderFocusBoundary } from "./FocusBoundary";
+import StackScreenBoundary from "./StackScreenBoundary";
 
 const Stack = createStackNavigator();
+
+const INSTANT_SPEC = { animation: "timing", config: { duration: 0 } };
+
+/**
+ * The wide layout shows no transition, because compositing two large screens delays the first frame. With
+ * `animation: "none"`, a browser would restyle every element of the covered screen before that frame.
+ */
+const WIDE_TRANSITION = {
+  animation: "fade",
+  cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
+  transitionSpec: { open: INSTANT_SPEC, close: INSTANT_SPEC },
+};
+
+const renderScreen = ({ route, children }) => (
+  <StackScreenBoundary routeKey={route.key}>{children}</StackScreenBoundary>
+);
 
 /**
  * A navigation container with one stack. `screens` maps each route name to a function that returns its component,
@@ -17,12 +33,12 @@ const ScreenStack = ({
   screens,
   isMotionReduced,
   layout,
-  screenLayout = renderFocusBoundary,
+  screenLayout = renderScreen,
   ...containerProps
 }) => {
   const colors = useColors();
   const isWideLayout = useIsWideLayout();
-  const phoneAnimation = isMotionReduced ? "fade" : "fade_from_bottom";
+  const phoneTransition = { animation: isMotionReduced ? "fade" : "fade_from_bottom" };
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -45,9 +61,8 @@ const ScreenStack = ({
         screenLayout={screenLayout}
         screenOptions={{
           headerShown: false,
-          // The wide layout has no transition, because compositing two large screens delays the first frame.
-          animation: isWideLayout ? "none" : phoneAnimation,
           cardStyle: styles.card,
+          ...(isWideLayout ? WIDE_TRANSITION : phoneTransition),
         }}
       >
         {Object.entries(screens).map(([name, getComponent]) => (

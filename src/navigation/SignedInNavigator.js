@@ -19,13 +19,14 @@ import AccountScreen from "../screens/settings/AccountScreen";
 import DeviceAlertsScreen from "../screens/settings/DeviceAlertsScreen";
 import WatchSettingsScreen from "../screens/settings/WatchSettingsScreen";
 import { ADMIN_SCREENS } from "./adminScreens";
-import FocusBoundary from "./FocusBoundary";
 import ItemGate from "./ItemGate";
 import { createLinking } from "./linking";
+import PauseBoundary from "./PauseBoundary";
 import QueueTabNavigator, { QUEUE_TAB_NAMES } from "./QueueTabNavigator";
 import RoomTabNavigator, { ROOM_TAB_NAMES } from "./RoomTabNavigator";
 import ScreenStack from "./ScreenStack";
 import StackFrame from "./StackFrame";
+import StackScreenBoundary from "./StackScreenBoundary";
 import { useInitialAddress } from "./useInitialAddress";
 
 const SHARED_SCREENS = {
@@ -57,9 +58,11 @@ const getScreens = ({ member }) => {
 const INITIAL_STATE = { routes: [{ name: "Queue" }] };
 
 const renderScreen = ({ route, children }) => (
-  <FocusBoundary>
-    <ItemGate params={route.params}>{children}</ItemGate>
-  </FocusBoundary>
+  <StackScreenBoundary routeKey={route.key}>
+    <PauseBoundary>
+      <ItemGate params={route.params}>{children}</ItemGate>
+    </PauseBoundary>
+  </StackScreenBoundary>
 );
 
 const SignedInNavigator = () => {
