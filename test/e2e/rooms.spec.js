@@ -29,6 +29,34 @@ test("a board that has lost its connection says so across its whole width", asyn
   expect(await banner.boundingBox()).toMatchObject({ x: 104, width: 1176 });
 });
 
+test.describe("with the room screen preloaded", () => {
+  const waitForPreload = (page) => page.getByText("Send to").waitFor({ state: "attached" });
+
+  test("a key sends nothing from the board", async ({ office, showRoomBoard }) => {
+    const { page } = await showRoomBoard({ viewport: COMPUTER_VIEWPORT });
+    await waitForPreload(page);
+
+    await page.keyboard.press("4");
+
+    await clickButtons(page, /^Op 7/);
+    await page.keyboard.press("2");
+    await expect
+      .poll(office.staff.getRequests)
+      .toMatchObject([{ signalTypeId: office.getSignalId("Patient seated") }]);
+  });
+
+  test("a tile shows its room after the browser's Back from another room", async ({ showRoomBoard }) => {
+    const { page } = await showRoomBoard();
+    await waitForPreload(page);
+    await clickButtons(page, /^Op 3/);
+    await page.goBack();
+
+    await clickButtons(page, /^Op 2/);
+
+    await expect(page.getByRole("heading", { name: "Op 2" })).toBeInViewport();
+  });
+});
+
 test.describe("on a room's computer", () => {
   test("one key sends a routine signal", async ({ office, startRoomComputer }) => {
     const { page } = await startRoomComputer();

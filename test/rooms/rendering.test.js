@@ -2,7 +2,7 @@ import ThemedText from "../../src/components/common/ThemedText";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { waitUntil } from "../support/waitUntil";
-import { showRoomBoard } from "./roomSteps";
+import { preloadRoomScreen } from "./roomSteps";
 
 // Every tile, provider line and timer renders its text through this component, so its calls show what rendered.
 jest.mock("../../src/components/common/ThemedText", () =>
@@ -35,7 +35,7 @@ describe.each([12, 60, 500])("with %i rooms", (roomCount) => {
   });
 
   beforeEach(async () => {
-    app = await showRoomBoard(server, office.admin);
+    app = await preloadRoomScreen(server, office.admin);
     await app.findByText("2 waiting");
     ThemedText.mockClear();
   });

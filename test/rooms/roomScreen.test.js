@@ -1,7 +1,9 @@
+import { AccessibilityInfo } from "react-native";
 import { HOUR_MS } from "../../src/constants/durations";
+import { PRESS_GUARD_MS } from "../../src/utils/pressGuard";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
-import { showRoomBoard, showRoomScreen } from "./roomSteps";
+import { preloadRoomScreen, showRoomBoard, showRoomScreen } from "./roomSteps";
 
 const SENT_TOAST = "Sent Patient seated · Room 2";
 
@@ -97,6 +99,47 @@ describe("a signal's button", () => {
 
     await app.findByText(SENT_TOAST);
     expect(app.queryByText("Already waiting")).not.toBeOnTheScreen();
+  });
+});
+
+describe("the preloaded room screen", () => {
+  test("sends for the room whose tile was pressed", async () => {
+    const app = await preloadRoomScreen(server, office.staff);
+    await app.press("Room 4");
+
+    await app.press(/^Send Patient seated/);
+
+    expect(await getAcceptedRequests(app)).toMatchObject([{ roomId: office.otherRoom.id }]);
+  });
+
+  test("ignores the second half of a double tap on the tile", async () => {
+    const app = await preloadRoomScreen(server, office.staff);
+    app.device.scheduler.pauseTime();
+    app.device.scheduler.advanceTime(PRESS_GUARD_MS);
+    await app.press("Room 4");
+
+    await app.pressImmediately(/^Send Urgent/);
+
+    expect(app.device.getState().openRequests).toEqual([]);
+  });
+
+  test("announces only the room whose tile was pressed", async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    const app = await preloadRoomScreen(server, office.staff);
+
+    await app.press("Room 4");
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([["Room 4"]]);
+  });
+
+  test("shows a change that arrived while it was hidden", async () => {
+    const app = await preloadRoomScreen(server, office.staff);
+    await office.providerB.disconnect();
+    await app.findByText("No device connected");
+
+    await app.press("Room 4");
+
+    expect(app.getByRole("radio", { name: "Provider B" })).toHaveTextContent(/No device connected/);
   });
 });
 

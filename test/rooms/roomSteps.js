@@ -16,3 +16,10 @@ export const showRoomScreen = async (server, member) => {
   await app.findByText("Send to");
   return app;
 };
+
+/** As `showRoomBoard`, and resolves when the hidden room screen has been preloaded for Room 2. */
+export const preloadRoomScreen = async (server, member) => {
+  const app = await showRoomBoard(server, member);
+  await app.findByText("Send to", { includeHiddenElements: true });
+  return app;
+};

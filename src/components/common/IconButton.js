@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { IconButton as PaperIconButton } from "react-native-paper";
 import { size } from "../../constants/theme";
@@ -24,4 +25,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default IconButton;
+export default memo(IconButton);

@@ -1,12 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { size } from "../../constants/theme";
 import { useIsWideLayout } from "../../hooks/useLayout";
-import { PositionKeyContext, usePositionKey } from "../../hooks/usePositionKey";
 import { createStylesHook } from "../../hooks/useTheme";
 import StatusBanners from "../banners/StatusBanners";
+import ScreenPositionProvider from "./ScreenPositionProvider";
 import TitleBar from "./TitleBar";
 import ToastSlot from "./ToastSlot";
 
@@ -29,11 +28,9 @@ const ScreenLayout = ({ header, footer, isScrollable = true, toastOffset, childr
   const isAboveTabBar = !useIsWideLayout() && !titleBarProps.onBack;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [bannerHeight, setBannerHeight] = useState(0);
-  const isFocused = useIsFocused();
-  const positionKey = usePositionKey(`${isFocused}/${bannerHeight}`);
 
   return (
-    <PositionKeyContext value={positionKey}>
+    <ScreenPositionProvider bannerHeight={bannerHeight}>
       <View style={styles.screen}>
         <TitleBar {...titleBarProps} />
         <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
@@ -47,12 +44,12 @@ const ScreenLayout = ({ header, footer, isScrollable = true, toastOffset, childr
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
-        {isFocused && <ToastSlot floatingOffset={toastOffset && toastOffset + bottomInset} />}
+        <ToastSlot floatingOffset={toastOffset && toastOffset + bottomInset} />
         <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
           {footer && <View style={styles.footerContent}>{footer}</View>}
         </View>
       </View>
-    </PositionKeyContext>
+    </ScreenPositionProvider>
   );
 };
 

@@ -1,5 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useLatestCallback from "use-latest-callback";
 import { maxFontScale, size } from "../../constants/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsNarrowLayout } from "../../hooks/useLayout";
@@ -14,8 +16,10 @@ const TitleBar = ({ title, onBack, isCloseButton, action }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const actionWidth = useIsNarrowLayout() ? size.touchTarget : LABELLED_ACTION_WIDTH;
+  const isFocused = useIsFocused();
+  const goBack = useLatestCallback(() => onBack());
   // A screen reader has already announced a tab's title from its button.
-  useAnnouncement(onBack && title);
+  useAnnouncement(isFocused && onBack && title);
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
@@ -25,7 +29,7 @@ const TitleBar = ({ title, onBack, isCloseButton, action }) => {
             icon={isCloseButton ? "close" : "chevron-back"}
             label={isCloseButton ? "Close" : "Back"}
             color="onPrimary"
-            onPress={onBack}
+            onPress={goBack}
           />
         )}
       </View>

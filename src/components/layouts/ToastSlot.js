@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRuntime } from "../../hooks/useRuntime";
 import { useColors } from "../../hooks/useTheme";
@@ -17,7 +18,7 @@ const UncoveredArea = ({ height }) => {
  * A screen's position for the toast. It takes space below the content, so that it covers nothing, unless it
  * has to float at `floatingOffset`, above a floating button.
  */
-const ToastSlot = ({ floatingOffset }) => {
+const FocusedToastSlot = ({ floatingOffset }) => {
   const toast = useVisibleToast();
   const [toastHeight, setToastHeight] = useState(0);
 
@@ -32,6 +33,13 @@ const ToastSlot = ({ floatingOffset }) => {
       )}
     </View>
   );
+};
+
+/** Only the focused screen shows the toast, and only after that screen's first frame. */
+const ToastSlot = (slotProps) => {
+  const isFocused = useIsFocused();
+  const wasFocused = useDeferredValue(isFocused, false);
+  return isFocused && wasFocused && <FocusedToastSlot {...slotProps} />;
 };
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { FlatList, StyleSheet, View, useWindowDimensions } from "react-native";
 import { size } from "../../constants/theme";
 import { omitArchived } from "../../domain/directory";
+import { usePreloadedRoom } from "../../hooks/rooms/usePreloadedRoom";
 import { useIsWideLayout } from "../../hooks/useLayout";
 import { useOfficeDate } from "../../hooks/useOfficeDate";
 import { useSessionState } from "../../hooks/useSession";
@@ -32,6 +33,7 @@ const RoomBoard = ({ header }) => {
   const roomIds = useSessionState(getRoomIds);
   const nameLengths = useSessionState(getNameLengths);
   const ownRoomId = useSessionState(({ member }) => member.roomId);
+  usePreloadedRoom(ownRoomId ? null : roomIds[0]);
   const [headerHeight, setHeaderHeight] = useState(0);
   // An estimate until the first layout event.
   const [area, setArea] = useState({ width: windowWidth - (isWideLayout ? size.rail : 0), height: 0 });

@@ -1,5 +1,6 @@
 import { useDeferredValue } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { useHasBeenFocused } from "../../hooks/useHasBeenFocused";
 import { useSessionState } from "../../hooks/useSession";
 import { useRowPositions } from "../../utils/useRowPositions";
 import Avatar from "../common/Avatar";
@@ -34,8 +35,8 @@ const NoRequests = () => (
 /** The rejected sends and the open requests of the room `roomId`, between `header` and `footer`. */
 const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
   const items = useSessionState((state) => getListedItems(state, roomId));
-  // False in the first render, so that the send buttons are painted before the cards are rendered.
-  const areRowsRendered = useDeferredValue(true, false);
+  // False in the screen's first visible frame, so that the send buttons are painted before the cards are rendered.
+  const areRowsRendered = useDeferredValue(useHasBeenFocused(), false);
   const { positionKeys, recordLayout } = useRowPositions(items.map(({ clientId }) => clientId));
 
   const renderItem = ({ item, index }) => (

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { omitArchived } from "../../domain/directory";
 import { getSignalTarget } from "../../domain/targets";
 import { useRoomTarget } from "../../hooks/rooms/useRoomTarget";
@@ -44,10 +45,11 @@ const RoomSendPanel = ({ roomId }) => {
     if (layout.width > 0) setChipsLayout(layout);
   };
 
-  const getButtonTarget = (signal) => getSignalTarget(signal, selectedTarget, directory);
-
-  const sendToRoom = (signal) =>
-    sendSignal({ signalTypeId: signal.id, roomId, note: null, ...getButtonTarget(signal) });
+  // The buttons get stable props, so that they do not render again when a preloaded screen gets its room.
+  const sendToRoom = useLatestCallback((signal) => {
+    const target = getSignalTarget(signal, selectedTarget, directory);
+    sendSignal({ signalTypeId: signal.id, roomId, note: null, ...target });
+  });
 
   useShortcutKeys((keyName) => {
     const signal = signals[SHORTCUT_KEYS.indexOf(keyName)];
@@ -60,12 +62,12 @@ const RoomSendPanel = ({ roomId }) => {
     <SignalButton
       key={signal.id}
       signal={signal}
-      target={getButtonTarget(signal)}
+      selectedTarget={selectedTarget}
       shortcutKey={areKeysShown ? SHORTCUT_KEYS[index] : undefined}
       isLarge={isWideLayout && !hasThreeColumns}
       minHeight={isWideLayout ? (windowHeight * BUTTON_AREA_RATIO) / rowCount : undefined}
       positionKey={`${index}/${chipsLayout.height}`}
-      onSend={() => sendToRoom(signal)}
+      onSend={sendToRoom}
     />
   );
 

@@ -1,18 +1,22 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
 import { getSignalIcon } from "../../domain/directory";
 import { formatAlertDelay } from "../../domain/sendLabels";
+import { getSignalTarget } from "../../domain/targets";
 import { useSignalTint } from "../../hooks/rooms/useSignalTint";
 import { useTargetLabels } from "../../hooks/rooms/useTargetLabels";
+import { useSessionState } from "../../hooks/useSession";
 import { createStylesHook } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 import OneTapSend from "../send/OneTapSend";
 
-/** Sends `signal` to `target`. The optional `shortcutKey` is shown in place of the send icon. */
-const SignalButton = ({ signal, target, shortcutKey, isLarge, minHeight, positionKey, onSend }) => {
+/** Calls `onSend(signal)`. The optional `shortcutKey` is shown in place of the send icon. */
+const SignalButton = ({ signal, selectedTarget, shortcutKey, isLarge, minHeight, positionKey, onSend }) => {
   const styles = useStyles();
   const { fillColor, borderColor, textColor } = useSignalTint(signal.colour);
+  const target = useSessionState(({ directory }) => getSignalTarget(signal, selectedTarget, directory));
   const { name, warning } = useTargetLabels(target);
   const delayText = formatAlertDelay(signal);
 
@@ -21,7 +25,7 @@ const SignalButton = ({ signal, target, shortcutKey, isLarge, minHeight, positio
       aria-label={[`Send ${signal.label} to ${name}`, warning, delayText].filter(Boolean).join(", ")}
       aria-keyshortcuts={shortcutKey}
       positionKey={positionKey}
-      onSend={onSend}
+      onSend={() => onSend(signal)}
       style={[
         styles.button,
         isLarge && styles.largeButton,
@@ -84,4 +88,4 @@ const useStyles = createStylesHook((colors) =>
   }),
 );
 
-export default SignalButton;
+export default memo(SignalButton);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { size } from "../../constants/theme";
 import { getDistinguishingEmail } from "../../domain/duplicateNames";
@@ -59,7 +59,14 @@ const TargetChips = ({ targets, selectedTarget, columnCount, onSelect }) => {
     ? [...targets.slice(0, COLLAPSED_CHIP_COUNT - 1), targets.at(-1)]
     : targets;
   const isSelected = (target) => isSameTarget(target, selectedTarget);
-  const [isExpanded, setIsExpanded] = useState(!firstTargets.some(isSelected));
+  const [expansionChoice, setExpansionChoice] = useState(null);
+  const isExpanded = expansionChoice ?? !firstTargets.some(isSelected);
+
+  const selectTarget = (target) => {
+    // Collapsing the chips now would move the signal buttons.
+    setExpansionChoice(isExpanded);
+    onSelect(target);
+  };
 
   return (
     <View>
@@ -69,11 +76,11 @@ const TargetChips = ({ targets, selectedTarget, columnCount, onSelect }) => {
             key={getTargetId(target)}
             target={target}
             isSelected={isSelected(target)}
-            onPress={() => onSelect(target)}
+            onPress={() => selectTarget(target)}
           />
         ))}
       </Columns>
-      {isCollapsible && <ShowAllButton isExpanded={isExpanded} onExpandedChange={setIsExpanded} />}
+      {isCollapsible && <ShowAllButton isExpanded={isExpanded} onExpandedChange={setExpansionChoice} />}
     </View>
   );
 };
@@ -106,4 +113,4 @@ const useStyles = createStylesHook((colors) =>
   }),
 );
 
-export default TargetChips;
+export default memo(TargetChips);

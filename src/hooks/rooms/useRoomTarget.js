@@ -1,3 +1,5 @@
+import { useMemo } from "react";
+import useLatestCallback from "use-latest-callback";
 import { z } from "zod";
 import {
   NEXT_AVAILABLE_TARGET,
@@ -28,12 +30,16 @@ export const useRoomTarget = (roomId) => {
       .filter((id) => id !== member.id),
   );
 
-  const targets = [...providerIds.map(createPersonTarget), NEXT_AVAILABLE_TARGET];
+  const targets = useMemo(
+    () => [...providerIds.map(createPersonTarget), NEXT_AVAILABLE_TARGET],
+    [providerIds],
+  );
   const targetIdsByRoomId = record?.date === today ? record.targetIdsByRoomId : {};
   const storedTarget = targets.find((target) => getTargetId(target) === targetIdsByRoomId[roomId]);
 
-  const selectTarget = (target) =>
-    setRecord({ date: today, targetIdsByRoomId: { ...targetIdsByRoomId, [roomId]: getTargetId(target) } });
+  const selectTarget = useLatestCallback((target) =>
+    setRecord({ date: today, targetIdsByRoomId: { ...targetIdsByRoomId, [roomId]: getTargetId(target) } }),
+  );
 
   return { targets, selectedTarget: record ? (storedTarget ?? NEXT_AVAILABLE_TARGET) : null, selectTarget };
 };
