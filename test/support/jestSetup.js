@@ -1,5 +1,6 @@
 import { format } from "node:util";
-import { NativeModules, ReactNativeVersion } from "react-native";
+import memoizeOne from "memoize-one";
+import ReactNative, { NativeModules, ReactNativeVersion } from "react-native";
 import { runCleanups } from "./cleanup";
 
 // The preset's mock reports version 1000, and libraries choose their code path by it.
@@ -9,8 +10,16 @@ const platformConstants = {
 };
 NativeModules.PlatformConstants.getConstants = () => platformConstants;
 
+// Each export of React Native is a getter that calls `require`, which is slow in Jest.
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(ReactNative))) {
+  if (get) Object.defineProperty(ReactNative, name, { get: memoizeOne(get) });
+}
+
+// The preset's mock records every call, and React makes several for each component.
+performance.now = Date.now;
+
 // React's development build captures a stack trace for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;
+Error.stackTraceLimit = 5;
 
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
