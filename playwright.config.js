@@ -27,7 +27,7 @@ const DISABLED_CHROMIUM_FEATURES = [
 module.exports = defineConfig({
   testDir: "test/e2e",
   projects: [
-    { name: "browser", testIgnore: "**/e2e/screens/**" },
+    { name: "browser", testIgnore: "**/e2e/screens/**", use: { reusesProfiles: true } },
     { name: "screens", testDir: "test/e2e/screens" },
   ],
   globalSetup: "./test/e2e/support/globalSetup.js",

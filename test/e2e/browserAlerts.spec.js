@@ -14,6 +14,8 @@ import { waitForServiceWorker } from "./support/serviceWorker";
 
 const SIGNAL_TITLE = "Patient seated · Room 2";
 
+test.use({ reusesProfiles: false });
+
 let office;
 
 test.beforeEach(async ({ server }) => {

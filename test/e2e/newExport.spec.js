@@ -5,6 +5,8 @@ import { waitForServiceWorker } from "./support/serviceWorker";
 import { COMPUTER_VIEWPORT } from "./support/viewports";
 import { waitForTransitions } from "./support/waitForTransitions";
 
+test.use({ reusesProfiles: false });
+
 const getReloadButton = (page) => page.getByRole("button", { name: "Reload" });
 
 const getBundleName = async (page) =>

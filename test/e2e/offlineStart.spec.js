@@ -8,6 +8,8 @@ import { listCachedPaths, stopServiceWorker, waitForServiceWorker } from "./supp
 
 const SIGNAL_TITLE = "Patient seated · Room 2";
 
+test.use({ reusesProfiles: false });
+
 let office;
 
 test.beforeEach(async ({ server }) => {

@@ -1,9 +1,5 @@
-/** Resolves to the `storageState` of a browser in which `member` is signed in at `origin`, with a new session. */
-export const createStorageState = async (origin, member) => {
+/** Resolves to the `localStorage` items of a browser in which `member` is signed in, with a new session. */
+export const createStorageItems = async (member) => {
   const { sessionToken } = await member.createSession();
-  const credentials = {
-    name: "roomcue.credentials",
-    value: JSON.stringify({ sessionToken, memberId: member.id }),
-  };
-  return { cookies: [], origins: [{ origin, localStorage: [credentials] }] };
+  return [{ name: "roomcue.credentials", value: JSON.stringify({ sessionToken, memberId: member.id }) }];
 };
