@@ -19,7 +19,8 @@ for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(Re
 performance.now = Date.now;
 
 // React's development build captures a stack trace for each element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 5;
+// With 5, jest-expo no longer finds a native module's mock, which it locates through the stack trace.
+Error.stackTraceLimit = 10;
 
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
