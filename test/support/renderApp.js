@@ -4,6 +4,7 @@ import App from "../../App";
 import { PRESS_GUARD_MS } from "../../src/utils/pressGuard";
 import { registerCleanup } from "./cleanup";
 import { startDevice } from "./device";
+import { waitUntil } from "./waitUntil";
 
 // With an empty Babel cache, a `findBy` query also waits while the next screen's modules are transformed.
 const FIND_TIMEOUT_MS = 45000;
@@ -57,6 +58,8 @@ const createApp = (screen, device) => {
   const press = async (name, role = "button") => {
     const control = await screen.findByRole(role, { name, disabled: false });
     if (isTouchBlocked(control)) act(() => device.scheduler.advanceTime(PRESS_GUARD_MS));
+    // A guard that has just ended in real time is rendered later, outside `act`.
+    await waitUntil(() => !isTouchBlocked(control));
     fireEvent.press(control);
   };
   return { ...screen, device, press, pressImmediately: screen.press };
