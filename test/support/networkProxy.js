@@ -6,10 +6,10 @@ import { pipeline } from "node:stream";
 const ignoreError = () => {};
 
 /**
- * A device's network: a loopback proxy to `initialTargetPort`, with fault injection. It listens on `port`, or on
- * any free one. * A `pattern` is a regular expression for a call's method and path, such as /^POST \/requests$/.
+ * A device's network: a loopback proxy to `initialTargetPort`, with fault injection. It listens on `listenPort`,
+ * or on any free port. * A `pattern` is a regular expression for a call's method and path, such as /^POST \/requests$/.
  */
-export const startNetworkProxy = async (initialTargetPort, port = 0) => {
+export const startNetworkProxy = async (initialTargetPort, listenPort = 0) => {
   const connections = new Set();
   const webSockets = new Set();
   const responseRules = [];
@@ -71,7 +71,7 @@ export const startNetworkProxy = async (initialTargetPort, port = 0) => {
     connections.add(socket);
     socket.on("error", ignoreError).on("close", () => connections.delete(socket));
   });
-  await once(proxy.listen(port, "127.0.0.1"), "listening");
+  await once(proxy.listen(listenPort, "127.0.0.1"), "listening");
 
   /** Resolves, once the server has handled the next matching call, to `{ deliver, drop }` for its response. */
   const holdNextResponse = (pattern) =>

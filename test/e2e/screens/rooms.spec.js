@@ -21,7 +21,7 @@ for (const [layout, contextOptions] of Object.entries(LAYOUTS)) {
 
     const { page } = await showRoomBoard(contextOptions);
 
-    await page.getByText("Numbing").scrollIntoViewIfNeeded();
+    await page.getByText("Numbing").filter({ visible: true }).scrollIntoViewIfNeeded();
     await checkScreen(page, `board-${layout}`);
   });
 
@@ -42,7 +42,7 @@ for (const layout of ["phone", "computer"]) {
     await setLongNames(office);
     const { page } = await showRoomBoard(LAYOUTS[layout]);
 
-    await page.getByText("Paediatric… B").scrollIntoViewIfNeeded();
+    await page.getByText("Paediatric… B").filter({ visible: true }).scrollIntoViewIfNeeded();
 
     await checkScreen(page, `board-long-names-${layout}`);
   });

@@ -2,7 +2,7 @@ import { findFreePort } from "../../support/serverProcess";
 
 /**
  * A browser context, and the port of the origin from which it loads the app. A later test that reuses it finds
- * the service worker installed and the bundle compiled, which saves 40% of a launch's CPU time.
+ * the service worker installed and the bundle compiled, which makes its launch faster.
  * @typedef {{ context: import("@playwright/test").BrowserContext, contextOptions: object, port: number }} Profile
  */
 
