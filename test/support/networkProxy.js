@@ -7,7 +7,8 @@ const ignoreError = () => {};
 
 /**
  * A device's network: a loopback proxy to `initialTargetPort`, with fault injection. It listens on `listenPort`,
- * or on any free port. * A `pattern` is a regular expression for a call's method and path, such as /^POST \/requests$/.
+ * or on any free port.
+ * A `pattern` is a regular expression for a call's method and path, such as /^POST \/requests$/.
  */
 export const startNetworkProxy = async (initialTargetPort, listenPort = 0) => {
   const connections = new Set();
