@@ -23,7 +23,7 @@ const exportProject = (projectDirectory, outputDirectory) =>
     env: { ...process.env, ...EXPO_TEST_ENVIRONMENT },
   });
 
-const generateServiceWorker = (exportDirectory) =>
+export const generateServiceWorker = (exportDirectory) =>
   execFileSync(process.execPath, ["scripts/generateServiceWorker.js", exportDirectory], {
     cwd: PROJECT_DIRECTORY,
   });

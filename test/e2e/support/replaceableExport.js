@@ -1,17 +1,11 @@
-import { createHash, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 import { cpSync, mkdtempSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { WEB_DIRECTORY } from "./exportWebApp";
+import { WEB_DIRECTORY, generateServiceWorker } from "./exportWebApp";
 import { test as baseTest } from "./roomFixtures";
 
 export { expect } from "./fixtures";
-
-const replaceInFile = (filePath, oldText, newText) =>
-  writeFileSync(filePath, readFileSync(filePath, "utf8").replace(oldText, newText));
-
-/** Returns the revision under which Workbox precaches the file. */
-const getRevision = (filePath) => createHash("md5").update(readFileSync(filePath)).digest("hex");
 
 export const test = baseTest.extend({
   /** A copy of the export, so that `replaceExport` affects no other worker. */
@@ -33,12 +27,8 @@ export const test = baseTest.extend({
       const newName = `index-${randomUUID()}.js`;
       renameSync(path.join(bundleDirectory, oldName), path.join(bundleDirectory, newName));
       const htmlPath = path.join(webDirectory, "index.html");
-      const oldRevision = getRevision(htmlPath);
-      replaceInFile(htmlPath, oldName, newName);
-      // Generating the service worker again would make the same two changes, in several seconds.
-      const workerPath = path.join(webDirectory, "service-worker.js");
-      replaceInFile(workerPath, oldName, newName);
-      replaceInFile(workerPath, oldRevision, getRevision(htmlPath));
+      writeFileSync(htmlPath, readFileSync(htmlPath, "utf8").replace(oldName, newName));
+      generateServiceWorker(webDirectory);
       return newName;
     });
   },
