@@ -45,11 +45,12 @@ const RoomSendPanel = ({ roomId }) => {
     if (layout.width > 0) setChipsLayout(layout);
   };
 
+  const getButtonTarget = (signal) => getSignalTarget(signal, selectedTarget, directory);
+
   // The buttons get stable props, so that they do not render again when a preloaded screen gets its room.
-  const sendToRoom = useLatestCallback((signal) => {
-    const target = getSignalTarget(signal, selectedTarget, directory);
-    sendSignal({ signalTypeId: signal.id, roomId, note: null, ...target });
-  });
+  const sendToRoom = useLatestCallback((signal) =>
+    sendSignal({ signalTypeId: signal.id, roomId, note: null, ...getButtonTarget(signal) }),
+  );
 
   useShortcutKeys((keyName) => {
     const signal = signals[SHORTCUT_KEYS.indexOf(keyName)];
@@ -62,7 +63,7 @@ const RoomSendPanel = ({ roomId }) => {
     <SignalButton
       key={signal.id}
       signal={signal}
-      selectedTarget={selectedTarget}
+      target={getButtonTarget(signal)}
       shortcutKey={areKeysShown ? SHORTCUT_KEYS[index] : undefined}
       isLarge={isWideLayout && !hasThreeColumns}
       minHeight={isWideLayout ? (windowHeight * BUTTON_AREA_RATIO) / rowCount : undefined}

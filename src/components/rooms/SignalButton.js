@@ -3,20 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { radius } from "../../constants/theme";
 import { getSignalIcon } from "../../domain/directory";
 import { formatAlertDelay } from "../../domain/sendLabels";
-import { getSignalTarget } from "../../domain/targets";
 import { useSignalTint } from "../../hooks/rooms/useSignalTint";
 import { useTargetLabels } from "../../hooks/rooms/useTargetLabels";
-import { useSessionState } from "../../hooks/useSession";
 import { createStylesHook } from "../../hooks/useTheme";
 import Icon from "../common/Icon";
 import ThemedText from "../common/ThemedText";
 import OneTapSend from "../send/OneTapSend";
 
-/** Calls `onSend(signal)`. The optional `shortcutKey` is shown in place of the send icon. */
-const SignalButton = ({ signal, selectedTarget, shortcutKey, isLarge, minHeight, positionKey, onSend }) => {
+/** Names `signal` and `target`, and calls `onSend(signal)`. The optional `shortcutKey` replaces the send icon. */
+const SignalButton = ({ signal, target, shortcutKey, isLarge, minHeight, positionKey, onSend }) => {
   const styles = useStyles();
   const { fillColor, borderColor, textColor } = useSignalTint(signal.colour);
-  const target = useSessionState(({ directory }) => getSignalTarget(signal, selectedTarget, directory));
   const { name, warning } = useTargetLabels(target);
   const delayText = formatAlertDelay(signal);
 
