@@ -19,6 +19,7 @@ const PressGuard = ({ positionKey, durationMs, style, children, ...viewProps }) 
   return (
     <View {...viewProps} {...guardProps}>
       {children}
+      {/* In a browser, only this overlay blocks touches. */}
       {guardProps["aria-disabled"] && <View style={styles.overlay} />}
     </View>
   );

@@ -17,8 +17,9 @@ const TitleBar = ({ title, onBack, isCloseButton, action }) => {
   const insets = useSafeAreaInsets();
   const actionWidth = useIsNarrowLayout() ? size.touchTarget : LABELLED_ACTION_WIDTH;
   const isFocused = useIsFocused();
+  // A stable callback, so that the memoized button does not render again when a preloaded screen is shown.
   const goBack = useLatestCallback(() => onBack());
-  // A screen reader has already announced a tab's title from its button.
+  // A screen reader has already announced a tab's title from its button, and a preloaded screen is hidden.
   useAnnouncement(isFocused && onBack && title);
 
   return (

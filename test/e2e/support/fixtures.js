@@ -100,7 +100,7 @@ export const test = baseTest.extend({
     });
     for (const { page, proxy } of apps) {
       // A page that outlived its proxy would log an error for a font that is still loading.
-      for (const openPage of page.context().pages()) await openPage.close();
+      for (const tab of page.context().pages()) await tab.close();
       await proxy.close();
     }
   },
