@@ -28,7 +28,7 @@ const TestLogins = ({ onSignedIn }) => {
               <Avatar
                 icon={member.roomId && "desktop-outline"}
                 initials={getInitials(member.displayName)}
-                fillColor={getMemberColor(member.id)}
+                fillColor={getMemberColor(member)}
               />
             }
             title={member.displayName}

@@ -77,18 +77,18 @@ export const darkColors = {
   neutralFill: "#2A3544",
 };
 
-/** The fills of members' avatars in both schemes. White text meets WCAG AA on each. */
+/** The fills of members' avatars in both schemes. Adjacent ones differ in hue, and white text meets WCAG AA on each. */
 export const MEMBER_COLORS = [
   "#5E35B1",
-  "#6D4C41",
-  "#AD1457",
-  "#3949AB",
-  "#2E7D32",
-  "#546E7A",
-  "#8E24AA",
-  "#6F6A00",
-  "#0277BD",
   "#00838F",
+  "#AD1457",
+  "#2E7D32",
+  "#6D4C41",
+  "#3949AB",
+  "#6F6A00",
+  "#8E24AA",
+  "#0277BD",
+  "#546E7A",
 ];
 
 export const radius = { control: 8, card: 12, badge: 16 };

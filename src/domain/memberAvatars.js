@@ -2,11 +2,9 @@ import { MEMBER_COLORS } from "../constants/theme";
 
 const TITLE_PATTERN = /^(\S{2,}\.|Dr)\s+/;
 
-/** Depends on `memberId` alone, so that it is the same on every device and after a change of name. */
-export const getMemberColor = (memberId) => {
-  const checksum = [...memberId].reduce((sum, character) => sum + character.codePointAt(0), 0);
-  return MEMBER_COLORS[checksum % MEMBER_COLORS.length];
-};
+/** Returns null without a `colourIndex`, which a room's computer and a member cached by version 1.0.0 lack. */
+export const getMemberColor = ({ colourIndex = null }) =>
+  colourIndex === null ? null : MEMBER_COLORS[colourIndex % MEMBER_COLORS.length];
 
 /** Lists the possible initials of a name, best first. A title is skipped, so "Dr. Okafor" starts with "O". */
 const listInitials = (displayName) => {

@@ -1,3 +1,4 @@
+import { MEMBER_COLORS } from "../../src/constants/theme";
 import { assignInitials, getInitials, getMemberColor } from "../../src/domain/memberAvatars";
 
 const getTeamInitials = (displayNames) =>
@@ -24,6 +25,14 @@ test.each([
   expect(getTeamInitials(displayNames)).toEqual(expectedInitials);
 });
 
-test("a member's colour follows from their id", () => {
-  expect(getMemberColor("00000000-0000-4000-8000-000000000001")).toBe("#00838F");
+test.each([0, 7])("ten consecutive people from colourIndex %i have different colours", (firstIndex) => {
+  const colors = Array.from({ length: 10 }, (_, index) =>
+    getMemberColor({ colourIndex: firstIndex + index }),
+  );
+
+  expect(colors.sort()).toEqual([...MEMBER_COLORS].sort());
+});
+
+test.each([{}, { colourIndex: null }])("the member %j has no colour", (member) => {
+  expect(getMemberColor(member)).toBeNull();
 });

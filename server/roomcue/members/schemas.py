@@ -53,6 +53,9 @@ class MemberResponse(ResponseModel):
     id: UUID
     office_id: UUID
     display_name: str
+    colour_index: int | None = Field(
+        description="Selects a person's avatar colour. It is unique in the office, and constant."
+    )
     email: str | None
     role: Role
     is_provider: bool

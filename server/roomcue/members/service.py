@@ -51,6 +51,7 @@ async def create_member(
         email=email,
         room_id=room_id,
         display_name=display_name,
+        colour_index=None if room_id else await _count_people(transaction),
         role=role,
         is_provider=role == "provider",
         last_active_at=transaction.now,
@@ -126,6 +127,14 @@ async def check_person_ids(
     )
     if unknown_ids := set(member_ids).difference(person_ids):
         raise build_reference_error(field, min(unknown_ids))
+
+
+async def _count_people(transaction: OfficeTransaction) -> int:
+    """Count the office's members other than rooms' computers, deactivated ones included."""
+    statement = select(func.count()).where(
+        Member.office_id == transaction.office_id, Member.room_id.is_(None)
+    )
+    return (await transaction.session.execute(statement)).scalar_one()
 
 
 async def _check_admin_remains(transaction: OfficeTransaction) -> None:

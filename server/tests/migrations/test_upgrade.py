@@ -106,6 +106,13 @@ async def test_stored_request_is_late_after_ten_minutes(stored_admin):
     )
 
 
+async def test_stored_people_get_consecutive_colour_indexes(stored_admin):
+    members = await stored_admin.fetch_json("/members")
+
+    indexes = [member["colourIndex"] for member in members if member["roomId"] is None]
+    assert sorted(indexes) == list(range(len(indexes)))
+
+
 async def test_first_connection_changes_no_request(upgraded_harness, stored_admin):
     expected_requests = await fetch_requests_by_note(stored_admin)
 

@@ -13,6 +13,28 @@ async def test_member_updates_own_name_and_availability(staff):
     assert (member["displayName"], member["available"]) == ("Maya Lin", False)
 
 
+async def test_people_have_consecutive_colour_indexes(admin):
+    members = await admin.fetch_json("/members")
+
+    assert sorted(member["colourIndex"] for member in members) == [0, 1, 2, 3]
+
+
+async def test_deactivated_member_keeps_colour_index_reserved(harness, admin, staff, invite):
+    await admin.update_member(staff, active=False)
+
+    new_member = await harness.activate_invite(invite)
+
+    assert (await new_member.fetch_json("/members/me"))["colourIndex"] == 4
+
+
+async def test_room_computer_takes_no_colour_index(harness, office, invite):
+    computer = await harness.add_room_computer(office)
+    new_member = await harness.activate_invite(invite)
+
+    assert (await computer.fetch_json("/members/me"))["colourIndex"] is None
+    assert (await new_member.fetch_json("/members/me"))["colourIndex"] == 4
+
+
 async def test_member_cannot_change_own_role(staff):
     response = await staff.patch("/members/me", role="admin", isProvider=True)
 

@@ -15,7 +15,7 @@ const MemberAvatar = ({ member, diameter }) => {
   if (!member.active) {
     return <Avatar initials={getInitials(member.displayName)} intent="neutral" diameter={diameter} />;
   }
-  return <Avatar initials={initials} fillColor={getMemberColor(member.id)} diameter={diameter} />;
+  return <Avatar initials={initials} fillColor={getMemberColor(member)} diameter={diameter} />;
 };
 
 export default MemberAvatar;
