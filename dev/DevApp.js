@@ -19,19 +19,19 @@ import { WatchPreview, WatchPreviewSettings } from "./watch/WatchPreview";
 
 const queryClient = createQueryClient({ gcTime: 0 });
 
-/** Beside the app on a computer. On a phone it is below the app, and folds away after a sign-in. */
+/** Beside the app on a computer. On a phone it is below the app, and collapses after a sign-in. */
 const DevPanel = ({ watch }) => {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const isSignedIn = useClientState(({ session }) => session !== null);
-  const [isOpenByChoice, setIsOpenByChoice] = useState(null);
+  const [isExpandedByChoice, setIsExpandedByChoice] = useState(null);
 
-  if (!(isOpenByChoice ?? (isWideLayout || !isSignedIn))) {
+  if (!(isExpandedByChoice ?? (isWideLayout || !isSignedIn))) {
     return (
       <Touchable
         aria-label="Open dev tools"
         hitSlop={16}
-        onPress={() => setIsOpenByChoice(true)}
+        onPress={() => setIsExpandedByChoice(true)}
         style={styles.handle}
       >
         <Icon name="construct" size={12} color="onInverseSurface" />
@@ -41,7 +41,7 @@ const DevPanel = ({ watch }) => {
 
   const accountTools = (
     <>
-      <TestLogins onSignedIn={() => setIsOpenByChoice(null)} />
+      <TestLogins onSignedIn={() => setIsExpandedByChoice(null)} />
       <Mailbox />
     </>
   );
@@ -53,7 +53,7 @@ const DevPanel = ({ watch }) => {
     >
       <View style={styles.header}>
         <ThemedText variant="heading">Dev tools</ThemedText>
-        <IconButton icon="close" label="Close dev tools" onPress={() => setIsOpenByChoice(false)} />
+        <IconButton icon="close" label="Close dev tools" onPress={() => setIsExpandedByChoice(false)} />
       </View>
       <ScrollView contentContainerStyle={styles.content}>
         {!isSignedIn && accountTools}

@@ -4,7 +4,7 @@ import WindowFrame from "../components/layouts/WindowFrame";
 import IncomingLinkDialog from "../components/links/IncomingLinkDialog";
 import SessionProviders from "../components/providers/SessionProviders";
 import { useIncomingLink } from "../hooks/auth/useIncomingLink";
-import { useMarkAppOpened } from "../hooks/useMarkAppOpened";
+import { useMarkAppLaunched } from "../hooks/useMarkAppLaunched";
 import { useClientState, useRuntime } from "../hooks/useRuntime";
 import InactiveTabScreen from "../screens/auth/InactiveTabScreen";
 import SignedInNavigator from "./SignedInNavigator";
@@ -35,7 +35,7 @@ const CurrentNavigator = () => {
 
 const RootNavigator = () => {
   const { recordUse } = useRuntime().deviceAlerts;
-  useMarkAppOpened();
+  useMarkAppLaunched();
 
   return (
     <WindowFrame onTouchStart={recordUse} onPointerMove={recordUse} onKeyDownCapture={recordUse}>

@@ -64,8 +64,8 @@ export const getSessionStatus = (session) => {
 };
 
 /** Returns a snapshot without its version and time, so that an unchanged one can be detected. */
-export const createSnapshotContent = ({ session, wasAppOpened }) => {
-  const status = session || wasAppOpened ? getSessionStatus(session) : "neverOpened";
+export const createSnapshotContent = ({ session, wasAppLaunched }) => {
+  const status = session || wasAppLaunched ? getSessionStatus(session) : "neverOpened";
   return {
     status,
     memberId: session?.memberId ?? null,

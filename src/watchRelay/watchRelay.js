@@ -5,7 +5,7 @@ import { serializeTask } from "../sync/serializeTask";
 import { WATCH_REQUEST_TIMEOUT_MS } from "../watchProtocol/constants";
 import { encodeMessage, parseMessage } from "../watchProtocol/messages";
 import { watchMessageSchema } from "../watchProtocol/watchMessages";
-import { createAppOpenedFlag } from "./appOpenedFlag";
+import { createAppLaunchedFlag } from "./appLaunchedFlag";
 import { createPeerMonitor } from "./peerMonitor";
 import { createSnapshotContent } from "./snapshot";
 import { parseSystemState } from "./systemState";
@@ -27,7 +27,7 @@ export const createWatchRelay = ({ client, adapters }) => {
     isWorn: true,
     awaitedTaps: [],
   }));
-  const appOpenedFlag = createAppOpenedFlag(adapters);
+  const appLaunchedFlag = createAppLaunchedFlag(adapters);
   const peerMonitor = createPeerMonitor(adapters, (peerStatus) => store.setState({ peerStatus }));
   const buttonGuard = createButtonGuard();
   // Versions are ordered within one `relayId`, so neither a restart nor a wrong clock can reorder them.
@@ -47,7 +47,7 @@ export const createWatchRelay = ({ client, adapters }) => {
   };
 
   const getSnapshotContent = () =>
-    createSnapshotContent({ session: getSession(), wasAppOpened: appOpenedFlag.isSet() });
+    createSnapshotContent({ session: getSession(), wasAppLaunched: appLaunchedFlag.isSet() });
 
   const pushSnapshot = serializeTask(async () => {
     if (store.getState().peerStatus !== "reachable") {
@@ -111,16 +111,16 @@ export const createWatchRelay = ({ client, adapters }) => {
   };
 
   /** The watch can start this app without a screen, so only a screen may call this. */
-  const markAppOpened = async () => {
-    if (!bridge || appOpenedFlag.isSet()) return;
-    await appOpenedFlag.set();
+  const markAppLaunched = async () => {
+    if (!bridge || appLaunchedFlag.isSet()) return;
+    await appLaunchedFlag.set();
     await pushSnapshot();
   };
 
   /** Call after the client has started, so that a stored tap finds its session. */
   const start = async () => {
     if (!bridge || isStarted) return;
-    await appOpenedFlag.load();
+    await appLaunchedFlag.load();
     isStarted = true;
     subscribeToSession();
     unsubscribeFunctions = [
@@ -145,7 +145,7 @@ export const createWatchRelay = ({ client, adapters }) => {
     canNotify: alerts.canNotify,
     isLateResult: alerts.isLateResult,
     runTestAlert: alerts.runTestAlert,
-    markAppOpened,
+    markAppLaunched,
     refreshPeerStatus: peerMonitor.refresh,
     start,
     stop,

@@ -138,7 +138,7 @@ describe("on an activation's code screen", () => {
   });
 
   test("the code can be entered after the same link is followed again", async () => {
-    await act(async () => app.device.links.openUrl(invite.activationUrl));
+    await act(async () => app.device.links.emitUrl(invite.activationUrl));
 
     await app.enterText("6-digit code", await readCode(server, invite.email));
 
@@ -148,7 +148,7 @@ describe("on an activation's code screen", () => {
   test("another server's link discards the stored invite token", async () => {
     const otherServerUrl = app.device.proxy.url;
 
-    await act(async () => app.device.links.openUrl(`${otherServerUrl}/app/activate#token=abc`));
+    await act(async () => app.device.links.emitUrl(`${otherServerUrl}/app/activate#token=abc`));
     await app.findByText("Is this your office’s address?");
 
     expect(app.device.runtime.client.signInState.store.getState().codeRequest).toBeNull();

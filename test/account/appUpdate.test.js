@@ -91,7 +91,7 @@ describe("in a browser", () => {
   test("the activation page offers the Android app", async () => {
     const app = await startSignedOutApp(server, { browserPlatform: "android" });
     setServerInfo(app.device, {});
-    app.device.links.openUrl((await createInvite(office)).activationUrl);
+    app.device.links.emitUrl((await createInvite(office)).activationUrl);
 
     await app.press("Get the Android app");
 

@@ -127,7 +127,7 @@ describe("an activation link's server", () => {
   beforeEach(async () => {
     const { activationUrl } = await createInvite(await createOffice(server));
     app = await startSignedOutApp(server, UNCONFIGURED_PHONE);
-    app.device.links.openUrl(activationUrl.replace(server.url, app.device.proxy.url));
+    app.device.links.emitUrl(activationUrl.replace(server.url, app.device.proxy.url));
   });
 
   test("is shown before it is contacted", async () => {

@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 /** The device knows its server by the address of its proxy. */
 const followLink = (url, serverUrl = app.device.proxy.url) =>
-  app.device.links.openUrl(url.replace(server.url, serverUrl));
+  app.device.links.emitUrl(url.replace(server.url, serverUrl));
 
 const followPairingLink = async ({ pairingUrl }) => {
   followLink(pairingUrl);

@@ -7,6 +7,6 @@ export const createFakeLinks = (url = null) => {
     getInitialUrl: () => initialUrl,
     clearInitialUrl: () => (initialUrl = null),
     subscribe,
-    openUrl: emit,
+    emitUrl: emit,
   };
 };

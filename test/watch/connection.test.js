@@ -21,7 +21,7 @@ describe("connection", () => {
 
   test("a phone app that was opened once reports signed out, also after a restart", async () => {
     const { phone, watch } = await startPhoneAndWatch(server);
-    await phone.runtime.watchRelay.markAppOpened();
+    await phone.runtime.watchRelay.markAppLaunched();
 
     await phone.restart();
     await watch.client.reconnect();

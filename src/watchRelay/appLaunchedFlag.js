@@ -1,22 +1,23 @@
+// Version 1.0.0 stored the flag under this key.
 const STORAGE_KEY = "roomcue.wasAppOpened";
 
 /**
  * Whether the phone app has ever shown a screen. If storage fails, the watch of a signed-out phone shows
  * "Finish setup" instead of "Sign in on your phone", so an error is only logged.
  */
-export const createAppOpenedFlag = ({ storage, logError }) => {
-  let wasAppOpened = false;
+export const createAppLaunchedFlag = ({ storage, logError }) => {
+  let wasAppLaunched = false;
 
   const load = async () => {
     try {
-      if (await storage.getItem(STORAGE_KEY)) wasAppOpened = true;
+      if (await storage.getItem(STORAGE_KEY)) wasAppLaunched = true;
     } catch (error) {
       logError(error, `Reading ${STORAGE_KEY} failed`);
     }
   };
 
   const set = async () => {
-    wasAppOpened = true;
+    wasAppLaunched = true;
     try {
       await storage.setItem(STORAGE_KEY, "true");
     } catch (error) {
@@ -24,5 +25,5 @@ export const createAppOpenedFlag = ({ storage, logError }) => {
     }
   };
 
-  return { isSet: () => wasAppOpened, load, set };
+  return { isSet: () => wasAppLaunched, load, set };
 };

@@ -2,9 +2,9 @@ import { useEffect } from "react";
 import { useRuntime } from "./useRuntime";
 
 /** Records that the phone app has been launched. Until then, a watch shows its setup message. */
-export const useMarkAppOpened = () => {
+export const useMarkAppLaunched = () => {
   const { watchRelay } = useRuntime();
   useEffect(() => {
-    watchRelay.markAppOpened();
+    watchRelay.markAppLaunched();
   }, [watchRelay]);
 };
