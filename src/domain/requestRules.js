@@ -35,6 +35,10 @@ export const getReceivedRequests = (requests, memberId) =>
       (isRecipient(request, memberId) || isRecipient(request.confirmedRequest ?? request, memberId)),
   );
 
+/** A room's computer has no Sent tab, so its room's screen also lists what it sent for another room. */
+export const isListedInRoom = (request, roomId, member) =>
+  request.roomId === roomId || (Boolean(member.roomId) && request.senderId === member.id);
+
 export const getWaitingRequests = (requests, memberId) =>
   requests.filter((request) => request.status === "waiting" && isRecipient(request, memberId));
 

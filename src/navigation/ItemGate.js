@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { isListedInRoom } from "../domain/requestRules";
 import { useSessionState } from "../hooks/useSession";
 import NotFoundScreen from "../screens/NotFoundScreen";
 
@@ -13,7 +14,9 @@ const ITEM_CHECKS = {
   // A member's request screens have their own state for a request that has left the queue.
   clientId: (clientId, { member, requests }) =>
     !member.roomId ||
-    requests.some((request) => request.clientId === clientId && request.roomId === member.roomId),
+    requests.some(
+      (request) => request.clientId === clientId && isListedInRoom(request, member.roomId, member),
+    ),
 };
 
 const canShowItems = (params, state) =>

@@ -52,14 +52,27 @@ test("it sends in one tap", async () => {
   expect(await getAcceptedRequests(app)).toMatchObject([{ senderId: computer.id, roomId: office.room.id }]);
 });
 
-test("it cancels what it sent", async () => {
-  await office.createRequest({ sender: computer, target: office.groupTarget });
-  const app = await startComputer();
-  await app.press("Doctors");
+describe.each(["room", "otherRoom"])("what it sent for office.%s", (roomKey) => {
+  test("can be cancelled", async () => {
+    await office.createRequest({ sender: computer, roomId: office[roomKey].id, target: office.groupTarget });
+    const app = await startComputer();
+    await app.press(/Doctors/);
 
-  await app.press(/^Cancel request/);
+    await app.press(/^Cancel request/);
 
-  expect(await getAcceptedRequests(app)).toMatchObject([{ status: "cancelled" }]);
+    expect(await getAcceptedRequests(app)).toMatchObject([{ status: "cancelled" }]);
+  });
+
+  test("can be sent to someone else when it has no reachable recipient", async () => {
+    await office.providerB.disconnect();
+    await office.createRequest({ sender: computer, roomId: office[roomKey].id });
+    const app = await startComputer();
+    await app.press(/^Send to someone else/);
+
+    await app.press("Provider C", "radio");
+
+    expect(await getAcceptedRequests(app)).toMatchObject([{ targetMemberId: office.providerC.id }]);
+  });
 });
 
 test("it does not show the note of its own Pending send", async () => {
@@ -70,15 +83,6 @@ test("it does not show the note of its own Pending send", async () => {
 
   await app.findByText("Pending");
   expect(app.queryByText("Bring gauze")).not.toBeOnTheScreen();
-});
-
-test("it offers Send to someone else when its signal has no reachable recipient", async () => {
-  await office.providerB.disconnect();
-  await office.createRequest({ sender: computer });
-
-  const app = await startComputer();
-
-  expect(app.getByRole("button", { name: /^Send to someone else/ })).toBeOnTheScreen();
 });
 
 test("it shows a rejected send on the room screen", async () => {

@@ -1,5 +1,6 @@
 import { useDeferredValue } from "react";
 import { FlatList, StyleSheet } from "react-native";
+import { isListedInRoom } from "../../domain/requestRules";
 import { useHasBeenFocused } from "../../hooks/useHasBeenFocused";
 import { useSessionState } from "../../hooks/useSession";
 import { useRowPositions } from "../../utils/useRowPositions";
@@ -11,16 +12,10 @@ import SectionHeading from "../common/SectionHeading";
 import RejectedSendCard from "../queue/RejectedSendCard";
 import RoomRequestRow from "./RoomRequestRow";
 
-/** A room's computer has no Sent tab, so its screen also lists what it sent for another room. */
-const getListedItems = ({ rejectedSends, openRequests, member }, roomId) => {
-  const isRoomComputer = Boolean(member.roomId);
-  return [
-    ...rejectedSends.filter(({ draft }) => draft.roomId === roomId || isRoomComputer),
-    ...openRequests.filter(
-      (request) => request.roomId === roomId || (isRoomComputer && request.senderId === member.id),
-    ),
-  ];
-};
+const getListedItems = ({ rejectedSends, openRequests, member }, roomId) => [
+  ...rejectedSends.filter(({ draft }) => isListedInRoom({ ...draft, senderId: member.id }, roomId, member)),
+  ...openRequests.filter((request) => isListedInRoom(request, roomId, member)),
+];
 
 const NoRequests = () => (
   <Panel style={styles.row}>
