@@ -5,11 +5,11 @@ import { formatSince } from "./requestProgress";
 
 const UNREACHABLE_STYLE = { intent: "warning", icon: "warning", labelColor: "warning" };
 
-const findAcknowledgedRequest = (member, openRequests) =>
-  openRequests.find(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id);
+const findAcknowledgedRequest = (member, requests) =>
+  requests.find(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id);
 
 /** Returns the props of `MemberStatus` for a person who can be chosen. */
-export const getMemberStatus = (member, { openRequests, directory }, now) => {
+export const getMemberStatus = (member, { confirmedRequests, directory }, now) => {
   const unreachableReason = getUnreachableReason(member, now);
   if (unreachableReason) {
     return { label: UNREACHABLE_LABELS[unreachableReason], ...UNREACHABLE_STYLE };
@@ -17,7 +17,7 @@ export const getMemberStatus = (member, { openRequests, directory }, now) => {
   if (getAvailability(member, now) === "busy")
     return { ...AVAILABILITY_STYLES.busy, label: formatBusy(member) };
 
-  const request = findAcknowledgedRequest(member, openRequests);
+  const request = findAcknowledgedRequest(member, confirmedRequests);
   const room = directory.roomsById[request?.roomId];
   if (!room) return AVAILABILITY_STYLES.available;
   const sinceText = formatSince(request, now);
@@ -26,8 +26,8 @@ export const getMemberStatus = (member, { openRequests, directory }, now) => {
 };
 
 /** Counts the reachable providers who qualify for an offer of the signed-in member's Next available signal. */
-export const countFreeProviders = ({ openRequests, directory, member: sender }, now) => {
-  const acknowledgedRequests = openRequests.filter(({ status }) => status === "acknowledged");
+export const countFreeProviders = ({ confirmedRequests, directory, member: sender }, now) => {
+  const acknowledgedRequests = confirmedRequests.filter(({ status }) => status === "acknowledged");
   const assigneeIds = new Set(acknowledgedRequests.map(({ assigneeId }) => assigneeId));
   return directory.members.filter(
     (member) =>

@@ -22,9 +22,9 @@ const formatStatus = (provider, now) => {
   return getAvailability(provider, now) === "busy" ? formatBusy(provider) : null;
 };
 
-const formatLine = (provider, { requests, directory }, now) => {
+const formatLine = (provider, { confirmedRequests, directory }, now) => {
   const statusText = formatStatus(provider, now);
-  const request = findLastAcknowledgedRequest(provider, requests);
+  const request = findLastAcknowledgedRequest(provider, confirmedRequests);
   const roomName = directory.roomsById[request?.roomId]?.shortName;
   if (!roomName) return statusText ?? "Available";
   if (request.status !== "acknowledged") return `${statusText ?? "Available"} · Last in ${roomName}`;
@@ -37,5 +37,5 @@ const formatLine = (provider, { requests, directory }, now) => {
 export const getProviderLine = (provider, state, now) => ({
   text: formatLine(provider, state, now),
   isReachable: isReachable(provider, now),
-  waitingCount: getWaitingRequests(state.openRequests, provider.id).length,
+  waitingCount: getWaitingRequests(state.confirmedRequests, provider.id).length,
 });

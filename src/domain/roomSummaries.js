@@ -50,7 +50,7 @@ const getTileStatus = (request, directory, now) => {
   if (request.status === "acknowledged") return createStatus("Acknowledged", "walk", "info");
   const unattended = describeUnattended(request, directory, now);
   if (unattended) return createStatus(unattended.text, unattended.icon, "warning");
-  return createStatus("Waiting", "hourglass-outline", "neutral");
+  return createStatus(isTimed(request) ? "Timer running" : "Waiting", "hourglass-outline", "neutral");
 };
 
 /** Returns the status of a tile's request, with the fields and the `name` of the `Target` that it is with now. */

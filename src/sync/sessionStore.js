@@ -14,6 +14,7 @@ import { OUTBOX_RECORD_NAME } from "./outbox";
  * @property {ReturnType<typeof indexDirectory> | null} directory
  * @property {object | null} member The signed-in member.
  * @property {object[]} requests Open and ended requests, in no order.
+ * @property {object[]} confirmedRequests `requests` as the server last reported them, without the outbox's actions.
  * @property {object[]} openRequests The whole office's open requests, in queue order.
  * @property {object[]} sendHistory Input for `getRecentSends`.
  * @property {typeof DEFAULT_DEVICE_PREFS} devicePrefs
@@ -63,6 +64,7 @@ export const createSessionStore = ({ memberId, device, cache, outbox, liveSync, 
       directory,
       member,
       requests,
+      confirmedRequests: cached.queue.requests,
       openRequests: getOpenRequests(requests),
       sendHistory: cached.sendHistory,
       devicePrefs: derivePrefs(previousState?.devicePrefs, DEFAULT_DEVICE_PREFS, device.id),

@@ -27,7 +27,7 @@ const DONE = {
 const directory = { roomsById: { first: { shortName: "Op 1" }, second: { shortName: "Op 2" } } };
 
 const getLine = (providerFields, requests) =>
-  getProviderLine({ ...PROVIDER, ...providerFields }, { requests, openRequests: requests, directory }, NOW);
+  getProviderLine({ ...PROVIDER, ...providerFields }, { confirmedRequests: requests, directory }, NOW);
 
 test.each([
   ["Available", {}, []],

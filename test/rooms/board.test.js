@@ -15,6 +15,12 @@ beforeEach(async () => {
 
 const findFirstTile = async () => findTile(await showRoomBoard(server, office.staff), "Room 2");
 
+const createTimedRequest = async () => {
+  const signalFields = { label: "Numbing", colour: "#AD1457", urgency: 2, alertDelayMinutes: 5 };
+  const signal = await office.admin.httpClient.post("/signals", signalFields);
+  await office.createRequest({ signalTypeId: signal.id, queuedSeconds: 5 });
+};
+
 test("the device remembers the Rooms view after a restart", async () => {
   const app = await showRoomBoard(server, office.staff);
   await app.device.runtime.stop();
@@ -50,11 +56,17 @@ describe("a tile", () => {
   });
 
   test("counts down for a timed request", async () => {
-    const signalFields = { label: "Numbing", colour: "#AD1457", urgency: 2, alertDelayMinutes: 5 };
-    const signal = await office.admin.httpClient.post("/signals", signalFields);
-    await office.createRequest({ signalTypeId: signal.id, queuedSeconds: 5 });
+    await createTimedRequest();
 
     expect(await findFirstTile()).toHaveTextContent(/in 4:\d\d.*Numbing/);
+  });
+
+  test("does not announce a timed request as Waiting", async () => {
+    await createTimedRequest();
+
+    const app = await showRoomBoard(server, office.staff);
+
+    expect(await app.findByLabelText("Timer running")).toBeOnTheScreen();
   });
 
   test("says when the room's last request was done", async () => {
@@ -126,6 +138,19 @@ describe("the provider lines", () => {
     const app = await showRoomBoard(server, office.staff);
 
     expect(getTexts(await app.findAllByText(/^Provider \w$/))).toEqual(["Provider B"]);
+  });
+
+  test("do not show an answer that is still Pending", async () => {
+    const { clientId } = await office.createRequest();
+    const app = await showRoomBoard(server, office.providerB);
+    await app.findByText("1 waiting");
+    await app.device.goOffline();
+
+    await app.device.getSession().transitionRequest(clientId, "ack");
+
+    await app.findByText("Pending · Provider B");
+    expect(app.getByText("1 waiting")).toBeOnTheScreen();
+    expect(app.queryByText(/^Room 2 since/)).not.toBeOnTheScreen();
   });
 
   test("collapse to four", async () => {

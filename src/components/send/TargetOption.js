@@ -9,8 +9,8 @@ import TargetAvatar from "../members/TargetAvatar";
 
 /** A target's row, with the status of the people in it. `rowProps` are those of `OptionRow`. */
 const TargetOption = ({ target, ...rowProps }) => {
-  const state = useSessionState(({ openRequests, directory, member }) => ({
-    openRequests,
+  const state = useSessionState(({ confirmedRequests, directory, member }) => ({
+    confirmedRequests,
     directory,
     member,
   }));
