@@ -7,7 +7,7 @@ export const PRESS_GUARD_MS = 500;
 const NOTIFICATION_PRESS_GUARD_MS = 1000;
 
 /**
- * The duration for a dialog or a step that the member opened, where only a double tap has to be ignored.
+ * The duration for a dialog or a step that the member's own tap displayed, where only a double tap has to be ignored.
  * It equals Android's `ViewConfiguration.getDoubleTapTimeout()`.
  */
 export const DOUBLE_TAP_GUARD_MS = 300;

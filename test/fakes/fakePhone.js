@@ -47,7 +47,7 @@ export const createWatchRecentSend = ({ roomName = "Room 2", ...fields } = {}) =
 
 /**
  * Replaces the relay on `watchBridge`: sends queue snapshots to the watch, and records its `taps`.
- * Each tap is answered with `result`. `getResponse` may be replaced.
+ * The response to each tap has `result`. `getResponse` may be replaced.
  */
 export const createFakePhone = (watchBridge) => {
   let content = { status: "signedOut", queue: null };

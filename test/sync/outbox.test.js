@@ -140,7 +140,7 @@ test.each([
   [200, ""],
   [200, '{"status":"maintenance"}'],
   [204, ""],
-])("a send that a reverse proxy answers with status %i and body %j is retried", async (status, body) => {
+])("a send that gets status %i and body %j from a reverse proxy is retried", async (status, body) => {
   device.proxy.setTargetPort(
     await startStubServer((_, stubResponse) => stubResponse.writeHead(status).end(body)),
   );

@@ -19,7 +19,7 @@ class RosterMember:
     is_connected: bool
     off_duty_until: datetime | None
     last_active_at: datetime
-    # True if the member has an acknowledged request open.
+    # True if the member is the assignee of an Acknowledged request.
     is_assignee: bool
     # Limited to the groups that the roster was loaded for.
     group_ids: Collection[UUID]

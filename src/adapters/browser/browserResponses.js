@@ -1,4 +1,4 @@
-// public/notification-clicks.js stores each click in this cache before it passes the click to the open pages.
+// public/notification-clicks.js stores each click in this cache before it passes the click to the app's tabs.
 const CLICK_CACHE_NAME = "roomcue-notification-clicks";
 
 const listStoredClicks = async () => {

@@ -4,7 +4,7 @@ import { createStylesHook } from "../../hooks/useTheme";
 
 /**
  * Keeps a window's content clear of the keyboard and of the side insets. It wraps the navigator and not each
- * screen, because a `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
+ * screen, because a `KeyboardAvoidingView` ignores a keyboard that was visible before it mounted.
  */
 const WindowFrame = ({ children, ...viewProps }) => {
   const styles = useStyles();
