@@ -65,7 +65,7 @@ for (const { name, screenName, expectedText } of RESTRICTION_CASES) {
   });
 }
 
-test("the reason for running in the background after a sign-in", async ({ server, launchApp }) => {
+test("a sign-in is followed by the reason for running in the background", async ({ server, launchApp }) => {
   const { page } = await launchApp();
   await setRestrictions(page, ["batteryOptimization"]);
 
@@ -75,7 +75,7 @@ test("the reason for running in the background after a sign-in", async ({ server
   await checkScreen(page, "phone-background-reason");
 });
 
-test("Watch settings when the watch may not post notifications", async ({ launchApp }) => {
+test("Watch settings warn when the watch may not post notifications", async ({ launchApp }) => {
   const page = await showSettings(launchApp);
 
   await clickButtons(page, /^Watch/);
@@ -84,7 +84,7 @@ test("Watch settings when the watch may not post notifications", async ({ launch
   await checkScreen(page, "phone-watch-alerts-off");
 });
 
-test("Watch settings when the watch lacks the app", async ({ launchApp }) => {
+test("Watch settings list the remaining steps when the watch lacks the app", async ({ launchApp }) => {
   const page = await showSettings(launchApp);
   await page.evaluate(() => window.phone.watch.setPeerStatus("missingApp"));
 

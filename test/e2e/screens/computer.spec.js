@@ -3,7 +3,7 @@ import { expect, test } from "../support/fixtures";
 import { createSampleOffice } from "../support/sampleOffice";
 import { COMPUTER_VIEWPORT } from "../support/viewports";
 
-test("Welcome on a computer", async ({ launchApp }) => {
+test("the first start on a computer shows Welcome", async ({ launchApp }) => {
   const { page } = await launchApp({ viewport: COMPUTER_VIEWPORT });
 
   await expect(page.getByRole("heading", { name: "Welcome" })).toBeVisible();
@@ -21,7 +21,7 @@ test.describe("an admin's computer", () => {
       launchApp({ member: office.admin, path, viewport: COMPUTER_VIEWPORT, permissions: ["notifications"] });
   });
 
-  test("Whole office", async () => {
+  test("lists another provider's request under Whole office", async () => {
     const { page } = await launchComputer("/app/");
 
     await page.getByRole("radio", { name: "Whole office" }).click();
@@ -30,7 +30,7 @@ test.describe("an admin's computer", () => {
     await checkScreen(page, "computer-received");
   });
 
-  test("a request", async () => {
+  test("shows a request's detail when its card is clicked", async () => {
     const { page } = await launchComputer("/app/");
 
     await page.getByText("Hygiene 1").click();
@@ -44,7 +44,7 @@ test.describe("an admin's computer", () => {
     ["computer-members", "/app/settings/members", "Members"],
     ["computer-not-found", "/app/unknown", "Nothing at this address"],
   ]) {
-    test(heading, async () => {
+    test(`shows "${heading}" at ${path}`, async () => {
       const { page } = await launchComputer(path);
 
       await expect(page.getByRole("heading", { name: heading, exact: true })).toBeVisible();

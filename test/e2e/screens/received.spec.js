@@ -11,7 +11,7 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-test("Received with a late, a passed-on and a new request", async ({ launchApp }) => {
+test("Received names who passed a request on", async ({ launchApp }) => {
   await createProviderRequests(office);
   const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("radio", { name: "For me" }).click();
@@ -20,7 +20,7 @@ test("Received with a late, a passed-on and a new request", async ({ launchApp }
   await checkScreen(page, "received-lateness");
 });
 
-test("Received with an urgent and an acknowledged request", async ({ launchApp }) => {
+test("Received marks the request that the member has acknowledged", async ({ launchApp }) => {
   await office.fillQueue();
   const { page } = await launchApp({ member: office.admin });
   await page.getByRole("radio", { name: "For me" }).click();
@@ -29,7 +29,7 @@ test("Received with an urgent and an acknowledged request", async ({ launchApp }
   await checkScreen(page, "received");
 });
 
-test("Whole office", async ({ launchApp }) => {
+test("Whole office marks a recipient without a connected device", async ({ launchApp }) => {
   await createOfficeRequests(office);
   const { page } = await launchApp({ member: office.admin });
 
@@ -64,7 +64,7 @@ test("a small window shows three requests with their buttons", async ({ launchAp
   await expect(page.getByRole("button", { name: /^On my way/ }).nth(2)).toBeInViewport({ ratio: 1 });
 });
 
-test("Received without requests or a connection", async ({ launchApp }) => {
+test("an empty Received offers Retry while offline", async ({ launchApp }) => {
   const { page, proxy } = await launchApp({ member: office.staff });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
   await page.evaluate(() => document.fonts.ready);
@@ -75,14 +75,14 @@ test("Received without requests or a connection", async ({ launchApp }) => {
   await checkScreen(page, "received-empty-offline");
 });
 
-test("Received in a new office", async ({ server, launchApp }) => {
+test("Received asks a new office's admin to set it up", async ({ server, launchApp }) => {
   const { page } = await launchApp({ member: await createNewOfficeAdmin(server) });
 
   await expect(page.getByText("Set up your office")).toBeVisible();
   await checkScreen(page, "received-new-office");
 });
 
-test("Received with a Pending Done and its toast", async ({ launchApp }) => {
+test("an offline Done shows a Pending toast", async ({ launchApp }) => {
   await createProviderRequests(office);
   const { page, proxy } = await launchApp({ member: office.providerB });
   await page.getByRole("radio", { name: "For me" }).click();
@@ -97,7 +97,7 @@ test("Received with a Pending Done and its toast", async ({ launchApp }) => {
   await checkScreen(page, "received-pending");
 });
 
-test("Received with long names and a long note", async ({ launchApp }) => {
+test("Received shows a long note beside long names", async ({ launchApp }) => {
   await createLongRequest(office);
 
   const { page } = await launchApp({ member: office.providerB });
@@ -106,7 +106,7 @@ test("Received with long names and a long note", async ({ launchApp }) => {
   await checkScreen(page, "received-long-text");
 });
 
-test("Received with full device storage", async ({ launchApp }) => {
+test("Received reports that the device's storage is full", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB, expectedError: "QuotaExceededError" });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
   await page.evaluate(() => {
@@ -121,7 +121,7 @@ test("Received with full device storage", async ({ launchApp }) => {
   await checkScreen(page, "received-storage-full");
 });
 
-test("Received with a corrupt outbox", async ({ launchApp }) => {
+test("Received reports a corrupt outbox", async ({ launchApp }) => {
   const { page } = await launchApp({
     member: office.providerB,
     expectedError: "Loading the record outbox failed",

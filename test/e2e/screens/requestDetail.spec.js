@@ -2,7 +2,7 @@ import { checkScreen } from "../support/checkScreen";
 import { clickButtons } from "../support/clickButtons";
 import { expect, test } from "../support/fixtures";
 import { goOnline } from "../support/goOnline";
-import { createSampleOffice } from "../support/sampleOffice";
+import { LONG_NOTE, createSampleOffice } from "../support/sampleOffice";
 import { createLongRequest } from "../support/sampleRequests";
 
 let office;
@@ -19,7 +19,7 @@ const showDetail = async (launchApp) => {
   return app;
 };
 
-test("the detail of a request that was passed on", async ({ launchApp }) => {
+test("the detail names who passed the request on", async ({ launchApp }) => {
   const note = "Polish finished, one question for you";
   const request = await office.createRequest({ target: office.admin.target, note, queuedSeconds: 95 });
   await office.admin.postTransition(request, "reassign", office.providerB.target);
@@ -30,7 +30,7 @@ test("the detail of a request that was passed on", async ({ launchApp }) => {
   await checkScreen(page, "request-detail");
 });
 
-test("the detail while its history loads", async ({ launchApp }) => {
+test("the detail shows progress while its history loads", async ({ launchApp }) => {
   const { id } = await office.createRequest();
   // A later receipt would change the request's version, which fetches its history a second time.
   await office.providerB.httpClient.post(`/requests/${id}/receipt`);
@@ -43,7 +43,7 @@ test("the detail while its history loads", async ({ launchApp }) => {
   await checkScreen(page, "request-detail-loading");
 });
 
-test("the detail without a connection", async ({ launchApp }) => {
+test("the offline detail says that the history needs a connection", async ({ launchApp }) => {
   await office.createRequest();
   const { page, proxy } = await launchApp({ member: office.providerB });
   await expect(page.getByText("Room 2")).toBeVisible();
@@ -56,7 +56,7 @@ test("the detail without a connection", async ({ launchApp }) => {
   await checkScreen(page, "request-detail-offline");
 });
 
-test("the detail with a Pending answer", async ({ launchApp }) => {
+test("the detail marks a Pending answer as unconfirmed", async ({ launchApp }) => {
   await office.createRequest();
   const { page, proxy } = await showDetail(launchApp);
   proxy.setOnline(false);
@@ -67,7 +67,7 @@ test("the detail with a Pending answer", async ({ launchApp }) => {
   await checkScreen(page, "request-detail-pending");
 });
 
-test("the detail after an answer has lost the race", async ({ launchApp }) => {
+test("the detail names the assignee after a conflicting answer", async ({ launchApp }) => {
   const request = await office.createRequest({ target: office.groupTarget });
   const { page, proxy } = await showDetail(launchApp);
   proxy.setOnline(false);
@@ -80,15 +80,16 @@ test("the detail after an answer has lost the race", async ({ launchApp }) => {
   await checkScreen(page, "request-detail-conflict");
 });
 
-test("the detail with long names and a long note", async ({ launchApp }) => {
+test("the detail shows a long note beside long names", async ({ launchApp }) => {
   await createLongRequest(office);
 
   const { page } = await showDetail(launchApp);
 
+  await expect(page.getByText(LONG_NOTE).last()).toBeVisible();
   await checkScreen(page, "request-detail-long-text");
 });
 
-test("the detail of a notification's request that the device no longer has", async ({ launchApp }) => {
+test("a notification for an unknown request says that it left the queue", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB });
   await expect(page.getByText("Nothing waiting")).toBeVisible();
 
@@ -101,7 +102,7 @@ test("the detail of a notification's request that the device no longer has", asy
   await checkScreen(page, "request-detail-ended");
 });
 
-test("Send to someone else", async ({ launchApp }) => {
+test("Send to someone else asks for the new recipient", async ({ launchApp }) => {
   await office.createRequest();
   const { page } = await showDetail(launchApp);
 
@@ -111,7 +112,7 @@ test("Send to someone else", async ({ launchApp }) => {
   await checkScreen(page, "handover");
 });
 
-test("Change room", async ({ launchApp }) => {
+test("Change room preselects the request's room", async ({ launchApp }) => {
   await office.createRequest();
   const { page } = await showDetail(launchApp);
 

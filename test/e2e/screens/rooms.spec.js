@@ -1,12 +1,14 @@
 import { createNewOfficeAdmin } from "../../support/newOffice";
 import { checkScreen } from "../support/checkScreen";
 import { clickButtons } from "../support/clickButtons";
+import { goOnline } from "../support/goOnline";
 import { expect, test } from "../support/roomFixtures";
 import { LONG_NAME, LONG_ROOM_NAME } from "../support/sampleOffice";
 import { COMPUTER_VIEWPORT } from "../support/viewports";
 
-// A browser has no font scale. At a zoom of 200%, a phone's window is half as wide and high.
+// A browser has no font scale. At a zoom of 200%, a window is half as wide and high.
 const ZOOMED_PHONE = { viewport: { width: 195, height: 422 }, deviceScaleFactor: 2 };
+const ZOOMED_COMPUTER = { viewport: { width: 640, height: 360 }, deviceScaleFactor: 2 };
 const LAYOUTS = { phone: {}, computer: { viewport: COMPUTER_VIEWPORT }, "zoomed-phone": ZOOMED_PHONE };
 
 const setLongNames = async ({ admin: { httpClient }, roomsByName, providerB }) => {
@@ -16,34 +18,40 @@ const setLongNames = async ({ admin: { httpClient }, roomsByName, providerB }) =
 };
 
 for (const [layout, contextOptions] of Object.entries(LAYOUTS)) {
-  test(`Rooms on a ${layout}`, async ({ office, showRoomBoard }) => {
+  test(`Rooms shows a room's signal on a ${layout}`, async ({ office, showRoomBoard }) => {
     await office.fillRooms();
 
     const { page } = await showRoomBoard(contextOptions);
 
-    await page.getByText("Numbing").filter({ visible: true }).scrollIntoViewIfNeeded();
+    const signalLabel = page.getByText("Numbing").filter({ visible: true });
+    await signalLabel.scrollIntoViewIfNeeded();
+    await expect(signalLabel).toBeInViewport();
     await checkScreen(page, `board-${layout}`);
   });
 
-  test(`the room screen on a ${layout}`, async ({ office, showRoomBoard }) => {
+  test(`the room screen offers its signals on a ${layout}`, async ({ office, showRoomBoard }) => {
     await office.fillRooms();
     const { page } = await showRoomBoard(contextOptions);
 
     await clickButtons(page, /^Op 5/);
 
-    await page.getByRole("button", { name: /^Send Patient seated/ }).scrollIntoViewIfNeeded();
+    const sendButton = page.getByRole("button", { name: /^Send Patient seated/ });
+    await sendButton.scrollIntoViewIfNeeded();
+    await expect(sendButton).toBeInViewport();
     await checkScreen(page, `room-screen-${layout}`);
   });
 }
 
 for (const layout of ["phone", "computer"]) {
-  test(`Rooms with long names on a ${layout}`, async ({ office, showRoomBoard }) => {
+  test(`Rooms shortens a long room name on a ${layout}`, async ({ office, showRoomBoard }) => {
     await office.fillRooms();
     await setLongNames(office);
     const { page } = await showRoomBoard(LAYOUTS[layout]);
 
-    await page.getByText("Paediatric… B").filter({ visible: true }).scrollIntoViewIfNeeded();
+    const shortName = page.getByText("Paediatric… B").filter({ visible: true });
+    await shortName.scrollIntoViewIfNeeded();
 
+    await expect(shortName).toBeInViewport();
     await checkScreen(page, `board-long-names-${layout}`);
   });
 }
@@ -56,7 +64,7 @@ test("the title is not truncated on a zoomed phone", async ({ showRoomBoard }) =
   expect(await title.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
 });
 
-test("the room screen on a tablet", async ({ office, showRoomBoard }) => {
+test("the room screen has the section In this room on a tablet", async ({ office, showRoomBoard }) => {
   await office.fillRooms();
   const { page } = await showRoomBoard({ viewport: { width: 960, height: 600 } });
 
@@ -66,7 +74,7 @@ test("the room screen on a tablet", async ({ office, showRoomBoard }) => {
   await checkScreen(page, "room-screen-tablet");
 });
 
-test("the room screen with long names and no request", async ({ office, showRoomBoard }) => {
+test("the room screen shortens a long room name in its title", async ({ office, showRoomBoard }) => {
   await setLongNames(office);
   const { page } = await showRoomBoard();
 
@@ -77,24 +85,29 @@ test("the room screen with long names and no request", async ({ office, showRoom
   await checkScreen(page, "room-long-names");
 });
 
-test("Rooms in an office without rooms", async ({ server, showRoomBoard }) => {
+test("Rooms says that a new office has no rooms", async ({ server, showRoomBoard }) => {
   const { page } = await showRoomBoard({ member: await createNewOfficeAdmin(server) });
 
   await expect(page.getByText("No rooms yet")).toBeVisible();
   await checkScreen(page, "board-empty");
 });
 
-test("Rooms on a computer that is offline", async ({ office, showRoomBoard }) => {
-  await office.fillRooms();
-  const { page, proxy } = await showRoomBoard(LAYOUTS.computer);
+for (const [layout, screenName] of [
+  ["phone", "board-offline-phone"],
+  ["computer", "board-offline"],
+]) {
+  test(`Rooms offers Retry on a ${layout} that is offline`, async ({ office, showRoomBoard }) => {
+    await office.fillRooms();
+    const { page, proxy } = await showRoomBoard(LAYOUTS[layout]);
 
-  proxy.setOnline(false);
+    proxy.setOnline(false);
 
-  await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
-  await checkScreen(page, "board-offline");
-});
+    await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+    await checkScreen(page, screenName);
+  });
+}
 
-test("the room screen with a Pending send", async ({ showRoomBoard }) => {
+test("the room screen offers Undo for a Pending send", async ({ showRoomBoard }) => {
   const { page, proxy } = await showRoomBoard();
   proxy.setOnline(false);
   await page.getByRole("button", { name: "Retry" }).waitFor();
@@ -111,7 +124,7 @@ test.describe("a room's computer", () => {
     await office.admin.httpClient.patch(`/rooms/${office.roomsByName["Op 7"].id}`, { allowsAnswers: true });
   });
 
-  test("shows its room", async ({ startRoomComputer }) => {
+  test("lets a request's recipient answer in the room", async ({ startRoomComputer }) => {
     const { page } = await startRoomComputer();
 
     await page.getByRole("radio", { name: "Dr. Haddad" }).click();
@@ -127,6 +140,49 @@ test.describe("a room's computer", () => {
 
     await expect(page.getByRole("heading", { name: "Who is here?" })).toBeVisible();
     await checkScreen(page, "room-computer-question");
+  });
+
+  test("offers Retry while offline", async ({ startRoomComputer }) => {
+    const { page, proxy } = await startRoomComputer();
+
+    proxy.setOnline(false);
+
+    await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();
+    await checkScreen(page, "room-computer-offline");
+  });
+
+  test("offers Try again for a rejected send", async ({ office, startRoomComputer }) => {
+    const { page, proxy } = await startRoomComputer();
+    await page.getByRole("radio", { name: "Dr. Haddad" }).click();
+    proxy.setOnline(false);
+    await page.getByRole("button", { name: "Retry" }).waitFor();
+    await clickButtons(page, /^Send Patient seated/);
+    await office.admin.httpClient.patch(`/members/${office.providerB.id}`, { active: false });
+
+    await goOnline(page, proxy);
+
+    await expect(page.getByRole("button", { name: "Try again: Patient seated, Op 7" })).toBeVisible();
+    await checkScreen(page, "room-computer-rejected");
+  });
+
+  test("has a long room name as its title", async ({ office, startRoomComputer }) => {
+    await setLongNames(office);
+    const { page } = await startRoomComputer();
+
+    await page.getByRole("radio", { name: LONG_NAME }).click();
+
+    await expect(page.getByRole("heading", { name: LONG_ROOM_NAME })).toBeVisible();
+    await checkScreen(page, "room-computer-long-names");
+  });
+
+  test("offers its signals at 200% zoom", async ({ startRoomComputer }) => {
+    const { page } = await startRoomComputer(ZOOMED_COMPUTER);
+    const sendButton = page.getByRole("button", { name: /^Send Patient seated/ });
+
+    await sendButton.scrollIntoViewIfNeeded();
+
+    await expect(sendButton).toBeInViewport();
+    await checkScreen(page, "room-computer-zoomed");
   });
 
   for (const tabName of ["Rooms", "Settings"]) {

@@ -23,7 +23,7 @@ for (const [layout, contextOptions] of Object.entries({
   computer: { viewport: COMPUTER_VIEWPORT },
 })) {
   for (const { name, question, showStep } of STEPS) {
-    test(`the ${name} step on a ${layout}`, async ({ office, launchApp }) => {
+    test(`the ${name} step asks "${question}" on a ${layout}`, async ({ office, launchApp }) => {
       await office.fillRooms();
       const { page } = await launchApp({ member: office.staff, ...contextOptions });
 
@@ -35,7 +35,7 @@ for (const [layout, contextOptions] of Object.entries({
   }
 }
 
-test("Send in an office without rooms", async ({ server, launchApp }) => {
+test("Send says that a new office has no rooms", async ({ server, launchApp }) => {
   const { page } = await launchApp({ member: await createNewOfficeAdmin(server) });
 
   await clickButtons(page, "Send a signal");
@@ -44,7 +44,7 @@ test("Send in an office without rooms", async ({ server, launchApp }) => {
   await checkScreen(page, "send-no-rooms");
 });
 
-test("Send when the chosen room is archived", async ({ office, launchApp }) => {
+test("Send reports that the chosen room was archived", async ({ office, launchApp }) => {
   const { page } = await launchApp({ member: office.staff });
   await showTargetStep(page);
 
@@ -54,7 +54,7 @@ test("Send when the chosen room is archived", async ({ office, launchApp }) => {
   await checkScreen(page, "send-room-removed");
 });
 
-test("the room step with a long name and a note that is too long", async ({ office, launchApp }) => {
+test("the room step rejects a note over 140 characters", async ({ office, launchApp }) => {
   await office.admin.httpClient.patch(`/rooms/${office.room.id}`, { locationHint: LONG_ROOM_NAME });
   await office.admin.httpClient.patch(`/rooms/${office.otherRoom.id}`, { name: LONG_ROOM_NAME });
   const { page } = await launchApp({ member: office.staff });
@@ -66,7 +66,7 @@ test("the room step with a long name and a note that is too long", async ({ offi
   await checkScreen(page, "send-room-long-text");
 });
 
-test("the target step with an unreachable person who has a long name", async ({ office, launchApp }) => {
+test("the target step warns about an unreachable person", async ({ office, launchApp }) => {
   await office.admin.httpClient.patch(`/members/${office.providerB.id}`, { displayName: LONG_NAME });
   await office.providerB.disconnect();
   const { page } = await launchApp({ member: office.staff });
@@ -78,7 +78,7 @@ test("the target step with an unreachable person who has a long name", async ({ 
   await checkScreen(page, "send-target-unreachable");
 });
 
-test("the duplicate question", async ({ office, launchApp }) => {
+test("a duplicate send asks for confirmation", async ({ office, launchApp }) => {
   await office.createRequest();
   const { page } = await launchApp({ member: office.staff });
 

@@ -33,14 +33,14 @@ const repeatSendOffline = async ({ page, proxy }) => {
   await clickButtons(page, /^Send again: Patient seated/);
 };
 
-test("Sent without requests", async ({ launchApp }) => {
+test("an empty Sent says that nothing was sent today", async ({ launchApp }) => {
   const { page } = await showSent(launchApp);
 
   await expect(page.getByText("Nothing sent today")).toBeVisible();
   await checkScreen(page, "sent-empty");
 });
 
-test("Sent with a delivered, an unreachable and a timed request", async ({ launchApp }) => {
+test("Sent shows a delivered request's position in a Busy provider's queue", async ({ launchApp }) => {
   await createOfficeRequests(office);
 
   const { page } = await showSent(launchApp);
@@ -49,7 +49,7 @@ test("Sent with a delivered, an unreachable and a timed request", async ({ launc
   await checkScreen(page, "sent");
 });
 
-test("Sent with requests that have ended", async ({ launchApp }) => {
+test("Sent names who cancelled a request", async ({ launchApp }) => {
   await createEndedRequests();
 
   const { page } = await showSent(launchApp);
@@ -58,7 +58,7 @@ test("Sent with requests that have ended", async ({ launchApp }) => {
   await checkScreen(page, "sent-ended");
 });
 
-test("Sent with a Pending send", async ({ launchApp }) => {
+test("Sent lists a Pending send while offline", async ({ launchApp }) => {
   await createEndedRequests();
   const app = await showSent(launchApp);
 
@@ -68,7 +68,7 @@ test("Sent with a Pending send", async ({ launchApp }) => {
   await checkScreen(app.page, "sent-pending");
 });
 
-test("Sent with a rejected send", async ({ launchApp }) => {
+test("Sent offers Try again for a rejected send", async ({ launchApp }) => {
   await createEndedRequests();
   const app = await showSent(launchApp);
   await repeatSendOffline(app);
@@ -80,7 +80,7 @@ test("Sent with a rejected send", async ({ launchApp }) => {
   await checkScreen(app.page, "sent-rejected");
 });
 
-test("Sent with long names and a long note", async ({ launchApp }) => {
+test("Sent shows a long note beside long names", async ({ launchApp }) => {
   await createLongRequest(office);
 
   const { page } = await showSent(launchApp);

@@ -10,7 +10,7 @@ test.beforeEach(async ({ server }) => {
   office = await createSampleOffice(server);
 });
 
-test("the status sheet", async ({ launchApp }) => {
+test("the status sheet preselects Available for an available member", async ({ launchApp }) => {
   await office.createRequest({ signal: "Urgent", target: office.groupTarget });
   const { page } = await launchApp({ member: office.providerB });
 
@@ -20,7 +20,7 @@ test("the status sheet", async ({ launchApp }) => {
   await checkScreen(page, "status");
 });
 
-test("the status sheet of a Busy member", async ({ launchApp }) => {
+test("the status sheet preselects Busy for a Busy member", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB });
 
   await clickButtons(page, "Your status: Available", "Busy for 10 min", "Your status: Busy");
@@ -29,7 +29,7 @@ test("the status sheet of a Busy member", async ({ launchApp }) => {
   await checkScreen(page, "status-busy");
 });
 
-test("Pick a day", async ({ launchApp }) => {
+test("Pick a day offers seven days", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB });
 
   await clickButtons(page, "Your status: Available", "Pick a day");
@@ -38,7 +38,7 @@ test("Pick a day", async ({ launchApp }) => {
   await checkScreen(page, "status-pick-a-day");
 });
 
-test("Off duty's choices in Settings", async ({ launchApp }) => {
+test("Off duty in Settings offers Tomorrow, Monday and Pick a day", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("tab", { name: "Settings" }).click();
 
@@ -48,7 +48,7 @@ test("Off duty's choices in Settings", async ({ launchApp }) => {
   await checkScreen(page, "off-duty");
 });
 
-test("Settings while off duty", async ({ launchApp }) => {
+test("Settings tells an off-duty member how to return sooner", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB });
   await clickButtons(page, "Your status: Available", "Off duty until Tomorrow");
 
@@ -58,7 +58,7 @@ test("Settings while off duty", async ({ launchApp }) => {
   await checkScreen(page, "settings-off-duty");
 });
 
-test("the hand-over question after going off duty", async ({ launchApp }) => {
+test("going off duty proposes a hand-over to Next available", async ({ launchApp }) => {
   await createProviderRequests(office);
   const { page } = await launchApp({ member: office.providerB });
 
@@ -68,12 +68,12 @@ test("the hand-over question after going off duty", async ({ launchApp }) => {
   await checkScreen(page, "handover-question");
 });
 
-test("the question before signing out", async ({ launchApp }) => {
+test("Sign out asks for confirmation", async ({ launchApp }) => {
   const { page } = await launchApp({ member: office.providerB });
   await page.getByRole("tab", { name: "Settings" }).click();
 
   await clickButtons(page, "Sign out");
 
-  await expect(page.getByRole("dialog")).toBeVisible();
+  await expect(page.getByRole("dialog").getByText("Sign out?")).toBeVisible();
   await checkScreen(page, "sign-out-confirmation");
 });

@@ -21,9 +21,14 @@ export const test = baseTest.extend({
 
   /** As `launchApp`, for the computer of Op 7. */
   startRoomComputer: async ({ server, office, launchApp }, provide) => {
-    await provide(async () => {
+    await provide(async (options) => {
       const member = await createRoomComputer(server, office, office.roomsByName["Op 7"]);
-      const app = await launchApp({ member, viewport: COMPUTER_VIEWPORT, permissions: ["screen-wake-lock"] });
+      const app = await launchApp({
+        member,
+        viewport: COMPUTER_VIEWPORT,
+        permissions: ["screen-wake-lock"],
+        ...options,
+      });
       await app.page.getByRole("radiogroup", { name: "Send to" }).waitFor();
       return app;
     });

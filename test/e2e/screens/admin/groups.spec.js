@@ -2,7 +2,7 @@ import { expect, test } from "../../support/adminFixtures";
 import { checkScreen } from "../../support/checkScreen";
 import { clickButtons } from "../../support/clickButtons";
 
-test("Groups in a new office", async ({ newOfficeAdmin, showSettings }) => {
+test("Groups says that a new office has no groups", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
 
   await clickButtons(page, "Groups");
@@ -11,7 +11,7 @@ test("Groups in a new office", async ({ newOfficeAdmin, showSettings }) => {
   await checkScreen(page, "groups-empty");
 });
 
-test("the list of groups", async ({ office, showSettings }) => {
+test("Groups shows each group's member count", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, "Groups");
@@ -20,7 +20,7 @@ test("the list of groups", async ({ office, showSettings }) => {
   await checkScreen(page, "groups");
 });
 
-test("a group's form", async ({ office, showSettings }) => {
+test("a group's form preselects its members", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, "Groups", /^Doctors/);

@@ -11,7 +11,7 @@ const simulateMailFailure = (page) =>
     return route.fulfill({ response, json: { ...(await response.json()), emailSent: false } });
   });
 
-test("the actions of a pending invite", async ({ office, showSettings }) => {
+test("a pending invite offers Resend invite", async ({ office, showSettings }) => {
   await office.admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
   const { page } = await showSettings(office.admin);
 

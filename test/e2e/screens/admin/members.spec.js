@@ -6,7 +6,7 @@ import { LONG_NAME } from "../../support/sampleOffice";
 const deactivateMember = ({ admin, members }) =>
   admin.httpClient.patch(`/members/${members[4].id}`, { displayName: LONG_NAME, active: false });
 
-test("the account screen", async ({ office, showSettings }) => {
+test("the account screen is prefilled with the member's name", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, /^Dr. Okafor/);
@@ -15,7 +15,7 @@ test("the account screen", async ({ office, showSettings }) => {
   await checkScreen(page, "account");
 });
 
-test("Members with a pending invite and a deactivated member", async ({ office, showSettings }) => {
+test("Members lists a pending invite", async ({ office, showSettings }) => {
   await office.admin.httpClient.post("/invites", { email: "sam@example.com", role: "staff" });
   await deactivateMember(office);
   const { page } = await showSettings(office.admin);
@@ -26,7 +26,7 @@ test("Members with a pending invite and a deactivated member", async ({ office, 
   await checkScreen(page, "members");
 });
 
-test("Members when the invites fail to load", async ({ office, showSettings }) => {
+test("Members reports that the invites failed to load", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
   await page.route("**/invites", (route) => route.abort());
 
@@ -36,7 +36,7 @@ test("Members when the invites fail to load", async ({ office, showSettings }) =
   await checkScreen(page, "members-error");
 });
 
-test("a search of Members without matches", async ({ office, showSettings }) => {
+test("a search of Members for an unknown name shows No matches", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
   await clickButtons(page, "Members");
 
@@ -46,7 +46,7 @@ test("a search of Members without matches", async ({ office, showSettings }) => 
   await checkScreen(page, "members-no-matches");
 });
 
-test("a member's form", async ({ office, showSettings }) => {
+test("an active member's form offers Deactivate", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, "Members", /^Dr. Haddad/);
@@ -55,7 +55,7 @@ test("a member's form", async ({ office, showSettings }) => {
   await checkScreen(page, "member-form");
 });
 
-test("a deactivated member's form", async ({ office, showSettings }) => {
+test("a deactivated member's form offers Reactivate", async ({ office, showSettings }) => {
   await deactivateMember(office);
   const { page } = await showSettings(office.admin);
 

@@ -3,7 +3,7 @@ import { checkScreen } from "../../support/checkScreen";
 import { clickButtons } from "../../support/clickButtons";
 import { LONG_ROOM_NAME } from "../../support/sampleOffice";
 
-test("a pasted list of rooms with a name that is too long", async ({ newOfficeAdmin, showSettings }) => {
+test("a pasted room name over 60 characters is rejected", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
   await clickButtons(page, "Rooms", "Add several");
   await page.getByLabel("Room names").fill(`Room 1\nRoom 2\n${LONG_ROOM_NAME}2`);

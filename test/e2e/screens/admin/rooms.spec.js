@@ -6,7 +6,7 @@ import { LONG_ROOM_NAME } from "../../support/sampleOffice";
 const archiveRoom = ({ admin, otherRoom }) =>
   admin.httpClient.patch(`/rooms/${otherRoom.id}`, { archived: true });
 
-test("Rooms in a new office", async ({ newOfficeAdmin, showSettings }) => {
+test("Rooms in Settings says that a new office has no rooms", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
 
   await clickButtons(page, "Rooms");
@@ -15,7 +15,7 @@ test("Rooms in a new office", async ({ newOfficeAdmin, showSettings }) => {
   await checkScreen(page, "rooms-empty");
 });
 
-test("Rooms with a long name and an archived room", async ({ office, showSettings }) => {
+test("Rooms in Settings has a section for archived rooms", async ({ office, showSettings }) => {
   await office.admin.httpClient.post("/rooms", { name: LONG_ROOM_NAME });
   await archiveRoom(office);
   const { page } = await showSettings(office.admin);
@@ -26,7 +26,7 @@ test("Rooms with a long name and an archived room", async ({ office, showSetting
   await checkScreen(page, "rooms");
 });
 
-test("an archived room's form", async ({ office, showSettings }) => {
+test("an archived room's form offers Restore", async ({ office, showSettings }) => {
   await archiveRoom(office);
   const { page } = await showSettings(office.admin);
 
@@ -36,7 +36,7 @@ test("an archived room's form", async ({ office, showSettings }) => {
   await checkScreen(page, "room-form-archived");
 });
 
-test("a room's form while offline", async ({ office, showSettings }) => {
+test("a room's form disables Save while offline", async ({ office, showSettings }) => {
   const { page, proxy } = await showSettings(office.admin);
   await clickButtons(page, "Rooms", /^Room 2/);
 

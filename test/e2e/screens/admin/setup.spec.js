@@ -2,7 +2,7 @@ import { expect, test } from "../../support/adminFixtures";
 import { checkScreen } from "../../support/checkScreen";
 import { clickButtons } from "../../support/clickButtons";
 
-test("the set-up checklist after its first step", async ({ newOfficeAdmin, showSettings }) => {
+test("the set-up checklist counts a completed step", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
 
   await page.getByRole("radio", { name: "Yes" }).click();
@@ -11,7 +11,7 @@ test("the set-up checklist after its first step", async ({ newOfficeAdmin, showS
   await checkScreen(page, "setup-checklist");
 });
 
-test("the ready-made signals before a kind of clinic is chosen", async ({ newOfficeAdmin, showSettings }) => {
+test("the ready-made signals start with Dermatology unselected", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
 
   await clickButtons(page, /Add ready-made signals/);
@@ -20,7 +20,7 @@ test("the ready-made signals before a kind of clinic is chosen", async ({ newOff
   await checkScreen(page, "ready-made-signals-start");
 });
 
-test("the ready-made signals of an eye clinic", async ({ newOfficeAdmin, showSettings }) => {
+test("Eye care proposes Dilating with a 20-minute alert delay", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
   await clickButtons(page, /Add ready-made signals/);
 

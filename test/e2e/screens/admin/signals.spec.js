@@ -3,7 +3,7 @@ import { checkScreen } from "../../support/checkScreen";
 import { clickButtons } from "../../support/clickButtons";
 import { COMPUTER_VIEWPORT } from "../../support/viewports";
 
-test("Custom signals in a new office", async ({ newOfficeAdmin, showSettings }) => {
+test("Custom signals offers ready-made signals in a new office", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
 
   await clickButtons(page, "Custom signals");
@@ -12,7 +12,7 @@ test("Custom signals in a new office", async ({ newOfficeAdmin, showSettings }) 
   await checkScreen(page, "signals-empty");
 });
 
-test("Custom signals at the plan's limit, with a deactivated target", async ({ office, showSettings }) => {
+test("Custom signals marks a deactivated default target", async ({ office, showSettings }) => {
   const { httpClient } = office.admin;
   await httpClient.post("/signals", {
     label: "Numbing",
@@ -39,7 +39,7 @@ test("Custom signals at the plan's limit, with a deactivated target", async ({ o
   await checkScreen(page, "signals-at-limit");
 });
 
-test("a custom signal's form", async ({ office, showSettings }) => {
+test("a custom signal's form preselects its icon", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, "Custom signals", /^X-rays ready/);
@@ -48,7 +48,7 @@ test("a custom signal's form", async ({ office, showSettings }) => {
   await checkScreen(page, "signal-form");
 });
 
-test("a new signal's form on a computer", async ({ newOfficeAdmin, showSettings }) => {
+test("a new signal's form shows a preview on a computer", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin, { viewport: COMPUTER_VIEWPORT });
 
   await clickButtons(page, "Custom signals", "Add");
@@ -57,7 +57,7 @@ test("a new signal's form on a computer", async ({ newOfficeAdmin, showSettings 
   await checkScreen(page, "signal-form-new");
 });
 
-test("a signal's form with a value outside its range", async ({ office, showSettings }) => {
+test("a signal's form rejects a Late after value over 240 minutes", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
   await clickButtons(page, "Custom signals", /^X-rays ready/);
 
@@ -67,7 +67,7 @@ test("a signal's form with a value outside its range", async ({ office, showSett
   await checkScreen(page, "signal-form-error");
 });
 
-test("the choice of a default target", async ({ office, showSettings }) => {
+test("Default target preselects No default for a signal without one", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, "Custom signals", /^X-rays ready/, /^Default target/);
@@ -76,7 +76,7 @@ test("the choice of a default target", async ({ office, showSettings }) => {
   await checkScreen(page, "signal-target");
 });
 
-test("a built-in signal's form", async ({ office, showSettings }) => {
+test("a built-in signal's form has one prefilled field", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
 
   await clickButtons(page, "Custom signals", /^Ready for check/);

@@ -5,7 +5,7 @@ import { LONG_NAME } from "../../support/sampleOffice";
 import { REPORT_URL_PATTERN, serveSampleReports } from "../../support/sampleReport";
 import { COMPUTER_VIEWPORT } from "../../support/viewports";
 
-test("the headline figures and the chart", async ({ office, showSettings }) => {
+test("Wait times names the slowest hour", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
   await serveSampleReports(page, office);
 
@@ -15,7 +15,7 @@ test("the headline figures and the chart", async ({ office, showSettings }) => {
   await checkScreen(page, "wait-times");
 });
 
-test("the breakdowns with a long name", async ({ office, showSettings }) => {
+test("the breakdowns list a provider with a long name", async ({ office, showSettings }) => {
   await office.admin.httpClient.patch(`/members/${office.providerC.id}`, { displayName: LONG_NAME });
   const { page } = await showSettings(office.admin);
   await serveSampleReports(page, office);
@@ -39,7 +39,7 @@ test("a month's report uses a computer's width", async ({ office, showSettings }
   await checkScreen(page, "wait-times-month");
 });
 
-test("Wait times when no request has been answered", async ({ office, showSettings }) => {
+test("Wait times marks a period without an answered request", async ({ office, showSettings }) => {
   await office.createRequest();
   const { page } = await showSettings(office.admin);
   await clickButtons(page, "Wait times");
@@ -50,7 +50,7 @@ test("Wait times when no request has been answered", async ({ office, showSettin
   await checkScreen(page, "wait-times-unanswered");
 });
 
-test("Wait times in a new office", async ({ newOfficeAdmin, showSettings }) => {
+test("Wait times says that a new office has no signals", async ({ newOfficeAdmin, showSettings }) => {
   const { page } = await showSettings(newOfficeAdmin);
 
   await clickButtons(page, "Wait times");
@@ -59,7 +59,7 @@ test("Wait times in a new office", async ({ newOfficeAdmin, showSettings }) => {
   await checkScreen(page, "wait-times-empty");
 });
 
-test("Wait times while loading", async ({ office, showSettings }) => {
+test("Wait times shows progress while the report loads", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
   await page.route(REPORT_URL_PATTERN, () => {});
 
@@ -69,7 +69,7 @@ test("Wait times while loading", async ({ office, showSettings }) => {
   await checkScreen(page, "wait-times-loading");
 });
 
-test("Wait times when the report fails to load", async ({ office, showSettings }) => {
+test("Wait times shows an error when the report fails to load", async ({ office, showSettings }) => {
   const { page } = await showSettings(office.admin);
   await page.route(REPORT_URL_PATTERN, (route) => route.abort());
 
@@ -79,7 +79,7 @@ test("Wait times when the report fails to load", async ({ office, showSettings }
   await checkScreen(page, "wait-times-error");
 });
 
-test("Wait times while offline", async ({ office, showSettings }) => {
+test("Wait times asks for a connection while offline", async ({ office, showSettings }) => {
   const { page, proxy } = await showSettings(office.admin);
   proxy.setOnline(false);
 
