@@ -1,3 +1,5 @@
+// Registers the font loader through which the icon font loads itself in a browser.
+import "expo-font";
 import { StyleSheet, View } from "react-native";
 import { watchColors } from "../../src/constants/watchTheme";
 import WatchApp from "../../watch/WatchApp";

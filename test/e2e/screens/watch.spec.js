@@ -75,6 +75,15 @@ test.describe("Received", () => {
     });
   }
 
+  test("an icon loads its font", async ({ gallery }) => {
+    const listLoadedFonts = () =>
+      [...document.fonts].filter(({ status }) => status === "loaded").map(({ family }) => family);
+
+    await gallery.sendQueue({});
+
+    await expect.poll(() => gallery.page.evaluate(listLoadedFonts)).toContain("Ionicons");
+  });
+
   test("the crown scrolls to the count of the omitted requests", async ({ gallery }) => {
     await gallery.sendQueue({ rows: [createUrgentRow(), createCheckRow()], omittedCount: 12 });
 
