@@ -2,11 +2,15 @@ import { AVAILABILITY_STYLES } from "../constants/availability";
 import { formatBusy, getAvailability } from "./members";
 import { UNREACHABLE_LABELS, getUnreachableReason, isReachable } from "./reachability";
 import { formatSince } from "./requestProgress";
+import { sortInQueueOrder } from "./requestRules";
 
 const UNREACHABLE_STYLE = { intent: "warning", icon: "warning", labelColor: "warning" };
 
+/** Returns the member's first Acknowledged request in queue order. */
 const findAcknowledgedRequest = (member, requests) =>
-  requests.find(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id);
+  sortInQueueOrder(
+    requests.filter(({ status, assigneeId }) => status === "acknowledged" && assigneeId === member.id),
+  )[0];
 
 /** Returns the props of `MemberStatus` for a person who can be chosen. */
 export const getMemberStatus = (member, { confirmedRequests, directory }, now) => {

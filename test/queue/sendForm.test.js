@@ -4,6 +4,7 @@ import { getTexts } from "../support/getTexts";
 import { setUpTestServer } from "../support/jestServer";
 import { createOffice } from "../support/office";
 import { launchApps } from "../support/renderApp";
+import { waitUntil } from "../support/waitUntil";
 import { showRoomStep, showTargetStep, sendSignal } from "./sendSteps";
 
 const server = setUpTestServer();
@@ -89,6 +90,21 @@ describe("the target step", () => {
     await showTargetStep(sender);
 
     expect(await sender.findByRole("radio", { name })).toHaveTextContent(expectedStatus);
+  });
+
+  test("shows the room of the most urgent request that a member has acknowledged", async () => {
+    const [sender] = await launchApps(server, [office.staff]);
+    for (const fields of [{}, { signal: "Urgent", roomId: office.otherRoom.id }]) {
+      const request = await office.createRequest({ sender: office.admin, ...fields });
+      await office.providerB.postTransition(request, "ack");
+    }
+    const hasBothAnswers = () =>
+      sender.device.getState().openRequests.filter(({ status }) => status === "acknowledged").length === 2;
+    await waitUntil(hasBothAnswers);
+
+    await showTargetStep(sender);
+
+    expect(sender.getByRole("radio", { name: "Provider B" })).toHaveTextContent(/Room 4$/);
   });
 
   test("lists the providers before the groups and the staff", async () => {
