@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { PRESS_GUARD_MS } from "./pressGuard";
 
 export const BLOCKED_OPACITY = 0.6;
@@ -22,21 +22,27 @@ export const useIsPressBlocked = ({ scheduler, positionKey, durationMs = PRESS_G
  * Returns the props of a `View` that is dimmed and blocks touches while `useIsPressBlocked(options)`. A keyboard
  * or a screen reader is not blocked, because its focus follows the control.
  */
-export const usePressGuard = ({ style, ...options }) => {
+export const usePressGuard = ({ style, children, ...options }) => {
   const isPressBlocked = useIsPressBlocked(options);
   return {
     "aria-disabled": isPressBlocked,
     // Android would otherwise flatten the view when it stops blocking, and reattach its children.
     collapsable: false,
     style: [style, isPressBlocked && styles.blocking],
+    children: (
+      <>
+        {children}
+        {isPressBlocked && <View style={styles.overlay} />}
+      </>
+    ),
   };
 };
 
 const styles = StyleSheet.create({
   blocking: {
     opacity: BLOCKED_OPACITY,
-    // In a browser, "box-only" restyles every descendant but does not block all of them. The overlay of
-    // `PressGuard` does.
+    // In a browser, "box-only" restyles every descendant but does not block all of them. `overlay` does.
     pointerEvents: Platform.select({ native: "box-only" }),
   },
+  overlay: { position: "absolute", inset: 0, zIndex: 2, pointerEvents: "auto" },
 });

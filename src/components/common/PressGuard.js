@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { usePositionKey } from "../../hooks/usePositionKey";
 import { useRuntime } from "../../hooks/useRuntime";
 import { usePressGuard } from "../../utils/usePressGuard";
@@ -14,19 +14,9 @@ const PressGuard = ({ positionKey, durationMs, style, children, ...viewProps }) 
     positionKey: usePositionKey(positionKey),
     durationMs,
     style,
+    children,
   });
-
-  return (
-    <View {...viewProps} {...guardProps}>
-      {children}
-      {/* In a browser, only this overlay blocks touches. */}
-      {guardProps["aria-disabled"] && <View style={styles.overlay} />}
-    </View>
-  );
+  return <View {...viewProps} {...guardProps} />;
 };
-
-const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, zIndex: 2, pointerEvents: "auto" },
-});
 
 export default PressGuard;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "../../../src/constants/durations";
 import { createWatchRow } from "../../fakes/fakePhone";
 import { checkScreen } from "../support/checkScreen";
 import { expect } from "../support/fixtures";
@@ -103,6 +104,20 @@ test.describe("Received", () => {
     });
 
     await checkState(gallery, "Turn on alerts", "received-alerts-off");
+  });
+
+  test("a new row ignores a tap until its press guard ends", async ({ gallery }) => {
+    const { page, face } = gallery;
+    await page.clock.pauseAt(Date.now() + MINUTE_MS);
+    await gallery.sendQueue({ rows: [createWatchRow()] });
+
+    await face.getByRole("button", { name: /^On my way/ }).click({ force: true });
+
+    await page.clock.resume();
+    await pressButton(gallery, /^Done/);
+    await expect
+      .poll(() => page.evaluate(() => window.gallery.phone.taps))
+      .toMatchObject([{ action: "done" }]);
   });
 
   test("after On my way on the third request, a tap where its Done was finishes that request", async ({
