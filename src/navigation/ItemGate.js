@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { isListedInRoom } from "../domain/requestRules";
+import { useLatch } from "../hooks/useLatch";
 import { useSessionState } from "../hooks/useSession";
 import NotFoundScreen from "../screens/NotFoundScreen";
 
@@ -30,8 +30,7 @@ const canShowItems = (params, state) =>
  */
 const ItemGate = ({ params, children }) => {
   const isAllowed = useSessionState((state) => canShowItems(params, state));
-  const [wasAllowed, setWasAllowed] = useState(isAllowed);
-  if (isAllowed && !wasAllowed) setWasAllowed(true);
+  const wasAllowed = useLatch(isAllowed);
   return wasAllowed ? children : <NotFoundScreen />;
 };
 

@@ -1,7 +1,8 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { isListedInRoom } from "../../domain/requestRules";
-import { useHasBeenFocused } from "../../hooks/useHasBeenFocused";
+import { useLatch } from "../../hooks/useLatch";
 import { useSessionState } from "../../hooks/useSession";
 import { useRowPositions } from "../../utils/useRowPositions";
 import Avatar from "../common/Avatar";
@@ -30,8 +31,9 @@ const NoRequests = () => (
 /** The rejected sends and the open requests of the room `roomId`, between `header` and `footer`. */
 const RoomRequestList = ({ roomId, header, footer, ...listProps }) => {
   const items = useSessionState((state) => getListedItems(state, roomId));
+  const hasBeenFocused = useLatch(useIsFocused());
   // False in the screen's first visible frame, so that the send buttons are painted before the cards are rendered.
-  const areRowsRendered = useDeferredValue(useHasBeenFocused(), false);
+  const areRowsRendered = useDeferredValue(hasBeenFocused, false);
   const { positionKeys, recordLayout } = useRowPositions(items.map(({ clientId }) => clientId));
 
   const renderItem = ({ item, index }) => (
