@@ -56,7 +56,7 @@ describe.each(["room", "otherRoom"])("what it sent for office.%s", (roomKey) => 
   test("can be cancelled", async () => {
     await office.createRequest({ sender: computer, roomId: office[roomKey].id, target: office.groupTarget });
     const app = await startComputer();
-    await app.press(/Doctors/);
+    await app.press("Doctors");
 
     await app.press(/^Cancel request/);
 

@@ -13,13 +13,13 @@ beforeEach(async () => {
 });
 
 describe("connection", () => {
-  test("a phone app that the watch started, and nobody opened, reports so", async () => {
+  test("a phone app that the watch started, and no member launched, reports neverOpened", async () => {
     const { watch } = await startPhoneAndWatch(server);
 
     expect(watch.getState().status).toBe("neverOpened");
   });
 
-  test("a phone app that was opened once reports signed out, also after a restart", async () => {
+  test("a phone app that a member launched once reports signed out, also after a restart", async () => {
     const { phone, watch } = await startPhoneAndWatch(server);
     await phone.runtime.watchRelay.markAppLaunched();
 

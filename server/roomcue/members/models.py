@@ -25,7 +25,7 @@ class Member(OfficeEntity):
     email: Mapped[str | None] = mapped_column(index=True)
     room_id: Mapped[UUID | None] = mapped_column(ForeignKey("rooms.id"), unique=True)
     display_name: Mapped[str]
-    # The number of people that the office had before this one. None for a room's computer.
+    # Consecutive from 0 among the office's people. None for a room's computer.
     colour_index: Mapped[int | None]
     role: Mapped[Role] = mapped_column(Text)
     is_provider: Mapped[bool]

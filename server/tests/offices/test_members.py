@@ -27,11 +27,17 @@ async def test_deactivated_member_keeps_colour_index_reserved(harness, admin, st
     assert (await new_member.fetch_json("/members/me"))["colourIndex"] == 4
 
 
-async def test_room_computer_takes_no_colour_index(harness, office, invite):
+async def test_room_computer_has_no_colour_index(harness, office):
     computer = await harness.add_room_computer(office)
-    new_member = await harness.activate_invite(invite)
 
     assert (await computer.fetch_json("/members/me"))["colourIndex"] is None
+
+
+async def test_colour_indexes_skip_room_computer(harness, office, invite):
+    await harness.add_room_computer(office)
+
+    new_member = await harness.activate_invite(invite)
+
     assert (await new_member.fetch_json("/members/me"))["colourIndex"] == 4
 
 

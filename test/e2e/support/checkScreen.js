@@ -6,7 +6,7 @@ import { waitForTransitions } from "./waitForTransitions";
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 const PHONE_WIDTH = 360;
 // Not the tag `cat.color`, which would also enable the WCAG AAA rule `color-contrast-enhanced`.
-const COLOUR_RULE_IDS = ["color-contrast", "link-in-text-block"];
+const COLOR_RULE_IDS = ["color-contrast", "link-in-text-block"];
 
 const scanAccessibility = async (axeBuilder, name) => {
   const { violations } = await axeBuilder.setLegacyMode().analyze();
@@ -38,7 +38,7 @@ const saveScreenshots = async (page, name) => {
 
 /**
  * Fails on a serious accessibility violation in light or dark mode. Dark mode differs only in its colours,
- * so its scan runs only `COLOUR_RULE_IDS`. Under `npm run screenshots` it also saves pictures as `name`.
+ * so its scan runs only `COLOR_RULE_IDS`. Under `npm run screenshots` it also saves pictures as `name`.
  */
 export const checkScreen = async (page, name) => {
   await page.mouse.move(0, 0);
@@ -47,6 +47,6 @@ export const checkScreen = async (page, name) => {
   if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, name);
 
   await setColorScheme(page, "dark");
-  await scanAccessibility(new AxeBuilder({ page }).withRules(COLOUR_RULE_IDS), `${name} in dark mode`);
+  await scanAccessibility(new AxeBuilder({ page }).withRules(COLOR_RULE_IDS), `${name} in dark mode`);
   await setColorScheme(page, "light");
 };
